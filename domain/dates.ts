@@ -1,0 +1,33 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import type { Language } from './language';
+
+dayjs.extend(utc);
+
+/** Asia/Seoul has no daylight saving time, so a fixed offset is exact. */
+const SEOUL_OFFSET_HOURS = 9;
+
+const DATE_FORMATS: Record<Language, string> = { en: 'D MMM YYYY', ko: 'YYYY[년] M[월] D[일]' };
+
+function formatInSeoul(date: Date, format: string): string {
+  return dayjs.utc(date).add(SEOUL_OFFSET_HOURS, 'hour').format(format);
+}
+
+export function formatSeoulDate(date: Date, language: Language): string {
+  return formatInSeoul(date, DATE_FORMATS[language]);
+}
+
+export function formatSeoulTime(date: Date): string {
+  return formatInSeoul(date, 'HH:mm');
+}
+
+export function formatSeoulDateTime(date: Date, language: Language): string {
+  const separator = language === 'en' ? ', ' : ' ';
+  return `${formatSeoulDate(date, language)}${separator}${formatSeoulTime(date)}`;
+}
+
+/** Returns the month in which `date` is settled, as `YYYY-MM`. */
+export function getSettlementPeriod(date: Date): string {
+  return formatInSeoul(date, 'YYYY-MM');
+}

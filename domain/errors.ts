@@ -1,0 +1,49 @@
+import * as z from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'unreachable',
+  'unexpected',
+  'unauthenticated',
+  'forbidden',
+  'invalid-input',
+  'not-found',
+  'rate-limited',
+  'account-deleted',
+  'account-disabled',
+  'wrong-credentials',
+  'email-in-use',
+  'weak-password',
+  'handle-unavailable',
+  'page-exists',
+  'page-required',
+  'too-many-products',
+  'product-incomplete',
+  'product-status-conflict',
+  'description-too-deep',
+  'revision-stale',
+  'own-product',
+  'file-empty',
+  'file-too-large',
+  'file-type-unsupported',
+  'file-unreadable',
+  'file-in-use',
+  'image-too-large',
+  'image-type-unsupported',
+  'upload-incomplete',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+/** `code` selects the sentence that the user sees. `message` is for the developer. */
+export class ActionError extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = 'ActionError';
+    this.code = code;
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof ActionError ? error.code : 'unexpected';
+}

@@ -1,0 +1,29 @@
+import * as z from 'zod';
+
+import { limits } from './limits';
+import { failWith } from './validation';
+
+const RESERVED_HANDLES = new Set([
+  'admin',
+  'help',
+  'api',
+  'madang',
+  'robots.txt',
+  'favicon.ico',
+  'sitemap.xml',
+]);
+
+export function normalizeHandle(input: string): string {
+  return input.normalize('NFKC').trim().replace(/^@/, '').toLowerCase();
+}
+
+export const handleSchema = z
+  .string()
+  .overwrite(normalizeHandle)
+  .regex(/^[a-z0-9_.]*$/, failWith('handle-characters'))
+  .min(limits.minHandleLength, failWith('handle-too-short'))
+  .max(limits.maxHandleLength, failWith('handle-too-long'))
+  .refine((handle) => !/^\.|\.\.|\.$/.test(handle), failWith('handle-dots'))
+  // Firestore reserves document ids that match __.*__.
+  .refine((handle) => !/^__.*__$/.test(handle), failWith('handle-underscores'))
+  .refine((handle) => !RESERVED_HANDLES.has(handle), failWith('handle-reserved'));

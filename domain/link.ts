@@ -1,0 +1,49 @@
+import * as z from 'zod';
+
+import { limits } from './limits';
+import { failWith } from './validation';
+
+const WEB_SCHEME_PATTERN = /^https?:/i;
+const CONTACT_SCHEME_PATTERN = /^(mailto|tel):/i;
+const CONTACT_LINK_PATTERN = /^(mailto:[^\s@]+@\S+\.\S+|tel:\+?[\d ()-]{3,})$/i;
+/** A scheme, as opposed to a host that is followed by a port number. */
+const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:(?!\d+(\/|$))/i;
+const EMAIL_ADDRESS_PATTERN = /^[^\s@/:]+@[^\s@/:]+\.[^\s@/:]+$/;
+const PUBLIC_HOST_PATTERN = /^([^.\s%]+\.)+[^.\s%\d][^.\s%]+$/;
+
+function addMissingScheme(link: string): string {
+  if (SCHEME_PATTERN.test(link)) return link;
+  return EMAIL_ADDRESS_PATTERN.test(link) ? `mailto:${link}` : `https://${link}`;
+}
+
+function isPublicWebUrl(link: string): boolean {
+  if (!URL.canParse(link)) return false;
+  const { hostname, username, password } = new URL(link);
+  // Credentials can disguise the host, as in https://bank.example@attacker.example.
+  return PUBLIC_HOST_PATTERN.test(hostname) && username === '' && password === '';
+}
+
+/** Converts a link as typed or pasted to the URL that the public page uses. */
+export const linkUrlSchema = z
+  .string()
+  .trim()
+  .min(1, failWith('link-required'))
+  .overwrite(addMissingScheme)
+  .refine(
+    (link) => WEB_SCHEME_PATTERN.test(link) || CONTACT_SCHEME_PATTERN.test(link),
+    failWith('link-scheme'),
+  )
+  .refine(
+    (link) =>
+      WEB_SCHEME_PATTERN.test(link) ? isPublicWebUrl(link) : CONTACT_LINK_PATTERN.test(link),
+    failWith('link-invalid'),
+  )
+  .transform((link) => (WEB_SCHEME_PATTERN.test(link) ? new URL(link).href : link))
+  .refine((link) => link.length <= limits.maxLinkLength, failWith('link-too-long'));
+
+/** Returns `label`, or for an empty label the host or address of the normalized `url`. */
+export function getLinkLabel(label: string, url: string): string {
+  const { hostname, pathname } = new URL(url);
+  const fallbackLabel = hostname.replace(/^www\./, '') || pathname;
+  return label.trim() || fallbackLabel.slice(0, limits.maxTitleLength);
+}

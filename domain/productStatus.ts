@@ -1,0 +1,66 @@
+import { ActionError } from './errors';
+import type { Product, ProductStatus } from './product';
+
+type ReviewFacts = Pick<Product, 'reviewState' | 'rejectReason' | 'isHidden' | 'hasPublishedCopy'>;
+export type ProductState = ReviewFacts & Pick<Product, 'status'>;
+
+/** `revise` is a change to the title, the price or the assets. */
+export type ProductEvent =
+  { type: 'revise' | 'submit' | 'approve' | 'hide' | 'show' } | { type: 'reject'; reason: string };
+
+export const NEW_PRODUCT_STATE: ProductState = {
+  status: 'draft',
+  reviewState: 'draft',
+  rejectReason: null,
+  isHidden: false,
+  hasPublishedCopy: false,
+};
+
+function deriveStatus({ reviewState, isHidden }: ReviewFacts): ProductStatus {
+  if (reviewState === 'pending') return 'in_review';
+  if (reviewState === 'approved' && isHidden) return 'hidden';
+  return reviewState;
+}
+
+/** Returns the facts that `event` changes, or `null` if it is not allowed in `state`. */
+function getChangedFacts(state: ReviewFacts, event: ProductEvent): Partial<ReviewFacts> | null {
+  const { reviewState } = state;
+  switch (event.type) {
+    case 'revise':
+      return reviewState === 'approved' ? { reviewState: 'pending' } : {};
+    case 'submit':
+      return reviewState === 'approved' ? null : { reviewState: 'pending', rejectReason: null };
+    case 'approve':
+      return reviewState === 'pending' ? { reviewState: 'approved', hasPublishedCopy: true } : null;
+    case 'reject':
+      return reviewState === 'pending'
+        ? { reviewState: 'rejected', rejectReason: event.reason }
+        : null;
+    case 'hide':
+    case 'show':
+      return state.hasPublishedCopy ? { isHidden: event.type === 'hide' } : null;
+  }
+}
+
+export function transitionProduct(state: ProductState, event: ProductEvent): ProductState {
+  const changedFacts = getChangedFacts(state, event);
+  if (changedFacts === null) {
+    throw new ActionError(
+      'product-status-conflict',
+      `Event ${event.type} is not allowed for a product with status ${state.status}.`,
+    );
+  }
+  const { reviewState, rejectReason, isHidden, hasPublishedCopy } = state;
+  const facts = { reviewState, rejectReason, isHidden, hasPublishedCopy, ...changedFacts };
+  return { ...facts, status: deriveStatus(facts) };
+}
+
+/** A product stays on sale while a later revision is in review or rejected. */
+export function isProductPublic({ hasPublishedCopy, isHidden }: ReviewFacts): boolean {
+  return hasPublishedCopy && !isHidden;
+}
+
+/** Whether edits go to staff without a separate submission, and so must be complete. */
+export function isProductSubmitted({ reviewState }: ReviewFacts): boolean {
+  return reviewState === 'pending' || reviewState === 'approved';
+}

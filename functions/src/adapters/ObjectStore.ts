@@ -1,0 +1,38 @@
+export interface MultipartUpload {
+  storageKey: string;
+  multipartId: string;
+}
+
+export interface UploadedPart {
+  /** Starts at 1. */
+  partNumber: number;
+  bytes: number;
+  etag: string;
+}
+
+export interface DownloadOptions {
+  fileName: string;
+  contentType: string;
+  expiresInSeconds: number;
+}
+
+/** Private storage for uploaded files, modelled on the S3 multipart protocol. */
+export interface ObjectStore {
+  createMultipartUpload(storageKey: string): Promise<MultipartUpload>;
+  /** Returns a URL that accepts one PUT of exactly `bytes` bytes. */
+  signPartUrl(
+    upload: MultipartUpload,
+    part: { partNumber: number; bytes: number; expiresInSeconds: number },
+  ): Promise<string>;
+  /** Returns each stored part once, in ascending order. */
+  listParts(upload: MultipartUpload): Promise<UploadedPart[]>;
+  completeMultipartUpload(upload: MultipartUpload, parts: UploadedPart[]): Promise<void>;
+  abortMultipartUpload(upload: MultipartUpload): Promise<void>;
+  /** Returns `null` if the object does not exist. */
+  getObjectSize(storageKey: string): Promise<number | null>;
+  /** Returns the whole object, or its first `maxBytes` bytes. */
+  readObject(storageKey: string, maxBytes?: number): Promise<Uint8Array>;
+  /** Returns a URL that serves the object as an attachment and supports range requests. */
+  signDownloadUrl(storageKey: string, options: DownloadOptions): Promise<string>;
+  deleteObject(storageKey: string): Promise<void>;
+}

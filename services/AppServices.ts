@@ -1,0 +1,25 @@
+import type { AppleSignIn } from './AppleSignIn';
+import type { Connectivity } from './Connectivity';
+import type { CrashReporter } from './CrashReporter';
+import type { FilePicker } from './FilePicker';
+import type { FileStorage } from './FileStorage';
+import type { Backend } from './firebase/createBackend';
+import type { MediaStore } from './MediaStore';
+import type { PushService } from './PushService';
+import type { WebViewHost } from './WebViewHost';
+
+/** Everything outside the React tree. Each entry point constructs its own and passes it to `AppRoot`. */
+export interface AppServices {
+  /** Base URL of the public pages, without a trailing slash. */
+  storefrontUrl: string;
+  backend: Backend;
+  mediaStore: MediaStore;
+  fileStorage: FileStorage;
+  filePicker: FilePicker;
+  pushService: PushService;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  /** `null` on a platform without Sign in with Apple. */
+  appleSignIn: AppleSignIn | null;
+  WebViewHost: WebViewHost;
+}

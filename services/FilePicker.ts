@@ -1,0 +1,12 @@
+import type { UploadRequest } from '@/domain/files';
+
+export interface LocalFile extends UploadRequest {
+  uri: string;
+}
+
+export interface FilePicker {
+  /** Returns an empty array if the user cancels. */
+  pickPdfFiles(): Promise<LocalFile[]>;
+  /** Returns an upright JPEG without metadata, or `null` if the user cancels. */
+  pickImage(usage: 'avatar' | 'cover'): Promise<LocalFile | null>;
+}

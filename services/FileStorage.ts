@@ -1,0 +1,30 @@
+export interface TransferProgress {
+  transferredBytes: number;
+  totalBytes: number;
+}
+
+export interface DownloadOptions {
+  onProgress: (progress: TransferProgress) => void;
+  signal: AbortSignal;
+}
+
+/** The app's private files. A `path` is relative and uses `/`; parent directories are created. */
+export interface FileStorage {
+  /** Returns `null` if the file does not exist. */
+  readText(path: string): Promise<string | null>;
+  /** Replaces the file atomically. Writes to one path complete in the order of the calls. */
+  writeText(path: string, text: string): Promise<void>;
+  /** The file appears at `path` only once it is complete. */
+  downloadFile(url: string, path: string, options: DownloadOptions): Promise<void>;
+  /** Returns `null` if the file does not exist. */
+  getFileUri(path: string): Promise<string | null>;
+  /** Reads from a `uri` that `getFileUri` or a picker returned. */
+  readBytes(uri: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Does nothing if the directory does not exist. */
+  removeDirectory(path: string): Promise<void>;
+}
+
+/** Everything stored for an account is under this directory, which sign-out removes. */
+export function getAccountDirectory(userId: string): string {
+  return `accounts/${userId}`;
+}

@@ -1,0 +1,15 @@
+import type { ComponentType, Ref } from 'react';
+
+export interface WebViewHandle {
+  postMessage(message: string): void;
+}
+
+export interface WebViewHostProps {
+  ref: Ref<WebViewHandle>;
+  document: 'pdf-viewer' | 'rich-text-editor';
+  accessibilityLabel: string;
+  onMessage: (message: string) => void;
+}
+
+/** Fills its parent with one of the bundled HTML documents of `webviews/`. */
+export type WebViewHost = ComponentType<WebViewHostProps>;
