@@ -19,6 +19,7 @@ function createNodeProject(displayName, directories) {
   return {
     displayName,
     testEnvironment: 'node',
+    setupFiles: ['<rootDir>/tests/support/setEmulatorEnvironment.ts'],
     testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.ts`),
     transform: {
       '\\.(m?js|tsx?)$': [

@@ -1,0 +1,3 @@
+import { emulatorEnvironment } from '@/dev/emulatorEnvironment';
+
+Object.assign(process.env, emulatorEnvironment);
