@@ -1,0 +1,62 @@
+import type { ObjectStore } from '@/functions/src/adapters/ObjectStore';
+
+import { fetchOrThrow } from '../fetchOrThrow';
+import { signUrl } from './signedUrls';
+import { uploadedPartsSchema } from './uploadedPartsSchema';
+
+const REQUEST_EXPIRY_SECONDS = 60;
+
+/** The client of the disk store that the fakes server runs at `fakesUrl`. */
+export function createFakeObjectStore(fakesUrl: string): ObjectStore {
+  const uploadsUrl = `${fakesUrl}/object-store/uploads`;
+
+  function getObjectUrl(storageKey: string): string {
+    const encodedKey = storageKey.split('/').map(encodeURIComponent).join('/');
+    return `${fakesUrl}/object-store/objects/${encodedKey}`;
+  }
+
+  function sendRequest(method: string, url: string, init?: RequestInit): Promise<Response> {
+    return fetchOrThrow(signUrl(method, url, REQUEST_EXPIRY_SECONDS), { ...init, method });
+  }
+
+  return {
+    async createMultipartUpload(storageKey) {
+      const response = await sendRequest('POST', uploadsUrl);
+      return { storageKey, multipartId: await response.text() };
+    },
+    signPartUrl({ multipartId }, { partNumber, bytes, expiresInSeconds }) {
+      const url = `${uploadsUrl}/${multipartId}/${partNumber}`;
+      return Promise.resolve(signUrl('PUT', url, expiresInSeconds, { bytes: String(bytes) }));
+    },
+    async listParts({ multipartId }) {
+      const response = await sendRequest('GET', `${uploadsUrl}/${multipartId}`);
+      return uploadedPartsSchema.parse(await response.json());
+    },
+    async completeMultipartUpload({ storageKey, multipartId }, parts) {
+      const body = JSON.stringify({ storageKey, parts });
+      await sendRequest('POST', `${uploadsUrl}/${multipartId}`, { body });
+    },
+    async abortMultipartUpload({ multipartId }) {
+      await sendRequest('DELETE', `${uploadsUrl}/${multipartId}`);
+    },
+    async getObjectSize(storageKey) {
+      const url = signUrl('HEAD', getObjectUrl(storageKey), REQUEST_EXPIRY_SECONDS);
+      const response = await fetch(url, { method: 'HEAD' });
+      if (response.status === 404) return null;
+      if (!response.ok) throw new Error(`HEAD ${url} returned status ${response.status}.`);
+      return Number(response.headers.get('Content-Length'));
+    },
+    async readObject(storageKey, maxBytes) {
+      const headers = maxBytes === undefined ? undefined : { Range: `bytes=0-${maxBytes - 1}` };
+      const response = await sendRequest('GET', getObjectUrl(storageKey), { headers });
+      return new Uint8Array(await response.arrayBuffer());
+    },
+    signDownloadUrl(storageKey, { fileName, contentType, expiresInSeconds }) {
+      const url = getObjectUrl(storageKey);
+      return Promise.resolve(signUrl('GET', url, expiresInSeconds, { fileName, contentType }));
+    },
+    async deleteObject(storageKey) {
+      await sendRequest('DELETE', getObjectUrl(storageKey));
+    },
+  };
+}
