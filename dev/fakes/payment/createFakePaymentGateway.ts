@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+import type { PaymentGateway, PaymentStatus } from '@/functions/src/adapters/PaymentGateway';
+
+import { paymentStateSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
+
+const webhookSchema = z.object({ checkoutId: z.string() });
+
+export function createFakePaymentGateway(fakesUrl: string): PaymentGateway {
+  async function callApi(path: string, body?: object): Promise<PaymentStatus> {
+    const response = await fetch(
+      `${fakesUrl}/payment/api/${path}`,
+      body && { method: 'POST', body: JSON.stringify(body) },
+    );
+    if (!response.ok) throw new Error(`Payment API path ${path} returned ${response.status}.`);
+    return paymentStateSchema.parse(await response.json()).status;
+  }
+
+  return {
+    isAvailable: true,
+    paymentPageOrigins: [new URL(fakesUrl).origin],
+    async createPayment(request) {
+      await callApi(`${request.checkoutId}/create`, request);
+      return { paymentUrl: `${fakesUrl}/payment/pay/${request.checkoutId}` };
+    },
+    getPaymentStatus: (checkoutId) => callApi(checkoutId),
+    async capturePayment(checkoutId, amountKrw) {
+      const status = await callApi(`${checkoutId}/capture`, { amountKrw });
+      return status === 'captured' ? 'captured' : 'refused';
+    },
+    async voidPayment(checkoutId) {
+      await callApi(`${checkoutId}/void`, {});
+    },
+    verifyWebhook(body, headers) {
+      const isSigned = headers.get(SIGNATURE_HEADER) === signWebhook(body);
+      return Promise.resolve(isSigned ? webhookSchema.parse(JSON.parse(body)).checkoutId : null);
+    },
+  };
+}

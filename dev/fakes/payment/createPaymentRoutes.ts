@@ -1,0 +1,74 @@
+import { join } from 'node:path';
+
+import { Hono } from 'hono';
+import * as z from 'zod';
+
+import { createPaymentStore } from './createPaymentStore';
+import { decisionSchema, paymentRequestSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
+import { renderPaymentPage } from './renderPaymentPage';
+
+const captureSchema = z.object({ amountKrw: z.int() });
+
+async function sendWebhook(webhookUrl: string, checkoutId: string): Promise<void> {
+  const body = JSON.stringify({ checkoutId });
+  const headers = { 'content-type': 'application/json', [SIGNATURE_HEADER]: signWebhook(body) };
+  try {
+    await fetch(webhookUrl, { method: 'POST', headers, body });
+  } catch (error) {
+    console.warn(`The payment webhook for checkout ${checkoutId} was not delivered.`, error);
+  }
+}
+
+/** The fake gateway's API and hosted page. */
+export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }) {
+  const store = createPaymentStore(join(dataDirectory, 'payments'));
+
+  function applyDecision(checkoutId: string, decision: unknown): boolean {
+    const payment = store.readPayment(checkoutId);
+    const choice = decisionSchema.parse(decision);
+    if (payment.status !== 'pending' || choice === 'timeout') return false;
+    const status = choice === 'approve' ? 'authorized' : 'declined';
+    store.writePayment(checkoutId, { ...payment, status });
+    return true;
+  }
+
+  return new Hono()
+    .get('/api/:id', (c) => c.json(store.readPayment(c.req.param('id'))))
+    .post('/api/:id/create', async (c) => {
+      const request = paymentRequestSchema.parse(await c.req.json());
+      const payment = store.readPayment(request.checkoutId);
+      if (!payment.request) store.writePayment(request.checkoutId, { ...payment, request });
+      return c.json({ status: payment.status });
+    })
+    .post('/api/:id/capture', async (c) => {
+      const { amountKrw } = captureSchema.parse(await c.req.json());
+      const { status, request } = store.readPayment(c.req.param('id'));
+      if (status !== 'authorized' || request?.amountKrw !== amountKrw) return c.json({ status });
+      store.writePayment(c.req.param('id'), { status: 'captured', request });
+      return c.json({ status: 'captured' });
+    })
+    .post('/api/:id/void', (c) => {
+      const { status, request } = store.readPayment(c.req.param('id'));
+      if (status === 'captured') return c.text('A captured payment cannot be voided.', 409);
+      if (status === 'declined') return c.json({ status });
+      store.writePayment(c.req.param('id'), { status: 'voided', request });
+      return c.json({ status: 'voided' });
+    })
+    .post('/pay/:id/decision', async (c) => {
+      applyDecision(c.req.param('id'), (await c.req.parseBody()).decision);
+      return c.body(null, 204);
+    })
+    .get('/pay/:id', (c) => {
+      const { request } = store.readPayment(c.req.param('id'));
+      return request ? c.html(renderPaymentPage(request)) : c.notFound();
+    })
+    .post('/pay/:id', async (c) => {
+      const { request } = store.readPayment(c.req.param('id'));
+      if (!request) return c.notFound();
+      if (applyDecision(request.checkoutId, (await c.req.parseBody()).decision)) {
+        // As with a real gateway, the webhook races the browser's return.
+        void sendWebhook(request.webhookUrl, request.checkoutId);
+      }
+      return c.redirect(request.returnUrl, 303);
+    });
+}

@@ -1,0 +1,34 @@
+import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type * as z from 'zod';
+
+import { documentIdSchema } from '@/domain/documents';
+
+import { paymentRequestSchema, paymentStateSchema } from './protocol';
+
+/** `request` is `null` until the payment is created, which a void can precede. */
+const paymentSchema = paymentStateSchema.extend({ request: paymentRequestSchema.nullable() });
+type Payment = z.infer<typeof paymentSchema>;
+
+/** One file per payment. The I/O is synchronous, so that a read and its write are atomic. */
+export function createPaymentStore(directory: string) {
+  mkdirSync(directory, { recursive: true });
+
+  function getPath(checkoutId: string): string {
+    return join(directory, `${documentIdSchema.parse(checkoutId)}.json`);
+  }
+
+  return {
+    readPayment(checkoutId: string): Payment {
+      const path = getPath(checkoutId);
+      if (!existsSync(path)) return { status: 'pending', request: null };
+      return paymentSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
+    },
+    writePayment(checkoutId: string, payment: Payment): void {
+      const path = getPath(checkoutId);
+      writeFileSync(`${path}.tmp`, JSON.stringify(payment));
+      renameSync(`${path}.tmp`, path);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { createHmac } from 'node:crypto';
+
+import * as z from 'zod';
+
+import { languageSchema } from '@/domain/language';
+
+export const SIGNATURE_HEADER = 'x-payment-signature';
+const WEBHOOK_SECRET = 'fake-payment-webhook-secret';
+
+export const paymentRequestSchema = z.object({
+  checkoutId: z.string(),
+  amountKrw: z.int().positive(),
+  productTitle: z.string(),
+  language: languageSchema,
+  returnUrl: z.url(),
+  webhookUrl: z.url(),
+});
+
+export const paymentStateSchema = z.object({
+  status: z.enum(['pending', 'authorized', 'declined', 'captured', 'voided']),
+});
+
+/** What the buyer chooses on the hosted page. `timeout` leaves the payment without a result. */
+export const decisionSchema = z.enum(['approve', 'decline', 'timeout']);
+export type Decision = z.infer<typeof decisionSchema>;
+
+export function signWebhook(body: string): string {
+  return createHmac('sha256', WEBHOOK_SECRET).update(body).digest('hex');
+}

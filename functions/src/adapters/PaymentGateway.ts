@@ -1,0 +1,34 @@
+import type { Language } from '@/domain/language';
+
+/** `declined`, `captured` and `voided` are final. Only `captured` charges the buyer. */
+export type PaymentStatus = 'pending' | 'authorized' | 'declined' | 'captured' | 'voided';
+
+export interface PaymentRequest {
+  checkoutId: string;
+  amountKrw: number;
+  productTitle: string;
+  language: Language;
+  /** Where the hosted page sends the browser, whatever the result. */
+  returnUrl: string;
+  webhookUrl: string;
+}
+
+/**
+ * A gateway with a hosted payment page that authorizes first and captures later. `checkoutId`
+ * identifies a payment and is the idempotency key of each call. A call that rejects, for example
+ * on a timeout, may still have taken effect.
+ */
+export interface PaymentGateway {
+  isAvailable: boolean;
+  /** The origins of the hosted page, for the storefront's `form-action` directive. */
+  paymentPageOrigins: readonly string[];
+  createPayment(request: PaymentRequest): Promise<{ paymentUrl: string }>;
+  /** Returns `pending` for an unknown `checkoutId`. */
+  getPaymentStatus(checkoutId: string): Promise<PaymentStatus>;
+  /** Returns `refused`, and charges nothing, unless exactly `amountKrw` was authorized. */
+  capturePayment(checkoutId: string, amountKrw: number): Promise<'captured' | 'refused'>;
+  /** Resolves once the payment can never be captured. Rejects if it has been captured. */
+  voidPayment(checkoutId: string): Promise<void>;
+  /** Returns the `checkoutId` that a webhook is about, or `null` if its signature is invalid. */
+  verifyWebhook(body: string, headers: Headers): Promise<string | null>;
+}

@@ -1,0 +1,16 @@
+import type { PaymentGateway } from './PaymentGateway';
+
+function rejectCall(): Promise<never> {
+  return Promise.reject(new Error('No PaymentGateway is connected. See docs/storefront.md.'));
+}
+
+/** The release adapter until the operator connects a gateway. It accepts no payment. */
+export const unavailablePaymentGateway: PaymentGateway = {
+  isAvailable: false,
+  paymentPageOrigins: [],
+  createPayment: rejectCall,
+  getPaymentStatus: rejectCall,
+  capturePayment: rejectCall,
+  voidPayment: rejectCall,
+  verifyWebhook: () => Promise.resolve(null),
+};

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+import { timestampSchema } from '@/domain/documents';
+import { productTypeSchema } from '@/domain/product';
+
+const checkoutFailureSchema = z.enum([
+  'not-for-sale',
+  'own-product',
+  'already-owned',
+  'price-changed',
+  'account-unavailable',
+  'duplicate-payment',
+  'declined',
+  'expired',
+]);
+export type CheckoutFailure = z.infer<typeof checkoutFailureSchema>;
+
+/**
+ * `checkouts/{id}`. A sale moves through `pending`, `reserved` and `paid`. From either of the
+ * first two it can move to `voiding`, which becomes `failed` when the gateway confirms the void.
+ */
+export const checkoutSchema = z.object({
+  id: z.string(),
+  status: z.enum(['pending', 'reserved', 'paid', 'voiding', 'failed']),
+  failure: checkoutFailureSchema.nullable(),
+  buyerId: z.string(),
+  buyerName: z.string(),
+  sellerId: z.string(),
+  sellerName: z.string(),
+  productId: z.string(),
+  productType: productTypeSchema,
+  productTitle: z.string(),
+  coverKey: z.string().nullable(),
+  amountKrw: z.int(),
+  createdAt: timestampSchema,
+  expiresAt: timestampSchema,
+  paidAt: timestampSchema.nullable(),
+});
+export type Checkout = z.infer<typeof checkoutSchema>;
+
+export const OPEN_CHECKOUT_STATUSES: Checkout['status'][] = ['pending', 'reserved', 'voiding'];

@@ -1,0 +1,59 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { User } from '@/domain/account';
+import { getEntitlementId } from '@/domain/order';
+import type { Page } from '@/domain/page';
+import type { PublishedProduct } from '@/domain/product';
+
+import type { CheckoutFailure } from './Checkout';
+import type { ServerContext } from '../context';
+import { getCollections } from '../firestore/collections';
+
+export interface Purchase {
+  buyerId: string;
+  productId: string;
+  /** The price that the buyer was shown. */
+  amountKrw: number;
+}
+
+type PurchaseCheck =
+  | { failure: CheckoutFailure }
+  | { failure: null; product: PublishedProduct; buyer: User; sellerPage: Page };
+
+/** Reads the product and both accounts, and decides whether `purchase` is allowed now. */
+export async function checkPurchase(
+  { firestore, clock }: ServerContext,
+  transaction: Transaction,
+  { buyerId, productId, amountKrw }: Purchase,
+): Promise<PurchaseCheck> {
+  const { publishedProducts, users, pages, entitlements } = getCollections(firestore);
+  const [product, buyer, entitlement] = await Promise.all([
+    transaction.get(publishedProducts.doc(productId)).then((snapshot) => snapshot.data()),
+    transaction.get(users.doc(buyerId)).then((snapshot) => snapshot.data()),
+    transaction
+      .get(entitlements.doc(getEntitlementId(buyerId, productId)))
+      .then((snapshot) => snapshot.data()),
+  ]);
+  if (!buyer || buyer.deletedAt) return { failure: 'account-unavailable' };
+  if (entitlement && (entitlement.activeUntil ?? Infinity) > clock.getCurrentTime()) {
+    return { failure: 'already-owned' };
+  }
+  if (!product?.isVisible) return { failure: 'not-for-sale' };
+  if (product.ownerId === buyerId) return { failure: 'own-product' };
+
+  const [seller, sellerPage] = await Promise.all([
+    transaction.get(users.doc(product.ownerId)).then((snapshot) => snapshot.data()),
+    transaction.get(pages.doc(product.ownerId)).then((snapshot) => snapshot.data()),
+  ]);
+  if (!seller || seller.deletedAt || !sellerPage) return { failure: 'not-for-sale' };
+  if (product.priceKrw !== amountKrw) return { failure: 'price-changed' };
+  return { failure: null, product, buyer, sellerPage };
+}
+
+/** `checkPurchase` without locks, for use before a payment is authorized. */
+export function previewPurchase(context: ServerContext, purchase: Purchase) {
+  return context.firestore.runTransaction(
+    (transaction) => checkPurchase(context, transaction, purchase),
+    { readOnly: true },
+  );
+}

@@ -1,0 +1,51 @@
+import type { Checkout } from './Checkout';
+import { getCheckoutCollection } from './collections';
+import { recordSale } from './recordSale';
+import { releasePurchase, reservePurchase } from './reservations';
+import { abortCheckout } from './transitionCheckout';
+import type { ServerContext } from '../context';
+
+async function applyAuthorization(context: ServerContext, checkout: Checkout): Promise<Checkout> {
+  if (context.clock.getCurrentTime() >= checkout.expiresAt) {
+    return abortCheckout(context, checkout, 'expired');
+  }
+  switch (await context.paymentGateway.getPaymentStatus(checkout.id)) {
+    case 'pending':
+      return checkout;
+    case 'declined':
+    case 'voided':
+      return abortCheckout(context, checkout, 'declined');
+    case 'authorized':
+    case 'captured':
+      return reservePurchase(context, checkout);
+  }
+}
+
+async function captureCheckout(context: ServerContext, checkout: Checkout): Promise<Checkout> {
+  const result = await context.paymentGateway.capturePayment(checkout.id, checkout.amountKrw);
+  return result === 'captured'
+    ? recordSale(context, checkout)
+    : abortCheckout(context, checkout, 'declined');
+}
+
+async function voidCheckout(context: ServerContext, checkout: Checkout): Promise<Checkout> {
+  await context.paymentGateway.voidPayment(checkout.id);
+  return releasePurchase(context, checkout);
+}
+
+/**
+ * Advances a checkout as far as its payment allows. It is safe to repeat, and to run concurrently.
+ * Returns `null` for an unknown `checkoutId`.
+ */
+export async function completeCheckout(
+  context: ServerContext,
+  checkoutId: string,
+): Promise<Checkout | null> {
+  let checkout = (await getCheckoutCollection(context.firestore).doc(checkoutId).get()).data();
+  if (!checkout) return null;
+
+  if (checkout.status === 'pending') checkout = await applyAuthorization(context, checkout);
+  if (checkout.status === 'reserved') checkout = await captureCheckout(context, checkout);
+  if (checkout.status === 'voiding') checkout = await voidCheckout(context, checkout);
+  return checkout;
+}

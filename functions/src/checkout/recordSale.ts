@@ -1,0 +1,79 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { calculateCommission } from '@/domain/commission';
+import { getSettlementPeriod } from '@/domain/dates';
+import { getEntitlementId } from '@/domain/order';
+import { getActiveTier } from '@/domain/plan';
+
+import type { Checkout } from './Checkout';
+import { getReservationReference, getSettlementEntryCollection } from './collections';
+import { transitionCheckout } from './transitionCheckout';
+import type { ServerContext } from '../context';
+import { getCollections } from '../firestore/collections';
+
+/** Writes every record of a captured payment in one transaction. */
+export function recordSale(context: ServerContext, checkout: Checkout): Promise<Checkout> {
+  const { firestore, clock } = context;
+  const { plans, orders, entitlements, notifications, products } = getCollections(firestore);
+  const { id: orderId, buyerId, buyerName, sellerId, sellerName, amountKrw } = checkout;
+  const { productId, productType, productTitle, coverKey } = checkout;
+
+  return transitionCheckout(context, checkout, async (transaction) => {
+    const plan = (await transaction.get(plans.doc(sellerId))).data() ?? null;
+    const createdAt = clock.getCurrentTime();
+    const split = calculateCommission(amountKrw, getActiveTier(plan, createdAt));
+    const item = { productId, productType, productTitle, coverKey, sellerId, buyerId, createdAt };
+
+    transaction.create(orders.doc(orderId), {
+      ...item,
+      ...split,
+      id: orderId,
+      buyerName,
+      status: 'paid',
+      settlementId: null,
+    });
+
+    const entitlementId = getEntitlementId(buyerId, productId);
+    transaction.set(entitlements.doc(entitlementId), {
+      ...item,
+      id: entitlementId,
+      orderId,
+      amountKrw,
+      sellerName,
+      activeUntil: null,
+      progress: {},
+    });
+
+    const entryId = `${orderId}_sale`;
+    transaction.create(getSettlementEntryCollection(firestore).doc(entryId), {
+      id: entryId,
+      kind: 'sale',
+      sellerId,
+      orderId,
+      period: getSettlementPeriod(createdAt),
+      grossKrw: amountKrw,
+      commissionKrw: split.commissionKrw,
+      refundsKrw: 0,
+      netKrw: split.netKrw,
+      createdAt,
+    });
+
+    const notificationId = `${orderId}_order-paid`;
+    transaction.create(notifications.doc(notificationId), {
+      id: notificationId,
+      kind: 'order-paid',
+      recipientId: sellerId,
+      orderId,
+      productTitle,
+      buyerName,
+      amountKrw,
+      isRead: false,
+      createdAt,
+    });
+
+    // Reading the product first would make concurrent sales of it wait for each other's locks.
+    transaction.update(products.doc(productId), { salesCount: FieldValue.increment(1) });
+    transaction.delete(getReservationReference(firestore, checkout));
+    return { status: 'paid', paidAt: createdAt };
+  });
+}
