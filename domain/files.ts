@@ -24,7 +24,7 @@ export const uploadPolicies: Record<UploadPurpose, UploadPolicy> = {
 };
 
 /** `{purpose}/{ownerId}/{uploadId}`, so that a key names its owner. */
-export const storageKeySchema = z.string().regex(/^(image|file)\/[\w-]{1,128}\/[\w-]{1,128}$/);
+export const storageKeySchema = z.string().regex(/^(image|file)(\/[A-Za-z0-9][\w-]{0,127}){2}$/);
 
 export const fileNameSchema = createTextSchema(limits.maxFileNameLength, 'file-name-invalid').regex(
   /^[^\p{Cc}/\\]+$/u,

@@ -26,7 +26,9 @@ export interface ObjectStore {
   ): Promise<string>;
   /** Returns each stored part once, in ascending order. */
   listParts(upload: MultipartUpload): Promise<UploadedPart[]>;
+  /** Afterwards the URLs of the parts no longer change the object. */
   completeMultipartUpload(upload: MultipartUpload, parts: UploadedPart[]): Promise<void>;
+  /** Succeeds if the upload is already completed or aborted, and then changes nothing. */
   abortMultipartUpload(upload: MultipartUpload): Promise<void>;
   /** Returns `null` if the object does not exist. */
   getObjectSize(storageKey: string): Promise<number | null>;
@@ -34,5 +36,6 @@ export interface ObjectStore {
   readObject(storageKey: string, maxBytes?: number): Promise<Uint8Array>;
   /** Returns a URL that serves the object as an attachment and supports range requests. */
   signDownloadUrl(storageKey: string, options: DownloadOptions): Promise<string>;
+  /** Succeeds if the object does not exist. */
   deleteObject(storageKey: string): Promise<void>;
 }

@@ -1,0 +1,23 @@
+import type { ServerContext } from '../context';
+import { createPushMessage } from './createPushMessage';
+import { unregisterPushToken } from './pushTokens';
+import { getCollections } from '../firestore/collections';
+
+/** Rejects on a temporary failure of the gateway, so that the trigger is retried. */
+export async function sendPushNotification(
+  { firestore, pushGateway }: ServerContext,
+  notificationId: string,
+): Promise<void> {
+  const { notifications, users } = getCollections(firestore);
+  const notification = (await notifications.doc(notificationId).get()).data();
+  if (!notification || notification.isRead) return;
+
+  const recipient = (await users.doc(notification.recipientId).get()).data();
+  if (!recipient?.pushToken || !recipient.pushPlatform || recipient.deletedAt) return;
+
+  const device = { token: recipient.pushToken, platform: recipient.pushPlatform };
+  const message = createPushMessage(notification, recipient.language);
+  if ((await pushGateway.sendMessage(device, message)) === 'invalid-token') {
+    await unregisterPushToken({ firestore, userId: recipient.id }, device);
+  }
+}

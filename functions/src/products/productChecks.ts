@@ -1,0 +1,35 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
+import { ActionError } from '@/domain/errors';
+import type { Page } from '@/domain/page';
+import { listMissingFields, type Product } from '@/domain/product';
+
+import type { UserContext } from '../context';
+import { getCollections } from '../firestore/collections';
+
+export function assertProductOwner(product: Product, userId: string): void {
+  if (product.ownerId !== userId) {
+    throw new ActionError('forbidden', `User ${userId} does not own product ${product.id}.`);
+  }
+}
+
+export function assertProductComplete(
+  product: Product,
+): asserts product is Product & { priceKrw: number } {
+  const fields = listMissingFields(product).map(({ field }) => field);
+  if (fields.length > 0) {
+    throw new ActionError(
+      'product-incomplete',
+      `Product ${product.id} lacks ${fields.join(', ')}.`,
+    );
+  }
+}
+
+export async function getCallerPage(
+  { firestore, userId }: UserContext,
+  transaction: Transaction,
+): Promise<Page> {
+  const page = (await transaction.get(getCollections(firestore).pages.doc(userId))).data();
+  if (!page) throw new ActionError('page-required', `User ${userId} has not claimed a handle.`);
+  return page;
+}
