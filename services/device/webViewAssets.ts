@@ -1,0 +1,9 @@
+import pdfViewerAsset from '@/webviews/dist/pdf-viewer.html';
+import richTextEditorAsset from '@/webviews/dist/rich-text-editor.html';
+
+import type { WebViewHostProps } from '../WebViewHost';
+
+export const webViewAssets: Record<WebViewHostProps['document'], number> = {
+  'pdf-viewer': pdfViewerAsset,
+  'rich-text-editor': richTextEditorAsset,
+};

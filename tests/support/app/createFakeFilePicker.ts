@@ -1,0 +1,37 @@
+import type { UploadPurpose } from '@/domain/files';
+import type { FilePicker, LocalFile } from '@/services/FilePicker';
+
+import type { MemoryFileStorage } from './createMemoryFileStorage';
+
+interface QueuedFile {
+  fileName: string;
+  content: Uint8Array;
+  /** The size that the picker reports, for tests of the limits. Defaults to `content.length`. */
+  bytes?: number;
+}
+
+interface FakeFilePicker extends FilePicker {
+  /** Sets the result of one later pick. A pick with nothing queued is a cancelled one. */
+  queueFiles(...files: QueuedFile[]): void;
+}
+
+export function createFakeFilePicker(fileStorage: MemoryFileStorage): FakeFilePicker {
+  const queuedPicks: QueuedFile[][] = [];
+
+  function takeNextPick(purpose: UploadPurpose): LocalFile[] {
+    return (queuedPicks.shift() ?? []).map(({ fileName, content, bytes = content.length }) => ({
+      purpose,
+      fileName,
+      bytes,
+      uri: fileStorage.addFile(fileName, content),
+    }));
+  }
+
+  return {
+    queueFiles(...files) {
+      queuedPicks.push(files);
+    },
+    pickPdfFiles: () => Promise.resolve(takeNextPick('file')),
+    pickImage: () => Promise.resolve(takeNextPick('image')[0] ?? null),
+  };
+}

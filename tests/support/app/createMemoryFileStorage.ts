@@ -1,0 +1,53 @@
+import type { FileStorage } from '@/services/FileStorage';
+
+const URI_PREFIX = 'memory://';
+
+export interface MemoryFileStorage extends FileStorage {
+  /** Stores a file where a picker would, outside every account's directory. Returns its uri. */
+  addFile(name: string, bytes: Uint8Array): string;
+  listPaths(): string[];
+}
+
+export function createMemoryFileStorage(): MemoryFileStorage {
+  const files = new Map<string, Buffer>();
+
+  return {
+    addFile(name, bytes) {
+      const path = `picked/${files.size}/${name}`;
+      files.set(path, Buffer.from(bytes));
+      return URI_PREFIX + path;
+    },
+
+    listPaths: () => [...files.keys()],
+
+    readText: (path) => Promise.resolve(files.get(path)?.toString() ?? null),
+
+    writeText(path, text) {
+      files.set(path, Buffer.from(text));
+      return Promise.resolve();
+    },
+
+    async downloadFile(url, path, { onProgress }) {
+      const response = await fetch(url);
+      if (!response.ok) throw new Error(`GET ${url} returned ${response.status}.`);
+      const content = Buffer.from(await response.arrayBuffer());
+      onProgress({ transferredBytes: content.length, totalBytes: content.length });
+      files.set(path, content);
+    },
+
+    getFileUri: (path) => Promise.resolve(files.has(path) ? URI_PREFIX + path : null),
+
+    readBytes(uri, offset, length) {
+      const content = files.get(uri.slice(URI_PREFIX.length));
+      if (!content) return Promise.reject(new Error(`No file has the uri ${uri}.`));
+      return Promise.resolve(new Uint8Array(content.subarray(offset, offset + length)));
+    },
+
+    removeDirectory(directory) {
+      for (const path of files.keys()) {
+        if (path.startsWith(`${directory}/`)) files.delete(path);
+      }
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { PasswordResponses } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import type { PdfViewerCommand, PdfViewerEvent } from '@/domain/pdfViewerMessages';
+
+import { createAppBridge } from '../shared/appBridge';
+import { AppRangeTransport } from './AppRangeTransport';
+import { createZoomController } from './createZoomController';
+import { decodeBase64 } from './embeddedFiles';
+import { loadPdf } from './loadPdf';
+import { showPages } from './showPages';
+
+const { postEvent, listenForCommands } = createAppBridge<PdfViewerCommand, PdfViewerEvent>();
+
+const scroller = document.body.appendChild(document.createElement('main'));
+const pageList = scroller.appendChild(document.createElement('div'));
+const zoomController = createZoomController(scroller, pageList);
+
+let transport: AppRangeTransport | undefined;
+let submitPassword: ((password: string) => void) | undefined;
+
+function reportFailure(error: unknown): void {
+  postEvent({ type: 'failed', reason: String(error) });
+}
+
+async function openPdf(totalBytes: number, initialPageNumber: number): Promise<void> {
+  transport = new AppRangeTransport(totalBytes, (offset, length) =>
+    postEvent({ type: 'range-requested', offset, length }),
+  );
+  const loadingTask = loadPdf(transport);
+  loadingTask.onPassword = (updatePassword: (password: string) => void, reason: number) => {
+    submitPassword = updatePassword;
+    const isRetry = reason === PasswordResponses.INCORRECT_PASSWORD;
+    postEvent({ type: 'password-requested', isRetry });
+  };
+  const pdf = await loadingTask.promise;
+
+  await showPages({
+    pdf,
+    scroller,
+    pageList,
+    initialPageNumber,
+    onPageChange: (pageNumber) =>
+      postEvent({ type: 'page-changed', pageNumber, pageCount: pdf.numPages }),
+    onError: reportFailure,
+  });
+}
+
+listenForCommands((command) => {
+  switch (command.type) {
+    case 'open':
+      openPdf(command.totalBytes, command.pageNumber).catch(reportFailure);
+      break;
+    case 'provide-range':
+      transport?.provideRange(decodeBase64(command.base64));
+      break;
+    case 'submit-password':
+      submitPassword?.(command.password);
+      break;
+    case 'zoom':
+      zoomController.stepZoom(command.direction);
+      break;
+  }
+});

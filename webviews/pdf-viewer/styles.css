@@ -1,0 +1,32 @@
+main {
+  position: fixed;
+  inset: 0;
+  overflow: auto;
+  overscroll-behavior: contain;
+  touch-action: pan-x pan-y;
+  -webkit-user-select: none;
+  user-select: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+/* The bottom padding lets the last page scroll clear of the app's page indicator. */
+main > div {
+  padding-bottom: 104px;
+  display: flow-root;
+}
+
+/* Margins are percentages, so that every position scales with the zoom. */
+section {
+  position: relative;
+  margin: 3%;
+  aspect-ratio: var(--page-aspect-ratio);
+  background: Canvas;
+  border-radius: 4px;
+  overflow: hidden;
+}
+
+canvas {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
