@@ -1,6 +1,5 @@
-import * as z from 'zod';
-
 import type { PaymentGateway, PaymentStatus } from '@/functions/src/adapters/PaymentGateway';
+import * as z from 'zod';
 
 import { paymentStateSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
 

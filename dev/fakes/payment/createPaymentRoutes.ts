@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { Hono } from 'hono';
 import * as z from 'zod';
 
@@ -21,7 +19,7 @@ async function sendWebhook(webhookUrl: string, checkoutId: string): Promise<void
 
 /** The fake gateway's API and hosted page. */
 export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }) {
-  const store = createPaymentStore(join(dataDirectory, 'payments'));
+  const store = createPaymentStore(dataDirectory);
 
   function applyDecision(checkoutId: string, decision: unknown): boolean {
     const payment = store.readPayment(checkoutId);

@@ -1,9 +1,8 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type * as z from 'zod';
-
 import { documentIdSchema } from '@/domain/documents';
+import type * as z from 'zod';
 
 import { paymentRequestSchema, paymentStateSchema } from './protocol';
 

@@ -1,8 +1,7 @@
 import { createHmac } from 'node:crypto';
 
-import * as z from 'zod';
-
 import { languageSchema } from '@/domain/language';
+import * as z from 'zod';
 
 export const SIGNATURE_HEADER = 'x-payment-signature';
 const WEBHOOK_SECRET = 'fake-payment-webhook-secret';

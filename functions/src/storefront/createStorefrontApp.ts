@@ -1,7 +1,64 @@
+import { languageSchema } from '@/domain/language';
+import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
+import { compress } from 'hono/compress';
+import { etag } from 'hono/etag';
+import { HTTPException } from 'hono/http-exception';
+import { jsxRenderer } from 'hono/jsx-renderer';
+import { languageDetector } from 'hono/language';
 
+import { accountRoutes } from './accounts/accountRoutes';
+import { catalogRoutes } from './catalog/catalogRoutes';
+import { createCatalog } from './catalog/createCatalog';
+import { createMediaRoutes } from './createMediaRoutes';
+import { createSecurityHeaders } from './createSecurityHeaders';
+import { renderNotice } from './notices/renderNotice';
+import { platformRoutes } from './platform/platformRoutes';
+import { checkoutRoutes } from './purchases/checkoutRoutes';
+import { paymentRoutes } from './purchases/paymentRoutes';
+import { receiptRoutes } from './purchases/receiptRoutes';
+import type { StorefrontEnv } from './StorefrontEnv';
 import type { ServerContext } from '../context';
 
+/** Paths are relative to `baseUrl`: whatever serves the app removes the path prefix. */
 export function createStorefrontApp(context: ServerContext) {
-  return new Hono().get('/', (c) => c.text(context.storefront.operatorName));
+  const catalog = createCatalog(context);
+  const app = new Hono<StorefrontEnv>({ strict: false });
+
+  // Images come first, because the headers of the HTML pages forbid use by another origin.
+  app.route('/-/media', createMediaRoutes(context));
+
+  app.use(compress(), etag(), createSecurityHeaders(context), jsxRenderer());
+  app.use(
+    languageDetector({
+      supportedLanguages: languageSchema.options,
+      fallbackLanguage: 'en',
+      order: ['header'],
+      caches: false,
+    }),
+  );
+  app.use((c, next) => {
+    c.set('server', context);
+    c.set('catalog', catalog);
+    c.header('Cache-Control', 'no-store');
+    c.header('Vary', 'Accept-Language');
+    return next();
+  });
+
+  app.route('/', platformRoutes);
+  app.route('/-', accountRoutes);
+  app.route('/-/checkout', checkoutRoutes);
+  app.route('/-/receipts', receiptRoutes);
+  app.route('/-/payments', paymentRoutes);
+  app.route('/', catalogRoutes);
+
+  app.notFound((c) => renderNotice(c, 'not-found'));
+  app.onError((error, c) => {
+    if (error instanceof HTTPException) return renderNotice(c, 'request-refused');
+    logError(`${c.req.method} ${c.req.path} failed.`, error);
+    const { pathname, search } = new URL(c.req.url);
+    const retryUrl = `${context.storefront.baseUrl}${pathname}${search}`;
+    return renderNotice(c, 'server-error', { retryUrl });
+  });
+  return app;
 }

@@ -2,9 +2,10 @@
 export function createStorefrontUrls(baseUrl: string) {
   return {
     homeUrl: `${baseUrl}/`,
-    iconUrl: `${baseUrl}/-/icon.svg`,
     paymentWebhookUrl: `${baseUrl}/-/payments/webhook`,
     getPaymentReturnUrl: (checkoutId: string) => `${baseUrl}/-/payments/return/${checkoutId}`,
+    getCheckoutUrl: (productId: string) => `${baseUrl}${getCheckoutPath(productId)}`,
+    getReceiptUrl: (checkoutId: string) => `${baseUrl}${getReceiptPath(checkoutId)}`,
     getAccountUrl: (action: 'sign-in' | 'sign-up' | 'sign-out', returnPath: string) =>
       `${baseUrl}/-/${action}?next=${encodeURIComponent(returnPath)}`,
   };

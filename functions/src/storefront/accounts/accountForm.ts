@@ -1,0 +1,40 @@
+import { type ErrorCode, getErrorCode } from '@/domain/errors';
+import { getValidationCode, type ValidationCode } from '@/domain/validation';
+import { error as logError } from 'firebase-functions/logger';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import * as z from 'zod';
+
+/** The raw values of both forms. A missing field reads as empty. */
+export const formValuesSchema = z.object({
+  displayName: z.string().catch(''),
+  email: z.string().catch(''),
+  password: z.string().catch(''),
+  hasAcceptedTerms: z.stringbool().catch(false),
+});
+export type FormValues = z.infer<typeof formValuesSchema>;
+
+export type FormErrorCode = ValidationCode | ErrorCode;
+export type FormErrors = Partial<Record<keyof FormValues | 'form', FormErrorCode>>;
+
+export interface FormFailure {
+  status: ContentfulStatusCode;
+  errors: FormErrors;
+}
+
+export function getValidationFailure({ issues }: z.ZodError): FormFailure {
+  const errors: FormErrors = {};
+  for (const field of formValuesSchema.keyof().options) {
+    errors[field] = getValidationCode(issues.filter(({ path }) => path[0] === field));
+  }
+  return { status: 422, errors };
+}
+
+export function getSubmissionFailure(error: unknown): FormFailure {
+  const code = getErrorCode(error);
+  if (code === 'wrong-credentials') return { status: 422, errors: { password: code } };
+  if (code === 'email-in-use') return { status: 422, errors: { email: code } };
+  if (code === 'rate-limited') return { status: 429, errors: { form: code } };
+  if (code === 'account-disabled') return { status: 403, errors: { form: code } };
+  logError('Web authentication failed.', error);
+  return { status: 503, errors: { form: 'unreachable' } };
+}

@@ -1,0 +1,64 @@
+/** @jsxImportSource hono/jsx */
+import { signInSchema, signUpSchema } from '@/domain/account';
+import { Hono } from 'hono';
+import type * as z from 'zod';
+
+import {
+  type FormFailure,
+  formValuesSchema,
+  type FormValues,
+  getSubmissionFailure,
+  getValidationFailure,
+} from './accountForm';
+import { type AccountAction, AccountPage } from './AccountPage';
+import { signInAccount, signUpAccount } from './authentication';
+import { findReturnListing, getReturnPath } from './returnPaths';
+import { endSession, redirectToSignIn } from './sessions';
+import { protectForm } from '../middleware';
+import type { RequestContext, StorefrontEnv } from '../StorefrontEnv';
+
+async function renderForm(
+  c: RequestContext,
+  action: AccountAction,
+  values: FormValues = formValuesSchema.parse({}),
+  { status, errors }: FormFailure = { status: 200, errors: {} },
+) {
+  const listing = await findReturnListing(c);
+  c.status(status);
+  return c.render(
+    <AccountPage
+      action={action}
+      returnPath={getReturnPath(c)}
+      listing={listing}
+      values={values}
+      errors={errors}
+    />,
+  );
+}
+
+async function submitForm<Input>(
+  c: RequestContext,
+  action: AccountAction,
+  schema: z.ZodType<Input>,
+  authenticate: (c: RequestContext, input: Input) => Promise<void>,
+) {
+  const values = formValuesSchema.parse(await c.req.parseBody());
+  const result = schema.safeParse(values);
+  if (!result.success) return renderForm(c, action, values, getValidationFailure(result.error));
+  try {
+    await authenticate(c, result.data);
+  } catch (error) {
+    return renderForm(c, action, values, getSubmissionFailure(error));
+  }
+  return c.redirect(`${c.var.server.storefront.baseUrl}${getReturnPath(c)}`, 303);
+}
+
+export const accountRoutes = new Hono<StorefrontEnv>()
+  .get('/sign-in', (c) => renderForm(c, 'sign-in'))
+  .post('/sign-in', protectForm, (c) => submitForm(c, 'sign-in', signInSchema, signInAccount))
+  .get('/sign-up', (c) => renderForm(c, 'sign-up'))
+  .post('/sign-up', protectForm, (c) => submitForm(c, 'sign-up', signUpSchema, signUpAccount))
+  .post('/sign-out', protectForm, (c) => {
+    endSession(c);
+    return redirectToSignIn(c, getReturnPath(c));
+  });

@@ -1,0 +1,51 @@
+import type { signInSchema, signUpSchema } from '@/domain/account';
+import { ActionError } from '@/domain/errors';
+import { limits } from '@/domain/limits';
+import { FirebaseAuthError } from 'firebase-admin/auth';
+import type * as z from 'zod';
+
+import { startSession } from './sessions';
+import { verifyPassword } from './verifyPassword';
+import { createUserProfile } from '../../accounts/createUserProfile';
+import { consumeRateLimit } from '../consumeRateLimit';
+import { getLanguage, type RequestContext } from '../StorefrontEnv';
+
+/** Counts from the end of the header, because the client controls the entries at its start. */
+function getClientAddress(c: RequestContext): string {
+  const addresses = c.req.header('X-Forwarded-For')?.split(',') ?? [];
+  return addresses.at(-1 - c.var.server.storefront.trustedProxyCount)?.trim() ?? 'unknown';
+}
+
+async function countAttempt(c: RequestContext, key: string): Promise<void> {
+  const maxPerMinute = limits.maxWebSignInsPerMinute;
+  if (!(await consumeRateLimit(c.var.server, key, maxPerMinute))) {
+    throw new ActionError('rate-limited', `More than ${maxPerMinute} attempts in one minute.`);
+  }
+}
+
+export async function signInAccount(c: RequestContext, input: z.infer<typeof signInSchema>) {
+  const { server } = c.var;
+  await countAttempt(c, `sign-in:${input.email}`);
+  const { idToken, userId } = await verifyPassword(server.storefront, input);
+  // Also repairs an account whose sign-up was interrupted before its profile was written.
+  await createUserProfile(
+    { ...server, userId, isStaff: false },
+    { displayName: null, language: getLanguage(c) },
+  );
+  await startSession(c, idToken);
+}
+
+export async function signUpAccount(c: RequestContext, input: z.infer<typeof signUpSchema>) {
+  const { displayName, email, password } = input;
+  await countAttempt(c, `sign-up:${getClientAddress(c)}`);
+  try {
+    // The REST API limits sign-ups per IP address, and all of these come from this server's.
+    await c.var.server.auth.createUser({ displayName, email, password });
+  } catch (cause) {
+    if (cause instanceof FirebaseAuthError && cause.code === 'auth/email-already-exists') {
+      throw new ActionError('email-in-use', 'An account with this email exists.', { cause });
+    }
+    throw cause;
+  }
+  await signInAccount(c, { email, password });
+}

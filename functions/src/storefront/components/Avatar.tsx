@@ -1,0 +1,18 @@
+/** @jsxImportSource hono/jsx */
+import { getInitial, getPageTitle, type PublishedPage } from '@/domain/page';
+import { getImageUrl } from '@/domain/storefrontUrls';
+
+import { useStorefront } from '../StorefrontEnv';
+
+export function Avatar({ page, size }: { page: PublishedPage; size: 'small' | 'large' }) {
+  const { baseUrl } = useStorefront();
+  if (page.avatarKey === null) {
+    return (
+      <span class={`avatar ${size} placeholder`} aria-hidden="true">
+        {getInitial(getPageTitle(page))}
+      </span>
+    );
+  }
+  const imageUrl = getImageUrl(baseUrl, page.avatarKey, size === 'large' ? 288 : 96);
+  return <img class={`avatar ${size}`} src={imageUrl} alt="" />;
+}

@@ -1,0 +1,23 @@
+/** @jsxImportSource hono/jsx */
+import { getPageTitle, type PublishedPage } from '@/domain/page';
+import { getPageUrl } from '@/domain/storefrontUrls';
+
+import { Avatar } from './Avatar';
+import { logoUrl } from './logoUrl';
+import { useStorefront } from '../StorefrontEnv';
+
+/** Says whose page this is, and links to it: the seller's, or otherwise the platform's. */
+export function IdentityLink({ sellerPage }: { sellerPage?: PublishedPage }) {
+  const { baseUrl, urls } = useStorefront();
+  return sellerPage ? (
+    <a class="identity row" href={getPageUrl(baseUrl, sellerPage.handle)}>
+      <Avatar page={sellerPage} size="small" />
+      {getPageTitle(sellerPage)}
+    </a>
+  ) : (
+    <a class="identity row" href={urls.homeUrl}>
+      <img src={logoUrl} width={36} height={36} alt="" />
+      Madang
+    </a>
+  );
+}

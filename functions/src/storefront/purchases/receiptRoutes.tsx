@@ -1,0 +1,40 @@
+/** @jsxImportSource hono/jsx */
+import { documentIdSchema } from '@/domain/documents';
+import { Hono } from 'hono';
+
+import { ReceiptPage } from './ReceiptPage';
+import { getCheckoutCollection } from '../../checkout/collections';
+import { readSession, redirectToSignIn } from '../accounts/sessions';
+import { createStorefrontUrls, getReceiptPath } from '../createStorefrontUrls';
+import { renderNotice } from '../notices/renderNotice';
+import type { StorefrontEnv } from '../StorefrontEnv';
+
+/** Shows a checkout to its buyer: the receipt, the cause of its failure, or that it is open. */
+export const receiptRoutes = new Hono<StorefrontEnv>().get('/:checkoutId', async (c) => {
+  const { server, catalog } = c.var;
+  const checkoutId = documentIdSchema.safeParse(c.req.param('checkoutId')).data;
+  if (checkoutId === undefined) return c.notFound();
+  const session = await readSession(c);
+  if (!session) return redirectToSignIn(c, getReceiptPath(checkoutId));
+  const checkout = (await getCheckoutCollection(server.firestore).doc(checkoutId).get()).data();
+  if (checkout?.buyerId !== session.userId) return c.notFound();
+
+  const sellerPage = await catalog.findSellerPage(checkout.sellerId);
+  const urls = createStorefrontUrls(server.storefront.baseUrl);
+  if (checkout.paidAt) {
+    return c.render(
+      <ReceiptPage
+        checkout={checkout}
+        paidAt={checkout.paidAt}
+        email={session.email}
+        sellerPage={sellerPage}
+      />,
+    );
+  }
+  if (checkout.failure) {
+    const retryUrl = urls.getCheckoutUrl(checkout.productId);
+    return renderNotice(c, checkout.failure, { sellerPage, retryUrl });
+  }
+  const retryUrl = urls.getPaymentReturnUrl(checkoutId);
+  return renderNotice(c, 'processing', { sellerPage, retryUrl });
+});

@@ -1,0 +1,61 @@
+import { catalogStyles } from './catalogStyles';
+import { formStyles } from './formStyles';
+import { themeStyles } from './themeStyles';
+
+const baseStyles = `
+*{box-sizing:border-box;margin:0}
+html{background:var(--bottom);-webkit-text-size-adjust:100%;scroll-padding-bottom:6rem}
+body{min-height:100vh;min-height:100dvh;display:flex;flex-direction:column;align-items:center;
+background:linear-gradient(var(--top),var(--bottom) 40rem);color:var(--text);
+font:1rem/1.5 -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,"Apple SD Gothic Neo","Malgun Gothic","Noto Sans CJK KR",sans-serif;
+word-break:keep-all;overflow-wrap:anywhere}
+a{color:inherit}
+ul,ol{padding:0;list-style:none}
+img,svg{display:block;flex:none;object-fit:cover}
+h1{font-size:1.5rem;line-height:1.3;letter-spacing:-.02em}
+h2{font-size:1rem}
+:focus-visible{outline:2px solid var(--accent);outline-offset:2px}
+.sheet{flex:1;width:100%;max-width:600px;display:flex;flex-direction:column}
+main{flex:1;display:flex;flex-direction:column}
+.stack{display:flex;flex-direction:column;gap:20px;padding:20px}
+.group{display:grid;gap:8px}
+.list{display:grid;gap:12px}
+.row{display:flex;align-items:center;gap:12px}
+.grow{flex:1;min-width:0}
+.centered{display:grid;justify-items:center;gap:8px;text-align:center}
+.muted{color:var(--muted)}
+.detail{font-size:.8125rem;color:var(--muted)}
+.strong{font-weight:600;line-height:1.35}
+.price{font-weight:700;color:var(--accent);font-variant-numeric:tabular-nums}
+.card{padding:16px;border:1px solid var(--border);border-radius:20px;background:var(--card)}
+.tile,.placeholder{flex:none;display:grid;place-items:center}
+.tile{width:42px;height:42px;border-radius:12px;background:var(--tint);color:var(--accent)}
+.button{min-height:54px;padding:10px 24px;display:flex;align-items:center;justify-content:center;
+border:1px solid var(--accent);border-radius:15px;background:var(--accent);color:var(--on-accent);
+font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
+.button.secondary{border-color:var(--border);background:var(--card);color:var(--text)}
+.text-button{min-height:44px;padding:0;display:inline-flex;align-items:center;border:0;background:none;
+color:var(--accent);font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
+.button:active,.block:active{transform:scale(.985)}
+.text-button:active,.identity:active{opacity:.7}
+.identity{min-height:44px;align-self:flex-start;font-weight:600;text-decoration:none}
+.emblem{width:120px;height:120px;margin-bottom:12px;display:grid;place-items:center;
+border:16px solid var(--card);border-radius:50%;background:var(--tint);color:var(--accent)}
+.notice{flex:1;justify-content:center;width:100%;max-width:440px;margin:auto}
+.hero{padding:32px 0 12px}
+.hero h1{font-size:2.125rem;line-height:1.2;white-space:pre-line}
+footer{padding:16px 20px 12px;font-size:.75rem;color:var(--muted);text-align:center}
+footer a{display:inline-block;padding:13px 8px}
+@media (hover:hover){.button:hover{filter:brightness(.96)}.block:hover{border-color:var(--accent)}}
+@media (prefers-reduced-motion:no-preference){.button,.block{transition:transform .12s,border-color .12s}}
+@media (min-width:720px){
+body{padding:48px 0;background:radial-gradient(60rem 32rem at 50% 0,var(--tint),transparent) var(--bottom)}
+.sheet{flex:none;min-height:640px;overflow:clip;border:1px solid var(--border);border-radius:28px;
+background:linear-gradient(var(--top),var(--bottom) 40rem);box-shadow:0 24px 64px -24px rgb(0 0 0/.22)}
+.stack{padding:28px 40px}
+.stack.buy-bar{padding:16px 40px}}`;
+
+/** Inlined in each page. The Content-Security-Policy allows it by its hash. */
+export const stylesheet = [themeStyles, baseStyles, catalogStyles, formStyles]
+  .join('')
+  .replaceAll('\n', '');

@@ -1,0 +1,30 @@
+import { type PageTheme, pageThemes, placeholderGradient } from '@/domain/pageThemes';
+
+/** The app's own colours, for the pages that belong to no creator. */
+const platformTheme: PageTheme = {
+  colorScheme: 'light',
+  background: ['#F7F8FA', '#F7F8FA'],
+  card: '#FFFFFF',
+  border: '#E8EAED',
+  text: '#111827',
+  secondaryText: '#5B6472',
+  accent: '#047857',
+  onAccent: '#FFFFFF',
+  accentTint: '#D1FAE5',
+};
+
+export const storefrontThemes = { ...pageThemes, platform: platformTheme };
+
+const dangerColors = { light: '#B91C1C', dark: '#FCA5A5' };
+
+function createThemeRule([name, theme]: [string, PageTheme]): string {
+  return `[data-theme=${name}]{
+color-scheme:${theme.colorScheme};--top:${theme.background[0]};--bottom:${theme.background[1]};
+--card:${theme.card};--border:${theme.border};--text:${theme.text};--muted:${theme.secondaryText};
+--accent:${theme.accent};--on-accent:${theme.onAccent};--tint:${theme.accentTint};
+--danger:${dangerColors[theme.colorScheme]}}`;
+}
+
+export const themeStyles = `
+${Object.entries(storefrontThemes).map(createThemeRule).join('')}
+.placeholder{background:linear-gradient(135deg,${placeholderGradient.colors.join()});color:${placeholderGradient.content}}`;

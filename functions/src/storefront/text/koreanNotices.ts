@@ -1,0 +1,57 @@
+import type { NoticeName } from '../notices/notices';
+
+export const koreanNotices: Record<NoticeName, { title: string; body: string }> = {
+  'not-found': {
+    title: '페이지를 찾을 수 없어요',
+    body: '주소가 정확한지 확인해 주세요. 삭제된 페이지일 수도 있어요.',
+  },
+  'request-refused': {
+    title: '요청을 처리할 수 없어요',
+    body: '이전 페이지로 돌아가 새로고침한 뒤 다시 보내 주세요.',
+  },
+  'server-error': {
+    title: '문제가 생겼어요',
+    body: '일시적인 오류예요. 잠시 후 다시 시도해 주세요.',
+  },
+  'too-many-attempts': { title: '시도가 너무 많아요', body: '1분 뒤에 다시 시도해 주세요.' },
+  'payment-unavailable': {
+    title: '지금은 결제할 수 없어요',
+    body: '결제된 금액은 없어요. 나중에 다시 시도해 주세요.',
+  },
+  processing: {
+    title: '결제 결과를 기다리고 있어요',
+    body: '결제가 확인되면 보관함에 상품이 담겨요. 확인되지 않으면 금액이 청구되지 않아요.',
+  },
+  'not-for-sale': {
+    title: '판매하지 않는 상품이에요',
+    body: '지금은 구매할 수 없어요. 이전에 구매했다면 보관함에서 계속 볼 수 있어요.',
+  },
+  'own-product': {
+    title: '내가 판매하는 상품이에요',
+    body: '방문자는 여기서 구매할 수 있지만, 본인 상품은 구매할 수 없어요.',
+  },
+  'already-owned': {
+    title: '이미 구매한 상품이에요',
+    body: 'Madang 앱의 보관함에 있어요. 중복으로 결제되지 않았어요.',
+  },
+  'price-changed': {
+    title: '가격이 바뀌었어요',
+    body: '결제하는 사이에 가격이 변경됐어요. 결제된 금액은 없어요.',
+  },
+  'account-unavailable': {
+    title: '구매할 수 없는 계정이에요',
+    body: '삭제됐거나 가입이 끝나지 않은 계정이에요. 결제된 금액은 없어요.',
+  },
+  'duplicate-payment': {
+    title: '이미 결제 중인 상품이에요',
+    body: '먼저 진행한 결제가 있어 이번 결제는 취소했어요.',
+  },
+  declined: {
+    title: '결제가 승인되지 않았어요',
+    body: '결제된 금액은 없어요. 다시 시도하거나 다른 결제 수단을 이용해 주세요.',
+  },
+  expired: {
+    title: '결제 시간이 지났어요',
+    body: '시간 안에 결제가 끝나지 않았어요. 결제된 금액은 없어요.',
+  },
+};
