@@ -4,8 +4,9 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
-const repositoryRoot = path.resolve(__dirname, '..');
-const sourceDirectory = path.join(repositoryRoot, 'webviews');
+import { ROOT_DIRECTORY } from './paths';
+
+const sourceDirectory = path.join(ROOT_DIRECTORY, 'webviews');
 const outputDirectory = path.join(sourceDirectory, 'dist');
 const pdfjsDirectory = path.dirname(require.resolve('pdfjs-dist/package.json'));
 

@@ -1,9 +1,8 @@
-import { PasswordResponses } from 'pdfjs-dist/legacy/build/pdf.mjs';
-
 import type { PdfViewerCommand, PdfViewerEvent } from '@/domain/pdfViewerMessages';
 
 import { createAppBridge } from '../shared/appBridge';
 import { AppRangeTransport } from './AppRangeTransport';
+import { createPasswordPrompt } from './createPasswordPrompt';
 import { createZoomController } from './createZoomController';
 import { decodeBase64 } from './embeddedFiles';
 import { loadPdf } from './loadPdf';
@@ -14,9 +13,11 @@ const { postEvent, listenForCommands } = createAppBridge<PdfViewerCommand, PdfVi
 const scroller = document.body.appendChild(document.createElement('main'));
 const pageList = scroller.appendChild(document.createElement('div'));
 const zoomController = createZoomController(scroller, pageList);
+const passwordPrompt = createPasswordPrompt((isRetry) =>
+  postEvent({ type: 'password-requested', isRetry }),
+);
 
 let transport: AppRangeTransport | undefined;
-let submitPassword: ((password: string) => void) | undefined;
 
 function reportFailure(error: unknown): void {
   postEvent({ type: 'failed', reason: String(error) });
@@ -27,11 +28,7 @@ async function openPdf(totalBytes: number, initialPageNumber: number): Promise<v
     postEvent({ type: 'range-requested', offset, length }),
   );
   const loadingTask = loadPdf(transport);
-  loadingTask.onPassword = (updatePassword: (password: string) => void, reason: number) => {
-    submitPassword = updatePassword;
-    const isRetry = reason === PasswordResponses.INCORRECT_PASSWORD;
-    postEvent({ type: 'password-requested', isRetry });
-  };
+  loadingTask.onPassword = passwordPrompt.onPassword;
   const pdf = await loadingTask.promise;
 
   await showPages({
@@ -54,7 +51,7 @@ listenForCommands((command) => {
       transport?.provideRange(decodeBase64(command.base64));
       break;
     case 'submit-password':
-      submitPassword?.(command.password);
+      passwordPrompt.submitPassword(command.password);
       break;
     case 'zoom':
       zoomController.stepZoom(command.direction);
