@@ -1,12 +1,15 @@
 import { chromium, type Browser } from 'playwright-core';
 
 import { findExecutable } from './findExecutable';
+import { LauncherError } from './launcher/LauncherError';
 
 export function getChromiumPath(): string {
   const chromiumPath =
     process.env.CHROMIUM_PATH ?? findExecutable('chromium', 'chromium-browser', 'google-chrome');
   if (chromiumPath === null) {
-    throw new Error('Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.');
+    throw new LauncherError(
+      'Chromium is not on PATH: install it, or set CHROMIUM_PATH to its executable.',
+    );
   }
   return chromiumPath;
 }
@@ -14,6 +17,8 @@ export function getChromiumPath(): string {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: getChromiumPath(),
+    // Playwright's handler exits the process before the launcher has stopped its services.
+    handleSIGINT: false,
     args: [
       '--disable-background-networking',
       '--disable-component-update',

@@ -3,7 +3,9 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-const ASSETS_DIRECTORY = path.join(__dirname, '../assets');
+import { ROOT_DIRECTORY } from './paths';
+
+const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, 'assets');
 const CANVAS_SIZE = 1024;
 
 interface Icon {

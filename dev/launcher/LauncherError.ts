@@ -1,0 +1,2 @@
+/** A failure that the developer can act on. Only its message is printed. */
+export class LauncherError extends Error {}

@@ -1,0 +1,18 @@
+import { spawnSync } from 'node:child_process';
+
+import { findExecutable } from '../findExecutable';
+import { LauncherError } from './LauncherError';
+
+export function assertPrerequisites(): void {
+  if (findExecutable('firebase') === null) {
+    throw new LauncherError(
+      'The Firebase CLI is not on PATH: install it with "npm install --global firebase-tools".',
+    );
+  }
+  // macOS has a `java` executable even when no JDK is installed, so it must be run.
+  if (spawnSync('java', ['-version']).status !== 0) {
+    throw new LauncherError(
+      'Java is not on PATH: install a JDK, which the Firestore emulator needs.',
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '@/functions/src/context';
+import { getCollections } from '@/functions/src/firestore/collections';
+
+import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
+import { emulatorEnvironment } from '../emulatorEnvironment';
+import { purchaseProduct } from '../fakes/payment/purchaseProduct';
+import { createDevAdapters } from '../functions/createDevAdapters';
+import { accounts, otherBuyers, SEED_PASSWORD, type SeedUser } from './accounts';
+import { creators } from './creators';
+import { purchases } from './purchases';
+import { backdateContext, runActionAs } from './seedContext';
+import { publishPage, seedPage } from './seedPage';
+
+const ACCOUNT_AGE_DAYS = 60;
+const UNREAD_NOTIFICATION_AGE_DAYS = 2;
+
+async function seedUser(context: ServerContext, user: SeedUser): Promise<void> {
+  const { userId, email, displayName, language } = user;
+  await context.auth.createUser({ uid: userId, email, displayName, password: SEED_PASSWORD });
+  if (user.isStaff) await context.auth.setCustomUserClaims(userId, { staff: true });
+  await runActionAs(context, user, 'createUserProfile', { displayName, language });
+}
+
+async function markOldNotificationsRead(context: ServerContext): Promise<void> {
+  const cutoff = backdateContext(context, UNREAD_NOTIFICATION_AGE_DAYS).clock.getCurrentTime();
+  const { docs } = await getCollections(context.firestore).notifications.get();
+  const oldNotifications = docs.filter((notification) => notification.data().createdAt < cutoff);
+  await Promise.all(oldNotifications.map(({ ref }) => ref.update({ isRead: true })));
+}
+
+async function seedEmulators(): Promise<void> {
+  Object.assign(process.env, emulatorEnvironment);
+  const app = initializeApp({ projectId: PROJECT_ID });
+  const context = {
+    firestore: getFirestore(),
+    auth: getAuth(),
+    ...createDevAdapters(LOOPBACK_HOST),
+  };
+
+  const signUpContext = backdateContext(context, ACCOUNT_AGE_DAYS);
+  const users = Object.values({ ...accounts, ...otherBuyers });
+  await Promise.all(users.map((user) => seedUser(signUpContext, user)));
+  await Promise.all(creators.map((creator) => seedPage(signUpContext, creator)));
+  for (const [daysAgo, { userId: buyerId }, { productId }] of purchases) {
+    await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId });
+  }
+  await markOldNotificationsRead(context);
+  await Promise.all(creators.map((creator) => publishPage(context, creator)));
+  await deleteApp(app);
+}
+
+void seedEmulators();

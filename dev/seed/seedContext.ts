@@ -1,0 +1,22 @@
+import type { ActionInput, ActionName, ActionOutput } from '@/domain/actions';
+import { runAction } from '@/functions/src/actions/runAction';
+import type { ServerContext } from '@/functions/src/context';
+
+import type { SeedUser } from './accounts';
+
+const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1_000;
+
+/** Returns `context` with a clock that runs `daysAgo` days behind the system clock. */
+export function backdateContext(context: ServerContext, daysAgo: number): ServerContext {
+  const getCurrentTime = () => new Date(Date.now() - daysAgo * MILLISECONDS_PER_DAY);
+  return { ...context, clock: { getCurrentTime } };
+}
+
+export function runActionAs<Name extends ActionName>(
+  context: ServerContext,
+  user: SeedUser,
+  action: Name,
+  input: ActionInput<Name>,
+): Promise<ActionOutput<Name>> {
+  return runAction(context, user, { action, input });
+}
