@@ -1,0 +1,147 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. The functions use the Admin SDK, which bypasses rules.
+// The length limits repeat domain/limits.ts.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isSignedIn() {
+      return request.auth != null;
+    }
+
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function isActiveUser(userId) {
+      return isUser(userId)
+        && get(/databases/$(database)/documents/users/$(userId)).data.deletedAt == null;
+    }
+
+    function isStaff() {
+      return isSignedIn() && request.auth.token.get('staff', false) == true;
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, maxLength) {
+      return value is string && value.size() <= maxLength;
+    }
+
+    function isDocumentId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,255}');
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+      allow update: if isActiveUser(userId)
+        && changesOnly(['displayName', 'language'])
+        && isText(request.resource.data.displayName, 100)
+        && request.resource.data.displayName.trim() != ''
+        && request.resource.data.language in ['en', 'ko'];
+    }
+
+    match /handles/{handle} {
+      allow get: if isSignedIn();
+    }
+
+    match /plans/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /pages/{pageId} {
+      function isOwnImageKey(storageKey) {
+        return storageKey is string
+          && storageKey.matches('image/' + pageId + '/[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+      }
+
+      function isValidProfile(page) {
+        return isText(page.title, 100)
+          && isText(page.bio, 500)
+          && (page.avatarKey == null || isOwnImageKey(page.avatarKey))
+          && page.theme in ['paper', 'midnight'];
+      }
+
+      allow get: if isUser(pageId);
+      allow update: if isActiveUser(pageId)
+        && changesOnly(['title', 'bio', 'avatarKey', 'theme', 'updatedAt'])
+        && request.resource.data.updatedAt == request.time
+        && isValidProfile(request.resource.data);
+
+      match /blocks/{blockId} {
+        // The change of updatedAt triggers the function that republishes the page.
+        function updatesPage() {
+          return getAfter(/databases/$(database)/documents/pages/$(pageId)).data.updatedAt
+            == request.time;
+        }
+
+        function hasOnlyBlockFields(block, kindFields) {
+          return block.keys().hasOnly(
+            ['id', 'pageId', 'kind', 'position', 'visible'].concat(kindFields));
+        }
+
+        function isLinkBlock(block) {
+          return block.kind == 'link'
+            && hasOnlyBlockFields(block, ['label', 'url'])
+            && isText(block.label, 100)
+            && isText(block.url, 2048);
+        }
+
+        function isProductBlock(block) {
+          return block.kind == 'product'
+            && hasOnlyBlockFields(block, ['productId'])
+            && isDocumentId(block.productId);
+        }
+
+        // A position must stay within the integers that JavaScript represents exactly.
+        function isValidBlock(block) {
+          return isDocumentId(blockId)
+            && block.id == blockId
+            && block.pageId == pageId
+            && block.position is int
+            && block.position >= -1000000000
+            && block.position <= 1000000000
+            && block.visible is bool
+            && (isLinkBlock(block) || isProductBlock(block));
+        }
+
+        allow list: if isUser(pageId);
+        allow create, update: if isActiveUser(pageId)
+          && updatesPage()
+          && isValidBlock(request.resource.data);
+        allow delete: if isActiveUser(pageId) && updatesPage();
+      }
+    }
+
+    match /products/{productId} {
+      allow get: if isStaff() || isUser(resource.data.ownerId);
+      allow list: if (isStaff() && resource.data.status == 'in_review')
+        || isUser(resource.data.ownerId);
+    }
+
+    match /publishedProducts/{productId} {
+      function isEntitled() {
+        return isSignedIn() && exists(
+          /databases/$(database)/documents/entitlements/$(request.auth.uid + '_' + productId));
+      }
+
+      allow get: if isStaff() || isUser(resource.data.ownerId) || isEntitled();
+    }
+
+    match /orders/{orderId} {
+      allow read: if isUser(resource.data.sellerId);
+    }
+
+    match /entitlements/{entitlementId} {
+      allow read: if isUser(resource.data.buyerId);
+    }
+
+    match /notifications/{notificationId} {
+      allow list: if isUser(resource.data.recipientId);
+      allow update: if isActiveUser(resource.data.recipientId)
+        && changesOnly(['isRead'])
+        && request.resource.data.isRead is bool;
+    }
+  }
+}

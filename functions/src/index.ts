@@ -1,0 +1,37 @@
+import { getMessaging } from 'firebase-admin/messaging';
+
+import { createApnsGateway } from './adapters/push/createApnsGateway';
+import { createFcmGateway } from './adapters/push/createFcmGateway';
+import { createS3ObjectStore } from './adapters/s3/createS3ObjectStore';
+import { unavailablePaymentGateway } from './adapters/unavailablePaymentGateway';
+import { createFunctions } from './createFunctions';
+import { readReleaseConfig, SECRET_NAMES } from './readReleaseConfig';
+import { readStorefrontConfig } from './storefront/StorefrontConfig';
+
+export const {
+  dispatchAction,
+  serveStorefront,
+  republishPage,
+  sendPushNotification,
+  reconcileCheckouts,
+} = createFunctions(
+  () => {
+    const config = readReleaseConfig(process.env);
+    const clock = { getCurrentTime: () => new Date() };
+    const pushGateways = {
+      ios: createApnsGateway(config.apns, clock),
+      android: createFcmGateway(getMessaging()),
+    };
+    return {
+      clock,
+      objectStore: createS3ObjectStore(config.s3),
+      pushGateway: {
+        sendMessage: (device, message) =>
+          pushGateways[device.platform].sendMessage(device, message),
+      },
+      paymentGateway: unavailablePaymentGateway,
+      storefront: readStorefrontConfig(process.env),
+    };
+  },
+  { secrets: SECRET_NAMES },
+);

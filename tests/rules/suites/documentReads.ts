@@ -1,0 +1,55 @@
+import { doc, getDocFromServer } from 'firebase/firestore';
+
+import { type Actor, listAllowedActors } from '../support/rulesEnvironment';
+
+export function defineDocumentReadTests(): void {
+  test.each<[string, Actor[]]>([
+    ['users/seller', ['seller']],
+    ['pages/seller', ['seller']],
+    ['plans/seller', ['seller']],
+    ['products/etudes', ['seller', 'staff']],
+    ['publishedProducts/etudes', ['seller', 'buyer', 'staff']],
+    ['orders/sale', ['seller']],
+    ['entitlements/buyer_etudes', ['buyer']],
+  ])('%s is readable only by %j', async (path, expectedActors) => {
+    const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
+
+    expect(actors).toEqual(expectedActors);
+  });
+
+  test.each(['pages/buyer', 'plans/buyer'])(
+    'only the owner learns that %s is absent',
+    async (path) => {
+      const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
+
+      expect(actors).toEqual(['buyer']);
+    },
+  );
+
+  test.each(['handles/mira', 'handles/unclaimed'])(
+    '%s is readable when signed in',
+    async (path) => {
+      const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
+
+      expect(actors).toEqual([
+        'seller',
+        'buyer',
+        'stranger',
+        'staff',
+        'staffWithoutClaim',
+        'deletedUser',
+      ]);
+    },
+  );
+
+  test.each([
+    'publishedPages/mira',
+    'checkouts/sale',
+    'purchaseReservations/buyer_etudes',
+    'settlementEntries/sale',
+    'uploads/seller:score',
+    'entitlements/stranger_etudes',
+  ])('nobody reads %s', async (path) => {
+    expect(await listAllowedActors((client) => getDocFromServer(doc(client, path)))).toEqual([]);
+  });
+}

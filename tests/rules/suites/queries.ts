@@ -1,0 +1,75 @@
+import {
+  collection,
+  getCountFromServer,
+  getDocsFromServer,
+  orderBy,
+  query,
+  type QueryConstraint,
+  where,
+} from 'firebase/firestore';
+
+import { type Actor, listAllowedActors } from '../support/rulesEnvironment';
+
+type QueryCase = [name: string, actors: Actor[], path: string, constraints: QueryConstraint[]];
+
+const byOwner = where('ownerId', '==', 'seller');
+const bySeller = where('sellerId', '==', 'seller');
+const byBuyer = where('buyerId', '==', 'buyer');
+const byRecipient = where('recipientId', '==', 'seller');
+const inReview = where('status', '==', 'in_review');
+const isDraft = where('status', '==', 'draft');
+const isPaid = where('status', '==', 'paid');
+const isUnread = where('isRead', '==', false);
+const newestFirst = orderBy('createdAt', 'desc');
+
+export function defineQueryTests(): void {
+  test.each<QueryCase>([
+    ["a page's blocks", ['seller'], 'pages/seller/blocks', [orderBy('position')]],
+    ["a seller's products", ['seller'], 'products', [byOwner, newestFirst]],
+    ["a seller's drafts", ['seller'], 'products', [byOwner, isDraft, newestFirst]],
+    ['the review queue', ['staff'], 'products', [inReview, orderBy('submittedAt')]],
+    ["a seller's orders", ['seller'], 'orders', [bySeller, newestFirst]],
+    ["a seller's paid orders", ['seller'], 'orders', [bySeller, isPaid, newestFirst]],
+    ["a buyer's entitlements", ['buyer'], 'entitlements', [byBuyer, newestFirst]],
+    ['unread notifications', ['seller'], 'notifications', [byRecipient, isUnread]],
+    ["all sellers' drafts", [], 'products', [isDraft]],
+    ["a buyer's orders", [], 'orders', [byBuyer]],
+    ["a seller's buyers", [], 'entitlements', [bySeller]],
+  ])('%s can be listed only by %j', async (_name, expectedActors, path, constraints) => {
+    const actors = await listAllowedActors((client) =>
+      getDocsFromServer(query(collection(client, path), ...constraints)),
+    );
+
+    expect(actors).toEqual(expectedActors);
+  });
+
+  test.each<QueryCase>([
+    ["a seller's products", ['seller'], 'products', [byOwner]],
+    ["a seller's drafts", ['seller'], 'products', [byOwner, isDraft]],
+    ['the review queue', ['staff'], 'products', [inReview]],
+    ["a seller's orders", ['seller'], 'orders', [bySeller]],
+    ["a seller's paid orders", ['seller'], 'orders', [bySeller, isPaid]],
+  ])('%s can be counted only by %j', async (_name, expectedActors, path, constraints) => {
+    const actors = await listAllowedActors((client) =>
+      getCountFromServer(query(collection(client, path), ...constraints)),
+    );
+
+    expect(actors).toEqual(expectedActors);
+  });
+
+  test.each([
+    'users',
+    'handles',
+    'plans',
+    'pages',
+    'products',
+    'publishedProducts',
+    'orders',
+    'entitlements',
+    'notifications',
+  ])('nobody lists all %s', async (path) => {
+    const actors = await listAllowedActors((client) => getDocsFromServer(collection(client, path)));
+
+    expect(actors).toEqual([]);
+  });
+}

@@ -1,0 +1,44 @@
+import { deleteDoc, doc, setDoc, updateDoc } from 'firebase/firestore';
+
+import { initialDocuments } from '../support/documents';
+import { listAllowedActors } from '../support/rulesEnvironment';
+
+export function defineServerOnlyWriteTests(): void {
+  test.each<[string, object]>([
+    ['users/seller', { roles: ['staff'] }],
+    ['plans/seller', { tier: 'premium' }],
+    ['handles/mira', { ownerId: 'stranger' }],
+    ['products/etudes', { status: 'approved' }],
+    ['products/etudes', { title: 'Etudes' }],
+    ['publishedProducts/etudes', { priceKrw: 1_000 }],
+    ['publishedPages/mira', { title: 'Mira' }],
+    ['orders/sale', { status: 'refunded' }],
+    ['orders/sale', { commissionKrw: 0 }],
+    ['entitlements/buyer_etudes', { activeUntil: null }],
+    ['adCreditLedger/topup', { deltaKrw: 1_000_000 }],
+    ['settlements/january', { netKrw: 1_000_000 }],
+    ['settlementEntries/sale', { netKrw: 1_000_000 }],
+    ['checkouts/sale', { status: 'paid' }],
+    ['uploads/seller:score', { status: 'complete' }],
+  ])('nobody updates %s with %j', async (path, fields) => {
+    expect(await listAllowedActors((client) => updateDoc(doc(client, path), fields))).toEqual([]);
+  });
+
+  test.each<[string, object]>([
+    ['plans/buyer', { userId: 'buyer', tier: 'premium' }],
+    ['handles/jun', { ownerId: 'buyer' }],
+    ['pages/buyer', { ...initialDocuments['pages/seller'], id: 'buyer', ownerId: 'buyer' }],
+    ['products/sonata', { ownerId: 'seller', status: 'draft' }],
+    ['orders/forged', initialDocuments['orders/sale']],
+    ['entitlements/stranger_etudes', { buyerId: 'stranger', productId: 'etudes' }],
+    ['notifications/forged', initialDocuments['notifications/sale']],
+    ['adCreditLedger/forged', initialDocuments['adCreditLedger/topup']],
+    ['settlements/forged', initialDocuments['settlements/january']],
+  ])('nobody creates %s', async (path, data) => {
+    expect(await listAllowedActors((client) => setDoc(doc(client, path), data))).toEqual([]);
+  });
+
+  test.each(Object.keys(initialDocuments))('nobody deletes %s on its own', async (path) => {
+    expect(await listAllowedActors((client) => deleteDoc(doc(client, path)))).toEqual([]);
+  });
+}

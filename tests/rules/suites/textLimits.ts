@@ -1,0 +1,37 @@
+import { limits } from '@/domain/limits';
+
+import { setBlock, updateFields, updatePage } from '../support/clientWrites';
+import { createLinkBlock } from '../support/documents';
+
+type TextField = [name: string, maxLength: number, writeText: (text: string) => Promise<string>];
+
+const textFields: TextField[] = [
+  [
+    'displayName',
+    limits.maxDisplayNameLength,
+    (displayName) => updateFields('seller', 'users/seller', { displayName }),
+  ],
+  ['title', limits.maxTitleLength, (title) => updatePage('seller', { title })],
+  ['bio', limits.maxBioLength, (bio) => updatePage('seller', { bio })],
+  ['label', limits.maxTitleLength, (label) => setBlock('seller', createLinkBlock({ label }))],
+  ['url', limits.maxLinkLength, (url) => setBlock('seller', createLinkBlock({ url }))],
+];
+
+export function defineTextLimitTests(): void {
+  describe.each(textFields)(
+    '%s, limited to %i UTF-16 code units',
+    (_name, maxLength, writeText) => {
+      describe.each(['가', '🎹'])('filled with %s', (character) => {
+        const longestText = character.repeat(maxLength / character.length);
+
+        test('is allowed at the limit', async () => {
+          expect(await writeText(longestText)).toBe('allowed');
+        });
+
+        test('is denied one code unit over the limit', async () => {
+          expect(await writeText(`${longestText}a`)).toBe('denied');
+        });
+      });
+    },
+  );
+}

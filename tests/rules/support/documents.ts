@@ -1,0 +1,62 @@
+const CREATED_AT = new Date('2027-01-01T00:00:00Z');
+
+function createUser(id: string, overrides: object = {}) {
+  return {
+    id,
+    email: `${id}@example.com`,
+    displayName: id,
+    language: 'en',
+    roles: ['buyer'],
+    pushToken: null,
+    pushPlatform: null,
+    createdAt: CREATED_AT,
+    deletedAt: null,
+    ...overrides,
+  };
+}
+
+function createPage(ownerId: string) {
+  const profile = { title: ownerId, bio: '', avatarKey: null, theme: 'paper' };
+  return { id: ownerId, ownerId, handle: ownerId, ...profile, updatedAt: CREATED_AT };
+}
+
+export function createLinkBlock(overrides: object = {}) {
+  const link = { kind: 'link', label: 'Shop', url: 'example.com' };
+  return { id: 'block', pageId: 'seller', position: 0, visible: true, ...link, ...overrides };
+}
+
+export function createProductBlock(overrides: object = {}) {
+  const product = { kind: 'product', productId: 'etudes' };
+  return { id: 'block', pageId: 'seller', position: 0, visible: true, ...product, ...overrides };
+}
+
+const sale = { sellerId: 'seller', buyerId: 'buyer', productId: 'etudes', createdAt: CREATED_AT };
+
+/** The documents that exist before each test, by path, with the fields that the rules read. */
+export const initialDocuments = {
+  'users/seller': createUser('seller', { roles: ['buyer', 'creator'] }),
+  'users/buyer': createUser('buyer'),
+  'users/stranger': createUser('stranger'),
+  'users/staff': createUser('staff'),
+  'users/staffWithoutClaim': createUser('staffWithoutClaim', { roles: ['buyer', 'staff'] }),
+  'users/deletedUser': createUser('deletedUser', { deletedAt: CREATED_AT }),
+  'handles/mira': { ownerId: 'seller' },
+  'plans/seller': { userId: 'seller', tier: 'basic' },
+  'pages/seller': createPage('seller'),
+  'pages/seller/blocks/shop': createLinkBlock({ id: 'shop' }),
+  'pages/deletedUser': createPage('deletedUser'),
+  'pages/deletedUser/blocks/shop': createLinkBlock({ id: 'shop', pageId: 'deletedUser' }),
+  'publishedPages/mira': { ownerId: 'seller' },
+  'products/etudes': { ownerId: 'seller', status: 'in_review', createdAt: CREATED_AT },
+  'publishedProducts/etudes': { ownerId: 'seller', priceKrw: 20_000 },
+  'orders/sale': { ...sale, status: 'paid' },
+  'entitlements/buyer_etudes': sale,
+  'notifications/sale': { recipientId: 'seller', isRead: false },
+  'notifications/deletedUserSale': { recipientId: 'deletedUser', isRead: false },
+  'adCreditLedger/topup': { userId: 'seller', deltaKrw: 10_000 },
+  'settlements/january': { sellerId: 'seller', netKrw: 18_000 },
+  'settlementEntries/sale': { sellerId: 'seller', netKrw: 18_000 },
+  'checkouts/sale': { ...sale, status: 'pending' },
+  'purchaseReservations/buyer_etudes': { checkoutId: 'sale' },
+  'uploads/seller:score': { ownerId: 'seller', status: 'pending' },
+};
