@@ -28,7 +28,7 @@ const uploadSchema = z.discriminatedUnion('status', [
   uploadBaseSchema.extend({ status: z.literal('removed'), errorCode: errorCodeSchema }),
 ]);
 export type Upload = z.infer<typeof uploadSchema>;
-export type CompletedUpload = Extract<Upload, { status: 'complete' }>;
+type CompletedUpload = Extract<Upload, { status: 'complete' }>;
 
 export function getUploadReference(firestore: Firestore, ownerId: string, uploadId: string) {
   return getParsedCollection(firestore, 'uploads', uploadSchema).doc(`${ownerId}:${uploadId}`);
