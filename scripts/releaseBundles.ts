@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
-export interface Bundle {
+interface Bundle {
   name: string;
   entryPath: string;
   /** Relative to the repository root. */

@@ -1,19 +1,18 @@
+import type { ServerContext } from '@/functions/src/context';
+import { getCollections } from '@/functions/src/firestore/collections';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import type { ServerContext } from '@/functions/src/context';
-import { getCollections } from '@/functions/src/firestore/collections';
-
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';
-import { purchaseProduct } from '../fakes/payment/purchaseProduct';
-import { createDevAdapters } from '../functions/createDevAdapters';
 import { accounts, otherBuyers, SEED_PASSWORD, type SeedUser } from './accounts';
 import { creators } from './creators';
 import { purchases } from './purchases';
 import { backdateContext, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
+import { purchaseProduct } from '../fakes/payment/purchaseProduct';
+import { createDevAdapters } from '../functions/createDevAdapters';
 
 const ACCOUNT_AGE_DAYS = 60;
 const UNREAD_NOTIFICATION_AGE_DAYS = 2;

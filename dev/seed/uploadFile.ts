@@ -3,9 +3,9 @@ import { randomUUID } from 'node:crypto';
 import type { StoredFile, UploadPurpose } from '@/domain/files';
 import type { ServerContext } from '@/functions/src/context';
 
-import { fetchOrThrow } from '../fakes/fetchOrThrow';
 import type { SeedUser } from './accounts';
 import { runActionAs } from './seedContext';
+import { fetchOrThrow } from '../fakes/fetchOrThrow';
 
 export async function uploadFile(
   context: ServerContext,

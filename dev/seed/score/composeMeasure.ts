@@ -5,7 +5,7 @@ export interface Note {
   pitch: number;
 }
 
-export interface Measure {
+interface Measure {
   chordName: string;
   trebleNotes: Note[];
   bassNotes: Note[];
@@ -21,7 +21,7 @@ const CHORDS = [
   { name: 'Am7', root: 1 },
   { name: 'G7', root: 0 },
   { name: 'C6', root: 3 },
-] as const;
+];
 
 /** Note lengths in beats. Eighth notes come in pairs, which share a beam. */
 const RHYTHMS = [
@@ -30,26 +30,28 @@ const RHYTHMS = [
   [1, 1, 0.5, 0.5, 1],
   [2, 0.5, 0.5, 1],
   [0.5, 0.5, 1, 0.5, 0.5, 1],
-] as const;
-const PHRASE_END_RHYTHM = [2, 2] as const;
+];
+const PHRASE_END_RHYTHM = [2, 2];
 
 const CONTOURS = [
   [0, 1, 2, 4, 2, 1],
   [4, 3, 2, 1, 0, 2],
   [2, 4, 3, 2, 0, 1],
-] as const;
+];
 
 /** The treble staff's bottom line, E4, is two steps below a G. */
 const TREBLE_PITCH_OFFSET = 2;
 
-function getCyclicItem<Item>(items: readonly [Item, ...Item[]], index: number): Item {
-  return items[index % items.length] ?? items[0];
+function getCyclicItem<Item>(items: Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) throw new RangeError('items must not be empty.');
+  return item;
 }
 
 /** Deterministic: `variation` selects which rhythm and contour each measure gets. */
 export function composeMeasure(measureIndex: number, variation: number): Measure {
   const chord = getCyclicItem(CHORDS, measureIndex);
-  const rhythm: readonly number[] =
+  const rhythm =
     measureIndex % 4 === 3 ? PHRASE_END_RHYTHM : getCyclicItem(RHYTHMS, measureIndex + variation);
   const contour = getCyclicItem(CONTOURS, measureIndex * 2 + variation);
   const trebleRoot = ((chord.root + TREBLE_PITCH_OFFSET + 1) % 7) - 1;
