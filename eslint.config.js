@@ -14,7 +14,7 @@ const APP_LAYERS = [
   'domain',
 ];
 const TOOLING_DIRECTORIES = ['dev', 'tests', 'benchmarks', 'scripts'];
-const RELEASE_PATHS = [...APP_LAYERS, 'functions', 'webviews', 'index.tsx'];
+const RELEASE_PATHS = [...APP_LAYERS, 'functions', 'webviews', 'index.tsx', 'AppRoot.tsx'];
 
 const importZones = [
   ...APP_LAYERS.slice(1).map((layer, index) => ({
@@ -22,7 +22,7 @@ const importZones = [
     from: APP_LAYERS.slice(0, index + 1),
   })),
   { target: ['functions', 'webviews'], from: APP_LAYERS.filter((layer) => layer !== 'domain') },
-  { target: [...APP_LAYERS, 'index.tsx'], from: 'functions' },
+  { target: [...APP_LAYERS, 'index.tsx', 'AppRoot.tsx'], from: 'functions' },
   { target: RELEASE_PATHS, from: TOOLING_DIRECTORIES },
 ];
 

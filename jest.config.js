@@ -38,11 +38,51 @@ function createNodeProject(displayName, directories) {
   };
 }
 
+/** Packages that the app imports and that are published as untranspiled source or ES modules. */
+const APP_ES_MODULES = [
+  '@?expo[\\w-]*',
+  '@?firebase',
+  '@?react-native[\\w-]*',
+  '@shopify',
+  'copy-anything',
+  'is-what',
+  'nativewind',
+  're2js',
+  'react-error-boundary',
+  'sonner-native',
+  'standard-navigation',
+  'superjson',
+];
+
+/** Renders the real screens under the jest-expo preset of `platform`, against the emulators. */
+function createAppProject(platform, directories) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/tests/support/app/AppEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/app/setUpAppTests.ts'],
+    testMatch: directories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.tsx`),
+    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${APP_ES_MODULES.join('|')})/)`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper,
+    modulePathIgnorePatterns,
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit', ['domain', 'services', 'adapters', 'dev']),
     createNodeProject('server', ['rules', 'functions', 'storefront']),
     createNodeProject('browser', ['browser']),
+    createAppProject('ios', ['acceptance', 'screens']),
+    createAppProject('android', ['acceptance']),
   ],
 };

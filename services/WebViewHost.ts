@@ -8,6 +8,8 @@ export interface WebViewHostProps {
   ref: Ref<WebViewHandle>;
   document: 'pdf-viewer' | 'rich-text-editor';
   accessibilityLabel: string;
+  /** On Android, gives drags to the document instead of an enclosing scroll view. */
+  capturesScroll?: boolean;
   onMessage: (message: string) => void;
 }
 

@@ -6,6 +6,8 @@ import { ROOT_DIRECTORY } from '@/scripts/paths';
 import { getFakesUrl, LOOPBACK_HOST, ports } from '../addresses';
 import { fetchOrThrow } from '../fakes/fetchOrThrow';
 import { launchChromium } from '../launchChromium';
+import { captureApp } from './captureApp';
+import { captureStorefront } from './captureStorefront';
 import { loopbackNetwork } from '../launcher/network';
 import {
   assertStackCanStart,
@@ -16,11 +18,11 @@ import {
 import { startMetro } from '../launcher/startMetro';
 import { supervise, type Supervisor } from '../launcher/supervise';
 import { warmFunctions } from '../launcher/warmFunctions';
-import { captureApp } from './captureApp';
-import { captureStorefront } from './captureStorefront';
 
 const METRO_URL = `http://${LOOPBACK_HOST}:${ports.metro}`;
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots');
+/** `npm run screenshots -- editor` captures only the scenes with that word in their name. */
+const NAME_FILTER = process.argv[2] ?? '';
 
 async function isDevStackRunning(): Promise<boolean> {
   const healthUrls = [`${getFakesUrl(LOOPBACK_HOST)}/health`, `${METRO_URL}/status`];
@@ -56,8 +58,8 @@ async function captureScreenshots(supervisor: Supervisor): Promise<void> {
   await buildPreviewBundle(supervisor.signal);
   console.log('Capturing…');
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
-  await captureApp(browser, OUTPUT_DIRECTORY);
-  await captureStorefront(browser, OUTPUT_DIRECTORY);
+  await captureApp(browser, OUTPUT_DIRECTORY, NAME_FILTER);
+  if ('storefront'.includes(NAME_FILTER)) await captureStorefront(browser, OUTPUT_DIRECTORY);
   console.log(`The screenshots are in ${OUTPUT_DIRECTORY}.`);
 }
 

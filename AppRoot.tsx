@@ -1,0 +1,17 @@
+import './theme/global.css';
+
+import { ExpoRoot } from 'expo-router';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import type { AppServices } from '@/services/AppServices';
+
+const routeContext = require.context('./app', true, /\.tsx$/);
+
+/** The whole app. The release entry and the dev entry differ only in `services`. */
+export function AppRoot({ services }: { services: AppServices }) {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

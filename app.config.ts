@@ -1,0 +1,74 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { FONT_FAMILY, palettes } from './theme/tokens';
+
+const APPLICATION_ID = 'app.madang';
+
+const fontDefinitions = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((style) => ({
+  weight: parseInt(style),
+  path: `node_modules/@expo-google-fonts/plus-jakarta-sans/${style}/PlusJakartaSans_${style}.ttf`,
+}));
+
+export default {
+  name: 'Madang',
+  slug: 'madang',
+  scheme: 'madang',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
+  android: {
+    package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: palettes.light.accent,
+    },
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-apple-authentication',
+    [
+      'expo-build-properties',
+      {
+        android: {
+          extraMavenRepos: ['$rootDir/../node_modules/@notifee/react-native/android/libs'],
+        },
+      },
+    ],
+    [
+      'expo-font',
+      {
+        ios: { fonts: fontDefinitions.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: FONT_FAMILY, fontDefinitions }] },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Madang uses the photo you choose as a cover or a profile picture.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palettes.light.accent },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: palettes.light.background,
+        dark: { backgroundColor: palettes.dark.background },
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+} satisfies ExpoConfig;

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PurchasedFileList } from '@/components/library/PurchasedFileList';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { PdfDocument } from '@/components/viewer/PdfDocument';
+import { PdfSkeleton } from '@/components/viewer/PdfSkeleton';
+import { useTranslation } from '@/contexts/language';
+import { useEntitlements, usePurchasedProduct } from '@/hooks/library/useLibrary';
+
+export default function PurchaseScreen() {
+  const { translate } = useTranslation();
+  const { productId } = useLocalSearchParams<{ productId: string }>();
+  const productQuery = usePurchasedProduct(productId);
+  const entitlement = useEntitlements().data?.find((item) => item.productId === productId);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={productQuery.data?.title ?? entitlement?.productTitle ?? translate('library.title')}
+        subtitle={entitlement?.sellerName}
+        offlineMessage={translate('library.offlineMessage')}
+      />
+      <QueryContent query={productQuery} skeleton={<PdfSkeleton />}>
+        {(product) => {
+          const onlyAsset = product.assets.length === 1 ? product.assets[0] : undefined;
+          return onlyAsset ? (
+            <PdfDocument file={onlyAsset} />
+          ) : (
+            <PurchasedFileList product={product} />
+          );
+        }}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { OrderList } from '@/components/orders/OrderList';
+import { ShareButton } from '@/components/page/ShareButton';
+import { Button } from '@/components/ui/Button';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { MessageState } from '@/components/ui/MessageState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useTranslation } from '@/contexts/language';
+import { type OrderStatus, orderStatusSchema } from '@/domain/order';
+import { useMarkOrdersSeen } from '@/hooks/notifications/useOrderNotifications';
+import { useOrderList } from '@/hooks/orders/useOrders';
+import { usePage } from '@/hooks/page/usePage';
+
+export default function OrderListScreen() {
+  const { translate } = useTranslation();
+  const [status, setStatus] = useState<OrderStatus | null>(null);
+  const ordersQuery = useOrderList(status);
+  const page = usePage().data;
+  useMarkOrdersSeen();
+
+  const emptyState = status ? (
+    <MessageState
+      icon="filter-outline"
+      title={translate('orders.noMatchTitle')}
+      message={translate('orders.noMatchMessage')}
+    >
+      <Button
+        variant="secondary"
+        label={translate('orders.showAll')}
+        onPress={() => setStatus(null)}
+      />
+    </MessageState>
+  ) : (
+    <MessageState
+      icon="receipt-outline"
+      title={translate('orders.emptyTitle')}
+      message={translate('orders.emptyMessage')}
+    >
+      {page && <ShareButton handle={page.handle} />}
+    </MessageState>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={translate('orders.title')}>
+        <FilterChips
+          values={orderStatusSchema.options}
+          selectedValue={status}
+          getLabel={(value) => translate(`orders.${value}`)}
+          onSelect={setStatus}
+        />
+      </ScreenHeader>
+      <QueryContent key={status} query={ordersQuery}>
+        {({ items, hasMore }) =>
+          items.length === 0 ? (
+            emptyState
+          ) : (
+            <OrderList
+              orders={items}
+              isLoadingMore={hasMore && !ordersQuery.error}
+              onEndReached={ordersQuery.loadMore}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { Tabs } from 'expo-router/js-tabs';
+
+import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
+import { Icon } from '@/components/ui/Icon';
+import { useTranslation } from '@/contexts/language';
+import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
+
+export const unstable_settings = { anchor: 'library' };
+
+function createTabIcon(name: 'storefront' | 'library') {
+  return function renderTabIcon({ focused }: { focused: boolean }) {
+    return (
+      <Icon name={focused ? name : `${name}-outline`} color={focused ? 'accent' : 'secondary'} />
+    );
+  };
+}
+
+export default function HomeTabs() {
+  const { translate } = useTranslation();
+  const newOrderCount = useUnreadOrderNotifications().length;
+
+  return (
+    <Tabs
+      backBehavior="none"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tabs.Screen
+        name="sell"
+        options={{
+          title: translate('common.sellTab'),
+          tabBarIcon: createTabIcon('storefront'),
+          tabBarBadge: newOrderCount,
+        }}
+      />
+      <Tabs.Screen
+        name="library"
+        options={{ title: translate('common.libraryTab'), tabBarIcon: createTabIcon('library') }}
+      />
+    </Tabs>
+  );
+}

@@ -1,0 +1,5 @@
+// Metro resolves an imported asset to its id in the asset registry.
+declare module '*.png' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import { type CommissionSplit, formatCommissionRate } from '@/domain/commission';
+import { formatKrw } from '@/domain/price';
+
+import { AmountText } from '../ui/AmountText';
+import { AppText } from '../ui/AppText';
+import { Card, CardDivider } from '../ui/Card';
+
+interface AmountRowProps {
+  label: string;
+  amountKrw: number;
+  isTotal?: boolean;
+}
+
+function AmountRow({ label, amountKrw, isTotal = false }: AmountRowProps) {
+  return (
+    <View
+      accessible
+      aria-label={`${label}, ${formatKrw(amountKrw)}`}
+      className="flex-row flex-wrap items-center justify-between gap-x-3"
+    >
+      <AppText color="secondary">{label}</AppText>
+      <AmountText
+        amountKrw={amountKrw}
+        variant={isTotal ? 'total' : 'row'}
+        color={isTotal ? 'accent' : 'primary'}
+      />
+    </View>
+  );
+}
+
+interface CommissionBreakdownProps {
+  split: CommissionSplit;
+  amountLabel: string;
+  netLabel: string;
+}
+
+export function CommissionBreakdown({ split, amountLabel, netLabel }: CommissionBreakdownProps) {
+  const { translate } = useTranslation();
+  const rate = formatCommissionRate(split.commissionRate);
+
+  return (
+    <Card className="gap-2.5">
+      <AmountRow label={amountLabel} amountKrw={split.amountKrw} />
+      <AmountRow
+        label={translate('common.commission', { rate })}
+        amountKrw={-split.commissionKrw}
+      />
+      <CardDivider />
+      <AmountRow label={netLabel} amountKrw={split.netKrw} isTotal />
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import type { Page } from '@/domain/page';
+import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
+import { useProductCounts } from '@/hooks/products/useProductCounts';
+
+import { LatestOrders } from './LatestOrders';
+import { OverviewTile } from './OverviewTile';
+import { PageCard } from './PageCard';
+
+export function CreatorOverview({ page }: { page: Page }) {
+  const { translate } = useTranslation();
+  const productCounts = useProductCounts();
+  const newOrderCount = useUnreadOrderNotifications().length;
+  const hasSubmittedProducts =
+    productCounts && productCounts.approvedCount + productCounts.inReviewCount > 0;
+
+  return (
+    <>
+      <PageCard page={page} />
+      <View className="flex-row flex-wrap gap-3">
+        <OverviewTile
+          href="/products"
+          icon="cube-outline"
+          tone="accent"
+          title={translate('sell.products')}
+          detail={
+            hasSubmittedProducts
+              ? translate('sell.productCounts', productCounts)
+              : translate('sell.productsDetail')
+          }
+        />
+        <OverviewTile
+          href="/orders"
+          icon="receipt-outline"
+          tone="info"
+          title={translate('sell.orders')}
+          detail={
+            newOrderCount > 0
+              ? translate('sell.newOrders', { count: newOrderCount })
+              : translate('sell.ordersDetail')
+          }
+          badgeCount={newOrderCount}
+        />
+      </View>
+      <LatestOrders />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { revalidateLogic } from '@tanstack/react-form';
+import { Keyboard, View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { useTranslation } from '@/contexts/language';
+import { useSession } from '@/contexts/session';
+import { signUpSchema, type User } from '@/domain/account';
+
+import { AppText } from '../ui/AppText';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Card, CardDivider } from '../ui/Card';
+import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
+import { UnsentBadge } from '../ui/UnsentBadge';
+import { useAppForm } from '../ui/useAppForm';
+
+const profileSchema = signUpSchema.pick({ displayName: true });
+
+export function ProfileCard({ user }: { user: User }) {
+  const { translate } = useTranslation();
+  const { writeQueue } = useSession();
+  const form = useAppForm({
+    defaultValues: { displayName: user.displayName },
+    validationLogic: revalidateLogic(),
+    validators: { onDynamic: profileSchema },
+    onSubmit: ({ value, formApi }) => {
+      const changes = profileSchema.parse(value);
+      writeQueue.enqueue({ type: 'updateUser', changes });
+      formApi.reset(changes);
+      Keyboard.dismiss();
+      toast.success(translate('settings.saved'));
+    },
+  });
+  const submitForm = () => void form.handleSubmit();
+
+  return (
+    <Card className="gap-4">
+      <View className="flex-row items-center gap-3">
+        <Avatar name={user.displayName} size={52} />
+        <View className="flex-1">
+          <AppText variant="heading" numberOfLines={1}>
+            {user.displayName}
+          </AppText>
+          <AppText variant="detail" color="secondary" numberOfLines={1}>
+            {user.email}
+          </AppText>
+        </View>
+        <UnsentBadge resource="user" />
+      </View>
+      <CardDivider />
+      <form.AppField name="displayName">
+        {(field) => (
+          <field.TextField
+            label={translate('auth.displayName')}
+            hint={translate('auth.displayNameHint')}
+            icon="person-outline"
+            autoComplete="name"
+            onSubmitEditing={submitForm}
+          />
+        )}
+      </form.AppField>
+      <RefusedWriteNotice resource="user" />
+      <form.Subscribe selector={(state) => state.isDefaultValue}>
+        {(isUnchanged) => (
+          <Button label={translate('common.save')} isDisabled={isUnchanged} onPress={submitForm} />
+        )}
+      </form.Subscribe>
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { useTranslation } from '@/contexts/language';
+import { useSignOut } from '@/hooks/account/useSignOut';
+import { useQueueEntries } from '@/hooks/queries/useQueuedWrites';
+
+import { Button } from '../ui/Button';
+import { ConfirmationDialog } from '../ui/ConfirmationDialog';
+
+export function SignOutButton() {
+  const { translate } = useTranslation();
+  const signOut = useSignOut();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unsentCount = useQueueEntries().filter(
+    ({ write }) => write.type !== 'markNotificationsRead',
+  ).length;
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label={translate('settings.signOut')}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationDialog
+          title={translate('settings.signOutTitle')}
+          message={
+            unsentCount > 0
+              ? translate('settings.signOutUnsentMessage', { count: unsentCount })
+              : translate('settings.signOutMessage')
+          }
+          confirmLabel={translate('settings.signOut')}
+          isBusy={signOut.isPending}
+          onConfirm={() => signOut.mutate()}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

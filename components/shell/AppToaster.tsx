@@ -1,0 +1,35 @@
+import { Toaster } from 'sonner-native';
+
+import { useAppearance } from '@/contexts/appearance';
+import { FONT_FAMILY, radii } from '@/theme/tokens';
+
+const TOAST_DURATION_MS = 5_000;
+
+export function AppToaster() {
+  const { colors, colorScheme } = useAppearance();
+
+  return (
+    <Toaster
+      theme={colorScheme}
+      duration={TOAST_DURATION_MS}
+      toastOptions={{
+        style: {
+          backgroundColor: colors.card,
+          borderColor: colors.border,
+          borderWidth: 1,
+          borderRadius: radii.card,
+        },
+        titleStyle: { fontFamily: FONT_FAMILY, color: colors.primary },
+        descriptionStyle: { fontFamily: FONT_FAMILY, color: colors.secondary },
+        actionButtonStyle: {
+          minHeight: 44,
+          justifyContent: 'center',
+          borderWidth: 0,
+          borderRadius: radii.tile,
+          backgroundColor: colors['accent-tint'],
+        },
+        actionButtonTextStyle: { fontFamily: FONT_FAMILY, color: colors.accent },
+      }}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { PropsWithChildren } from 'react';
+
+import { useTranslation } from '@/contexts/language';
+import { getErrorCode } from '@/domain/errors';
+
+import { Button } from './Button';
+import { MessageState } from './MessageState';
+
+interface FailedStateProps extends PropsWithChildren {
+  error: unknown;
+  onRetry: () => void;
+}
+
+export function FailedState({ error, onRetry, children }: FailedStateProps) {
+  const { translate, translateError } = useTranslation();
+  const isUnreachable = getErrorCode(error) === 'unreachable';
+
+  return (
+    <MessageState
+      icon={isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isUnreachable ? 'warning' : 'danger'}
+      title={translate('common.loadFailedTitle')}
+      message={translateError(error)}
+    >
+      <Button icon="refresh" label={translate('common.retry')} onPress={onRetry} />
+      {children}
+    </MessageState>
+  );
+}

@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+interface ScalePressableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button by default, which dims and shrinks while pressed. */
+export function ScalePressable({ style, ...pressableProps }: ScalePressableProps) {
+  const [isPressed, setIsPressed] = useState(false);
+  const scale = useReducedMotion() ? 1 : 0.98;
+
+  return (
+    <Pressable
+      role="button"
+      style={[style, isPressed && { opacity: 0.8, transform: [{ scale }] }]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useAppearance } from '@/contexts/appearance';
+import { FONT_FAMILY } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { FieldMessage } from './FieldMessage';
+import { Icon, type IconName } from './Icon';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  icon?: IconName;
+  /** Fixed text before the value, such as `@` or `₩`. */
+  prefix?: string;
+  trailing?: ReactNode;
+  hint?: string;
+  error?: string;
+}
+
+export function TextField(props: TextFieldProps) {
+  const { label, icon, prefix, trailing, hint, error, onFocus, onBlur, ...inputProps } = props;
+  const { colors } = useAppearance();
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorderClass = isFocused ? 'border-accent' : 'border-border';
+
+  return (
+    <View className="gap-2">
+      <AppText variant="label" color="secondary" aria-hidden>
+        {label}
+      </AppText>
+      <View
+        className={`flex-row items-center gap-2.5 rounded-input border bg-card px-4 ${error ? 'border-danger' : idleBorderClass}`}
+      >
+        {icon && <Icon name={icon} size={19} color="secondary" />}
+        {prefix && (
+          <AppText variant="row" color="secondary" aria-hidden>
+            {prefix}
+          </AppText>
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.secondary}
+          selectionColor={colors.highlight}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 px-0 py-3.5 text-[15px] font-medium text-primary outline-none ${inputProps.multiline ? 'max-h-40 min-h-24' : 'min-h-[52px]'}`}
+          style={{ fontFamily: FONT_FAMILY }}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { useLocales } from 'expo-localization';
+import { createContext, type PropsWithChildren } from 'react';
+
+import { getErrorCode } from '@/domain/errors';
+import { type Language, languageSchema } from '@/domain/language';
+import { createTranslator, type Translate } from '@/i18n/createTranslator';
+
+import { useRequiredContext } from './useRequiredContext';
+
+interface Translation {
+  language: Language;
+  translate: Translate;
+  /** Returns the sentence that explains `error` to the user. */
+  translateError: (error: unknown) => string;
+}
+
+const LanguageContext = createContext<Translation | null>(null);
+
+function createTranslation(language: Language): Translation {
+  const translate = createTranslator(language);
+  return {
+    language,
+    translate,
+    translateError: (error) => translate(`errors.${getErrorCode(error)}`),
+  };
+}
+
+/** Uses the first of the device's preferred languages that the app has. */
+export function LanguageProvider({ children }: PropsWithChildren) {
+  const language = useLocales()
+    .map(({ languageCode }) => languageSchema.safeParse(languageCode).data)
+    .find((candidate) => candidate !== undefined);
+
+  return <LanguageContext value={createTranslation(language ?? 'en')}>{children}</LanguageContext>;
+}
+
+export function useTranslation(): Translation {
+  return useRequiredContext(LanguageContext, 'LanguageContext');
+}

@@ -1,0 +1,34 @@
+import type { AppServices } from '@/services/AppServices';
+import { createBackend } from '@/services/firebase/createBackend';
+import type { FirebaseClient } from '@/services/firebase/createFirebaseClient';
+import { createMediaStore } from '@/services/media/createMediaStore';
+
+import { getFakesUrl, getStorefrontUrl } from '../addresses';
+import { createFakePushService } from '../fakes/push/createFakePushService';
+
+/** The services that a phone provides, and that the preview and the tests replace. */
+export type PlatformServices = Pick<
+  AppServices,
+  'appleSignIn' | 'connectivity' | 'filePicker' | 'fileStorage' | 'WebViewHost'
+>;
+
+export function createDevServices(
+  host: string,
+  client: FirebaseClient,
+  platform: PlatformServices,
+): AppServices {
+  const backend = createBackend(client);
+
+  return {
+    ...platform,
+    storefrontUrl: getStorefrontUrl(host),
+    backend,
+    mediaStore: createMediaStore({
+      dispatchAction: backend.dispatchAction,
+      getUserId: backend.authService.getUserId,
+      fileStorage: platform.fileStorage,
+    }),
+    pushService: createFakePushService({ fakesUrl: getFakesUrl(host), permission: 'granted' }),
+    crashReporter: { reportError: (error) => console.error(error) },
+  };
+}

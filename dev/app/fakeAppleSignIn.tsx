@@ -1,0 +1,41 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Pressable, Text } from 'react-native';
+
+import type { AppleButtonProps, AppleSignIn } from '@/services/AppleSignIn';
+import { radii } from '@/theme/tokens';
+
+const BUTTON_LABEL = 'Sign in with Apple';
+
+function FakeAppleButton({ colorScheme, onPress }: AppleButtonProps) {
+  const [backgroundColor, color] = colorScheme === 'dark' ? ['white', 'black'] : ['black', 'white'];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={BUTTON_LABEL}
+      onPress={onPress}
+      style={{
+        height: 52,
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: 8,
+        borderRadius: radii.button,
+        backgroundColor,
+      }}
+    >
+      <Ionicons name="logo-apple" size={20} color={color} />
+      <Text style={{ color, fontSize: 16, fontWeight: '600' }}>{BUTTON_LABEL}</Text>
+    </Pressable>
+  );
+}
+
+/** The Auth emulator accepts a JSON object of claims in place of a signed identity token. */
+export const fakeAppleSignIn: AppleSignIn = {
+  requestIdentity: (nonce) =>
+    Promise.resolve({
+      identityToken: JSON.stringify({ sub: 'apple-test-user', email: 'apple@example.com', nonce }),
+      fullName: 'Apple Tester',
+    }),
+  Button: FakeAppleButton,
+};

@@ -1,0 +1,26 @@
+import type { Connectivity } from '@/services/Connectivity';
+
+import type { PlatformServices } from '../createDevServices';
+import { fakeAppleSignIn } from '../fakeAppleSignIn';
+import { previewFilePicker } from './previewFilePicker';
+import { previewFileStorage } from './previewFileStorage';
+import { PreviewWebViewHost } from './PreviewWebViewHost';
+
+const previewConnectivity: Connectivity = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState, { signal: subscription.signal });
+    window.addEventListener('offline', reportState, { signal: subscription.signal });
+    reportState();
+    return () => subscription.abort();
+  },
+};
+
+export const previewServices: PlatformServices = {
+  appleSignIn: fakeAppleSignIn,
+  connectivity: previewConnectivity,
+  filePicker: previewFilePicker,
+  fileStorage: previewFileStorage,
+  WebViewHost: PreviewWebViewHost,
+};

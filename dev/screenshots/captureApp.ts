@@ -1,0 +1,21 @@
+import type { Browser } from 'playwright-core';
+
+import { openScene } from './openScene';
+import { accountScenes } from './scenes/account';
+import { sellScenes } from './scenes/sell';
+
+const scenes = [...accountScenes, ...sellScenes];
+
+/** Runs the scenes whose name contains `nameFilter`. */
+export async function captureApp(browser: Browser, outputDirectory: string, nameFilter: string) {
+  for (const scene of scenes.filter(({ name }) => name.includes(nameFilter))) {
+    const tools = await openScene(browser, scene, outputDirectory);
+    try {
+      await scene.run(tools);
+    } catch (error) {
+      await tools.capture(`${scene.name}-failed`);
+      throw error;
+    }
+    await tools.page.context().close();
+  }
+}

@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/contexts/services';
+import { useSession } from '@/contexts/session';
+import { getAccountDirectory } from '@/services/FileStorage';
+
+const UNREGISTER_TIMEOUT_MS = 5_000;
+
+/** Signs out and removes the account's cache, unsent writes and downloads from the device. */
+export function useSignOut() {
+  const { backend, fileStorage, pushService } = useServices();
+  const session = useSession();
+
+  async function unregisterDevice() {
+    await pushService.setBadgeCount(0);
+    const pushToken = await pushService.getToken();
+    if (pushToken) await backend.dispatchAction('unregisterPushToken', { token: pushToken.token });
+  }
+
+  return useMutation({
+    mutationFn: async () => {
+      // Sign-out must work offline. The next account that registers the token takes it over.
+      await new Promise((resolve) => {
+        const timer = setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
+        void Promise.allSettled([unregisterDevice()]).then(() => resolve(clearTimeout(timer)));
+      });
+      await session.close();
+      await backend.authService.signOut();
+      await fileStorage.removeDirectory(getAccountDirectory(session.userId));
+    },
+  });
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { toast } from 'sonner-native';
+
+import { useIsOnline } from '@/contexts/connectivity';
+import { useTranslation } from '@/contexts/language';
+import { useServices } from '@/contexts/services';
+import { useSession } from '@/contexts/session';
+import type { PushMessage } from '@/domain/notification';
+
+import { useUnreadOrderNotifications } from './useOrderNotifications';
+import { usePushRegistration } from './usePushRegistration';
+
+function openOrder({ orderId }: PushMessage['data']): void {
+  router.push({ pathname: '/orders/[orderId]', params: { orderId } });
+}
+
+/** Registers the device, shows messages that arrive in the foreground, and handles taps. */
+export function usePushMessages(): void {
+  const { crashReporter, pushService } = useServices();
+  const { userId } = useSession();
+  const { translate } = useTranslation();
+  const isOnline = useIsOnline();
+  const registerDevice = usePushRegistration();
+  const unreadCount = useUnreadOrderNotifications().length;
+
+  useEffect(() => {
+    if (isOnline) registerDevice({ shouldPrompt: false });
+  }, [isOnline, registerDevice]);
+
+  useEffect(() => {
+    pushService.setBadgeCount(unreadCount).catch(crashReporter.reportError);
+  }, [crashReporter, pushService, unreadCount]);
+
+  // A message can be for an account that used this device earlier.
+  useEffect(
+    () =>
+      pushService.onMessage(({ title, body, data }) => {
+        if (data.recipientId !== userId) return;
+        const action = { label: translate('orders.view'), onClick: () => openOrder(data) };
+        toast.success(title, { id: data.notificationId, description: body, action });
+      }),
+    [pushService, translate, userId],
+  );
+
+  useEffect(
+    () =>
+      pushService.onNotificationPress((data) => {
+        if (data.recipientId === userId) openOrder(data);
+      }),
+    [pushService, userId],
+  );
+}

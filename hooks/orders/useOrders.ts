@@ -1,0 +1,36 @@
+import { useServices } from '@/contexts/services';
+import { useSession } from '@/contexts/session';
+import type { Order, OrderStatus } from '@/domain/order';
+import { queryKeys } from '@/services/account/queryKeys';
+
+import { useLiveQuery } from '../queries/useLiveQuery';
+import { findCachedItem, usePagedLiveQuery } from '../queries/usePagedLiveQuery';
+
+const LATEST_ORDER_COUNT = 3;
+
+export function useOrderList(status: OrderStatus | null) {
+  const { ordersRepository } = useServices().backend;
+  const { userId } = useSession();
+  return usePagedLiveQuery(queryKeys.orderList(status), (itemCount) =>
+    ordersRepository.watchSellerOrders(userId, status, itemCount),
+  );
+}
+
+export function useLatestOrders() {
+  const { ordersRepository } = useServices().backend;
+  const { userId } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.latestOrders,
+    source: ordersRepository.watchSellerOrders(userId, null, LATEST_ORDER_COUNT),
+  });
+}
+
+export function useOrder(orderId: string) {
+  const { ordersRepository } = useServices().backend;
+  const { queryClient } = useSession();
+  return useLiveQuery({
+    queryKey: queryKeys.order(orderId),
+    source: ordersRepository.watchOrder(orderId),
+    getCachedData: () => findCachedItem<Order>(queryClient, queryKeys.orderLists, orderId),
+  });
+}

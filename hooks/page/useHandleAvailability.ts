@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/services';
+import { handleSchema } from '@/domain/handle';
+import { getValidationCode, type ValidationCode } from '@/domain/validation';
+
+const TYPING_PAUSE_MS = 300;
+
+export type HandleAvailability =
+  | { status: 'empty' | 'checking' | 'unavailable' }
+  | { status: 'invalid'; code: ValidationCode }
+  | { status: 'failed'; error: Error }
+  | { status: 'available'; handle: string };
+
+function useSettledValue(value: string): string {
+  const [settledValue, setSettledValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledValue(value), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return settledValue;
+}
+
+/** The status is `available` only after the server has answered for exactly this input. */
+export function useHandleAvailability(input: string) {
+  const { pagesRepository } = useServices().backend;
+  const isTyping = useSettledValue(input) !== input;
+  const { data: handle = '', error: validationError } = handleSchema.safeParse(input);
+  const check = useQuery({
+    queryKey: ['handle-availability', handle],
+    queryFn: () => pagesRepository.isHandleAvailable(handle),
+    enabled: handle !== '' && !isTyping,
+    gcTime: 0,
+  });
+
+  function getAvailability(): HandleAvailability {
+    if (input.trim() === '') return { status: 'empty' };
+    if (isTyping) return { status: 'checking' };
+    const code = getValidationCode(validationError?.issues);
+    if (code) return { status: 'invalid', code };
+    if (check.isPending || check.isFetching) return { status: 'checking' };
+    if (check.isError) return { status: 'failed', error: check.error };
+    return check.data ? { status: 'available', handle } : { status: 'unavailable' };
+  }
+
+  return { availability: getAvailability(), checkAgain: () => void check.refetch() };
+}

@@ -1,0 +1,27 @@
+import { auth } from './messages/auth';
+import { common } from './messages/common';
+import { errors } from './messages/errors';
+import { handle } from './messages/handle';
+import { library } from './messages/library';
+import { orders } from './messages/orders';
+import { productTypes } from './messages/productTypes';
+import { richText } from './messages/richText';
+import { sell } from './messages/sell';
+import { settings } from './messages/settings';
+import { validation } from './messages/validation';
+import { viewer } from './messages/viewer';
+
+export const messageGroups = {
+  auth,
+  common,
+  errors,
+  handle,
+  library,
+  orders,
+  productTypes,
+  richText,
+  sell,
+  settings,
+  validation,
+  viewer,
+};

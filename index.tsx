@@ -1,0 +1,51 @@
+import { registerRootComponent } from 'expo';
+
+import type { AppServices } from '@/services/AppServices';
+import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
+import { deviceConnectivity } from '@/services/device/deviceConnectivity';
+import { deviceFilePicker } from '@/services/device/deviceFilePicker';
+import { deviceFileStorage } from '@/services/device/deviceFileStorage';
+import { devicePushService } from '@/services/device/devicePushService';
+import { DeviceWebViewHost } from '@/services/device/DeviceWebViewHost';
+import { startBugsnag } from '@/services/device/startBugsnag';
+import { createBackend } from '@/services/firebase/createBackend';
+import { createDevicePersistence } from '@/services/firebase/createDevicePersistence';
+import { createFirebaseClient } from '@/services/firebase/createFirebaseClient';
+import { createMediaStore } from '@/services/media/createMediaStore';
+import { readAppConfig } from '@/services/readAppConfig';
+
+import { AppRoot } from './AppRoot';
+
+// Expo inlines a variable only where the source names it in full.
+const config = readAppConfig({
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+  EXPO_PUBLIC_STOREFRONT_URL: process.env.EXPO_PUBLIC_STOREFRONT_URL,
+  EXPO_PUBLIC_BUGSNAG_API_KEY: process.env.EXPO_PUBLIC_BUGSNAG_API_KEY,
+});
+const crashReporter = startBugsnag(config.bugsnagApiKey);
+const backend = createBackend(
+  createFirebaseClient(config.firebaseOptions, createDevicePersistence()),
+);
+
+const services: AppServices = {
+  storefrontUrl: config.storefrontUrl,
+  backend,
+  mediaStore: createMediaStore({
+    dispatchAction: backend.dispatchAction,
+    getUserId: backend.authService.getUserId,
+    fileStorage: deviceFileStorage,
+  }),
+  fileStorage: deviceFileStorage,
+  filePicker: deviceFilePicker,
+  pushService: devicePushService,
+  connectivity: deviceConnectivity,
+  crashReporter,
+  appleSignIn: deviceAppleSignIn,
+  WebViewHost: DeviceWebViewHost,
+};
+
+registerRootComponent(function ReleaseApp() {
+  return <AppRoot services={services} />;
+});

@@ -1,0 +1,26 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import {
+  applyBlockWrite,
+  applyNotificationWrite,
+  applyPageWrite,
+  applyUserWrite,
+} from '../write-queue/applyWrites';
+import type { QueuedWrite } from '../write-queue/queuedWrites';
+import { queryKeys } from './queryKeys';
+
+/**
+ * Applies a confirmed write to the cache before it leaves the queue. Otherwise the screen would
+ * show the old value until a listener reports the new one.
+ */
+export function cacheSentWrite(queryClient: QueryClient, write: QueuedWrite): void {
+  function updateQuery<Data>(queryKey: QueryKey, apply: (data: Data, write: QueuedWrite) => Data) {
+    const data = queryClient.getQueryData<Data>(queryKey);
+    if (data !== undefined) queryClient.setQueryData(queryKey, apply(data, write));
+  }
+
+  updateQuery(queryKeys.user, applyUserWrite);
+  updateQuery(queryKeys.page, applyPageWrite);
+  updateQuery(queryKeys.blocks, applyBlockWrite);
+  updateQuery(queryKeys.unreadNotifications, applyNotificationWrite);
+}

@@ -1,0 +1,49 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
+import type { AppServices } from '../AppServices';
+import { getAccountDirectory } from '../FileStorage';
+import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
+import { sendWrite } from '../write-queue/sendWrite';
+import { WriteQueue } from '../write-queue/WriteQueue';
+import { cacheSentWrite } from './cacheSentWrite';
+import { createQueryClient } from './createQueryClient';
+import { persistQueryCache } from './persistQueryCache';
+
+/** One account's data on this device: its cached reads and its unsent writes. */
+export interface AccountStore {
+  queryClient: QueryClient;
+  writeQueue: WriteQueue;
+  /** Stops all sending and storing. The files stay. */
+  close: () => Promise<void>;
+}
+
+export async function openAccountStore(
+  services: AppServices,
+  userId: string,
+): Promise<AccountStore> {
+  const { backend, crashReporter, fileStorage } = services;
+  const directory = getAccountDirectory(userId);
+  const queuePath = `${directory}/write-queue.json`;
+
+  const queryClient = createQueryClient(crashReporter);
+  const writeQueue = new WriteQueue({
+    initialEntries: await readQueueFile(fileStorage, queuePath),
+    createId: randomUUID,
+    storeEntries: (entries) => writeQueueFile(fileStorage, queuePath, entries),
+    sendWrite: async (write) => {
+      await sendWrite(backend, userId, write);
+      cacheSentWrite(queryClient, write);
+    },
+    reportError: crashReporter.reportError,
+  });
+  const stopPersisting = await persistQueryCache(queryClient, services, `${directory}/cache.json`);
+
+  return {
+    queryClient,
+    writeQueue,
+    close: async () => {
+      await Promise.all([writeQueue.stop(), stopPersisting()]);
+    },
+  };
+}

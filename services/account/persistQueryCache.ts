@@ -1,0 +1,48 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { QueryClient } from '@tanstack/react-query';
+import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import { parse, stringify } from 'superjson';
+
+import type { AppServices } from '../AppServices';
+
+/** Restores the cache from `path` and keeps the file current. Returns the function that stops it. */
+export async function persistQueryCache(
+  queryClient: QueryClient,
+  { fileStorage, crashReporter }: Pick<AppServices, 'fileStorage' | 'crashReporter'>,
+  path: string,
+): Promise<() => Promise<void>> {
+  let isStopped = false;
+  let lastWrite = Promise.resolve();
+
+  // The persister throttles, so it can still call this after it is unsubscribed.
+  function writeCacheFile(text: string): Promise<void> {
+    if (!isStopped) lastWrite = fileStorage.writeText(path, text).catch(crashReporter.reportError);
+    return lastWrite;
+  }
+
+  const [unsubscribe, restoration] = persistQueryClient({
+    queryClient,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // A query with a finite `gcTime` is transient. One whose refetch failed keeps its data.
+      shouldDehydrateQuery: ({ state, gcTime }) => state.data !== undefined && gcTime === Infinity,
+    },
+    persister: createAsyncStoragePersister({
+      storage: {
+        getItem: () => fileStorage.readText(path),
+        setItem: (_key, text) => writeCacheFile(text),
+        removeItem: () => writeCacheFile(''),
+      },
+      // Plain JSON would restore each Date as a string.
+      serialize: stringify,
+      deserialize: parse<PersistedClient>,
+    }),
+  });
+  await restoration;
+
+  return async () => {
+    isStopped = true;
+    unsubscribe();
+    await lastWrite;
+  };
+}

@@ -1,0 +1,25 @@
+import type { OrderStatus } from '@/domain/order';
+import type { ProductStatus } from '@/domain/product';
+
+/** Keys of the per-account query cache. They are stored on the device, so they are a format. */
+export const queryKeys = {
+  user: ['user'],
+  staffClaim: ['staff-claim'],
+  plan: ['plan'],
+  page: ['page'],
+  blocks: ['blocks'],
+  unreadNotifications: ['notifications', 'unread'],
+  productLists: ['products', 'list'],
+  productList: (status: ProductStatus | null) => ['products', 'list', status],
+  product: (productId: string) => ['products', 'detail', productId],
+  productCounts: ['products', 'counts'],
+  reviewQueue: ['products', 'review-queue'],
+  orderLists: ['orders', 'list'],
+  latestOrders: ['orders', 'list', 'latest'],
+  orderList: (status: OrderStatus | null) => ['orders', 'list', status],
+  order: (orderId: string) => ['orders', 'detail', orderId],
+  download: (storageKey: string) => ['downloads', 'uri', storageKey],
+  isDownloaded: (storageKey: string) => ['downloads', 'exists', storageKey],
+  entitlements: ['entitlements'],
+  publishedProduct: (productId: string) => ['published-products', productId],
+};

@@ -1,0 +1,47 @@
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
+  formatFullName,
+  signInAsync,
+} from 'expo-apple-authentication';
+import { Platform } from 'react-native';
+
+import { radii } from '@/theme/tokens';
+
+import type { AppleButtonProps, AppleIdentity, AppleSignIn } from '../AppleSignIn';
+
+function isCancellation(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
+}
+
+async function requestIdentity(hashedNonce: string): Promise<AppleIdentity | null> {
+  try {
+    const { identityToken, fullName } = await signInAsync({
+      nonce: hashedNonce,
+      requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
+    });
+    if (!identityToken) throw new Error('The Apple credential has no identityToken.');
+    return { identityToken, fullName: (fullName && formatFullName(fullName)) || null };
+  } catch (error) {
+    if (isCancellation(error)) return null;
+    throw error;
+  }
+}
+
+function DeviceAppleButton({ colorScheme, onPress }: AppleButtonProps) {
+  const { BLACK, WHITE } = AppleAuthenticationButtonStyle;
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.SIGN_IN}
+      buttonStyle={colorScheme === 'dark' ? WHITE : BLACK}
+      cornerRadius={radii.button}
+      style={{ height: 52 }}
+      onPress={onPress}
+    />
+  );
+}
+
+export const deviceAppleSignIn: AppleSignIn | null =
+  Platform.OS === 'ios' ? { requestIdentity, Button: DeviceAppleButton } : null;

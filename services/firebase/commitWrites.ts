@@ -1,0 +1,16 @@
+import { type Firestore, runTransaction, type Transaction } from 'firebase/firestore';
+
+import { throwActionError } from './convertFirebaseError';
+
+/**
+ * Commits the writes atomically, or rejects. Offline, a batch would instead wait in the SDK's
+ * memory, where it would compete with the app's persisted write queue. A transaction does not.
+ */
+export async function commitWrites(
+  firestore: Firestore,
+  addWrites: (transaction: Transaction) => void,
+): Promise<void> {
+  await runTransaction(firestore, (transaction) => Promise.resolve(addWrites(transaction)), {
+    maxAttempts: 1,
+  }).catch(throwActionError);
+}

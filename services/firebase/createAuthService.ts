@@ -1,0 +1,88 @@
+import {
+  type Auth,
+  createUserWithEmailAndPassword,
+  OAuthProvider,
+  onAuthStateChanged,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+  signOut,
+  updateProfile,
+  type UserCredential,
+} from 'firebase/auth';
+
+import { ActionError, getErrorCode } from '@/domain/errors';
+import type { Language } from '@/domain/language';
+
+import type { AppleIdentity } from '../AppleSignIn';
+import { throwActionError } from './convertFirebaseError';
+
+export interface Account {
+  userId: string;
+  displayName: string | null;
+}
+
+interface EmailCredentials {
+  email: string;
+  password: string;
+}
+
+export function createAuthService(auth: Auth) {
+  // Firebase reports a new account before its name is set, so listeners wait for this.
+  let pendingSignIn: Promise<unknown> = Promise.resolve();
+
+  async function signInWithName(signIn: Promise<UserCredential>, displayName: string | null) {
+    const namedSignIn = signIn.then(async ({ user }) => {
+      if (displayName) await updateProfile(user, { displayName });
+    });
+    pendingSignIn = Promise.allSettled([namedSignIn]);
+    await namedSignIn.catch(throwActionError);
+  }
+
+  return {
+    /** Calls `listener` with `null` while nobody is signed in. Returns the unsubscribe function. */
+    watchAccount(listener: (account: Account | null) => void): () => void {
+      return onAuthStateChanged(auth, (user) => {
+        void pendingSignIn.then(() => {
+          listener(user && { userId: user.uid, displayName: user.displayName });
+        });
+      });
+    },
+
+    signIn: async ({ email, password }: EmailCredentials): Promise<void> => {
+      await signInWithEmailAndPassword(auth, email, password).catch(throwActionError);
+    },
+
+    signUp: ({ email, password, displayName }: EmailCredentials & { displayName: string }) => {
+      return signInWithName(createUserWithEmailAndPassword(auth, email, password), displayName);
+    },
+
+    signInWithApple({ identityToken, fullName }: AppleIdentity, rawNonce: string) {
+      const provider = new OAuthProvider('apple.com');
+      const credential = provider.credential({ idToken: identityToken, rawNonce });
+      return signInWithName(signInWithCredential(auth, credential), fullName);
+    },
+
+    /** Also succeeds for an unknown `email`, so that it does not reveal who has an account. */
+    async sendPasswordReset(email: string, language: Language): Promise<void> {
+      auth.languageCode = language;
+      try {
+        await sendPasswordResetEmail(auth, email).catch(throwActionError);
+      } catch (error) {
+        if (getErrorCode(error) !== 'wrong-credentials') throw error;
+      }
+    },
+
+    getUserId: (): string => {
+      if (!auth.currentUser) throw new ActionError('unauthenticated', 'No account is signed in.');
+      return auth.currentUser.uid;
+    },
+
+    async hasStaffClaim(): Promise<boolean> {
+      const token = await auth.currentUser?.getIdTokenResult().catch(throwActionError);
+      return token?.claims.staff === true;
+    },
+
+    signOut: () => signOut(auth),
+  };
+}

@@ -1,0 +1,31 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import { createActionDispatcher } from './createActionDispatcher';
+import { createAuthService } from './createAuthService';
+import type { FirebaseClient } from './createFirebaseClient';
+import { createLibraryRepository } from './libraryRepository';
+import { createNotificationsRepository } from './notificationsRepository';
+import { createOrdersRepository } from './ordersRepository';
+import { createPagesRepository } from './pagesRepository';
+import { createProductsRepository } from './productsRepository';
+import { createUsersRepository } from './usersRepository';
+
+/** The app's whole view of Firebase. Every failure that leaves it is an `ActionError`. */
+export function createBackend({ auth, firestore, functions }: FirebaseClient) {
+  return {
+    authService: createAuthService(auth),
+    dispatchAction: createActionDispatcher(functions),
+    libraryRepository: createLibraryRepository(firestore),
+    notificationsRepository: createNotificationsRepository(firestore),
+    ordersRepository: createOrdersRepository(firestore),
+    pagesRepository: createPagesRepository(firestore),
+    productsRepository: createProductsRepository(firestore),
+    usersRepository: createUsersRepository(firestore),
+
+    /** On React Native, Firestore cannot see the connection, and would reconnect up to a minute late. */
+    reportConnectivity: (isOnline: boolean) =>
+      isOnline ? enableNetwork(firestore) : disableNetwork(firestore),
+  };
+}
+
+export type Backend = ReturnType<typeof createBackend>;

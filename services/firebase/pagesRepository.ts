@@ -1,0 +1,54 @@
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocFromServer,
+  orderBy,
+  query,
+  serverTimestamp,
+  type Transaction,
+} from 'firebase/firestore';
+
+import { type Block, blockSchema, type PageProfile, pageSchema } from '@/domain/page';
+
+import { commitWrites } from './commitWrites';
+import { throwActionError } from './convertFirebaseError';
+import { watchDocument, watchQuery } from './watchSnapshots';
+
+export function createPagesRepository(firestore: Firestore) {
+  const getPageReference = (pageId: string) => doc(firestore, 'pages', pageId);
+  const getBlockCollection = (pageId: string) => collection(getPageReference(pageId), 'blocks');
+
+  /** Each write sets `updatedAt`, which triggers the rebuild of the public page. */
+  function touchPage(transaction: Transaction, pageId: string, changes?: Partial<PageProfile>) {
+    transaction.update(getPageReference(pageId), { ...changes, updatedAt: serverTimestamp() });
+  }
+
+  return {
+    watchPage: (pageId: string) => watchDocument(getPageReference(pageId), pageSchema),
+
+    watchBlocks: (pageId: string) =>
+      watchQuery(query(getBlockCollection(pageId), orderBy('position')), blockSchema),
+
+    async isHandleAvailable(handle: string): Promise<boolean> {
+      const reference = doc(firestore, 'handles', handle);
+      const snapshot = await getDocFromServer(reference).catch(throwActionError);
+      return !snapshot.exists();
+    },
+
+    updatePage: (pageId: string, changes: Partial<PageProfile>) =>
+      commitWrites(firestore, (transaction) => touchPage(transaction, pageId, changes)),
+
+    saveBlock: (block: Block) =>
+      commitWrites(firestore, (transaction) => {
+        transaction.set(doc(getBlockCollection(block.pageId), block.id), block);
+        touchPage(transaction, block.pageId);
+      }),
+
+    deleteBlock: (pageId: string, blockId: string) =>
+      commitWrites(firestore, (transaction) => {
+        transaction.delete(doc(getBlockCollection(pageId), blockId));
+        touchPage(transaction, pageId);
+      }),
+  };
+}

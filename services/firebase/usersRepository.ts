@@ -1,0 +1,20 @@
+import { doc, type Firestore } from 'firebase/firestore';
+
+import { type User, userSchema } from '@/domain/account';
+import { planSchema } from '@/domain/plan';
+
+import { commitWrites } from './commitWrites';
+import { watchDocument } from './watchSnapshots';
+
+export function createUsersRepository(firestore: Firestore) {
+  return {
+    watchUser: (userId: string) => watchDocument(doc(firestore, 'users', userId), userSchema),
+
+    watchPlan: (userId: string) => watchDocument(doc(firestore, 'plans', userId), planSchema),
+
+    updateUser: (userId: string, changes: Partial<Pick<User, 'displayName' | 'language'>>) =>
+      commitWrites(firestore, (transaction) => {
+        transaction.update(doc(firestore, 'users', userId), changes);
+      }),
+  };
+}

@@ -1,0 +1,28 @@
+// Each function returns server data as it will be after one write. Other writes change nothing.
+import type { User } from '@/domain/account';
+import type { UserNotification } from '@/domain/notification';
+import type { Block, Page } from '@/domain/page';
+
+import type { QueuedWrite } from './queuedWrites';
+
+export function applyUserWrite(user: User | null, write: QueuedWrite): User | null {
+  return user && write.type === 'updateUser' ? { ...user, ...write.changes } : user;
+}
+
+export function applyPageWrite(page: Page | null, write: QueuedWrite): Page | null {
+  return page && write.type === 'updatePage' ? { ...page, ...write.changes } : page;
+}
+
+export function applyBlockWrite(blocks: Block[], write: QueuedWrite): Block[] {
+  if (write.type === 'deleteBlock') return blocks.filter(({ id }) => id !== write.blockId);
+  if (write.type !== 'saveBlock') return blocks;
+  return [...blocks.filter(({ id }) => id !== write.block.id), write.block].sort(
+    // Firestore also breaks ties by document id.
+    (first, second) => first.position - second.position || (first.id < second.id ? -1 : 1),
+  );
+}
+
+export function applyNotificationWrite(unread: UserNotification[], write: QueuedWrite) {
+  if (write.type !== 'markNotificationsRead') return unread;
+  return unread.filter(({ id }) => !write.notificationIds.includes(id));
+}

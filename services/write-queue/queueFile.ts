@@ -1,0 +1,26 @@
+import * as z from 'zod';
+
+import { errorCodeSchema } from '@/domain/errors';
+
+import type { FileStorage } from '../FileStorage';
+import { queuedWriteSchema } from './queuedWrites';
+
+const queueEntrySchema = z.object({
+  id: z.string(),
+  write: queuedWriteSchema,
+  /** Why the last attempt failed. Only `unreachable` is retried automatically. */
+  errorCode: errorCodeSchema.nullable(),
+});
+export type QueueEntry = z.infer<typeof queueEntrySchema>;
+
+const queueFileSchema = z.object({ version: z.literal(1), entries: z.array(queueEntrySchema) });
+
+export async function readQueueFile(fileStorage: FileStorage, path: string): Promise<QueueEntry[]> {
+  const text = await fileStorage.readText(path);
+  return text === null ? [] : queueFileSchema.parse(JSON.parse(text)).entries;
+}
+
+export function writeQueueFile(fileStorage: FileStorage, path: string, entries: QueueEntry[]) {
+  const content: z.infer<typeof queueFileSchema> = { version: 1, entries };
+  return fileStorage.writeText(path, JSON.stringify(content));
+}

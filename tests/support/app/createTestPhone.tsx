@@ -1,0 +1,110 @@
+import { act, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { deleteApp } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import { getFakesUrl, LOOPBACK_HOST } from '@/dev/addresses';
+import { createDevServices } from '@/dev/app/createDevServices';
+import { createEmulatorClient } from '@/dev/app/createEmulatorClient';
+import { fakeAppleSignIn } from '@/dev/app/fakeAppleSignIn';
+import { createFakePushService } from '@/dev/fakes/push/createFakePushService';
+import type { AppServices } from '@/services/AppServices';
+import type { FirebaseClient } from '@/services/firebase/createFirebaseClient';
+
+import { createFakeFilePicker } from './createFakeFilePicker';
+import { createFakeWebView } from './createFakeWebView';
+import { createMemoryFileStorage } from './createMemoryFileStorage';
+import { network } from './nodeBridge';
+
+interface LaunchOptions {
+  /** Signs in before the launch. Without it, the phone has the session of its last launch. */
+  user?: { email: string; password: string };
+  url?: string;
+  services?: Partial<AppServices>;
+}
+
+let runningClient: FirebaseClient | undefined;
+
+async function quitApp(): Promise<void> {
+  if (!runningClient) return;
+  const { app } = runningClient;
+  runningClient = undefined;
+  screen.unmount();
+  await deleteApp(app);
+}
+
+afterEach(async () => {
+  await quitApp();
+  network.setConnected(true);
+});
+
+/** A phone keeps its files and its session between launches. One app runs at a time. */
+export function createTestPhone() {
+  const fileStorage = createMemoryFileStorage();
+  const filePicker = createFakeFilePicker(fileStorage);
+  const webView = createFakeWebView();
+  const pushService = createFakePushService({ fakesUrl: getFakesUrl(LOOPBACK_HOST) });
+  const reportError = jest.fn();
+  const storedSession = new Map<string, string>();
+  const connectivityListeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+
+  const persistence = getReactNativePersistence({
+    getItem: (key) => Promise.resolve(storedSession.get(key) ?? null),
+    setItem: (key, value) => Promise.resolve(void storedSession.set(key, value)),
+    removeItem: (key) => Promise.resolve(void storedSession.delete(key)),
+  });
+
+  function subscribe(listener: (isOnline: boolean) => void) {
+    connectivityListeners.add(listener);
+    listener(isOnline);
+    return () => connectivityListeners.delete(listener);
+  }
+
+  return {
+    fileStorage,
+    filePicker,
+    webView,
+    pushService,
+    reportError,
+
+    /** Kills the running app, if there is one, and starts a new instance. */
+    async launchApp({ user, url = '/', services: overrides }: LaunchOptions = {}) {
+      await quitApp();
+      const client = createEmulatorClient(LOOPBACK_HOST, persistence);
+      const services: AppServices = {
+        ...createDevServices(LOOPBACK_HOST, client, {
+          appleSignIn: fakeAppleSignIn,
+          connectivity: { subscribe },
+          filePicker,
+          fileStorage,
+          WebViewHost: webView.WebViewHost,
+        }),
+        pushService,
+        crashReporter: { reportError },
+        ...overrides,
+      };
+      if (user) await services.backend.authService.signIn(user);
+
+      renderRouter('./app', {
+        initialUrl: url,
+        wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
+      });
+      jest.useRealTimers();
+      runningClient = client;
+    },
+
+    /** Airplane mode: requests fail, and the app is told. */
+    setOnline(isNowOnline: boolean) {
+      isOnline = isNowOnline;
+      network.setConnected(isOnline);
+      act(() => connectivityListeners.forEach((listener) => listener(isOnline)));
+    },
+
+    /** A connection without internet: requests fail, and the app is not told. */
+    setServerReachable: (isReachable: boolean) => network.setConnected(isReachable),
+  };
+}
+
+export type TestPhone = ReturnType<typeof createTestPhone>;
