@@ -2,9 +2,10 @@ import type { Browser } from 'playwright-core';
 
 import { openScene } from './openScene';
 import { accountScenes } from './scenes/account';
+import { libraryScenes } from './scenes/library';
 import { sellScenes } from './scenes/sell';
 
-const scenes = [...accountScenes, ...sellScenes];
+const scenes = [...accountScenes, ...libraryScenes, ...sellScenes];
 
 /** Runs the scenes whose name contains `nameFilter`. */
 export async function captureApp(browser: Browser, outputDirectory: string, nameFilter: string) {

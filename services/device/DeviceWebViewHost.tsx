@@ -9,6 +9,7 @@ export function DeviceWebViewHost({
   ref,
   document,
   accessibilityLabel,
+  capturesScroll = false,
   onMessage,
 }: WebViewHostProps) {
   const webViewRef = useRef<WebView>(null);
@@ -40,6 +41,7 @@ export function DeviceWebViewHost({
       allowsLinkPreview={false}
       // The documents scroll and zoom their own content.
       bounces={false}
+      nestedScrollEnabled={capturesScroll}
       overScrollMode="never"
       setBuiltInZoomControls={false}
       automaticallyAdjustContentInsets={false}

@@ -42,6 +42,11 @@ function setAppearance(appearance: RichTextAppearance): void {
 // The only default action of a click that matters here is following a link.
 container.addEventListener('click', (event) => event.preventDefault());
 
+// The app shortens the WebView when the keyboard opens.
+window.addEventListener('resize', () => {
+  if (currentEditor?.isFocused) currentEditor.commands.scrollIntoView();
+});
+
 new ResizeObserver(() => {
   postEvent({
     type: 'height-changed',
