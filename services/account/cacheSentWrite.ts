@@ -7,13 +7,14 @@ import {
   applyUserWrite,
 } from '../write-queue/applyWrites';
 import type { QueuedWrite } from '../write-queue/queuedWrites';
+import { cacheProductWrite } from './cachedProducts';
 import { queryKeys } from './queryKeys';
 
 /**
  * Applies a confirmed write to the cache before it leaves the queue. Otherwise the screen would
  * show the old value until a listener reports the new one.
  */
-export function cacheSentWrite(queryClient: QueryClient, write: QueuedWrite): void {
+export function cacheSentWrite(queryClient: QueryClient, userId: string, write: QueuedWrite): void {
   function updateQuery<Data>(queryKey: QueryKey, apply: (data: Data, write: QueuedWrite) => Data) {
     const data = queryClient.getQueryData<Data>(queryKey);
     if (data !== undefined) queryClient.setQueryData(queryKey, apply(data, write));
@@ -23,4 +24,5 @@ export function cacheSentWrite(queryClient: QueryClient, write: QueuedWrite): vo
   updateQuery(queryKeys.page, applyPageWrite);
   updateQuery(queryKeys.blocks, applyBlockWrite);
   updateQuery(queryKeys.unreadNotifications, applyNotificationWrite);
+  if (write.type === 'saveProduct') cacheProductWrite(queryClient, userId, write);
 }

@@ -33,7 +33,7 @@ export async function openAccountStore(
     storeEntries: (entries) => writeQueueFile(fileStorage, queuePath, entries),
     sendWrite: async (write) => {
       await sendWrite(backend, userId, write);
-      cacheSentWrite(queryClient, write);
+      cacheSentWrite(queryClient, userId, write);
     },
     reportError: crashReporter.reportError,
   });

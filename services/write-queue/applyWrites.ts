@@ -2,8 +2,11 @@
 import type { User } from '@/domain/account';
 import type { UserNotification } from '@/domain/notification';
 import type { Block, Page } from '@/domain/page';
+import type { Asset, Product, ProductStatus } from '@/domain/product';
+import { NEW_PRODUCT_STATE, transitionProduct } from '@/domain/productStatus';
 
-import type { QueuedWrite } from './queuedWrites';
+import type { PagedList } from '../LiveSource';
+import type { ProductWrite, QueuedWrite } from './queuedWrites';
 
 export function applyUserWrite(user: User | null, write: QueuedWrite): User | null {
   return user && write.type === 'updateUser' ? { ...user, ...write.changes } : user;
@@ -25,4 +28,43 @@ export function applyBlockWrite(blocks: Block[], write: QueuedWrite): Block[] {
 export function applyNotificationWrite(unread: UserNotification[], write: QueuedWrite) {
   if (write.type !== 'markNotificationsRead') return unread;
   return unread.filter(({ id }) => !write.notificationIds.includes(id));
+}
+
+/** `product` is `null` for a write that creates it, which uses `creation`. */
+export function applyProductWrite(
+  product: Product | null,
+  { productId, draft }: ProductWrite,
+  creation: Pick<Product, 'ownerId' | 'createdAt'>,
+): Product {
+  const assets = draft.assets.map((file, position): Asset => {
+    const id = file.storageKey.slice(file.storageKey.lastIndexOf('/') + 1);
+    return { ...file, id, kind: 'file', position };
+  });
+  const content = { ...draft, assets, assetKeys: assets.map(({ storageKey }) => storageKey) };
+
+  if (!product) {
+    const serverFields = { revision: 1, sellerHandle: null, salesCount: 0, submittedAt: null };
+    return { id: productId, ...content, ...creation, ...NEW_PRODUCT_STATE, ...serverFields };
+  }
+  const isRevised =
+    content.title !== product.title ||
+    content.priceKrw !== product.priceKrw ||
+    content.assetKeys.join() !== product.assetKeys.join();
+  if (!isRevised) return { ...product, ...content };
+  const state = transitionProduct(product, { type: 'revise' });
+  return { ...product, ...content, ...state, revision: product.revision + 1 };
+}
+
+/** Adds, replaces or removes `product` in the newest-first list of the products with `status`. */
+export function mergeProductIntoList(
+  list: PagedList<Product>,
+  status: ProductStatus | null,
+  product: Product,
+): PagedList<Product> {
+  const otherItems = list.items.filter(({ id }) => id !== product.id);
+  if (status !== null && product.status !== status) return { ...list, items: otherItems };
+  const items = [product, ...otherItems].sort(
+    (first, second) => second.createdAt.getTime() - first.createdAt.getTime(),
+  );
+  return { ...list, items };
 }

@@ -20,6 +20,7 @@ export const queuedWriteSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('markNotificationsRead'), notificationIds: z.array(z.string()) }),
 ]);
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
+export type ProductWrite = Extract<QueuedWrite, { type: 'saveProduct' }>;
 
 /** Writes to one resource are sent in order. Different resources do not block each other. */
 export type Resource = 'user' | 'page' | 'notifications' | `block/${string}` | `product/${string}`;

@@ -1,0 +1,65 @@
+import { useServices } from '@/contexts/services';
+import { useSession } from '@/contexts/session';
+import type { Product, ProductStatus } from '@/domain/product';
+import { addProductCacheUpdates, findCachedProduct } from '@/services/account/cachedProducts';
+import { queryKeys } from '@/services/account/queryKeys';
+import { applyProductWrite, mergeProductIntoList } from '@/services/write-queue/applyWrites';
+import type { ProductWrite } from '@/services/write-queue/queuedWrites';
+
+import { type LiveQuery, useLiveQuery } from '../queries/useLiveQuery';
+import {
+  findCachedItem,
+  type PagedLiveQuery,
+  usePagedLiveQuery,
+} from '../queries/usePagedLiveQuery';
+import { useQueueEntries } from '../queries/useQueuedWrites';
+
+function useProductWrites(): ProductWrite[] {
+  return useQueueEntries().flatMap(({ write }) => (write.type === 'saveProduct' ? [write] : []));
+}
+
+/** The creator's products, newest first, with the queued writes applied. */
+export function useProductList(status: ProductStatus | null): PagedLiveQuery<Product> {
+  const { productsRepository } = useServices().backend;
+  const { userId, queryClient } = useSession();
+  const writes = useProductWrites();
+  const query = usePagedLiveQuery(queryKeys.productList(status), (itemCount) =>
+    addProductCacheUpdates(
+      queryClient,
+      productsRepository.watchOwnProducts(userId, status, itemCount),
+    ),
+  );
+  if (query.data === undefined) return query;
+
+  const data = writes.reduce((list, write) => {
+    const product =
+      list.items.find(({ id }) => id === write.productId) ??
+      findCachedProduct(queryClient, write.productId);
+    const creation = { ownerId: userId, createdAt: new Date() };
+    return mergeProductIntoList(list, status, applyProductWrite(product, write, creation));
+  }, query.data);
+  return { ...query, data };
+}
+
+/** One of the creator's products, with the queued writes applied. `null` if there is none. */
+export function useProduct(productId: string): LiveQuery<Product | null> {
+  const { productsRepository } = useServices().backend;
+  const { userId, queryClient } = useSession();
+  const writes = useProductWrites().filter((write) => write.productId === productId);
+  const query = useLiveQuery({
+    queryKey: queryKeys.product(productId),
+    source: productsRepository.watchProduct(productId),
+    // The rules refuse to read a product that does not exist yet, which ends the listener.
+    sourceVersion: writes.length,
+    getCachedData: () => findCachedItem<Product>(queryClient, queryKeys.productLists, productId),
+  });
+  const isAbsent = query.error?.code === 'forbidden';
+  if (query.data === undefined && !isAbsent && writes.length === 0) return query;
+
+  const data = writes.reduce(
+    (product, write) =>
+      applyProductWrite(product, write, { ownerId: userId, createdAt: new Date() }),
+    query.data?.ownerId === userId ? query.data : null,
+  );
+  return { ...query, data, error: isAbsent ? null : query.error };
+}
