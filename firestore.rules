@@ -115,7 +115,10 @@ service cloud.firestore {
     }
 
     match /products/{productId} {
-      allow get: if isStaff() || isUser(resource.data.ownerId);
+      // The app listens to a new product while its first save is still queued.
+      allow get: if isStaff()
+        || (isSignedIn() && resource == null)
+        || isUser(resource.data.ownerId);
       allow list: if (isStaff() && resource.data.status == 'in_review')
         || isUser(resource.data.ownerId);
     }

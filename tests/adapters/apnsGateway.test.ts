@@ -23,7 +23,10 @@ let gateway: PushGateway;
 const server = createServer((request, response) => {
   void json(request).then((payload) => {
     requests.push({ headers: request.headers, payload });
-    if (nextResponse === 'reset') return request.stream.close(constants.NGHTTP2_REFUSED_STREAM);
+    if (nextResponse === 'reset') {
+      request.stream.close(constants.NGHTTP2_REFUSED_STREAM);
+      return;
+    }
     const { status, reason } = nextResponse;
     response.writeHead(status).end(reason ? JSON.stringify({ reason }) : '');
   });

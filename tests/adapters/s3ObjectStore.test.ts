@@ -37,17 +37,14 @@ test('an upload id that looks like a number stays as it is', async () => {
   expect((await store.createMultipartUpload(upload.storageKey)).multipartId).toBe('001e5');
 });
 
-test.each(['&quot;', '&#34;'])(
-  'a part that is listed twice with %s quotes is one part',
-  async (quote) => {
-    const part = `<Part><PartNumber>1</PartNumber><ETag>${quote}abc${quote}</ETag><Size>5</Size></Part>`;
-    responses = [
-      { body: `<ListPartsResult><Bucket>bucket</Bucket>${part}${part}</ListPartsResult>` },
-    ];
+test('a part that the server lists twice is one part', async () => {
+  const part = '<Part><PartNumber>1</PartNumber><ETag>"abc"</ETag><Size>5</Size></Part>';
+  responses = [
+    { body: `<ListPartsResult><Bucket>bucket</Bucket>${part}${part}</ListPartsResult>` },
+  ];
 
-    expect(await store.listParts(upload)).toEqual([{ partNumber: 1, bytes: 5, etag: '"abc"' }]);
-  },
-);
+  expect(await store.listParts(upload)).toEqual([{ partNumber: 1, bytes: 5, etag: '"abc"' }]);
+});
 
 test('an error in a response with status 200 rejects', async () => {
   responses = [{ body: '<Error><Code>InternalError</Code></Error>' }];

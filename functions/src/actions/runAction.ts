@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import {
   type AccessLevel,
   type ActionInput,
@@ -8,6 +6,7 @@ import {
   actions,
 } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
+import * as z from 'zod';
 
 import type { ServerContext, UserContext } from '../context';
 import { actionHandlers } from './actionHandlers';

@@ -7,5 +7,5 @@ export async function findDocuments<Model extends DocumentData>(
 ): Promise<Model[]> {
   if (references.length === 0) return [];
   const snapshots = await transaction.getAll(...references);
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+  return snapshots.map((snapshot) => snapshot.data()).filter((document) => document !== undefined);
 }

@@ -26,7 +26,10 @@ export async function createUpload(
 
   const uploadReference = getUploadReference(firestore, userId, uploadId);
   const existingUpload = (await uploadReference.get()).data();
-  if (existingUpload) return assertSameRequest(existingUpload, input);
+  if (existingUpload) {
+    assertSameRequest(existingUpload, input);
+    return;
+  }
 
   const multipartUpload = await objectStore.createMultipartUpload(storageKey);
   const storedUpload = await firestore.runTransaction(async (transaction) => {

@@ -1,10 +1,9 @@
+import { uploadPolicies } from '@/domain/files';
 import { fileTypeFromBuffer } from 'file-type/core';
 import sharp from 'sharp';
 
-import { uploadPolicies } from '@/domain/files';
-
-import type { ObjectStore } from '../adapters/ObjectStore';
 import type { Upload } from './uploads';
+import type { ObjectStore } from '../adapters/ObjectStore';
 
 /** The sample size that file-type uses for streams. */
 const TYPE_SAMPLE_BYTES = 4_100;

@@ -1,6 +1,5 @@
-import type { Firestore } from 'firebase-admin/firestore';
-
 import type { ActionInput } from '@/domain/actions';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';

@@ -1,4 +1,5 @@
 import { getEntitlementId } from '@/domain/order';
+import type { Product } from '@/domain/product';
 import { getCollections } from '@/functions/src/firestore/collections';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
@@ -11,7 +12,6 @@ import {
   type TestSeller,
   type TestUser,
 } from '@/tests/support/server/userFactories';
-import type { Product } from '@/domain/product';
 
 const context = createTestContext();
 let seller: TestSeller;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { limits } from '@/domain/limits';
+import type { ProductDraft } from '@/domain/product';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import { createDraft, getProduct } from '@/tests/support/server/productFactories';
@@ -16,7 +17,6 @@ import {
   type TestSeller,
   type TestUser,
 } from '@/tests/support/server/userFactories';
-import type { ProductDraft } from '@/domain/product';
 
 const context = createTestContext();
 let seller: TestSeller;

@@ -26,7 +26,7 @@ export function defineDocumentReadTests(): void {
     },
   );
 
-  test.each(['handles/mira', 'handles/unclaimed'])(
+  test.each(['handles/mira', 'handles/unclaimed', 'products/unsaved'])(
     '%s is readable when signed in',
     async (path) => {
       const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
@@ -45,6 +45,7 @@ export function defineDocumentReadTests(): void {
   test.each([
     'publishedPages/mira',
     'checkouts/sale',
+    'rateLimits/counter',
     'purchaseReservations/buyer_etudes',
     'settlementEntries/sale',
     'uploads/seller:score',

@@ -2,7 +2,7 @@ import { LOOPBACK_HOST, ports } from '@/dev/addresses';
 
 interface CoverageNode {
   sourcePosition: { line: number; currentOffset: number; endOffset: number };
-  values?: unknown[];
+  values?: { value: object }[];
   children?: CoverageNode[];
 }
 
@@ -12,7 +12,9 @@ interface CoverageReport {
 }
 
 function listUnevaluatedNodes(node: CoverageNode): CoverageNode[] {
-  return node.values ? (node.children ?? []).flatMap(listUnevaluatedNodes) : [node];
+  // An operand that short-circuit evaluation skipped has an empty value.
+  const isEvaluated = node.values?.some(({ value }) => Object.keys(value).length > 0);
+  return isEvaluated ? (node.children ?? []).flatMap(listUnevaluatedNodes) : [node];
 }
 
 /** Lists each expression that no request has evaluated since the rules were uploaded. */

@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import {
+  initializeTestEnvironment,
+  type RulesTestContext,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
 import { doc, type Firestore, setLogLevel, writeBatch } from 'firebase/firestore';
 
 import { LOOPBACK_HOST, ports } from '@/dev/addresses';
@@ -26,6 +30,11 @@ export const rulesProjectId = createTestProjectId();
 let environment: RulesTestEnvironment;
 const clients = new Map<Actor, Firestore>();
 
+/** The modular functions accept the compat instance, which has a different type. */
+function getFirestore(context: RulesTestContext): Firestore {
+  return context.firestore() as unknown as Firestore;
+}
+
 export async function startRulesEnvironment(): Promise<void> {
   // The SDK logs a warning for every denied write.
   setLogLevel('error');
@@ -43,7 +52,7 @@ export function stopRulesEnvironment(): Promise<void> {
 export async function resetDocuments(): Promise<void> {
   await environment.clearFirestore();
   await environment.withSecurityRulesDisabled(async (context) => {
-    const firestore = context.firestore();
+    const firestore = getFirestore(context);
     const batch = writeBatch(firestore);
     for (const [path, data] of Object.entries(initialDocuments)) {
       batch.set(doc(firestore, path), data);
@@ -60,8 +69,7 @@ export function getClient(actor: Actor): Firestore {
     actor === 'signedOut'
       ? environment.unauthenticatedContext()
       : environment.authenticatedContext(actor, actor === 'staff' ? { staff: true } : {});
-  // The modular functions accept the compat instance, which has a different type.
-  const client = context.firestore() as unknown as Firestore;
+  const client = getFirestore(context);
   clients.set(actor, client);
   return client;
 }

@@ -22,7 +22,8 @@ const RETRY_COUNT = 3;
 // An upload id or an ETag can look like a number, so every value stays a string.
 const xmlParser = new XMLParser({
   parseTagValue: false,
-  htmlEntities: true,
+  // An ETag stays escaped, as CompleteMultipartUpload's XML needs it.
+  processEntities: false,
   isArray: (tagName) => tagName === 'Part',
 });
 
