@@ -1,7 +1,7 @@
 import { connect, type OutgoingHttpHeaders } from 'node:http2';
 import { text } from 'node:stream/consumers';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+const HTTP2_RESPONSE_TIMEOUT_MS = 15_000;
 
 /** Opens a connection for each request: an idle instance gets no CPU to keep one alive. */
 export async function sendHttp2Request(
@@ -13,7 +13,9 @@ export async function sendHttp2Request(
   try {
     return await new Promise((resolve, reject) => {
       session.on('error', reject);
-      const request = session.request(headers, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+      const request = session.request(headers, {
+        signal: AbortSignal.timeout(HTTP2_RESPONSE_TIMEOUT_MS),
+      });
       let status = 0;
       request.on('response', (responseHeaders) => {
         status = responseHeaders[':status'] ?? 0;
