@@ -1,10 +1,9 @@
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
 import type { NoticeName } from '@/functions/src/storefront/notices/notices';
 import { renderNotice } from '@/functions/src/storefront/notices/renderNotice';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';

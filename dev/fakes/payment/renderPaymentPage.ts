@@ -23,12 +23,12 @@ const translations = {
 
 const STYLESHEET = `
 *{box-sizing:border-box;margin:0}
-body{min-height:100dvh;display:grid;place-items:center;padding:20px;background:#EEF1F6;color:#111827;font:16px/1.5 system-ui,sans-serif}
+body{min-height:100dvh;display:flex;align-items:center;justify-content:center;padding:20px;background:#EEF1F6;color:#111827;font:16px/1.5 -apple-system,"Segoe UI",Roboto,"Noto Sans CJK KR",sans-serif}
 main{width:100%;max-width:400px;display:grid;gap:20px;padding:24px;border-radius:24px;background:#FFF;overflow-wrap:anywhere}
 header{padding:12px 16px;border-radius:14px;background:#FEF3C7;color:#92400E;font-size:14px}
 h1{font-size:16px}
 .amount{font-size:34px;font-weight:700}
-.card{aspect-ratio:1.75;display:grid;align-content:space-between;padding:20px;border-radius:18px;background:linear-gradient(135deg,#1E3A8A,#2563EB);color:#FFF;font-weight:600}
+.card{min-height:170px;display:grid;align-content:space-between;padding:20px;border-radius:18px;background:linear-gradient(135deg,#1E3A8A,#2563EB);color:#FFF;font-weight:600}
 .card span:last-child{font-size:19px;letter-spacing:.1em}
 form{display:grid;grid-template-columns:1fr 1fr;gap:10px}
 button{min-height:52px;border:0;border-radius:15px;background:#EFF0F3;color:inherit;font:inherit;font-weight:600;cursor:pointer}

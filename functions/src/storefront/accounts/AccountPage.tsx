@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import type { FormErrors, FormValues } from './accountForm';
 import { FormError, TermsField, TextField } from './FormFields';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { signInSchema, signUpSchema } from '@/domain/account';
 import { Hono } from 'hono';

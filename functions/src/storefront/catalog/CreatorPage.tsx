@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { getPageTitle, type PublishedBlock, type PublishedPage } from '@/domain/page';
 import { getPageUrl, getProductUrl } from '@/domain/storefrontUrls';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import type { PublishedPage } from '@/domain/page';
 import { getImageUrl } from '@/domain/storefrontUrls';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { getPageTitle, type PublishedPage } from '@/domain/page';
 import { getPageUrl } from '@/domain/storefrontUrls';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { StoreLinks } from './StoreLinks';
 import { useStorefront } from '../StorefrontEnv';

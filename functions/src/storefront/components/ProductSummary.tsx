@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { formatKrw } from '@/domain/price';
 import type { ProductType } from '@/domain/product';

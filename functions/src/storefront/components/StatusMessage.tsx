@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { Icon, type IconName } from './Icon';
 
@@ -10,7 +11,7 @@ interface StatusMessageProps {
 export function StatusMessage({ icon, title, body }: StatusMessageProps) {
   return (
     <header class="centered">
-      <span class="emblem">
+      <span class={icon === 'check' ? 'emblem success' : 'emblem'}>
         <Icon name={icon} size={40} />
       </span>
       <h1>{title}</h1>

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { HtmlDocument } from '../components/HtmlDocument';
 import { Icon } from '../components/Icon';

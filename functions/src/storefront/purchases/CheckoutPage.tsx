@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';

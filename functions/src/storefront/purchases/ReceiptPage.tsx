@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { formatSeoulDateTime } from '@/domain/dates';
 import type { PublishedPage } from '@/domain/page';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { limits } from '@/domain/limits';
 import { error as logError } from 'firebase-functions/logger';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { documentIdSchema } from '@/domain/documents';
 import { Hono } from 'hono';

@@ -7,14 +7,14 @@ export const catalogStyles = `
 .block>svg{color:var(--muted)}
 .thumbnail{width:76px;height:76px;border-radius:12px}
 .cover{width:100%;height:auto;aspect-ratio:16/10}
+img.avatar,img.thumbnail,img.cover{box-shadow:0 0 0 1px var(--border)}
 .prose{display:grid;grid-template-columns:minmax(0,1fr);gap:12px;line-height:1.6}
 .prose ul,.prose ol{padding-left:1.4em;list-style:revert}
 .prose h2{margin-top:8px;font-size:1.125rem}
 .prose h3{font-size:1rem}
 .prose a{color:var(--accent)}
-.prose pre{white-space:pre-wrap}
 .prose blockquote{padding-left:14px;border-left:3px solid var(--border);color:var(--muted)}
 .buy-bar{position:sticky;bottom:0;flex-flow:row wrap;align-items:center;gap:8px 16px;
 padding:12px 20px max(12px,env(safe-area-inset-bottom));border-top:1px solid var(--border);background:var(--card)}
 .buy-bar p{flex:1 0 auto;font-size:1.375rem;font-weight:700}
-.buy-bar .button{flex:1 0 auto}`;
+.buy-bar .button{flex:1 1 auto}`;

@@ -22,7 +22,7 @@ main{flex:1;display:flex;flex-direction:column}
 .list{display:grid;gap:12px}
 .row{display:flex;align-items:center;gap:12px}
 .grow{flex:1;min-width:0}
-.centered{display:grid;justify-items:center;gap:8px;text-align:center}
+.centered{display:grid;justify-items:center;gap:8px;text-align:center;text-wrap:balance}
 .muted{color:var(--muted)}
 .detail{font-size:.8125rem;color:var(--muted)}
 .strong{font-weight:600;line-height:1.35}
@@ -34,13 +34,14 @@ main{flex:1;display:flex;flex-direction:column}
 border:1px solid var(--accent);border-radius:15px;background:var(--accent);color:var(--on-accent);
 font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:pointer}
 .button.secondary{border-color:var(--border);background:var(--card);color:var(--text)}
-.text-button{min-height:44px;padding:0;display:inline-flex;align-items:center;border:0;background:none;
+.text-button{flex:none;min-height:44px;padding:0;display:inline-flex;align-items:center;border:0;background:none;
 color:var(--accent);font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
 .button:active,.block:active{transform:scale(.985)}
 .text-button:active,.identity:active{opacity:.7}
 .identity{min-height:44px;align-self:flex-start;font-weight:600;text-decoration:none}
 .emblem{width:120px;height:120px;margin-bottom:12px;display:grid;place-items:center;
 border:16px solid var(--card);border-radius:50%;background:var(--tint);color:var(--accent)}
+.emblem.success{border-color:var(--tint);background:var(--accent);color:var(--on-accent)}
 .notice{flex:1;justify-content:center;width:100%;max-width:440px;margin:auto}
 .hero{padding:32px 0 12px}
 .hero h1{font-size:2.125rem;line-height:1.2;white-space:pre-line}

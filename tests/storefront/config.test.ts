@@ -1,0 +1,26 @@
+import { readStorefrontConfig } from '@/functions/src/storefront/StorefrontConfig';
+
+const environment = {
+  STOREFRONT_BASE_URL: 'https://madang.example/shop/',
+  STOREFRONT_WEB_API_KEY: 'key',
+  OPERATOR_NAME: 'Madang',
+  OPERATOR_EMAIL: 'help@madang.example',
+};
+
+test('the base URL keeps its path prefix and loses its trailing slash', () => {
+  expect(readStorefrontConfig(environment).baseUrl).toBe('https://madang.example/shop');
+});
+
+test('an empty or missing store link is absent', () => {
+  const config = readStorefrontConfig({ ...environment, APP_STORE_URL: '' });
+
+  expect(config).toMatchObject({ appStoreUrl: null, playStoreUrl: null });
+});
+
+test.each([
+  ['STOREFRONT_BASE_URL', 'http://madang.example'],
+  ['STOREFRONT_WEB_API_KEY', undefined],
+  ['OPERATOR_EMAIL', 'help'],
+])('the error for %s = %s names the variable', (name, value) => {
+  expect(() => readStorefrontConfig({ ...environment, [name]: value })).toThrow(name);
+});

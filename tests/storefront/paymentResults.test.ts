@@ -1,0 +1,83 @@
+import { SIGNATURE_HEADER, signWebhook } from '@/dev/fakes/payment/protocol';
+import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
+
+import { createBuyerStorefront } from './createBuyerStorefront';
+import { createClient } from './createTestStorefront';
+
+test('the receipt shows the account, the order number and the link to the library', async () => {
+  const { buyer, makePayment, returnFromPayment } = await createBuyerStorefront();
+  const checkoutId = await makePayment('approve');
+
+  const { html } = await returnFromPayment(checkoutId);
+
+  expect(html).toMatch(new RegExp(`${buyer.email}.*${checkoutId}.*href="madang://library"`));
+});
+
+test('the receipt has the theme of the page', async () => {
+  const { publishPage, makePayment, returnFromPayment } = await createBuyerStorefront();
+  await publishPage({ theme: 'midnight' });
+
+  const { html } = await returnFromPayment(await makePayment('approve'));
+
+  expect(html).toContain('data-theme="midnight"');
+});
+
+test('the receipt is not found for another account', async () => {
+  const { seller, client, makePayment, returnFromPayment } = await createBuyerStorefront();
+  const checkoutId = await makePayment('approve');
+  await client.signIn(seller);
+
+  expect((await returnFromPayment(checkoutId)).status).toBe(404);
+});
+
+test.each([
+  ['decline', 'Payment declined'],
+  ['timeout', 'Waiting for your payment'],
+] as const)('the decision %s shows %s', async (decision, expectedTitle) => {
+  const { makePayment, returnFromPayment } = await createBuyerStorefront();
+
+  expect((await returnFromPayment(await makePayment(decision))).html).toContain(expectedTitle);
+});
+
+test('a capture timeout shows the payment as open', async () => {
+  const { context, makePayment, returnFromPayment } = await createBuyerStorefront();
+  jest.spyOn(context.paymentGateway, 'capturePayment').mockRejectedValue(new Error('Timeout'));
+
+  const { html } = await returnFromPayment(await makePayment('approve'));
+
+  expect(html).toContain('Waiting for your payment');
+});
+
+test('a return after 30 minutes shows that the checkout has expired', async () => {
+  const { context, makePayment, returnFromPayment } = await createBuyerStorefront();
+  const checkoutId = await makePayment('approve');
+  context.clock.setCurrentTime(new Date('2027-01-10T03:31:00Z'));
+
+  expect((await returnFromPayment(checkoutId)).html).toContain('This checkout has expired');
+});
+
+test('a return in a browser without the session completes the order', async () => {
+  const { context, makePayment } = await createBuyerStorefront();
+  const checkoutId = await makePayment('approve');
+
+  await createClient(context).get(`/-/payments/return/${checkoutId}`);
+
+  expect((await context.firestore.doc(`orders/${checkoutId}`).get()).exists).toBe(true);
+});
+
+test.each([
+  ['a valid signature creates the order', signWebhook, true],
+  ['an invalid signature creates nothing', () => 'invalid', false],
+])('a webhook with %s', async (_name, createSignature, hasOrder) => {
+  const { context, makePayment } = await createBuyerStorefront();
+  const checkoutId = await makePayment('approve');
+  const body = JSON.stringify({ checkoutId });
+
+  await createStorefrontApp(context).request('/-/payments/webhook', {
+    method: 'POST',
+    headers: { [SIGNATURE_HEADER]: createSignature(body) },
+    body,
+  });
+
+  expect((await context.firestore.doc(`orders/${checkoutId}`).get()).exists).toBe(hasOrder);
+});
