@@ -47,3 +47,11 @@ export function getLinkLabel(label: string, url: string): string {
   const fallbackLabel = hostname.replace(/^www\./, '') || pathname;
   return label.trim() || fallbackLabel.slice(0, limits.maxTitleLength);
 }
+
+export type LinkIconName = 'link' | 'mail' | 'phone';
+
+/** Selects the icon that the editor and the storefront draw for the normalized `url`. */
+export function getLinkIconName(url: string): LinkIconName {
+  if (/^mailto:/i.test(url)) return 'mail';
+  return /^tel:/i.test(url) ? 'phone' : 'link';
+}

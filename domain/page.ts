@@ -35,6 +35,8 @@ export const blockSchema = z.discriminatedUnion('kind', [
   blockBaseSchema.extend({ kind: z.literal('product'), productId: z.string() }),
 ]);
 export type Block = z.infer<typeof blockSchema>;
+export type LinkBlock = Extract<Block, { kind: 'link' }>;
+export type ProductBlock = Extract<Block, { kind: 'product' }>;
 
 const publishedBlockSchema = z.discriminatedUnion('kind', [
   z.object({ id: z.string(), kind: z.literal('link'), label: z.string(), url: z.string() }),

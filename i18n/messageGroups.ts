@@ -1,5 +1,6 @@
 import { auth } from './messages/auth';
 import { common } from './messages/common';
+import { editor } from './messages/editor';
 import { errors } from './messages/errors';
 import { handle } from './messages/handle';
 import { library } from './messages/library';
@@ -14,6 +15,7 @@ import { viewer } from './messages/viewer';
 export const messageGroups = {
   auth,
   common,
+  editor,
   errors,
   handle,
   library,

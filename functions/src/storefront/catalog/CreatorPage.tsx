@@ -1,18 +1,14 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import { getLinkIconName } from '@/domain/link';
 import { getPageTitle, type PublishedBlock, type PublishedPage } from '@/domain/page';
 import { getPageUrl, getProductUrl } from '@/domain/storefrontUrls';
 
 import { Avatar } from '../components/Avatar';
 import { HtmlDocument } from '../components/HtmlDocument';
-import { Icon, type IconName } from '../components/Icon';
+import { Icon } from '../components/Icon';
 import { ProductSummary } from '../components/ProductSummary';
 import { useStorefront } from '../StorefrontEnv';
-
-function getLinkIcon(url: string): IconName {
-  if (/^mailto:/i.test(url)) return 'mail';
-  return /^tel:/i.test(url) ? 'phone' : 'link';
-}
 
 function BlockCard({ block, handle }: { block: PublishedBlock; handle: string }) {
   const { baseUrl } = useStorefront();
@@ -21,7 +17,7 @@ function BlockCard({ block, handle }: { block: PublishedBlock; handle: string })
       return (
         <a class="card row block" href={block.url} rel="nofollow ugc">
           <span class="tile">
-            <Icon name={getLinkIcon(block.url)} />
+            <Icon name={getLinkIconName(block.url)} />
           </span>
           <span class="strong grow">{block.label}</span>
           <Icon name="chevron" size={16} />

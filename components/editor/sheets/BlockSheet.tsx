@@ -1,0 +1,54 @@
+import { useTranslation } from '@/contexts/language';
+import type { Block } from '@/domain/page';
+import { useDeleteWithUndo } from '@/hooks/editor/useDeleteWithUndo';
+import type { BindDraft } from '@/hooks/editor/useEditorState';
+import { usePageWrites } from '@/hooks/editor/usePageWrites';
+
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { InlineSheet } from './InlineSheet';
+import { LinkFields } from './LinkFields';
+import { ProductDetails } from './ProductDetails';
+import { SheetContent } from './SheetContent';
+
+interface BlockSheetProps {
+  block: Block;
+  bindDraft: BindDraft;
+  onClose: () => void;
+}
+
+export function BlockSheet({ block, bindDraft, onClose }: BlockSheetProps) {
+  const { translate } = useTranslation();
+  const { saveBlock } = usePageWrites();
+  const deleteWithUndo = useDeleteWithUndo();
+
+  return (
+    <InlineSheet
+      title={translate(`editor.${block.kind}`)}
+      onClose={onClose}
+      actions={
+        <>
+          <IconButton
+            icon={block.visible ? 'eye-outline' : 'eye-off-outline'}
+            label={translate(block.visible ? 'editor.hide' : 'editor.show')}
+            onPress={() => saveBlock({ ...block, visible: !block.visible })}
+          />
+          <IconButton
+            isDestructive
+            icon="trash-outline"
+            label={translate('editor.delete')}
+            onPress={() => deleteWithUndo(block)}
+          />
+          <Button isCompact label={translate('common.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <SheetContent>
+        {block.kind === 'link' && (
+          <LinkFields block={block} bindDraft={bindDraft} onSubmit={onClose} />
+        )}
+        {block.kind === 'product' && <ProductDetails productId={block.productId} />}
+      </SheetContent>
+    </InlineSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import { linkUrlSchema } from '@/domain/link';
+import type { LinkBlock } from '@/domain/page';
+import { getValidationCode } from '@/domain/validation';
+import type { BindDraft } from '@/hooks/editor/useEditorState';
+import { usePageWrites } from '@/hooks/editor/usePageWrites';
+
+import { getLinkIcon } from '../getLinkIcon';
+import { DraftField } from './DraftField';
+
+interface LinkFieldsProps {
+  block: LinkBlock;
+  bindDraft: BindDraft;
+  onSubmit: () => void;
+}
+
+export function LinkFields({ block, bindDraft, onSubmit }: LinkFieldsProps) {
+  const { translate } = useTranslation();
+  const { saveBlock, deleteBlock } = usePageWrites();
+  const urlInputRef = useRef<TextInput>(null);
+  const isEmpty = block.label.trim() === '' && block.url.trim() === '';
+  const urlErrorCode = getValidationCode(linkUrlSchema.safeParse(block.url).error?.issues);
+  const urlMessage = urlErrorCode && translate(`validation.${urlErrorCode}`);
+
+  // Unmounting covers every way out: Done, another block, Android back and leaving the screen.
+  const deleteIfEmpty = useEffectEvent(() => {
+    if (isEmpty) deleteBlock(block.id);
+  });
+  useEffect(() => () => deleteIfEmpty(), []);
+
+  return (
+    <>
+      <DraftField
+        {...bindDraft('label', block.label, (label) => saveBlock({ ...block, label }))}
+        label={translate('editor.label')}
+        placeholder={translate('editor.labelPlaceholder')}
+        autoFocus={isEmpty}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => urlInputRef.current?.focus()}
+      />
+      <DraftField
+        {...bindDraft('url', block.url, (url) => saveBlock({ ...block, url }))}
+        ref={urlInputRef}
+        label={translate('editor.address')}
+        placeholder={translate('editor.addressPlaceholder')}
+        icon={getLinkIcon(block.url)}
+        hint={urlMessage}
+        error={urlErrorCode === 'link-required' ? undefined : urlMessage}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={onSubmit}
+      />
+    </>
+  );
+}
