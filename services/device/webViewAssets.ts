@@ -1,3 +1,4 @@
+/* eslint import/no-unresolved: ["error", { "ignore": ["/dist/"] }] -- Absent before the first build. */
 import pdfViewerAsset from '@/webviews/dist/pdf-viewer.html';
 import richTextEditorAsset from '@/webviews/dist/rich-text-editor.html';
 

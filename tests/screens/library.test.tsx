@@ -140,6 +140,16 @@ describe('the viewer', () => {
     expect(await screen.findByText('2 files')).toBeOnTheScreen();
   });
 
+  test('says that a purchase is not downloaded when it is first opened offline', async () => {
+    const { phone } = await launchLibrary();
+    await screen.findByText('1 purchase');
+    phone.setOnline(false);
+
+    await pressControl(/Spring Etudes/);
+
+    expect(await screen.findByText('Not downloaded yet')).toBeOnTheScreen();
+  });
+
   test('opens a downloaded file after a restart in airplane mode', async () => {
     const { phone, buyer } = await launchLibrary();
     await openPurchase(phone);

@@ -7,10 +7,16 @@ import {
 
 import { EmbeddedDataFactory, readEmbeddedFile } from './embeddedFiles';
 
-export function loadPdf(range: PDFDataRangeTransport): PDFDocumentLoadingTask {
+export function loadPdf(
+  range: PDFDataRangeTransport,
+  onWorkerError: (message: string) => void,
+): PDFDocumentLoadingTask {
   // A classic worker, because a module worker cannot start from a Blob URL of a file: document.
   const workerScript = new Blob([readEmbeddedFile('pdf.worker.js')], { type: 'text/javascript' });
-  GlobalWorkerOptions.workerPort = new Worker(URL.createObjectURL(workerScript));
+  const worker = new Worker(URL.createObjectURL(workerScript));
+  // pdf.js would wait forever for a worker that fails to start.
+  worker.addEventListener('error', ({ message }) => onWorkerError(`Worker error: ${message}`));
+  GlobalWorkerOptions.workerPort = worker;
 
   return getDocument({
     range,

@@ -1,12 +1,12 @@
 import type { PdfViewerCommand, PdfViewerEvent } from '@/domain/pdfViewerMessages';
 
-import { createAppBridge } from '../shared/appBridge';
 import { AppRangeTransport } from './AppRangeTransport';
 import { createPasswordPrompt } from './createPasswordPrompt';
 import { createZoomController } from './createZoomController';
 import { decodeBase64 } from './embeddedFiles';
 import { loadPdf } from './loadPdf';
 import { showPages } from './showPages';
+import { createAppBridge } from '../shared/appBridge';
 
 const { postEvent, listenForCommands } = createAppBridge<PdfViewerCommand, PdfViewerEvent>();
 
@@ -27,7 +27,7 @@ async function openPdf(totalBytes: number, initialPageNumber: number): Promise<v
   transport = new AppRangeTransport(totalBytes, (offset, length) =>
     postEvent({ type: 'range-requested', offset, length }),
   );
-  const loadingTask = loadPdf(transport);
+  const loadingTask = loadPdf(transport, reportFailure);
   loadingTask.onPassword = passwordPrompt.onPassword;
   const pdf = await loadingTask.promise;
 

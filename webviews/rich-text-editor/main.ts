@@ -2,8 +2,8 @@ import type { Editor } from '@tiptap/core';
 
 import type { RichTextAppearance, RichTextCommand, RichTextEvent } from '@/domain/richTextMessages';
 
-import { createAppBridge } from '../shared/appBridge';
 import { createEditor, getHtml, listActiveFormats, toggleFormat } from './createEditor';
+import { createAppBridge } from '../shared/appBridge';
 
 const { postEvent, listenForCommands } = createAppBridge<RichTextCommand, RichTextEvent>();
 

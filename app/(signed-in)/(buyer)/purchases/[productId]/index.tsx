@@ -4,14 +4,17 @@ import { PurchasedFileList } from '@/components/library/PurchasedFileList';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { NotDownloadedState } from '@/components/viewer/NotDownloadedState';
 import { PdfDocument } from '@/components/viewer/PdfDocument';
 import { PdfSkeleton } from '@/components/viewer/PdfSkeleton';
+import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useEntitlements, usePurchasedProduct } from '@/hooks/library/useLibrary';
 
 export default function PurchaseScreen() {
   const { translate } = useTranslation();
   const { productId } = useLocalSearchParams<{ productId: string }>();
+  const isOnline = useIsOnline();
   const productQuery = usePurchasedProduct(productId);
   const entitlement = useEntitlements().data?.find((item) => item.productId === productId);
 
@@ -22,16 +25,20 @@ export default function PurchaseScreen() {
         subtitle={entitlement?.sellerName}
         offlineMessage={translate('library.offlineMessage')}
       />
-      <QueryContent query={productQuery} skeleton={<PdfSkeleton />}>
-        {(product) => {
-          const onlyAsset = product.assets.length === 1 ? product.assets[0] : undefined;
-          return onlyAsset ? (
-            <PdfDocument file={onlyAsset} />
-          ) : (
-            <PurchasedFileList product={product} />
-          );
-        }}
-      </QueryContent>
+      {!isOnline && productQuery.data === undefined ? (
+        <NotDownloadedState onRetry={productQuery.retry} />
+      ) : (
+        <QueryContent query={productQuery} skeleton={<PdfSkeleton />}>
+          {(product) => {
+            const onlyAsset = product.assets.length === 1 ? product.assets[0] : undefined;
+            return onlyAsset ? (
+              <PdfDocument file={onlyAsset} />
+            ) : (
+              <PurchasedFileList product={product} />
+            );
+          }}
+        </QueryContent>
+      )}
     </Screen>
   );
 }
