@@ -1,8 +1,8 @@
 import { getFakesUrl } from '../addresses';
+import { createDevStorefrontConfig } from './createDevStorefrontConfig';
 import { createFakeObjectStore } from '../fakes/objectStore/createFakeObjectStore';
 import { createFakePaymentGateway } from '../fakes/payment/createFakePaymentGateway';
 import { createFakePushGateway } from '../fakes/push/createFakePushGateway';
-import { createDevStorefrontConfig } from './createDevStorefrontConfig';
 
 /** `host` appears in the URLs that clients receive, so it must be reachable from them. */
 export function createDevAdapters(host: string) {

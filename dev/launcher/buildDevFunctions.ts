@@ -1,9 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { context, type Plugin } from 'esbuild';
-
 import { getFunctionsBuildOptions } from '@/scripts/getFunctionsBuildOptions';
+import { context, type Plugin } from 'esbuild';
 
 import { LauncherError } from './LauncherError';
 import type { Supervisor } from './supervise';

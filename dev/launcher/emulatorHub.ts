@@ -1,6 +1,5 @@
-import * as z from 'zod';
-
 import devConfig from '@/firebase.dev.json';
+import * as z from 'zod';
 
 import { fetchOrThrow } from '../fakes/fetchOrThrow';
 

@@ -44,7 +44,7 @@ export async function supervise<Result>(
   }
 
   TERMINATION_SIGNALS.forEach((signalName) => process.on(signalName, handleSignal));
-  const addCleanup = (cleanup: Cleanup) => void cleanups.unshift(cleanup);
+  const addCleanup = (cleanup: Cleanup) => void cleanups.push(cleanup);
   const supervisor = { signal: controller.signal, addCleanup, reportFailure };
   const result = await task(supervisor).catch((error: unknown) => {
     reportFailure(error);
@@ -52,9 +52,10 @@ export async function supervise<Result>(
   });
   controller.abort();
 
-  for (const cleanup of cleanups) {
+  // A start-up step that is still in progress can add a cleanup during this loop.
+  while (cleanups.length > 0) {
     try {
-      await cleanup();
+      await cleanups.pop()?.();
     } catch (error) {
       printError(error);
       process.exitCode = 1;
