@@ -5,7 +5,10 @@ import { errors } from './messages/errors';
 import { handle } from './messages/handle';
 import { library } from './messages/library';
 import { orders } from './messages/orders';
+import { productForm } from './messages/productForm';
+import { products } from './messages/products';
 import { productTypes } from './messages/productTypes';
+import { review } from './messages/review';
 import { richText } from './messages/richText';
 import { sell } from './messages/sell';
 import { settings } from './messages/settings';
@@ -20,7 +23,10 @@ export const messageGroups = {
   handle,
   library,
   orders,
+  productForm,
+  products,
   productTypes,
+  review,
   richText,
   sell,
   settings,

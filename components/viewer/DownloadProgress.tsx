@@ -1,26 +1,14 @@
 import { useTranslation } from '@/contexts/language';
-import { formatFileSize } from '@/domain/files';
 import type { DownloadState } from '@/hooks/viewer/useFileDownload';
+import { formatTransferProgress } from '@/i18n/formatTransferProgress';
 
 import { AppText } from '../ui/AppText';
 import { MessageState } from '../ui/MessageState';
 import { ProgressBar } from '../ui/ProgressBar';
 
-export function DownloadProgress({ transferredBytes, totalBytes, secondsLeft }: DownloadState) {
+export function DownloadProgress(progress: DownloadState) {
   const { translate } = useTranslation();
-  const details = [
-    translate('viewer.transferredSize', {
-      transferred: formatFileSize(transferredBytes),
-      total: formatFileSize(totalBytes),
-    }),
-  ];
-  if (secondsLeft !== null) {
-    details.push(
-      secondsLeft < 60
-        ? translate('viewer.secondsLeft', { seconds: secondsLeft })
-        : translate('viewer.minutesLeft', { minutes: Math.round(secondsLeft / 60) }),
-    );
-  }
+  const { transferredBytes, totalBytes } = progress;
 
   return (
     <MessageState
@@ -38,7 +26,7 @@ export function DownloadProgress({ transferredBytes, totalBytes, secondsLeft }: 
         className="text-center"
         style={{ fontVariant: ['tabular-nums'] }}
       >
-        {details.join(' · ')}
+        {formatTransferProgress(translate, progress)}
       </AppText>
     </MessageState>
   );

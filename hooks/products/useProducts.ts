@@ -49,17 +49,15 @@ export function useProduct(productId: string): LiveQuery<Product | null> {
   const query = useLiveQuery({
     queryKey: queryKeys.product(productId),
     source: productsRepository.watchProduct(productId),
-    // The rules refuse to read a product that does not exist yet, which ends the listener.
-    sourceVersion: writes.length,
     getCachedData: () => findCachedItem<Product>(queryClient, queryKeys.productLists, productId),
   });
-  const isAbsent = query.error?.code === 'forbidden';
-  if (query.data === undefined && !isAbsent && writes.length === 0) return query;
+  if (query.data === undefined && writes.length === 0) return query;
 
   const data = writes.reduce(
     (product, write) =>
       applyProductWrite(product, write, { ownerId: userId, createdAt: new Date() }),
+    // The rules also let staff read the products of other creators.
     query.data?.ownerId === userId ? query.data : null,
   );
-  return { ...query, data, error: isAbsent ? null : query.error };
+  return { ...query, data };
 }

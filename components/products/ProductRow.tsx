@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import type { Product } from '@/domain/product';
+
+import { ProductCover } from './ProductCover';
+import { ProductStatusBadge } from './ProductStatusBadge';
+import { AmountText } from '../ui/AmountText';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
+import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
+import { ScalePressable } from '../ui/ScalePressable';
+import { UnsentBadge } from '../ui/UnsentBadge';
+
+export function ProductRow({ product }: { product: Product }) {
+  const { translate } = useTranslation();
+  const { id: productId, type, title, priceKrw, status, rejectReason } = product;
+  const openForm = () => router.push({ pathname: '/products/[productId]', params: { productId } });
+
+  return (
+    <Card isDense className="gap-3">
+      <ScalePressable onPress={openForm} className="flex-row items-center gap-3">
+        <ProductCover type={type} coverKey={product.coverKey} size={72} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center gap-1">
+            <AppText variant="caption" color="secondary" className="grow">
+              {translate(`productTypes.${type}`)}
+            </AppText>
+            <UnsentBadge resource={`product/${productId}`} />
+            <ProductStatusBadge status={status} />
+          </View>
+          <AppText variant="row" color={title ? 'primary' : 'secondary'} numberOfLines={2}>
+            {title || translate('products.untitled')}
+          </AppText>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            {priceKrw === null ? (
+              <AppText color="secondary">{translate('products.noPrice')}</AppText>
+            ) : (
+              <AmountText amountKrw={priceKrw} />
+            )}
+            <AppText variant="caption" color="secondary">
+              {translate('products.sold', { count: product.salesCount })}
+            </AppText>
+          </View>
+        </View>
+      </ScalePressable>
+      {status === 'rejected' && rejectReason && (
+        <Notice tone="danger" message={rejectReason}>
+          <Button
+            isCompact
+            variant="on-tint"
+            label={translate('products.resubmit')}
+            onPress={openForm}
+          />
+        </Notice>
+      )}
+      <RefusedWriteNotice resource={`product/${productId}`} />
+    </Card>
+  );
+}
