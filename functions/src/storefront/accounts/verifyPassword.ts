@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import type { StorefrontConfig } from '../StorefrontConfig';
 
-const TIMEOUT_MS = 10_000;
+const SIGN_IN_TIMEOUT_MS = 10_000;
 
 const REFUSAL_CODES: Record<string, ErrorCode> = {
   EMAIL_NOT_FOUND: 'wrong-credentials',
@@ -26,7 +26,7 @@ export async function verifyPassword(
     method: 'POST',
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ email, password, returnSecureToken: true }),
-    signal: AbortSignal.timeout(TIMEOUT_MS),
+    signal: AbortSignal.timeout(SIGN_IN_TIMEOUT_MS),
   });
   if (response.ok) {
     const { idToken, localId } = successSchema.parse(await response.json());

@@ -6,6 +6,8 @@ export const catalogStyles = `
 .block,.summary{padding:9px 14px 9px 9px;text-decoration:none}
 .block>svg{color:var(--muted)}
 .thumbnail{width:76px;height:76px;border-radius:12px}
+.row:has(>.thumbnail){flex-wrap:wrap}
+.thumbnail+.grow{min-width:6.5rem}
 .cover{width:100%;height:auto;aspect-ratio:16/10}
 img.avatar,img.thumbnail,img.cover{box-shadow:0 0 0 1px var(--border)}
 .prose{display:grid;grid-template-columns:minmax(0,1fr);gap:12px;line-height:1.6}

@@ -32,7 +32,7 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
   },
   'already-owned': {
     title: '이미 구매한 상품이에요',
-    body: 'Madang 앱의 보관함에 있어요. 중복으로 결제되지 않았어요.',
+    body: '마당 앱의 보관함에 있어요. 중복으로 결제되지 않았어요.',
   },
   'price-changed': {
     title: '가격이 바뀌었어요',
