@@ -29,12 +29,13 @@ export function useFileDownload({ storageKey, bytes }: StoredFile) {
     gcTime: 0,
     staleTime: Infinity,
     queryFn: async ({ signal }) => {
-      const startTime = Date.now();
+      let startTime: number | undefined;
       const fileUri = await getDownloadedFile(services, {
         userId,
         storageKey,
         signal,
         onProgress: ({ transferredBytes }) => {
+          startTime ??= Date.now();
           // The response may have no Content-Length, so the total is the size that the server stored.
           const transfer = { transferredBytes, totalBytes: bytes };
           setProgress({

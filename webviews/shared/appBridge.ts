@@ -4,7 +4,7 @@ declare global {
   }
 }
 
-export interface AppBridge<Command, Event> {
+interface AppBridge<Command, Event> {
   postEvent: (event: Event) => void;
   /** Registers `listener`, then tells the app that the document accepts commands. */
   listenForCommands: (listener: (command: Command) => void) => void;

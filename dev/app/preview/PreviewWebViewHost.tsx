@@ -3,7 +3,6 @@ import type { WebViewHostProps } from '@/services/WebViewHost';
 import { Asset } from 'expo-asset';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 
-
 /** Defines the object that react-native-webview injects on a phone. */
 const BRIDGE_SCRIPT =
   '<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") };</script>';

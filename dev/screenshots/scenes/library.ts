@@ -1,7 +1,6 @@
 import type { PdfViewerEvent } from '@/domain/pdfViewerMessages';
 import type { Page } from 'playwright-core';
 
-
 import { accounts } from '../../seed/accounts';
 import type { Scene } from '../Scene';
 
@@ -26,6 +25,21 @@ export const libraryScenes: Scene[] = [
     async run({ capture, waitForText }) {
       await waitForText('Nothing here yet');
       await capture('library-empty');
+    },
+  },
+  // Sign-in stores the language, so the buyer's English scenes follow this one and restore it.
+  {
+    name: 'library-dark-korean',
+    login: accounts.buyer,
+    colorScheme: 'dark',
+    language: 'ko',
+    width: 320,
+    async run({ page, capture, press }) {
+      await press(/달빛 자장가/);
+      await waitForFirstPage(page);
+      await capture('library-viewer-dark-korean-320');
+      await press('뒤로');
+      await capture('library-dark-korean-320');
     },
   },
   {
@@ -66,20 +80,6 @@ export const libraryScenes: Scene[] = [
       await press(/Jazz piano from zero\.pdf/);
       await waitForText(/ left$/);
       await capture('library-viewer-downloading');
-    },
-  },
-  {
-    name: 'library-dark-korean',
-    login: accounts.buyer,
-    colorScheme: 'dark',
-    language: 'ko',
-    width: 320,
-    async run({ page, capture, press }) {
-      await press(/달빛 자장가/);
-      await waitForFirstPage(page);
-      await capture('library-viewer-dark-korean-320');
-      await press('뒤로');
-      await capture('library-dark-korean-320');
     },
   },
 ];
