@@ -6,10 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { Block, Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
 import { getSelectedRowId, PROFILE_ROW_ID, type Sheet } from '@/hooks/editor/editorState';
-import { radii } from '@/theme/tokens';
 
-import { useContentPadding } from '../ui/useContentPadding';
 import { ADD_BUTTON_SIZE } from './AddBlockButton';
+import { useContentPadding } from '../ui/useContentPadding';
 import { BlockRow } from './blocks/BlockRow';
 import { ProfileRow } from './blocks/ProfileRow';
 import { EmptyPagePrompt } from './EmptyPagePrompt';
@@ -20,8 +19,8 @@ type Row = Block | typeof PROFILE_ROW;
 
 /** The list's height changes in every frame of the keyboard's animation. */
 const SCROLL_DEBOUNCE_MS = 80;
-/** Scrolls a row to just above the sheet, which overlaps the list by its corner radius. */
-const ABOVE_SHEET = { viewPosition: 1, viewOffset: radii.sheet + 6 };
+/** Aligns a row with the bottom of the list, where the end of a long text stays in view. */
+const ABOVE_SHEET = { viewPosition: 1, viewOffset: 6 };
 
 interface BlockListProps {
   page: Page;
@@ -60,7 +59,7 @@ export function BlockList({ page, blocks, sheet, onOpenSheet, onAddBlock }: Bloc
 
   return (
     <View
-      className="min-h-28 flex-1"
+      className="min-h-24 flex-1"
       onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
     >
       <FlashList

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useTranslation } from '@/contexts/language';
 import type { PageTheme } from '@/domain/pageThemes';
 
@@ -11,10 +13,15 @@ export function EmptyPagePrompt({ theme, onPress }: { theme: PageTheme; onPress:
   return (
     <ScalePressable
       onPress={onPress}
-      className="mx-5 mt-2 items-center gap-2 rounded-card border border-dashed px-5 py-8"
-      style={{ borderColor: theme.accent, backgroundColor: theme.accentTint }}
+      className="mx-5 mt-2 items-center gap-3 rounded-card border px-5 py-7"
+      style={{ borderColor: theme.border, backgroundColor: theme.card }}
     >
-      <Icon name="add-circle-outline" size={32} style={{ color: theme.accent }} />
+      <View
+        className="size-14 items-center justify-center rounded-full"
+        style={{ backgroundColor: theme.accentTint }}
+      >
+        <Icon name="add" size={28} style={{ color: theme.accent }} />
+      </View>
       <AppText variant="row" className="text-center" style={{ color: theme.text }}>
         {translate('editor.emptyPrompt')}
       </AppText>

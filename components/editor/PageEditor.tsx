@@ -10,9 +10,9 @@ import type { Block, Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 
-import { ConfirmationDialog } from '../ui/ConfirmationDialog';
 import { AddBlockButton } from './AddBlockButton';
 import { BlockList } from './BlockList';
+import { ConfirmationDialog } from '../ui/ConfirmationDialog';
 import { OpenSheet } from './sheets/OpenSheet';
 
 /** Must be a direct child of `Screen`: `KeyboardAvoidingView` takes its position from its parent. */

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { useWriteStatus } from '@/hooks/queries/useQueuedWrites';
@@ -18,18 +20,20 @@ export function RefusedWriteNotice({ resource }: { resource: Resource }) {
       tone="danger"
       message={translate('common.notSaved', { reason: translate(`errors.${errorCode}`) })}
     >
-      <Button
-        isCompact
-        variant="on-tint"
-        label={translate('common.discard')}
-        onPress={() => writeQueue.discard(resource)}
-      />
-      <Button
-        isCompact
-        variant="on-tint"
-        label={translate('common.retry')}
-        onPress={() => writeQueue.retry(resource)}
-      />
+      <View className="flex-row gap-2">
+        <Button
+          isCompact
+          variant="on-tint"
+          label={translate('common.discard')}
+          onPress={() => writeQueue.discard(resource)}
+        />
+        <Button
+          isCompact
+          variant="on-tint"
+          label={translate('common.retry')}
+          onPress={() => writeQueue.retry(resource)}
+        />
+      </View>
     </Notice>
   );
 }

@@ -2,7 +2,7 @@ import { getLengthErrorCode, type PageTextField } from '@/domain/pageText';
 
 export type Sheet = { type: 'profile' | 'add' | 'products' } | { type: 'block'; blockId: string };
 
-export interface EditorState {
+interface EditorState {
   sheet: Sheet | null;
   /** What was typed in the open sheet. A text over its limit exists only here. */
   drafts: { field: PageTextField; text: string }[];
@@ -10,7 +10,7 @@ export interface EditorState {
   blockedChange: { sheet: Sheet | null } | null;
 }
 
-export type EditorAction =
+type EditorAction =
   | { type: 'setSheet'; sheet: Sheet | null }
   | { type: 'setDraft'; field: PageTextField; text: string }
   | { type: 'discardDrafts' | 'keepDrafts' };

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
+import { toast } from 'sonner-native';
 
+import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { getErrorCode } from '@/domain/errors';
 import type { UploadTask } from '@/services/MediaStore';
@@ -9,6 +11,7 @@ import { usePageWrites } from './usePageWrites';
 
 /** Picks an image, uploads it, and queues it as the page's avatar. */
 export function useAvatarUpload() {
+  const { translate } = useTranslation();
   const { filePicker, mediaStore } = useServices();
   const { updateProfile } = usePageWrites();
   const [uploadedFraction, setUploadedFraction] = useState<number | null>(null);
@@ -32,6 +35,8 @@ export function useAvatarUpload() {
       uploadIdRef.current = task.id;
       updateProfile({ avatarKey: (await task.result).storageKey });
     },
+    // The sheet that shows the cause can be closed by then.
+    onError: () => toast.error(translate('editor.photoFailed')),
   });
 
   return {

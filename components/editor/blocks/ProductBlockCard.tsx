@@ -7,12 +7,12 @@ import { isProductPublic } from '@/domain/productStatus';
 import { useProduct } from '@/hooks/products/useProducts';
 import type { MessageKey } from '@/i18n/createTranslator';
 
+import { BlockBadges } from './BlockBadges';
+import { BlockCard } from './BlockCard';
 import { ProductCover } from '../../products/ProductCover';
 import { AmountText } from '../../ui/AmountText';
 import { AppText } from '../../ui/AppText';
 import { StatusBadge } from '../../ui/StatusBadge';
-import { BlockBadges } from './BlockBadges';
-import { BlockCard } from './BlockCard';
 
 const COVER_SIZE = 76;
 

@@ -5,10 +5,10 @@ import { getPageTitle, type Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
 import type { Sheet } from '@/hooks/editor/editorState';
 
+import { SelectableRow } from './SelectableRow';
 import { AppText } from '../../ui/AppText';
 import { Avatar } from '../../ui/Avatar';
 import { UnsentBadge } from '../../ui/UnsentBadge';
-import { SelectableRow } from './SelectableRow';
 
 interface ProfileRowProps {
   page: Page;

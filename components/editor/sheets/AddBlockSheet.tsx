@@ -1,11 +1,11 @@
 import { useTranslation } from '@/contexts/language';
 
+import { InlineSheet } from './InlineSheet';
+import { SheetContent } from './SheetContent';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { IconRow } from '../../ui/IconRow';
-import { InlineSheet } from './InlineSheet';
-import { SheetContent } from './SheetContent';
 
 interface AddBlockSheetProps {
   onChooseLink: () => void;

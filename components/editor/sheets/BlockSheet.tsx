@@ -1,14 +1,14 @@
 import { useTranslation } from '@/contexts/language';
 import type { Block } from '@/domain/page';
-import { useDeleteWithUndo } from '@/hooks/editor/useDeleteWithUndo';
 import type { BindDraft } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
 
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { useDeleteWithUndo } from '../useDeleteWithUndo';
 import { InlineSheet } from './InlineSheet';
 import { LinkFields } from './LinkFields';
-import { ProductDetails } from './ProductDetails';
+import { ProductBlockSettings } from './ProductBlockSettings';
 import { SheetContent } from './SheetContent';
 
 interface BlockSheetProps {
@@ -47,7 +47,7 @@ export function BlockSheet({ block, bindDraft, onClose }: BlockSheetProps) {
         {block.kind === 'link' && (
           <LinkFields block={block} bindDraft={bindDraft} onSubmit={onClose} />
         )}
-        {block.kind === 'product' && <ProductDetails productId={block.productId} />}
+        {block.kind === 'product' && <ProductBlockSettings productId={block.productId} />}
       </SheetContent>
     </InlineSheet>
   );

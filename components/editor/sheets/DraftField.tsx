@@ -6,8 +6,8 @@ import { useRequiredContext } from '@/contexts/useRequiredContext';
 import { getLengthErrorCode } from '@/domain/pageText';
 import type { DraftBinding } from '@/hooks/editor/useEditorState';
 
-import { TextField, type TextFieldProps } from '../../ui/TextField';
 import { FieldFocusContext } from './SheetContent';
+import { TextField, type TextFieldProps } from '../../ui/TextField';
 
 /** An autosaved field, and a direct child of `SheetContent`. A length error replaces `error`. */
 export function DraftField({ field, error, ...fieldProps }: DraftBinding & TextFieldProps) {

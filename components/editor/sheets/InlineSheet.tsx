@@ -4,7 +4,6 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '@/contexts/appearance';
-import { radii } from '@/theme/tokens';
 
 import { AppText } from '../../ui/AppText';
 
@@ -23,7 +22,7 @@ export function InlineSheet({ title, actions, onClose, children }: InlineSheetPr
     <Animated.View
       entering={FadeInDown.duration(180)}
       onAccessibilityEscape={onClose}
-      style={{ flexShrink: 1, marginTop: -radii.sheet }}
+      style={{ flexShrink: 1 }}
     >
       <View
         className="shrink rounded-t-sheet bg-card"

@@ -5,13 +5,13 @@ import { useTranslation } from '@/contexts/language';
 import { useProductList } from '@/hooks/products/useProducts';
 import { spacing } from '@/theme/tokens';
 
+import { InlineSheet } from './InlineSheet';
+import { ProductChoice } from './ProductChoice';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
 import { IconButton } from '../../ui/IconButton';
 import { MessageState } from '../../ui/MessageState';
 import { QueryContent } from '../../ui/QueryContent';
-import { InlineSheet } from './InlineSheet';
-import { ProductChoice } from './ProductChoice';
 
 interface ProductPickerSheetProps {
   isProductOnPage: (productId: string) => boolean;

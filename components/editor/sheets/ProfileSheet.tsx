@@ -4,11 +4,11 @@ import type { AvatarUpload } from '@/hooks/editor/useAvatarUpload';
 import type { BindDraft } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
 
-import { Button } from '../../ui/Button';
 import { AvatarField } from './AvatarField';
 import { DraftField } from './DraftField';
 import { InlineSheet } from './InlineSheet';
 import { SheetContent } from './SheetContent';
+import { Button } from '../../ui/Button';
 
 interface ProfileSheetProps {
   page: Page;

@@ -10,7 +10,7 @@ import { FailureNotice } from '../../ui/FailureNotice';
 import { Notice } from '../../ui/Notice';
 import { SkeletonBlock } from '../../ui/SkeletonBlock';
 
-export function ProductDetails({ productId }: { productId: string }) {
+export function ProductBlockSettings({ productId }: { productId: string }) {
   const { translate } = useTranslation();
   const { data: product, error, retry } = useProduct(productId);
 

@@ -1,0 +1,156 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { fillField, pressControl } from '../support/app/interactions';
+import { launchEditorWithLinks } from '../support/app/launchEditor';
+import { server } from '../support/app/nodeBridge';
+
+async function renameLink(label: string, newLabel: string): Promise<void> {
+  await pressControl(label);
+  await fillField('Label', newLabel);
+  await pressControl('Done');
+}
+
+async function listLabels(pageId: string) {
+  const blocks = await server.listBlocks(pageId);
+  return blocks.map((block) => block.kind === 'link' && block.label);
+}
+
+/** The rules refuse every write of an account whose deletion has begun. */
+async function setWritesRefused(userId: string, isRefused: boolean): Promise<void> {
+  const deletedAt = isRefused ? server.context.clock.getCurrentTime() : null;
+  await act(() => server.collections.users.doc(userId).update('deletedAt', deletedAt));
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('autosave', () => {
+  test('shows Saving… until the server has the edit', async () => {
+    const { seller } = await launchEditorWithLinks('Shop');
+    await pressControl('Shop');
+
+    await fillField('Label', 'Store');
+
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
+    await screen.findByText('Saved');
+    expect(await listLabels(seller.userId)).toEqual(['Store']);
+  });
+
+  test('sends a burst of typing as one write', async () => {
+    const { seller } = await launchEditorWithLinks('Shop');
+    await pressControl('Shop');
+    const storedLabels: string[] = [];
+    const stopListener = server.context.firestore
+      .collection(`pages/${seller.userId}/blocks`)
+      .onSnapshot(({ docs }) => storedLabels.push(docs[0]!.get('label')));
+    await waitFor(() => expect(storedLabels).toEqual(['Shop']));
+
+    jest.useFakeTimers();
+    for (const text of ['S', 'St', 'Sto', 'Stor', 'Store']) {
+      fireEvent.changeText(screen.getByLabelText('Label'), text);
+      await act(() => jest.advanceTimersByTimeAsync(900));
+    }
+    jest.advanceTimersByTime(100);
+    jest.useRealTimers();
+
+    await waitFor(() => expect(storedLabels).toContain('Store'));
+    stopListener();
+    expect(storedLabels).toEqual(['Shop', 'Store']);
+  });
+
+  test('sends an edit on leaving the screen, without the delay', async () => {
+    const { seller } = await launchEditorWithLinks('Shop');
+    await pressControl('Shop');
+    // The autosave timer is fake and never advances, so only a flush can send the edit.
+    jest.useFakeTimers();
+    fireEvent.changeText(screen.getByLabelText('Label'), 'Store');
+    jest.useRealTimers();
+
+    await pressControl('Back');
+
+    await waitFor(async () => expect(await listLabels(seller.userId)).toEqual(['Store']));
+  });
+
+  test('re-renders no other link for a keystroke', async () => {
+    await launchEditorWithLinks('Shop', 'Blog');
+    await pressControl('Shop');
+    const propsBefore = screen.getByText('Blog').props;
+
+    await fillField('Label', 'Shops');
+
+    expect(screen.getByText('Blog').props).toBe(propsBefore);
+  });
+});
+
+describe('an offline edit', () => {
+  async function editOffline() {
+    const editor = await launchEditorWithLinks('Shop');
+    editor.phone.setOnline(false);
+    await renameLink('Shop', 'Store');
+    return editor;
+  }
+
+  test('is marked Unsent and counted in the header', async () => {
+    await editOffline();
+
+    expect(screen.getByRole('button', { name: 'Store' })).toHaveTextContent(/Unsent/);
+    expect(screen.getByText('1 change unsent')).toBeOnTheScreen();
+  });
+
+  test('survives a restart without a connection', async () => {
+    const { phone } = await editOffline();
+
+    await phone.launchApp({ url: '/editor' });
+
+    expect(await screen.findByRole('button', { name: 'Store' })).toHaveTextContent(/Unsent/);
+  });
+
+  test('reaches the server after a restart and a reconnection', async () => {
+    const { phone, seller } = await editOffline();
+    await phone.launchApp({ url: '/editor' });
+    await screen.findByText('1 change unsent');
+
+    phone.setOnline(true);
+
+    await screen.findByText('Saved');
+    expect(await listLabels(seller.userId)).toEqual(['Store']);
+  });
+});
+
+describe('a refused write', () => {
+  async function launchWithRefusal() {
+    const { seller } = await launchEditorWithLinks('Shop');
+    await setWritesRefused(seller.userId, true);
+    return seller;
+  }
+
+  test('is saved by Retry once the server accepts it', async () => {
+    const seller = await launchWithRefusal();
+    await renameLink('Shop', 'Store');
+    await screen.findByText(/Not saved/);
+    await setWritesRefused(seller.userId, false);
+
+    await pressControl('Retry');
+
+    await screen.findByText('Saved');
+    expect(await listLabels(seller.userId)).toEqual(['Store']);
+  });
+
+  test('returns to the stored block on Discard', async () => {
+    await launchWithRefusal();
+    await renameLink('Shop', 'Store');
+
+    await pressControl('Discard');
+
+    expect(screen.getByRole('button', { name: 'Shop' })).toBeOnTheScreen();
+  });
+
+  test('restores a deleted block on Discard', async () => {
+    await launchWithRefusal();
+    await pressControl('Shop');
+    await pressControl('Delete block');
+
+    await pressControl('Discard');
+
+    expect(screen.getByRole('button', { name: 'Shop' })).toBeOnTheScreen();
+  });
+});
