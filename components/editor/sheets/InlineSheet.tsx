@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInDown } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppearance } from '@/contexts/appearance';
@@ -17,13 +17,18 @@ interface InlineSheetProps extends PropsWithChildren {
 export function InlineSheet({ title, actions, onClose, children }: InlineSheetProps) {
   const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+  const entranceStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * 24 }],
+  }));
+
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: 180 }));
+  }, [progress]);
 
   return (
-    <Animated.View
-      entering={FadeInDown.duration(180)}
-      onAccessibilityEscape={onClose}
-      style={{ flexShrink: 1 }}
-    >
+    <Animated.View onAccessibilityEscape={onClose} style={[{ flexShrink: 1 }, entranceStyle]}>
       <View
         className="shrink rounded-t-sheet bg-card"
         style={{ paddingBottom: insets.bottom, boxShadow: `0 -6px 24px ${colors.shadow}` }}
