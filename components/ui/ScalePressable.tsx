@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 interface ScalePressableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
@@ -14,7 +20,8 @@ export function ScalePressable({ style, ...pressableProps }: ScalePressableProps
   return (
     <Pressable
       role="button"
-      style={[style, isPressed && { opacity: 0.8, transform: [{ scale }] }]}
+      // NativeWind appends to a style array in place, so a memoized one would keep old classes.
+      style={StyleSheet.flatten([style, isPressed && { opacity: 0.8, transform: [{ scale }] }])}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       {...pressableProps}
