@@ -1,5 +1,6 @@
-import { revalidateLogic, useStore } from '@tanstack/react-form';
+import { revalidateLogic, useSelector } from '@tanstack/react-form';
 import { useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import type { Product } from '@/domain/product';
 import { useFileUploads } from '@/hooks/media/useFileUploads';
@@ -13,34 +14,44 @@ import { useAppForm } from '../ui/useAppForm';
 
 /** The input that the Product Form holds. `product` is `null` until its first save. */
 export function useProductForm(product: Product | null) {
-  const [defaultValues] = useState(() => getFormValues(product));
-  const [savedValues, setSavedValues] = useState(defaultValues);
-  const [descriptionVersion, setDescriptionVersion] = useState(0);
+  const productValues = getFormValues(product);
+  // A store, like the form's values, so that a change to both reaches the same render.
+  const [baseline] = useState(() =>
+    createStore(() => ({ savedValues: productValues, descriptionVersion: 0 })),
+  );
+  const { savedValues, descriptionVersion } = useStore(baseline);
 
   const form = useAppForm({
-    defaultValues,
+    defaultValues: baseline.getInitialState().savedValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: productFormSchema },
   });
-  const values = useStore(form.store, (state) => state.values);
+  const values = useSelector(form.store, (state) => state.values);
   const fileUploads = useFileUploads((storedFile, purpose) => {
     if (purpose === 'image') form.setFieldValue('coverKey', storedFile.storageKey);
     else form.pushFieldValue('assets', storedFile);
   });
+  const editedFields = listChangedFields(values, savedValues);
 
   // When the product changes elsewhere, edited fields keep their input and the others follow it.
   useLayoutEffect(() => {
-    const productValues = getFormValues(product);
     const updatedFields = listChangedFields(productValues, savedValues);
     if (updatedFields.length === 0) return;
 
-    const editedFields = listChangedFields(form.state.values, savedValues);
-    for (const field of updatedFields.filter((name) => !editedFields.includes(name))) {
+    const replacedFields = updatedFields.filter((field) => !editedFields.includes(field));
+    for (const field of replacedFields) {
       form.setFieldValue(field, productValues[field], { dontRunListeners: true });
-      if (field === 'descriptionHtml') setDescriptionVersion((version) => version + 1);
     }
-    setSavedValues(productValues);
-  }, [form, product, savedValues]);
+    baseline.setState({
+      savedValues: productValues,
+      descriptionVersion: descriptionVersion + (replacedFields.includes('descriptionHtml') ? 1 : 0),
+    });
+  });
+
+  // `savedValues` lags `product` by one render, and a save can leave the screen in that render.
+  const hasUnsavedFields = listChangedFields(values, productValues).some((field) =>
+    editedFields.includes(field),
+  );
 
   return {
     form,
@@ -48,8 +59,7 @@ export function useProductForm(product: Product | null) {
     fileUploads,
     /** Increments when the description is replaced, because its editor reads it only once. */
     descriptionVersion,
-    hasUnsavedInput:
-      fileUploads.uploads.length > 0 || listChangedFields(values, savedValues).length > 0,
+    hasUnsavedInput: hasUnsavedFields || fileUploads.uploads.length > 0,
   };
 }
 

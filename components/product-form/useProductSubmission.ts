@@ -1,4 +1,4 @@
-import { useStore } from '@tanstack/react-form';
+import { useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
@@ -13,7 +13,7 @@ import { navigateBack } from '../ui/ScreenHeader';
 export function useProductSubmission(productId: string, formState: ProductFormState) {
   const { form, values, fileUploads } = formState;
   const [intent, setIntent] = useState<SaveIntent | null>(null);
-  const fieldMeta = useStore(form.store, (state) => state.fieldMeta);
+  const fieldMeta = useSelector(form.store, (state) => state.fieldMeta);
   const save = useProductSave({
     productId,
     fileUploads,

@@ -25,7 +25,7 @@ export function ProductRow({ product }: { product: Product }) {
       <ScalePressable onPress={openForm} className="flex-row items-center gap-3">
         <ProductCover type={type} coverKey={product.coverKey} size={72} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap items-center gap-1">
+          <View className="flex-row flex-wrap items-center justify-end gap-1">
             <AppText variant="caption" color="secondary" className="grow">
               {translate(`productTypes.${type}`)}
             </AppText>

@@ -17,7 +17,7 @@ export function ReviewRow({ product }: { product: Product }) {
   return (
     <Card isDense className="gap-3">
       <ScalePressable onPress={openProduct} className="flex-row items-center gap-3">
-        <ProductCover type={product.type} coverKey={product.coverKey} size={72} />
+        <ProductCover type={product.type} coverKey={product.coverKey} size={56} />
         <SubmissionSummary product={product} />
         <Icon name="chevron-forward" size={18} color="secondary" />
       </ScalePressable>

@@ -16,11 +16,17 @@ interface SubmissionSummaryProps {
 export function SubmissionSummary({ product, isHeading = false }: SubmissionSummaryProps) {
   const { language, translate } = useTranslation();
   const { type, sellerHandle, title, priceKrw, submittedAt } = product;
+  const detailVariant = isHeading ? 'detail' : 'caption';
 
   return (
     <View className={isHeading ? 'gap-1' : 'flex-1 gap-0.5'}>
       <View className="flex-row items-center gap-2">
-        <AppText variant={isHeading ? 'detail' : 'caption'} color="secondary" className="shrink">
+        <AppText
+          variant={detailVariant}
+          color="secondary"
+          numberOfLines={isHeading ? undefined : 1}
+          className="shrink"
+        >
           {translate(`productTypes.${type}`)}
           {sellerHandle && ` · @${sellerHandle}`}
         </AppText>
@@ -33,7 +39,7 @@ export function SubmissionSummary({ product, isHeading = false }: SubmissionSumm
         <AmountText amountKrw={priceKrw} variant={isHeading ? 'total' : 'strong'} />
       )}
       {submittedAt && (
-        <AppText variant={isHeading ? 'detail' : 'caption'} color="secondary">
+        <AppText variant={detailVariant} color="secondary">
           {translate('review.submittedAt', { time: formatSeoulDateTime(submittedAt, language) })}
         </AppText>
       )}

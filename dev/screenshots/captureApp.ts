@@ -2,10 +2,20 @@ import type { Browser } from 'playwright-core';
 
 import { openScene } from './openScene';
 import { accountScenes } from './scenes/account';
+import { editorScenes } from './scenes/editor';
 import { libraryScenes } from './scenes/library';
+import { productScenes } from './scenes/products';
+import { reviewScenes } from './scenes/review';
 import { sellScenes } from './scenes/sell';
 
-const scenes = [...accountScenes, ...libraryScenes, ...sellScenes];
+const scenes = [
+  ...accountScenes,
+  ...editorScenes,
+  ...libraryScenes,
+  ...productScenes,
+  ...reviewScenes,
+  ...sellScenes,
+];
 
 /** Runs the scenes whose name contains `nameFilter`. */
 export async function captureApp(browser: Browser, outputDirectory: string, nameFilter: string) {

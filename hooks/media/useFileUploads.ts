@@ -27,8 +27,13 @@ export function useFileUploads(onUploaded: UploadListener) {
     [queue],
   );
 
+  function stopWaiting() {
+    stopWaitingRef.current?.();
+  }
+
   /** Resolves to `true` when every file is stored, and to `false` after a failure or `stopWaiting`. */
   function waitForUploads(): Promise<boolean> {
+    stopWaiting();
     return new Promise((resolve) => {
       const unsubscribe = queue.store.subscribe(checkUploads);
 
@@ -44,10 +49,6 @@ export function useFileUploads(onUploaded: UploadListener) {
       stopWaitingRef.current = () => finishWaiting(false);
       checkUploads(queue.store.getState());
     });
-  }
-
-  function stopWaiting() {
-    stopWaitingRef.current?.();
   }
 
   function cancelUpload(upload: FileUpload) {

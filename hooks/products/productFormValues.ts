@@ -4,7 +4,7 @@ import type { StoredFile } from '@/domain/files';
 import { formatKrw, priceInputSchema } from '@/domain/price';
 import { listMissingFields, type Product, productDraftSchema } from '@/domain/product';
 
-export interface ProductFormValues {
+interface ProductFormValues {
   title: string;
   descriptionHtml: string;
   /** As typed. */
@@ -13,9 +13,7 @@ export interface ProductFormValues {
   assets: StoredFile[];
 }
 
-export type ProductFormField = keyof ProductFormValues;
-
-const FIELDS: ProductFormField[] = ['title', 'descriptionHtml', 'price', 'coverKey', 'assets'];
+const FIELDS = ['title', 'descriptionHtml', 'price', 'coverKey', 'assets'] as const;
 
 const optionalPriceSchema = z
   .string()

@@ -4,7 +4,7 @@ export const productForm = defineMessages(
   {
     newHeader: 'New PDF',
     editHeader: 'Edit product',
-    offline: "You're offline. What you save is sent when you reconnect.",
+    offline: "You're offline. You can still save your changes.",
     title: 'Title',
     titlePlaceholder: 'What are you selling?',
     descriptionHtml: 'Description',
@@ -44,7 +44,7 @@ export const productForm = defineMessages(
     approvedNote:
       'A new title, price or file goes back to review. The description and cover change at once.',
     staysOnSale: 'The last approved version stays on sale meanwhile.',
-    rejectedNote: 'Rejected: %{reason}',
+    rejectedNote: 'The reviewer wrote: %{reason}',
     onSale: 'On sale',
     onSaleDetail: 'Visitors can buy it.',
     notOnSale: 'Not on sale',
@@ -59,7 +59,7 @@ export const productForm = defineMessages(
   {
     newHeader: '새 PDF 상품',
     editHeader: '상품 수정',
-    offline: '오프라인이에요. 저장한 내용은 다시 연결되면 전송돼요.',
+    offline: '오프라인이에요. 저장하면 연결될 때 전송돼요.',
     title: '제목',
     titlePlaceholder: '어떤 상품인가요?',
     descriptionHtml: '설명',
@@ -100,7 +100,7 @@ export const productForm = defineMessages(
     staysOnSale: '그동안 마지막으로 승인된 버전은 계속 판매돼요.',
     rejectedNote: '반려 사유: %{reason}',
     onSale: '판매 중',
-    onSaleDetail: '방문자가 구매할 수 있어요.',
+    onSaleDetail: '누구나 살 수 있어요.',
     notOnSale: '판매 중지',
     hiddenDetail: '기존 구매자는 계속 볼 수 있어요.',
     hide: '숨기기',

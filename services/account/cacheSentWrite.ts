@@ -1,5 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import { cacheProductWrite } from './cachedProducts';
+import { queryKeys } from './queryKeys';
 import {
   applyBlockWrite,
   applyNotificationWrite,
@@ -7,8 +9,6 @@ import {
   applyUserWrite,
 } from '../write-queue/applyWrites';
 import type { QueuedWrite } from '../write-queue/queuedWrites';
-import { cacheProductWrite } from './cachedProducts';
-import { queryKeys } from './queryKeys';
 
 /**
  * Applies a confirmed write to the cache before it leaves the queue. Otherwise the screen would

@@ -1,4 +1,4 @@
-import { getStorefrontUrl, LOOPBACK_HOST, PROJECT_ID } from '@/dev/addresses';
+import { getStorefrontUrl, LOOPBACK_HOST, ports, PROJECT_ID } from '@/dev/addresses';
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import { getPageUrl } from '@/domain/storefrontUrls';
 import { getCollections } from '@/functions/src/firestore/collections';
@@ -6,7 +6,8 @@ import { getCollections } from '@/functions/src/firestore/collections';
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
 import { createProduct, editProduct, getProduct } from '../server/productFactories';
-import { PDF_CONTENT } from '../server/uploadFactories';
+import { addBlocks, getPage, listBlocks } from '../server/storedDocuments';
+import { createImageContent, PDF_CONTENT } from '../server/uploadFactories';
 import { createHandle, createSeller, createStaff, createUser } from '../server/userFactories';
 
 const context = createTestContext({ projectId: PROJECT_ID });
@@ -16,6 +17,7 @@ export const server = {
   context,
   collections: getCollections(context.firestore),
   PDF_CONTENT,
+  createImageContent,
   createHandle,
   createUser: createUser.bind(null, context),
   createStaff: createStaff.bind(null, context),
@@ -24,7 +26,22 @@ export const server = {
   editProduct: editProduct.bind(null, context),
   getProduct: getProduct.bind(null, context),
   purchaseProduct: purchaseProduct.bind(null, context),
+  addBlocks: addBlocks.bind(null, context),
+  listBlocks: listBlocks.bind(null, context),
+  getPage: getPage.bind(null, context),
   callAction,
+
+  /** The Auth emulator records the emails that it would send. */
+  async listSentEmails(): Promise<unknown[]> {
+    const response = await fetch(`http://${LOOPBACK_HOST}:${ports.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+    return (await response.json()).oobCodes;
+  },
+
+  /** The review queue is paged, oldest first, and shared with the other tests. */
+  async moveToReviewQueueFront(productId: string, offsetMs = 0): Promise<void> {
+    const { products } = getCollections(context.firestore);
+    await products.doc(productId).update({ submittedAt: new Date(offsetMs) });
+  },
 
   async fetchPublicPage(handle: string): Promise<string> {
     const response = await fetch(getPageUrl(getStorefrontUrl(LOOPBACK_HOST), handle));
