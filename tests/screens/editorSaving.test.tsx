@@ -84,6 +84,8 @@ describe('autosave', () => {
 describe('an offline edit', () => {
   async function editOffline() {
     const editor = await launchEditorWithLinks('Shop');
+    await editor.phone.waitUntilCached(editor.seller.handle);
+    await editor.phone.waitUntilCached('Shop');
     editor.phone.setOnline(false);
     await renameLink('Shop', 'Store');
     return editor;
