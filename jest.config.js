@@ -79,7 +79,7 @@ function createAppProject(platform, directories) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    createNodeProject('unit', ['domain', 'services', 'adapters', 'dev']),
+    createNodeProject('unit', ['domain', 'design', 'services', 'adapters', 'dev']),
     createNodeProject('server', ['rules', 'functions', 'storefront']),
     createNodeProject('browser', ['browser']),
     createAppProject('ios', ['acceptance', 'screens']),

@@ -3,6 +3,8 @@ import { connect, type NetConnectOpts, Socket } from 'node:net';
 
 import NodeXmlHttpRequest from 'xhr2';
 
+import { LOOPBACK_HOST } from '@/dev/addresses';
+
 /** Returns the network globals of a phone whose connection a test can cut. */
 export function createTestNetwork() {
   let isConnected = true;
@@ -17,10 +19,21 @@ export function createTestNetwork() {
 
   class XMLHttpRequest extends NodeXmlHttpRequest {
     nodejsHttpAgent = agent;
+
+    // Firestore sends '' as the body of a GET, for which xhr2 prints a warning.
+    override send(body?: string | null): void {
+      super.send(body || null);
+    }
   }
 
-  const fetchIfConnected: typeof fetch = (input, init) =>
-    isConnected ? fetch(input, init) : Promise.reject(new TypeError('Network request failed'));
+  // After a failure, Firestore probes a Google host to classify it. No test may leave the machine.
+  const fetchIfConnected: typeof fetch = async (input, init) => {
+    const { hostname } = new URL(input instanceof Request ? input.url : input);
+    if (!isConnected || hostname !== LOOPBACK_HOST) throw new TypeError('Network request failed');
+    const request = new Request(input, init);
+    request.headers.set('Connection', 'close');
+    return fetch(request);
+  };
 
   return {
     globals: {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, cleanup, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
@@ -30,7 +30,7 @@ async function quitApp(): Promise<void> {
   if (!runningClient) return;
   const { app } = runningClient;
   runningClient = undefined;
-  screen.unmount();
+  cleanup();
   await deleteApp(app);
 }
 
@@ -72,7 +72,10 @@ export function createTestPhone() {
     /** Kills the running app, if there is one, and starts a new instance. */
     async launchApp({ user, url = '/', services: overrides }: LaunchOptions = {}) {
       await quitApp();
-      const client = createEmulatorClient(LOOPBACK_HOST, persistence);
+      // xhr2 exposes a response only when it ends, so a streamed one would stall the listeners.
+      const client = createEmulatorClient(LOOPBACK_HOST, persistence, {
+        experimentalForceLongPolling: true,
+      });
       const services: AppServices = {
         ...createDevServices(LOOPBACK_HOST, client, {
           appleSignIn: fakeAppleSignIn,
@@ -93,6 +96,14 @@ export function createTestPhone() {
       });
       jest.useRealTimers();
       runningClient = client;
+    },
+
+    /** The cache file is written at most once a second, so an offline restart waits for it. */
+    async waitUntilCached(text: string) {
+      await waitFor(async () => {
+        const cachePath = fileStorage.listPaths().find((path) => path.endsWith('/cache.json'));
+        expect(await fileStorage.readText(cachePath ?? '')).toContain(text);
+      });
     },
 
     /** Airplane mode: requests fail, and the app is told. */

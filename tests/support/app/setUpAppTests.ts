@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { setLogLevel } from 'firebase/firestore';
 import { setUpTests } from 'react-native-reanimated';
 
 import { network } from './nodeBridge';
@@ -40,6 +41,13 @@ for (const [name, value] of Object.entries(network.globals)) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
+// Firestore logs each failed connection, which the offline tests cause on purpose.
+setLogLevel('silent');
 setUpTests();
 // The first call of an emulated function starts a process, which takes several seconds.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Listeners update the screens at any time, as on a phone, so updates cannot be wrapped in `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -33,7 +33,9 @@ export const server = {
 
   /** The Auth emulator records the emails that it would send. */
   async listSentEmails(): Promise<unknown[]> {
-    const response = await fetch(`http://${LOOPBACK_HOST}:${ports.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+    const response = await fetch(
+      `http://${LOOPBACK_HOST}:${ports.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+    );
     return (await response.json()).oobCodes;
   },
 
