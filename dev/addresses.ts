@@ -5,6 +5,8 @@ export const LOOPBACK_HOST = '127.0.0.1';
 
 export const ports = { auth: 9099, firestore: 8080, functions: 5001, metro: 8081, fakes: 8787 };
 
+export const METRO_URL = `http://${LOOPBACK_HOST}:${ports.metro}`;
+
 export function getFunctionUrl(host: string, functionName: string): string {
   return `http://${host}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/${functionName}`;
 }

@@ -25,6 +25,9 @@ export function launchChromium(): Promise<Browser> {
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',
+      '--font-render-hinting=none',
+      // No page may leave the machine. Firestore probes a Google host after a network failure.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   });
 }

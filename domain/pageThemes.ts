@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const pageThemeNameSchema = z.enum(['paper', 'midnight']);
-export type PageThemeName = z.infer<typeof pageThemeNameSchema>;
+type PageThemeName = z.infer<typeof pageThemeNameSchema>;
 
 export const DEFAULT_PAGE_THEME: PageThemeName = 'paper';
 

@@ -2,7 +2,7 @@ import { ActionError } from './errors';
 import type { Product, ProductStatus } from './product';
 
 type ReviewFacts = Pick<Product, 'reviewState' | 'rejectReason' | 'isHidden' | 'hasPublishedCopy'>;
-export type ProductState = ReviewFacts & Pick<Product, 'status'>;
+type ProductState = ReviewFacts & Pick<Product, 'status'>;
 
 /** `revise` is a change to the title, the price or the assets. */
 export type ProductEvent =

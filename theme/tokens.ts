@@ -1,4 +1,4 @@
-const lightColors = {
+const lightPalette = {
   background: '#F7F8FA',
   card: '#FFFFFF',
   control: '#EFF0F3',
@@ -26,15 +26,15 @@ const lightColors = {
   shadow: '#064E3B29',
 };
 
-export type ColorName = keyof typeof lightColors;
+export type ColorName = keyof typeof lightPalette;
 export type ColorScheme = 'light' | 'dark';
 export type Palette = Record<ColorName, string>;
 
 /** Each name is also a Tailwind colour, as in `bg-card` and `border-border`. */
 export const palettes: Record<ColorScheme, Palette> = {
-  light: lightColors,
+  light: lightPalette,
   dark: {
-    ...lightColors,
+    ...lightPalette,
     background: '#0F1117',
     card: '#1A1D27',
     control: '#252836',

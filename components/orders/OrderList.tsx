@@ -4,9 +4,9 @@ import { useTranslation } from '@/contexts/language';
 import { formatSeoulDate } from '@/domain/dates';
 import type { Order } from '@/domain/order';
 
+import { OrderRow } from './OrderRow';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/CardList';
-import { OrderRow } from './OrderRow';
 
 interface OrderListProps {
   orders: Order[];

@@ -5,11 +5,11 @@ import { useTranslation } from '@/contexts/language';
 import { formatSeoulDate, formatSeoulTime } from '@/domain/dates';
 import type { Order } from '@/domain/order';
 
+import { OrderStatusBadge } from './OrderStatusBadge';
 import { ProductCover } from '../products/ProductCover';
 import { AmountText } from '../ui/AmountText';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { OrderStatusBadge } from './OrderStatusBadge';
 
 interface OrderRowProps {
   order: Order;

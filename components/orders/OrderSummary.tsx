@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import type { Order } from '@/domain/order';
 
+import { OrderStatusBadge } from './OrderStatusBadge';
 import { ProductCover } from '../products/ProductCover';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card, CardDivider } from '../ui/Card';
-import { OrderStatusBadge } from './OrderStatusBadge';
 
 export function OrderSummary({ order }: { order: Order }) {
   const { translate } = useTranslation();

@@ -8,15 +8,16 @@ import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { getPageUrl } from '@/domain/storefrontUrls';
 
+import { PageAddress } from './PageAddress';
 import { Button } from '../ui/Button';
 import { ModalSheet } from '../ui/ModalSheet';
-import { PageAddress } from './PageAddress';
 
 type ShareButtonProps = { handle: string } & Omit<
   ComponentProps<typeof Button>,
   'label' | 'onPress'
 >;
 
+/** Uses React Native's `Share`, because expo-sharing accepts only local files on Android. */
 export function ShareButton({ handle, ...buttonProps }: ShareButtonProps) {
   const { translate, translateError } = useTranslation();
   const { storefrontUrl } = useServices();

@@ -6,7 +6,6 @@ import { useServices } from '@/contexts/services';
 import type { FileUploads } from '@/hooks/media/useFileUploads';
 
 import { AddButton } from './AddButton';
-import { showUndoToast } from './showUndoToast';
 import { UploadRow } from './UploadRow';
 import { ProductCover } from '../products/ProductCover';
 import { AppText } from '../ui/AppText';
@@ -15,9 +14,11 @@ import { Card } from '../ui/Card';
 import { FieldMessage } from '../ui/FieldMessage';
 import { IconButton } from '../ui/IconButton';
 import { useFormField } from '../ui/useAppForm';
+import { useUndoToast } from '../ui/useUndoToast';
 
 export function CoverField({ fileUploads }: { fileUploads: FileUploads }) {
   const { translate, translateError } = useTranslation();
+  const showUndoToast = useUndoToast();
   const { filePicker } = useServices();
   const { value: coverKey, setValue } = useFormField<string | null>();
   const upload = fileUploads.uploads.find(({ file }) => file.purpose === 'image');
@@ -28,7 +29,7 @@ export function CoverField({ fileUploads }: { fileUploads: FileUploads }) {
 
   function removeCover() {
     setValue(null);
-    showUndoToast(translate, translate('productForm.coverRemoved'), () => setValue(coverKey));
+    showUndoToast(translate('productForm.coverRemoved'), () => setValue(coverKey));
   }
 
   return (

@@ -8,7 +8,6 @@ import { limits } from '@/domain/limits';
 import type { FileUploads } from '@/hooks/media/useFileUploads';
 
 import { AddButton } from './AddButton';
-import { showUndoToast } from './showUndoToast';
 import { UploadRow } from './UploadRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -16,6 +15,7 @@ import { FieldMessage } from '../ui/FieldMessage';
 import { IconButton } from '../ui/IconButton';
 import { IconRow } from '../ui/IconRow';
 import { useFormField } from '../ui/useAppForm';
+import { useUndoToast } from '../ui/useUndoToast';
 
 interface FilesFieldProps {
   fileUploads: FileUploads;
@@ -24,6 +24,7 @@ interface FilesFieldProps {
 
 export function FilesField({ fileUploads, missingMessage }: FilesFieldProps) {
   const { translate, translateError } = useTranslation();
+  const showUndoToast = useUndoToast();
   const { filePicker } = useServices();
   const { value: assets, setValue, error } = useFormField<StoredFile[]>();
   const uploads = fileUploads.uploads.filter(({ file }) => file.purpose === 'file');
@@ -44,7 +45,7 @@ export function FilesField({ fileUploads, missingMessage }: FilesFieldProps) {
 
   function removeAsset(asset: StoredFile, index: number) {
     setValue(assets.filter((other) => other !== asset));
-    showUndoToast(translate, translate('productForm.fileRemoved'), () =>
+    showUndoToast(translate('productForm.fileRemoved'), () =>
       setValue((current) => [...current.slice(0, index), asset, ...current.slice(index)]),
     );
   }

@@ -10,8 +10,8 @@ import { ServicesContext } from '@/contexts/services';
 import { SessionProvider } from '@/contexts/session';
 import type { AppServices } from '@/services/AppServices';
 
-import { ThemeScope } from '../ui/ThemeScope';
 import { CrashScreen } from './CrashScreen';
+import { ThemeScope } from '../ui/ThemeScope';
 
 export function AppProviders({ services, children }: PropsWithChildren<{ services: AppServices }>) {
   return (

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useAppearance } from '@/contexts/appearance';
 import { type ColorName, FONT_FAMILY } from '@/theme/tokens';
@@ -29,7 +29,7 @@ export function AppText(props: AppTextProps) {
   return (
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
-      style={[{ color: colors[color], fontFamily: FONT_FAMILY }, style]}
+      style={StyleSheet.flatten([{ color: colors[color], fontFamily: FONT_FAMILY }, style])}
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
     />

@@ -1,4 +1,4 @@
-import { createFormHook, createFormHookContexts, useStore } from '@tanstack/react-form';
+import { createFormHook, createFormHookContexts, useSelector } from '@tanstack/react-form';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -17,8 +17,8 @@ const { fieldContext, formContext, useFieldContext } = createFormHookContexts();
 export function useFormField<Value>() {
   const field = useFieldContext<Value>();
   const { translate } = useTranslation();
-  const value = useStore(field.store, (state) => state.value);
-  const code = useStore(field.store, (state) =>
+  const value = useSelector(field.store, (state) => state.value);
+  const code = useSelector(field.store, (state) =>
     getValidationCode(state.meta.errors as { message: string }[]),
   );
   return { value, setValue: field.handleChange, error: code && translate(`validation.${code}`) };

@@ -1,8 +1,9 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { getFunctionsBuildOptions } from '@/scripts/getFunctionsBuildOptions';
 import { context, type Plugin } from 'esbuild';
+
+import { getFunctionsBuildOptions } from '@/scripts/getFunctionsBuildOptions';
 
 import { LauncherError } from './LauncherError';
 import type { Supervisor } from './supervise';

@@ -1,5 +1,6 @@
-import devConfig from '@/firebase.dev.json';
 import * as z from 'zod';
+
+import devConfig from '@/firebase.dev.json';
 
 import { fetchOrThrow } from '../fakes/fetchOrThrow';
 

@@ -45,11 +45,12 @@ export async function startEmulators(supervisor: Supervisor, options: StackOptio
   await startService(supervisor, { ...command, readyPattern: /Issues\? Report them/, isVerbose });
 
   javaPid = await getFirestorePid();
-  setInterval(() => {
+  const livenessTimer = setInterval(() => {
     if (javaPid === null || sendSignal(javaPid, 0)) return;
     javaPid = null;
     supervisor.reportFailure(
       new LauncherError('The Firestore emulator exited; see .local/logs/firestore-debug.log.'),
     );
-  }, LIVENESS_INTERVAL_MS).unref();
+  }, LIVENESS_INTERVAL_MS);
+  supervisor.addCleanup(() => clearInterval(livenessTimer));
 }

@@ -5,7 +5,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import { createTranslator } from '@/i18n/createTranslator';
 
-import { LOOPBACK_HOST, ports } from '../addresses';
+import { METRO_URL } from '../addresses';
 import type { Scene, SceneTools } from './Scene';
 
 const VIEWPORT = { width: 390, height: 844 };
@@ -19,6 +19,8 @@ function createTools(page: Page, outputDirectory: string): SceneTools {
     page,
     async capture(name) {
       await page.waitForTimeout(ANIMATION_DURATION_MS);
+      // A lazy image never completes while it is off screen or on a covered screen.
+      await page.evaluate(() => [...document.images].forEach((image) => (image.loading = 'eager')));
       await page.waitForFunction(() => [...document.images].every((image) => image.complete));
       await page.screenshot({ path: path.join(outputDirectory, `app-${name}.png`) });
     },
@@ -28,7 +30,10 @@ function createTools(page: Page, outputDirectory: string): SceneTools {
   };
 }
 
-async function signIn({ page, fill, press }: SceneTools, { login, language = 'en' }: Scene) {
+async function signIn(
+  { page, fill, press }: SceneTools,
+  { login, language = 'en' }: Omit<Scene, 'run'>,
+) {
   if (!login) return;
   const translate = createTranslator(language);
 
@@ -48,7 +53,11 @@ async function signIn({ page, fill, press }: SceneTools, { login, language = 'en
 }
 
 /** Opens the preview as a phone of its own, and signs in. The caller closes the page's context. */
-export async function openScene(browser: Browser, scene: Scene, outputDirectory: string) {
+export async function openScene(
+  browser: Browser,
+  scene: Omit<Scene, 'run'>,
+  outputDirectory: string,
+) {
   const context = await browser.newContext({
     viewport: { ...VIEWPORT, width: scene.width ?? VIEWPORT.width },
     deviceScaleFactor: 2,
@@ -58,12 +67,14 @@ export async function openScene(browser: Browser, scene: Scene, outputDirectory:
   context.setDefaultTimeout(STEP_TIMEOUT_MS);
   const page = await context.newPage();
   page.on('console', (message) => {
-    if (message.type() === 'error') console.error(`${scene.name}: ${message.text().slice(0, 300)}`);
+    const isNetworkLog = message.text().startsWith('Failed to load resource');
+    if (message.type() === 'error' && !isNetworkLog)
+      console.error(`${scene.name}: ${message.text().slice(0, 300)}`);
   });
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-  await page.goto(`http://${LOOPBACK_HOST}:${ports.metro}`);
+  await page.goto(METRO_URL);
 
   const tools = createTools(page, outputDirectory);
   await signIn(tools, scene);

@@ -1,9 +1,10 @@
-import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
-import type { NoticeName } from '@/functions/src/storefront/notices/notices';
-import { renderNotice } from '@/functions/src/storefront/notices/renderNotice';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+
+import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
+import type { NoticeName } from '@/functions/src/storefront/notices/notices';
+import { renderNotice } from '@/functions/src/storefront/notices/renderNotice';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';

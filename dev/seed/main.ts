@@ -1,8 +1,9 @@
-import type { ServerContext } from '@/functions/src/context';
-import { getCollections } from '@/functions/src/firestore/collections';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+
+import type { ServerContext } from '@/functions/src/context';
+import { getCollections } from '@/functions/src/firestore/collections';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';

@@ -1,4 +1,3 @@
-import { FUNCTIONS_REGION } from '@/domain/actions';
 import { getRequestListener } from '@hono/node-server';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -6,6 +5,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import { FUNCTIONS_REGION } from '@/domain/actions';
 
 import { handleActionCall } from './actions/handleActionCall';
 import { reconcileCheckouts } from './checkout/reconcileCheckouts';

@@ -4,8 +4,8 @@ import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { displayNameSchema } from '@/domain/account';
 
-import { useAction } from '../queries/useAction';
 import { useUser } from './useUser';
+import { useAction } from '../queries/useAction';
 
 /** Creates the profile of a new account, and keeps the language of its notifications current. */
 export function useProfileSetup() {

@@ -22,7 +22,9 @@ export function useSignOut() {
       // Sign-out must work offline. The next account that registers the token takes it over.
       await new Promise((resolve) => {
         const timer = setTimeout(resolve, UNREGISTER_TIMEOUT_MS);
-        void Promise.allSettled([unregisterDevice()]).then(() => resolve(clearTimeout(timer)));
+        void Promise.allSettled([unregisterDevice()])
+          .then(resolve)
+          .finally(() => clearTimeout(timer));
       });
       await session.close();
       await backend.authService.signOut();

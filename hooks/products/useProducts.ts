@@ -1,3 +1,6 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { Product, ProductStatus } from '@/domain/product';
@@ -12,10 +15,15 @@ import {
   type PagedLiveQuery,
   usePagedLiveQuery,
 } from '../queries/usePagedLiveQuery';
-import { useQueueEntries } from '../queries/useQueuedWrites';
 
+/** Writes to other resources, such as keystrokes in the editor, do not re-render the caller. */
 function useProductWrites(): ProductWrite[] {
-  return useQueueEntries().flatMap(({ write }) => (write.type === 'saveProduct' ? [write] : []));
+  return useStore(
+    useSession().writeQueue.store,
+    useShallow(({ entries }) =>
+      entries.flatMap(({ write }) => (write.type === 'saveProduct' ? [write] : [])),
+    ),
+  );
 }
 
 /** The creator's products, newest first, with the queued writes applied. */

@@ -8,7 +8,7 @@ import { isRefused } from '@/services/write-queue/WriteQueue';
 
 import type { LiveQuery } from './useLiveQuery';
 
-export type WriteStatus = 'saved' | 'saving' | 'unsent' | 'refused';
+type WriteStatus = 'saved' | 'saving' | 'unsent' | 'refused';
 
 export function useQueueEntries(): QueueEntry[] {
   return useStore(useSession().writeQueue.store, (state) => state.entries);

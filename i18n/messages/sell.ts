@@ -13,7 +13,7 @@ export const sell = defineMessages(
     handleStep: 'Claim your handle',
     handleStepDetail: 'One address for every profile',
     productStep: 'Add links and products',
-    productStepDetail: 'We review each product before it goes on sale',
+    productStepDetail: 'Each product is reviewed before it sells',
     shareStep: 'Share and sell',
     shareStepDetail: 'Free to start, with %{rate} commission per sale',
     editPage: 'Edit page',

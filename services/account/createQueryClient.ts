@@ -4,6 +4,9 @@ import { getErrorCode } from '@/domain/errors';
 
 import type { CrashReporter } from '../CrashReporter';
 
+/** Short, because a mutation keeps its input, which can be a password. */
+const FINISHED_MUTATION_LIFETIME_MS = 1_000;
+
 export function createQueryClient(crashReporter: CrashReporter): QueryClient {
   function reportUnexpectedError(error: unknown) {
     if (getErrorCode(error) === 'unexpected') crashReporter.reportError(error);
@@ -15,7 +18,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     // With `always`, a request without a connection fails and the screen says so, instead of pausing.
     defaultOptions: {
       queries: { gcTime: Infinity, networkMode: 'always', retry: false },
-      mutations: { gcTime: 0, networkMode: 'always' },
+      mutations: { gcTime: FINISHED_MUTATION_LIFETIME_MS, networkMode: 'always' },
     },
   });
 }

@@ -3,12 +3,12 @@ import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '../AppServices';
 import { getAccountDirectory } from '../FileStorage';
-import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
-import { sendWrite } from '../write-queue/sendWrite';
-import { WriteQueue } from '../write-queue/WriteQueue';
 import { cacheSentWrite } from './cacheSentWrite';
 import { createQueryClient } from './createQueryClient';
 import { persistQueryCache } from './persistQueryCache';
+import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
+import { sendWrite } from '../write-queue/sendWrite';
+import { WriteQueue } from '../write-queue/WriteQueue';
 
 /** One account's data on this device: its cached reads and its unsent writes. */
 export interface AccountStore {

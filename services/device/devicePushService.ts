@@ -15,8 +15,11 @@ export const devicePushService: PushService = {
   async getToken() {
     const { granted } = await Notifications.getPermissionsAsync();
     if (!granted) return null;
-    const { data, type } = await Notifications.getDevicePushTokenAsync();
-    return { token: String(data), platform: pushPlatformSchema.parse(type) };
+    const deviceToken = await Notifications.getDevicePushTokenAsync();
+    return {
+      token: String(deviceToken.data),
+      platform: pushPlatformSchema.parse(deviceToken.type),
+    };
   },
 
   onMessage(listener) {

@@ -10,7 +10,10 @@ export async function commitWrites(
   firestore: Firestore,
   addWrites: (transaction: Transaction) => void,
 ): Promise<void> {
-  await runTransaction(firestore, (transaction) => Promise.resolve(addWrites(transaction)), {
-    maxAttempts: 1,
-  }).catch(throwActionError);
+  function runWrites(transaction: Transaction): Promise<void> {
+    addWrites(transaction);
+    return Promise.resolve();
+  }
+
+  await runTransaction(firestore, runWrites, { maxAttempts: 1 }).catch(throwActionError);
 }

@@ -1,6 +1,6 @@
 import { type FirebaseApp, type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Firestore, type FirestoreSettings, initializeFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/actions';
@@ -16,12 +16,13 @@ export interface FirebaseClient {
 export function createFirebaseClient(
   options: FirebaseOptions,
   persistence: Persistence,
+  firestoreSettings: FirestoreSettings = {},
 ): FirebaseClient {
   const app = initializeApp(options);
   return {
     app,
     auth: initializeAuth(app, { persistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

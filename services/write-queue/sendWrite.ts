@@ -1,5 +1,5 @@
-import type { Backend } from '../firebase/createBackend';
 import type { QueuedWrite } from './queuedWrites';
+import type { Backend } from '../firebase/createBackend';
 
 export function sendWrite(backend: Backend, userId: string, write: QueuedWrite): Promise<unknown> {
   switch (write.type) {

@@ -5,8 +5,6 @@ import { Icon } from '@/components/ui/Icon';
 import { useTranslation } from '@/contexts/language';
 import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
 
-export const unstable_settings = { anchor: 'library' };
-
 function createTabIcon(name: 'storefront' | 'library') {
   return function renderTabIcon({ focused }: { focused: boolean }) {
     return (
@@ -21,6 +19,7 @@ export default function HomeTabs() {
 
   return (
     <Tabs
+      initialRouteName="library"
       backBehavior="none"
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <FloatingTabBar {...props} />}

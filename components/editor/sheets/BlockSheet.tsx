@@ -3,13 +3,13 @@ import type { Block } from '@/domain/page';
 import type { BindDraft } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
 
-import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
-import { useDeleteWithUndo } from '../useDeleteWithUndo';
 import { InlineSheet } from './InlineSheet';
 import { LinkFields } from './LinkFields';
 import { ProductBlockSettings } from './ProductBlockSettings';
 import { SheetContent } from './SheetContent';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { useUndoToast } from '../../ui/useUndoToast';
 
 interface BlockSheetProps {
   block: Block;
@@ -19,8 +19,14 @@ interface BlockSheetProps {
 
 export function BlockSheet({ block, bindDraft, onClose }: BlockSheetProps) {
   const { translate } = useTranslation();
-  const { saveBlock } = usePageWrites();
-  const deleteWithUndo = useDeleteWithUndo();
+  const { saveBlock, deleteBlock } = usePageWrites();
+  const showUndoToast = useUndoToast();
+
+  /** Undo saves the block under its id and position, so it also works after the delete is sent. */
+  function deleteWithUndo() {
+    deleteBlock(block.id);
+    showUndoToast(translate('editor.deleted'), () => saveBlock(block));
+  }
 
   return (
     <InlineSheet
@@ -37,7 +43,7 @@ export function BlockSheet({ block, bindDraft, onClose }: BlockSheetProps) {
             isDestructive
             icon="trash-outline"
             label={translate('editor.delete')}
-            onPress={() => deleteWithUndo(block)}
+            onPress={deleteWithUndo}
           />
           <Button isCompact label={translate('common.done')} onPress={onClose} />
         </>

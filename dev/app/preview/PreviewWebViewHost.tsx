@@ -1,7 +1,8 @@
-import { webViewAssets } from '@/services/device/webViewAssets';
-import type { WebViewHostProps } from '@/services/WebViewHost';
 import { Asset } from 'expo-asset';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+
+import { webViewAssets } from '@/services/device/webViewAssets';
+import type { WebViewHostProps } from '@/services/WebViewHost';
 
 /** Defines the object that react-native-webview injects on a phone. */
 const BRIDGE_SCRIPT =

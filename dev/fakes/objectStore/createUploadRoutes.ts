@@ -3,12 +3,13 @@ import { createReadStream, existsSync } from 'node:fs';
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
-import { BYTES_PER_MEGABYTE } from '@/domain/limits';
-import type { UploadedPart } from '@/functions/src/adapters/ObjectStore';
 import type { HttpBindings } from '@hono/node-server';
 import { Hono } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import * as z from 'zod';
+
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+import type { UploadedPart } from '@/functions/src/adapters/ObjectStore';
 
 import { writeFileAtomically, type StorePaths } from './diskFiles';
 import { uploadedPartsSchema } from './uploadedPartsSchema';

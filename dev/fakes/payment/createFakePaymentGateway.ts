@@ -1,5 +1,6 @@
-import type { PaymentGateway, PaymentStatus } from '@/functions/src/adapters/PaymentGateway';
 import * as z from 'zod';
+
+import type { PaymentGateway, PaymentStatus } from '@/functions/src/adapters/PaymentGateway';
 
 import { paymentStateSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
 

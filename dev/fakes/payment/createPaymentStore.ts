@@ -1,8 +1,9 @@
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { documentIdSchema } from '@/domain/documents';
 import type * as z from 'zod';
+
+import { documentIdSchema } from '@/domain/documents';
 
 import { paymentRequestSchema, paymentStateSchema } from './protocol';
 

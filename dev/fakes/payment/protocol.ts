@@ -1,7 +1,8 @@
 import { createHmac } from 'node:crypto';
 
-import { languageSchema } from '@/domain/language';
 import * as z from 'zod';
+
+import { languageSchema } from '@/domain/language';
 
 export const SIGNATURE_HEADER = 'x-payment-signature';
 const WEBHOOK_SECRET = 'fake-payment-webhook-secret';

@@ -1,6 +1,7 @@
+import { html, raw } from 'hono/html';
+
 import { formatKrw } from '@/domain/price';
 import type { PaymentRequest } from '@/functions/src/adapters/PaymentGateway';
-import { html, raw } from 'hono/html';
 
 const translations = {
   en: {

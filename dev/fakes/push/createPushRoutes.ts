@@ -1,9 +1,10 @@
 import { appendFileSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { pushMessageSchema } from '@/domain/notification';
 import { Hono } from 'hono';
 import * as z from 'zod';
+
+import { pushMessageSchema } from '@/domain/notification';
 
 const sentMessageSchema = z.object({ token: z.string(), message: pushMessageSchema });
 

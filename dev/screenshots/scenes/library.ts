@@ -1,5 +1,6 @@
-import type { PdfViewerEvent } from '@/domain/pdfViewerMessages';
 import type { Page } from 'playwright-core';
+
+import type { PdfViewerEvent } from '@/domain/pdfViewerMessages';
 
 import { accounts } from '../../seed/accounts';
 import type { Scene } from '../Scene';

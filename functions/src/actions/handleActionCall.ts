@@ -1,8 +1,9 @@
-import { type ActionName, actions } from '@/domain/actions';
-import { ActionError, type ErrorCode } from '@/domain/errors';
 import * as logger from 'firebase-functions/logger';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/v2/https';
 import * as z from 'zod';
+
+import { type ActionName, actions } from '@/domain/actions';
+import { ActionError, type ErrorCode } from '@/domain/errors';
 
 import type { ServerContext } from '../context';
 import { parseInput, runAction } from './runAction';

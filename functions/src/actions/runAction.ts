@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import {
   type AccessLevel,
   type ActionInput,
@@ -6,7 +8,6 @@ import {
   actions,
 } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
-import * as z from 'zod';
 
 import type { ServerContext, UserContext } from '../context';
 import { actionHandlers } from './actionHandlers';

@@ -1,6 +1,7 @@
+import * as z from 'zod';
+
 import { timestampSchema } from '@/domain/documents';
 import { productTypeSchema } from '@/domain/product';
-import * as z from 'zod';
 
 const checkoutFailureSchema = z.enum([
   'not-for-sale',

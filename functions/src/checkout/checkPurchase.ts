@@ -1,8 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { User } from '@/domain/account';
 import { getEntitlementId } from '@/domain/order';
 import type { Page } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { CheckoutFailure } from './Checkout';
 import type { ServerContext } from '../context';

@@ -1,7 +1,8 @@
-import { timestampSchema } from '@/domain/documents';
-import { getEntitlementId } from '@/domain/order';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
+
+import { timestampSchema } from '@/domain/documents';
+import { getEntitlementId } from '@/domain/order';
 
 import { type Checkout, checkoutSchema } from './Checkout';
 import { getParsedCollection } from '../firestore/getParsedCollection';

@@ -1,8 +1,9 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { calculateCommission } from '@/domain/commission';
 import { getSettlementPeriod } from '@/domain/dates';
 import { getEntitlementId } from '@/domain/order';
 import { getActiveTier } from '@/domain/plan';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Checkout } from './Checkout';
 import { getReservationReference, getSettlementEntryCollection } from './collections';

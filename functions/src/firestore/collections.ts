@@ -1,3 +1,6 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import * as z from 'zod';
+
 import { userSchema } from '@/domain/account';
 import { timestampSchema } from '@/domain/documents';
 import { notificationSchema } from '@/domain/notification';
@@ -5,8 +8,6 @@ import { entitlementSchema, orderSchema } from '@/domain/order';
 import { blockSchema, pageSchema, publishedPageSchema } from '@/domain/page';
 import { planSchema } from '@/domain/plan';
 import { productSchema, publishedProductSchema } from '@/domain/product';
-import type { Firestore } from 'firebase-admin/firestore';
-import * as z from 'zod';
 
 import { getParsedCollection } from './getParsedCollection';
 

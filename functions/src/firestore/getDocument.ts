@@ -1,5 +1,6 @@
-import { ActionError } from '@/domain/errors';
 import type { DocumentData, DocumentReference, Transaction } from 'firebase-admin/firestore';
+
+import { ActionError } from '@/domain/errors';
 
 /** Reads a document that must exist, and otherwise throws `not-found`. */
 export async function getDocument<Model extends DocumentData>(

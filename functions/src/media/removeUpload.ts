@@ -1,6 +1,7 @@
+import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { getUploadReferenceByKey, type Upload } from './uploads';

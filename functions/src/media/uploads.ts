@@ -1,8 +1,9 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import * as z from 'zod';
+
 import { timestampSchema } from '@/domain/documents';
 import { ActionError, errorCodeSchema } from '@/domain/errors';
 import { storageKeySchema, type UploadPurpose, uploadPurposeSchema } from '@/domain/files';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import * as z from 'zod';
 
 import { findDocuments } from '../firestore/findDocuments';
 import { getParsedCollection } from '../firestore/getParsedCollection';

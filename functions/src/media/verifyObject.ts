@@ -1,6 +1,7 @@
-import { uploadPolicies } from '@/domain/files';
 import { fileTypeFromBuffer } from 'file-type/core';
 import sharp from 'sharp';
+
+import { uploadPolicies } from '@/domain/files';
 
 import type { Upload } from './uploads';
 import type { ObjectStore } from '../adapters/ObjectStore';

@@ -1,5 +1,6 @@
-import type { ActionInput } from '@/domain/actions';
 import type { Firestore } from 'firebase-admin/firestore';
+
+import type { ActionInput } from '@/domain/actions';
 
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';

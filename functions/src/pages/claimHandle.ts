@@ -1,7 +1,8 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 import { DEFAULT_PAGE_THEME } from '@/domain/pageThemes';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';

@@ -1,7 +1,8 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import { ActionError } from '@/domain/errors';
 import type { UploadPurpose } from '@/domain/files';
 import type { Asset, Product, ProductDraft } from '@/domain/product';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { findCompletedUploads, getUploadId } from '../media/uploads';

@@ -1,8 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 import type { Product } from '@/domain/product';
 import { isProductPublic, transitionProduct } from '@/domain/productStatus';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { assertProductComplete } from './productChecks';

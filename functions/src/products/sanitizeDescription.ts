@@ -1,6 +1,7 @@
+import sanitizeHtml from 'sanitize-html';
+
 import { ActionError } from '@/domain/errors';
 import { limits } from '@/domain/limits';
-import sanitizeHtml from 'sanitize-html';
 
 /** Escaping and `rel` attributes make the stored HTML larger than the input that was measured. */
 const MAX_STORED_BYTES = 2 * limits.maxDescriptionBytes;

@@ -1,11 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 import { limits } from '@/domain/limits';
 import type { Product } from '@/domain/product';
 import { isProductSubmitted, NEW_PRODUCT_STATE, transitionProduct } from '@/domain/productStatus';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { assertProductComplete, assertProductOwner, getCallerPage } from './productChecks';

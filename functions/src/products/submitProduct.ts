@@ -1,8 +1,9 @@
+import type { Transaction } from 'firebase-admin/firestore';
+
 import type { ActionInput } from '@/domain/actions';
 import { limits } from '@/domain/limits';
 import { getNextBlockPosition } from '@/domain/page';
 import { isProductSubmitted, transitionProduct } from '@/domain/productStatus';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import type { UserContext } from '../context';
 import { assertProductComplete, assertProductOwner, getCallerPage } from './productChecks';

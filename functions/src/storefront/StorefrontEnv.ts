@@ -1,6 +1,7 @@
-import { languageSchema } from '@/domain/language';
 import type { Context } from 'hono';
 import { useRequestContext } from 'hono/jsx-renderer';
+
+import { languageSchema } from '@/domain/language';
 
 import type { Catalog } from './catalog/createCatalog';
 import { createStorefrontUrls } from './createStorefrontUrls';

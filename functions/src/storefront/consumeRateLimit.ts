@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 
-import { timestampSchema } from '@/domain/documents';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod';
+
+import { timestampSchema } from '@/domain/documents';
 
 import type { ServerContext } from '../context';
 import { getParsedCollection } from '../firestore/getParsedCollection';

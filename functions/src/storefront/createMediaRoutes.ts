@@ -1,11 +1,12 @@
-import { storageKeySchema } from '@/domain/files';
-import { BYTES_PER_MEGABYTE } from '@/domain/limits';
-import { IMAGE_WIDTHS } from '@/domain/storefrontUrls';
 import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { LRUCache } from 'lru-cache';
+
+import { storageKeySchema } from '@/domain/files';
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+import { IMAGE_WIDTHS } from '@/domain/storefrontUrls';
 
 import type { ServerContext } from '../context';
 import { getCompletedUpload } from '../media/uploads';

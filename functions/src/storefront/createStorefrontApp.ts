@@ -1,4 +1,3 @@
-import { languageSchema } from '@/domain/language';
 import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
 import { compress } from 'hono/compress';
@@ -6,6 +5,8 @@ import { etag } from 'hono/etag';
 import { HTTPException } from 'hono/http-exception';
 import { jsxRenderer } from 'hono/jsx-renderer';
 import { languageDetector } from 'hono/language';
+
+import { languageSchema } from '@/domain/language';
 
 import { accountRoutes } from './accounts/accountRoutes';
 import { catalogRoutes } from './catalog/catalogRoutes';

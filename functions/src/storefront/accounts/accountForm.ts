@@ -1,8 +1,9 @@
-import { type ErrorCode, getErrorCode } from '@/domain/errors';
-import { getValidationCode, type ValidationCode } from '@/domain/validation';
 import { error as logError } from 'firebase-functions/logger';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import * as z from 'zod';
+
+import { type ErrorCode, getErrorCode } from '@/domain/errors';
+import { getValidationCode, type ValidationCode } from '@/domain/validation';
 
 /** The raw values of both forms. A missing field reads as empty. */
 export const formValuesSchema = z.object({

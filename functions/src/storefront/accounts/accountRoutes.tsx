@@ -1,8 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { signInSchema, signUpSchema } from '@/domain/account';
 import { Hono } from 'hono';
 import type * as z from 'zod';
+
+import { signInSchema, signUpSchema } from '@/domain/account';
 
 import {
   type FormFailure,

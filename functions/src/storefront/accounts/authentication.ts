@@ -1,8 +1,9 @@
+import { FirebaseAuthError } from 'firebase-admin/auth';
+import type * as z from 'zod';
+
 import type { signInSchema, signUpSchema } from '@/domain/account';
 import { ActionError } from '@/domain/errors';
 import { limits } from '@/domain/limits';
-import { FirebaseAuthError } from 'firebase-admin/auth';
-import type * as z from 'zod';
 
 import { startSession } from './sessions';
 import { verifyPassword } from './verifyPassword';

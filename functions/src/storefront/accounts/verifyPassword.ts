@@ -1,6 +1,7 @@
+import * as z from 'zod';
+
 import type { signInSchema } from '@/domain/account';
 import { ActionError, type ErrorCode } from '@/domain/errors';
-import * as z from 'zod';
 
 import type { StorefrontConfig } from '../StorefrontConfig';
 

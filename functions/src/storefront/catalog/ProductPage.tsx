@@ -1,12 +1,13 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 
+import { raw } from 'hono/html';
+
 import { formatFileSize } from '@/domain/files';
 import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
 import type { Asset } from '@/domain/product';
 import { getImageUrl, getProductUrl } from '@/domain/storefrontUrls';
-import { raw } from 'hono/html';
 
 import type { Listing } from './createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';

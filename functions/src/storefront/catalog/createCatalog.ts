@@ -1,8 +1,9 @@
+import { LRUCache } from 'lru-cache';
+
 import { documentIdSchema } from '@/domain/documents';
 import { handleSchema } from '@/domain/handle';
 import type { PublishedPage } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
-import { LRUCache } from 'lru-cache';
 
 import type { ServerContext } from '../../context';
 import { getCollections } from '../../firestore/collections';

@@ -1,9 +1,10 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import type { PublishedPage } from '@/domain/page';
-import { getImageUrl } from '@/domain/storefrontUrls';
 import { raw } from 'hono/html';
 import type { Child } from 'hono/jsx';
+
+import type { PublishedPage } from '@/domain/page';
+import { getImageUrl } from '@/domain/storefrontUrls';
 
 import { logoUrl } from './logoUrl';
 import { PageFooter } from './PageFooter';

@@ -1,9 +1,10 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 
+import type { Child } from 'hono/jsx';
+
 import type { PublishedPage } from '@/domain/page';
 import { getPageUrl } from '@/domain/storefrontUrls';
-import type { Child } from 'hono/jsx';
 
 import { type NoticeName, notices } from './notices';
 import { HtmlDocument } from '../components/HtmlDocument';

@@ -1,8 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { limits } from '@/domain/limits';
 import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
+
+import { limits } from '@/domain/limits';
 
 import { AccountCard } from './AccountCard';
 import { CheckoutPage } from './CheckoutPage';

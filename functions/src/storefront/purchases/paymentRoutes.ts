@@ -1,6 +1,7 @@
-import { documentIdSchema } from '@/domain/documents';
 import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
+
+import { documentIdSchema } from '@/domain/documents';
 
 import { completeCheckout } from '../../checkout/completeCheckout';
 import { createStorefrontUrls } from '../createStorefrontUrls';

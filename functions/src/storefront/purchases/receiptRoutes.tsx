@@ -1,7 +1,8 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { documentIdSchema } from '@/domain/documents';
 import { Hono } from 'hono';
+
+import { documentIdSchema } from '@/domain/documents';
 
 import { ReceiptPage } from './ReceiptPage';
 import { getCheckoutCollection } from '../../checkout/collections';

@@ -2,11 +2,9 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
-import type { Block } from '@/domain/page';
-import { usePageWrites } from '@/hooks/editor/usePageWrites';
 
-import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { Button } from './Button';
+import { Icon } from './Icon';
 
 /** By default the action is below the title. */
 const SINGLE_ROW_STYLES = {
@@ -16,22 +14,20 @@ const SINGLE_ROW_STYLES = {
   buttons: { marginTop: 0 },
 } as const;
 
-/** Undo saves the block again under its id and position, so it works after the delete is sent. */
-export function useDeleteWithUndo(): (block: Block) => void {
+/** Returns the function that confirms a removal with haptics and a toast that offers Undo. */
+export function useUndoToast(): (message: string, onUndo: () => void) => void {
   const { translate } = useTranslation();
-  const { saveBlock, deleteBlock } = usePageWrites();
 
-  return (block) => {
-    function undoDelete() {
-      saveBlock(block);
+  return (message, onUndo) => {
+    function undoRemoval() {
+      onUndo();
       toast.dismiss(toastId);
     }
 
-    deleteBlock(block.id);
     void impactAsync(ImpactFeedbackStyle.Medium);
-    const toastId = toast(translate('editor.deleted'), {
+    const toastId = toast(message, {
       icon: <Icon name="trash-outline" color="secondary" />,
-      action: <Button isCompact label={translate('common.undo')} onPress={undoDelete} />,
+      action: <Button isCompact label={translate('common.undo')} onPress={undoRemoval} />,
       styles: SINGLE_ROW_STYLES,
     });
   };
