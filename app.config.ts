@@ -23,6 +23,8 @@ export default {
   ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
   android: {
     package: APPLICATION_ID,
+    // A backup would contain the session token and purchased files.
+    allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -36,7 +38,8 @@ export default {
       'expo-build-properties',
       {
         android: {
-          extraMavenRepos: ['$rootDir/../node_modules/@notifee/react-native/android/libs'],
+          // Gradle resolves the path from android/app.
+          extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
         },
       },
     ],

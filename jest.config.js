@@ -77,7 +77,8 @@ function createAppProject(platform, directories) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of each platform also transforms the whole app.
+  testTimeout: 240_000,
   projects: [
     createNodeProject('unit', ['domain', 'design', 'services', 'adapters', 'dev']),
     createNodeProject('server', ['rules', 'functions', 'storefront']),

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 
 import { AppToaster } from '@/components/shell/AppToaster';
 import { useStackOptions } from '@/components/shell/useStackOptions';
@@ -7,6 +9,8 @@ import { useOptionalSession } from '@/contexts/session';
 
 export default function RootNavigator() {
   const isSignedIn = useOptionalSession() !== null;
+
+  useEffect(() => SplashScreen.hide(), []);
 
   return (
     <>

@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { createContext, type PropsWithChildren } from 'react';
 
 import { getErrorCode } from '@/domain/errors';
-import { type Language, languageSchema } from '@/domain/language';
+import { type Language, selectLanguage } from '@/domain/language';
 import { createTranslator, type Translate } from '@/i18n/createTranslator';
 
 import { useRequiredContext } from './useRequiredContext';
@@ -25,13 +25,10 @@ function createTranslation(language: Language): Translation {
   };
 }
 
-/** Uses the first of the device's preferred languages that the app has. */
 export function LanguageProvider({ children }: PropsWithChildren) {
-  const language = useLocales()
-    .map(({ languageCode }) => languageSchema.safeParse(languageCode).data)
-    .find((candidate) => candidate !== undefined);
+  const language = selectLanguage(useLocales());
 
-  return <LanguageContext value={createTranslation(language ?? 'en')}>{children}</LanguageContext>;
+  return <LanguageContext value={createTranslation(language)}>{children}</LanguageContext>;
 }
 
 export function useTranslation(): Translation {

@@ -1,13 +1,10 @@
 import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { type AccountStore, openAccountStore } from '@/services/account/openAccountStore';
-import type { Account } from '@/services/firebase/createAuthService';
+import { type Session, watchSession } from '@/services/account/watchSession';
 
 import { useServices } from './services';
 import { useRequiredContext } from './useRequiredContext';
-
-type Session = Account & AccountStore;
 
 const SessionContext = createContext<Session | null>(null);
 
@@ -17,26 +14,10 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const { showBoundary } = useErrorBoundary();
   const [session, setSession] = useState<Session | null>();
 
-  useEffect(() => {
-    let latestSession: Promise<Session | null> = Promise.resolve(null);
-
-    async function closeLatestSession() {
-      await (await latestSession)?.close();
-    }
-
-    const unsubscribe = services.backend.authService.watchAccount((account) => {
-      latestSession = closeLatestSession().then(
-        async () =>
-          account && { ...account, ...(await openAccountStore(services, account.userId)) },
-      );
-      latestSession.then(setSession, showBoundary);
-    });
-
-    return () => {
-      unsubscribe();
-      closeLatestSession().catch(services.crashReporter.reportError);
-    };
-  }, [services, showBoundary]);
+  useEffect(
+    () => watchSession(services, { onSession: setSession, onError: showBoundary }),
+    [services, showBoundary],
+  );
 
   return session === undefined ? null : <SessionContext value={session}>{children}</SessionContext>;
 }

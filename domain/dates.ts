@@ -9,6 +9,7 @@ dayjs.extend(utc);
 const SEOUL_OFFSET_HOURS = 9;
 
 const DATE_FORMATS: Record<Language, string> = { en: 'D MMM YYYY', ko: 'YYYY[년] M[월] D[일]' };
+const DAY_FORMATS: Record<Language, string> = { en: 'D MMM', ko: 'M[월] D[일]' };
 
 function formatInSeoul(date: Date, format: string): string {
   return dayjs.utc(date).add(SEOUL_OFFSET_HOURS, 'hour').format(format);
@@ -16,6 +17,10 @@ function formatInSeoul(date: Date, format: string): string {
 
 export function formatSeoulDate(date: Date, language: Language): string {
   return formatInSeoul(date, DATE_FORMATS[language]);
+}
+
+export function formatSeoulDay(date: Date, language: Language): string {
+  return formatInSeoul(date, DAY_FORMATS[language]);
 }
 
 export function formatSeoulTime(date: Date): string {

@@ -9,18 +9,20 @@ const CONTACT_LINK_PATTERN = /^(mailto:[^\s@]+@\S+\.\S+|tel:\+?[\d ()-]{3,})$/i;
 /** A scheme, as opposed to a host that is followed by a port number. */
 const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:(?!\d+(\/|$))/i;
 const EMAIL_ADDRESS_PATTERN = /^[^\s@/:]+@[^\s@/:]+\.[^\s@/:]+$/;
+const PHONE_NUMBER_PATTERN = /^\+?\d[\d -]{6,}\d$/;
+const CREDENTIALS_PATTERN = /^https?:[/\\]*[^/?#]*@/i;
 const PUBLIC_HOST_PATTERN = /^([^.\s%]+\.)+[^.\s%\d][^.\s%]+$/;
 
 function addMissingScheme(link: string): string {
   if (SCHEME_PATTERN.test(link)) return link;
+  if (PHONE_NUMBER_PATTERN.test(link)) return `tel:${link.replaceAll(' ', '-')}`;
   return EMAIL_ADDRESS_PATTERN.test(link) ? `mailto:${link}` : `https://${link}`;
 }
 
 function isPublicWebUrl(link: string): boolean {
   if (!URL.canParse(link)) return false;
-  const { hostname, username, password } = new URL(link);
   // Credentials can disguise the host, as in https://bank.example@attacker.example.
-  return PUBLIC_HOST_PATTERN.test(hostname) && username === '' && password === '';
+  return PUBLIC_HOST_PATTERN.test(new URL(link).hostname) && !CREDENTIALS_PATTERN.test(link);
 }
 
 /** Converts a link as typed or pasted to the URL that the public page uses. */
@@ -38,6 +40,8 @@ export const linkUrlSchema = z
       WEB_SCHEME_PATTERN.test(link) ? isPublicWebUrl(link) : CONTACT_LINK_PATTERN.test(link),
     failWith('link-invalid'),
   )
+  // Text that was pasted along with an address would become part of its path.
+  .refine((link) => !WEB_SCHEME_PATTERN.test(link) || !/\s/.test(link), failWith('link-spaces'))
   .transform((link) => (WEB_SCHEME_PATTERN.test(link) ? new URL(link).href : link))
   .refine((link) => link.length <= limits.maxLinkLength, failWith('link-too-long'));
 

@@ -24,3 +24,6 @@ export const pushMessageSchema = z.object({
     .extend({ notificationId: z.string() }),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+/** The Android notification channel, which the app creates and each FCM message names. */
+export const ORDERS_CHANNEL_ID = 'orders';

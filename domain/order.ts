@@ -43,3 +43,7 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 export function getEntitlementId(buyerId: string, productId: string): string {
   return `${buyerId}_${productId}`;
 }
+
+export function isEntitlementActive({ activeUntil }: Entitlement, now: Date): boolean {
+  return activeUntil === null || activeUntil > now;
+}

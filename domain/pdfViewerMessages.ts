@@ -17,6 +17,7 @@ export const pdfViewerEventSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('password-requested'), isRetry: z.boolean() }),
   z.object({ type: z.literal('page-changed'), pageNumber: z.int(), pageCount: z.int() }),
+  z.object({ type: z.literal('page-failed'), reason: z.string() }),
   z.object({ type: z.literal('failed'), reason: z.string() }),
 ]);
 export type PdfViewerEvent = z.infer<typeof pdfViewerEventSchema>;

@@ -18,13 +18,16 @@ export const priceKrwSchema = z
 /** Korean Windows fonts draw the backslash as the won sign, so copied prices can contain it. */
 const CURRENCY_AND_SPACE_PATTERN = /[₩\\원\s]|krw|won/gi;
 
+/** A comma before only one or two final digits is a decimal comma, or a missing digit. */
+const DECIMAL_PATTERN = /\d\.\d|,\d{1,2}$/;
+
 /** Converts a price as typed, such as `15,000원`, to whole won. */
 export const priceInputSchema = z
   .string()
   .normalize('NFKC')
   .overwrite((input) => input.replace(CURRENCY_AND_SPACE_PATTERN, ''))
   .min(1, failWith('price-required'))
-  .refine((input) => !/\d\.\d/.test(input), failWith('price-not-whole'))
+  .refine((input) => !DECIMAL_PATTERN.test(input), failWith('price-not-whole'))
   .regex(/^\d[\d,]*$/, failWith('price-not-a-number'))
   .transform((input) => Number(input.replaceAll(',', '')))
   .pipe(priceKrwSchema);

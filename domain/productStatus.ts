@@ -64,3 +64,14 @@ export function isProductPublic({ hasPublishedCopy, isHidden }: ReviewFacts): bo
 export function isProductSubmitted({ reviewState }: ReviewFacts): boolean {
   return reviewState === 'pending' || reviewState === 'approved';
 }
+
+type ReviewedContent = Pick<Product, 'title' | 'priceKrw' | 'assetKeys'>;
+
+/** Whether `content` differs from `product` in what staff review, and so fires `revise`. */
+export function isProductRevised(product: ReviewedContent, content: ReviewedContent): boolean {
+  return (
+    content.title !== product.title ||
+    content.priceKrw !== product.priceKrw ||
+    content.assetKeys.join() !== product.assetKeys.join()
+  );
+}

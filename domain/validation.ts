@@ -22,6 +22,7 @@ const validationCodeSchema = z.enum([
   'link-required',
   'link-invalid',
   'link-scheme',
+  'link-spaces',
   'link-too-long',
   'price-required',
   'price-not-a-number',

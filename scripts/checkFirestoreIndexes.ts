@@ -1,76 +1,14 @@
-import * as z from 'zod';
-
-import { LOOPBACK_HOST, ports, PROJECT_ID } from '@/dev/addresses';
-import indexConfig from '@/firestore.indexes.json';
+import { PROJECT_ID } from '@/dev/addresses';
 import { clearTestProjectIds, listTestProjectIds } from '@/tests/support/server/testProjects';
 
-/**
- * Fields that queries only ever compare for equality. Firestore serves a query on these by merging
- * single-field indexes, but the emulator reports it like a query with an ascending order.
- */
-const EQUALITY_FIELDS = ['avatarKey', 'isRead', 'ownerId', 'recipientId', 'sellerId', 'status'];
-
-const indexFieldSchema = z.object({
-  fieldPath: z.string(),
-  order: z.string().optional(),
-  arrayConfig: z.string().optional(),
-});
-
-const indexSchema = z.object({
-  collectionGroup: z.string(),
-  queryScope: z.string(),
-  fields: z.array(indexFieldSchema),
-});
-type Index = z.infer<typeof indexSchema>;
-
-const indexUsageSchema = z.object({
-  reports: z
-    .array(
-      z.object({ index: indexSchema.omit({ collectionGroup: true }).extend({ name: z.string() }) }),
-    )
-    .default([]),
-});
-
-async function fetchUsedIndexes(projectId: string): Promise<Index[]> {
-  const projectUrl = `http://${LOOPBACK_HOST}:${ports.firestore}/emulator/v1/projects/${projectId}`;
-  const url = `${projectUrl}:indexUsage?database=projects/${projectId}/databases/(default)`;
-  const response = await fetch(url);
-  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
-
-  return indexUsageSchema.parse(await response.json()).reports.map(({ index }) => ({
-    collectionGroup: /collectionGroups\/([^/]+)/.exec(index.name)?.[1] ?? index.name,
-    queryScope: index.queryScope,
-    fields: index.fields.filter(({ fieldPath }) => fieldPath !== '__name__'),
-  }));
-}
-
-function isEqualityOnly({ fields }: Index): boolean {
-  return fields.every(
-    ({ fieldPath, order }) => order === 'ASCENDING' && EQUALITY_FIELDS.includes(fieldPath),
-  );
-}
-
-/** Parsing fixes the order of the keys, so that equal indexes have equal text. */
-function formatIndex(index: Index): string {
-  return JSON.stringify(indexSchema.parse(index));
-}
+import { listMissingIndexes } from './firestoreIndexes';
 
 async function checkFirestoreIndexes(): Promise<void> {
-  const usedIndexes: Index[] = [];
-  for (const projectId of [PROJECT_ID, ...listTestProjectIds()]) {
-    usedIndexes.push(...(await fetchUsedIndexes(projectId)));
-  }
+  const missingIndexes = await listMissingIndexes([PROJECT_ID, ...listTestProjectIds()]);
   clearTestProjectIds();
 
-  const declaredIndexes = indexConfig.indexes.map(formatIndex);
-  const neededIndexes = new Set(
-    usedIndexes.filter((index) => !isEqualityOnly(index)).map(formatIndex),
-  );
-  const missingIndexes = [...neededIndexes].filter((index) => !declaredIndexes.includes(index));
   if (missingIndexes.length === 0) {
-    console.log(
-      `firestore.indexes.json has the ${neededIndexes.size} indexes that the tests need.`,
-    );
+    console.log('firestore.indexes.json has every index that the tests need.');
     return;
   }
   console.error(`firestore.indexes.json lacks these indexes:\n${missingIndexes.join('\n')}`);

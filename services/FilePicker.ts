@@ -9,4 +9,6 @@ export interface FilePicker {
   pickPdfFiles(): Promise<LocalFile[]>;
   /** Returns an upright JPEG without metadata, or `null` if the user cancels. */
   pickImage(usage: 'avatar' | 'cover'): Promise<LocalFile | null>;
+  /** Deletes the copies that picking has made. */
+  removePickedFiles(): void;
 }

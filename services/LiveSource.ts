@@ -1,6 +1,6 @@
 import type { ActionError } from '@/domain/errors';
 
-export interface Observer<Value> {
+interface Observer<Value> {
   onValue: (value: Value) => void;
   onError: (error: ActionError) => void;
 }

@@ -16,4 +16,6 @@ export interface PushService {
   /** Taps on a system notification, including the tap that launched the app. */
   onNotificationPress(listener: (data: PushMessage['data']) => void): () => void;
   setBadgeCount(count: number): Promise<void>;
+  /** Removes the delivered notifications and the badge. */
+  clearNotifications(): Promise<void>;
 }

@@ -11,6 +11,7 @@ import { PolicyLinks } from '@/components/auth/PolicyLinks';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FailureNotice } from '@/components/ui/FailureNotice';
+import { FieldMessage } from '@/components/ui/FieldMessage';
 import { TextLink } from '@/components/ui/TextLink';
 import { useAppForm } from '@/components/ui/useAppForm';
 import { useTranslation } from '@/contexts/language';
@@ -58,14 +59,17 @@ export default function EmailSignInScreen() {
             <field.PasswordField
               ref={passwordRef}
               label={translate('auth.password')}
-              error={isRefused ? translateError(signIn.error) : undefined}
+              isInvalid={isRefused}
               autoComplete="current-password"
               enterKeyHint="go"
               onSubmitEditing={submitForm}
             />
           )}
         </form.AppField>
-        <View className="items-end">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+          <View className="shrink grow">
+            <FieldMessage error={isRefused ? translateError(signIn.error) : undefined} />
+          </View>
           <TextLink isSmall label={translate('auth.forgotPassword')} onPress={openPasswordReset} />
         </View>
       </View>

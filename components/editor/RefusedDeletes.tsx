@@ -16,7 +16,10 @@ export function RefusedDeletes() {
     .map(({ id, write }) => (
       <Card key={id} isDense className="mx-5 my-1.5 gap-2">
         <AppText variant="label">{translate('editor.refusedDelete')}</AppText>
-        <RefusedWriteNotice resource={getResource(write)} />
+        <RefusedWriteNotice
+          resource={getResource(write)}
+          discardLabel={translate('editor.keepBlock')}
+        />
       </Card>
     ));
 }

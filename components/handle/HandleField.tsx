@@ -13,7 +13,7 @@ interface HandleFieldProps {
   value: string;
   availability: HandleAvailability;
   onChangeText: (value: string) => void;
-  onCheckAgain: () => void;
+  onRetry: () => void;
   onSubmit: () => void;
 }
 
@@ -21,7 +21,7 @@ export function HandleField({
   value,
   availability,
   onChangeText,
-  onCheckAgain,
+  onRetry,
   onSubmit,
 }: HandleFieldProps) {
   const { colors } = useAppearance();
@@ -65,12 +65,7 @@ export function HandleField({
           tone="danger"
           message={translate('handle.checkFailed', { reason: translateError(availability.error) })}
         >
-          <Button
-            isCompact
-            variant="on-tint"
-            label={translate('common.retry')}
-            onPress={onCheckAgain}
-          />
+          <Button isCompact variant="on-tint" label={translate('common.retry')} onPress={onRetry} />
         </Notice>
       )}
     </View>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { formatSeoulDate, formatSeoulTime } from '@/domain/dates';
+import { formatSeoulDay, formatSeoulTime } from '@/domain/dates';
 import type { Order } from '@/domain/order';
 
 import { OrderStatusBadge } from './OrderStatusBadge';
@@ -20,7 +20,7 @@ interface OrderRowProps {
 export function OrderRow({ order, showsDate = false }: OrderRowProps) {
   const { language } = useTranslation();
   const timeText = showsDate
-    ? formatSeoulDate(order.createdAt, language)
+    ? formatSeoulDay(order.createdAt, language)
     : formatSeoulTime(order.createdAt);
 
   return (

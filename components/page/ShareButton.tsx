@@ -24,7 +24,7 @@ export function ShareButton({ handle, ...buttonProps }: ShareButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const pageUrl = getPageUrl(storefrontUrl, handle);
 
-  function closeAfter(task: Promise<unknown>) {
+  function closeSheetAfterTask(task: Promise<unknown>) {
     void task
       .catch((error: unknown) => toast.error(translateError(error)))
       .then(() => setIsOpen(false));
@@ -53,19 +53,19 @@ export function ShareButton({ handle, ...buttonProps }: ShareButtonProps) {
           <Button
             icon="copy-outline"
             label={translate('common.copyAddress')}
-            onPress={() => closeAfter(copyAddress())}
+            onPress={() => closeSheetAfterTask(copyAddress())}
           />
           <Button
             variant="secondary"
             icon="share-outline"
             label={translate('common.shareWith')}
-            onPress={() => closeAfter(Share.share({ message: pageUrl }))}
+            onPress={() => closeSheetAfterTask(Share.share({ message: pageUrl }))}
           />
           <Button
             variant="secondary"
             icon="open-outline"
             label={translate('common.openPage')}
-            onPress={() => closeAfter(openURL(pageUrl))}
+            onPress={() => closeSheetAfterTask(openURL(pageUrl))}
           />
         </ModalSheet>
       )}

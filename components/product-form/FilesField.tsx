@@ -51,8 +51,8 @@ export function FilesField({ fileUploads, missingMessage }: FilesFieldProps) {
   }
 
   return (
-    <View className="gap-2">
-      <AppText variant="label" color="secondary">
+    <View className="gap-3">
+      <AppText variant="label" color="secondary" className="-mb-1">
         {translate('productForm.assets')}
       </AppText>
       {assets.map((asset, index) => (

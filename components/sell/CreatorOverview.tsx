@@ -1,8 +1,10 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { Page } from '@/domain/page';
 import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useProductCounts } from '@/hooks/products/useProductCounts';
 
 import { LatestOrders } from './LatestOrders';
@@ -15,6 +17,12 @@ export function CreatorOverview({ page }: { page: Page }) {
   const newOrderCount = useUnreadOrderNotifications().length;
   const hasSubmittedProducts =
     productCounts && productCounts.approvedCount + productCounts.inReviewCount > 0;
+  const registerDevice = usePushRegistration();
+
+  // A submission also asks, but a creator on a new phone may never make another.
+  useEffect(() => {
+    if (hasSubmittedProducts) registerDevice({ shouldPrompt: true });
+  }, [hasSubmittedProducts, registerDevice]);
 
   return (
     <>

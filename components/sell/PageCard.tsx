@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { getPageTitle, type Page } from '@/domain/page';
-import { getPageUrl, removeUrlScheme } from '@/domain/storefrontUrls';
+import { removeUrlScheme } from '@/domain/storefrontUrls';
 
 import { ShareButton } from '../page/ShareButton';
 import { AppText } from '../ui/AppText';
@@ -25,14 +25,25 @@ export function PageCard({ page }: { page: Page }) {
           <AppText variant="row" color="on-headline" numberOfLines={1}>
             {title}
           </AppText>
-          <AppText
-            variant="detail"
-            color="on-headline-secondary"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {removeUrlScheme(getPageUrl(storefrontUrl, page.handle))}
-          </AppText>
+          {/* Only the base address is truncated, so that the handle stays visible. */}
+          <View accessible className="flex-row">
+            <AppText
+              variant="detail"
+              color="on-headline-secondary"
+              numberOfLines={1}
+              className="shrink"
+            >
+              {removeUrlScheme(storefrontUrl)}
+            </AppText>
+            <AppText
+              variant="detail"
+              color="on-headline-secondary"
+              numberOfLines={1}
+              className="max-w-[75%] shrink-0"
+            >
+              /{page.handle}
+            </AppText>
+          </View>
         </View>
       </View>
       <View className="flex-row gap-2">

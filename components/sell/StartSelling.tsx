@@ -23,7 +23,7 @@ export function StartSelling() {
   return (
     <>
       <HeadlineCard>
-        <View className="gap-2 px-1 py-3">
+        <View className="gap-2 py-3">
           <AppText role="heading" variant="display" color="on-headline" maxFontSizeMultiplier={1.4}>
             {translate('sell.startTitle')}
           </AppText>

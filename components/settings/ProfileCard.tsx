@@ -2,6 +2,7 @@ import { revalidateLogic } from '@tanstack/react-form';
 import { Keyboard, View } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { signUpSchema, type User } from '@/domain/account';
@@ -19,6 +20,7 @@ const profileSchema = signUpSchema.pick({ displayName: true });
 export function ProfileCard({ user }: { user: User }) {
   const { translate } = useTranslation();
   const { writeQueue } = useSession();
+  const isOnline = useIsOnline();
   const form = useAppForm({
     defaultValues: { displayName: user.displayName },
     validationLogic: revalidateLogic(),
@@ -28,7 +30,7 @@ export function ProfileCard({ user }: { user: User }) {
       writeQueue.enqueue({ type: 'updateUser', changes });
       formApi.reset(changes);
       Keyboard.dismiss();
-      toast.success(translate('settings.saved'));
+      toast.success(translate(isOnline ? 'settings.saved' : 'common.savedOffline'));
     },
   });
   const submitForm = () => void form.handleSubmit();

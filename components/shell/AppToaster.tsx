@@ -5,8 +5,8 @@ import { useAppearance } from '@/contexts/appearance';
 import { FONT_FAMILY, radii } from '@/theme/tokens';
 
 const TOAST_DURATION_MS = 5_000;
-/** Toasts appear below the header, so that they cover neither its buttons nor a pinned action. */
-const HEADER_CLEARANCE = 76;
+/** Toasts appear above the tab bar or a pinned action, so that they cover no control. */
+const FOOTER_CLEARANCE = 96;
 
 export function AppToaster() {
   const { colors, colorScheme } = useAppearance();
@@ -15,7 +15,8 @@ export function AppToaster() {
   return (
     <Toaster
       theme={colorScheme}
-      offset={insets.top + HEADER_CLEARANCE}
+      position="bottom-center"
+      offset={insets.bottom + FOOTER_CLEARANCE}
       duration={TOAST_DURATION_MS}
       toastOptions={{
         style: {

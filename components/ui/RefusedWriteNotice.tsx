@@ -8,8 +8,14 @@ import type { Resource } from '@/services/write-queue/queuedWrites';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
+interface RefusedWriteNoticeProps {
+  resource: Resource;
+  /** Replaces "Discard" where that word would be ambiguous. */
+  discardLabel?: string;
+}
+
 /** Shows why the server refused the queued write of `resource`, with Retry and Discard. */
-export function RefusedWriteNotice({ resource }: { resource: Resource }) {
+export function RefusedWriteNotice({ resource, discardLabel }: RefusedWriteNoticeProps) {
   const { translate } = useTranslation();
   const { writeQueue } = useSession();
   const { status, errorCode } = useWriteStatus(resource);
@@ -20,11 +26,11 @@ export function RefusedWriteNotice({ resource }: { resource: Resource }) {
       tone="danger"
       message={translate('common.notSaved', { reason: translate(`errors.${errorCode}`) })}
     >
-      <View className="flex-row gap-2">
+      <View className="w-full flex-row justify-end gap-2">
         <Button
           isCompact
           variant="on-tint"
-          label={translate('common.discard')}
+          label={discardLabel ?? translate('common.discard')}
           onPress={() => writeQueue.discard(resource)}
         />
         <Button

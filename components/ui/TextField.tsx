@@ -17,10 +17,13 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'classNam
   trailing?: ReactNode;
   hint?: string;
   error?: string;
+  /** Marks the field when its message is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, icon, prefix, trailing, hint, error, onFocus, onBlur, ...inputProps } = props;
+  const { label, icon, prefix, trailing, hint, error, isInvalid, onFocus, onBlur, ...inputProps } =
+    props;
   const { colors } = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderClass = isFocused ? 'border-accent' : 'border-border';
@@ -31,7 +34,7 @@ export function TextField(props: TextFieldProps) {
         {label}
       </AppText>
       <View
-        className={`flex-row items-center gap-2.5 rounded-input border bg-card px-4 ${error ? 'border-danger' : idleBorderClass}`}
+        className={`flex-row items-center gap-2.5 rounded-input border bg-card px-4 ${error || isInvalid ? 'border-danger' : idleBorderClass}`}
       >
         {icon && <Icon name={icon} size={19} color="secondary" />}
         {prefix && (

@@ -67,7 +67,7 @@ function FormCheckbox({ label }: { label: string }) {
         className="min-h-11 flex-row items-center gap-3"
       >
         <Icon
-          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          name={isChecked ? 'checkbox' : 'square-outline'}
           size={26}
           color={isChecked ? 'accent' : 'secondary'}
         />

@@ -34,7 +34,7 @@ function ZoomButton({
   );
 }
 
-/** The page indicator between the zoom buttons, floating over the bottom of the document. */
+/** The page indicator and the zoom buttons, floating over the bottom of the document. */
 export function PdfControls({ pageNumber, pageCount, onZoom }: PdfControlsProps) {
   const { colors } = useAppearance();
   const { translate } = useTranslation();
@@ -45,15 +45,16 @@ export function PdfControls({ pageNumber, pageCount, onZoom }: PdfControlsProps)
       className="absolute flex-row items-center self-center rounded-full border border-border bg-card"
       style={{ bottom: insets.bottom + 16, boxShadow: `0 6px 20px ${colors.shadow}` }}
     >
-      <ZoomButton icon="remove" label={translate('viewer.zoomOut')} onPress={() => onZoom('out')} />
       <AppText
         variant="label"
         aria-label={translate('viewer.pagePosition', { pageNumber, pageCount })}
-        className="min-w-12 text-center"
+        className="px-4"
         style={{ fontVariant: ['tabular-nums'] }}
       >
         {pageNumber} / {pageCount}
       </AppText>
+      <View className="h-5 w-px bg-border" />
+      <ZoomButton icon="remove" label={translate('viewer.zoomOut')} onPress={() => onZoom('out')} />
       <ZoomButton icon="add" label={translate('viewer.zoomIn')} onPress={() => onZoom('in')} />
     </View>
   );

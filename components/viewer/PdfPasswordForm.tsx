@@ -16,12 +16,16 @@ interface PdfPasswordFormProps {
 export function PdfPasswordForm({ isPasswordWrong, onSubmit }: PdfPasswordFormProps) {
   const { translate } = useTranslation();
   const [password, setPassword] = useState('');
-  const submit = () => onSubmit(password);
+  const submitPassword = () => onSubmit(password);
 
   return (
     <ScrollContent
       footer={
-        <Button label={translate('viewer.open')} isDisabled={password === ''} onPress={submit} />
+        <Button
+          label={translate('viewer.open')}
+          isDisabled={password === ''}
+          onPress={submitPassword}
+        />
       }
     >
       <Card>
@@ -37,7 +41,7 @@ export function PdfPasswordForm({ isPasswordWrong, onSubmit }: PdfPasswordFormPr
         label={translate('viewer.password')}
         value={password}
         onChangeText={setPassword}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPassword}
         error={isPasswordWrong ? translate('viewer.wrongPassword') : undefined}
         autoCapitalize="none"
         autoComplete="off"

@@ -15,7 +15,10 @@ import { MessageState } from '../ui/MessageState';
 export function PdfReader({ file, uri }: { file: StoredFile; uri: string }) {
   const { WebViewHost } = useServices();
   const { translate } = useTranslation();
-  const { state, hostProps, zoom, submitPassword, reopen } = usePdfViewer(uri, file.bytes);
+  const { state, hostProps, stepZoom, submitPassword, reopenDocument } = usePdfViewer(
+    uri,
+    file.bytes,
+  );
 
   if (state.status === 'failed') {
     return (
@@ -25,7 +28,7 @@ export function PdfReader({ file, uri }: { file: StoredFile; uri: string }) {
         title={translate('viewer.damagedTitle')}
         message={translate('viewer.damagedMessage')}
       >
-        <Button icon="refresh" label={translate('common.retry')} onPress={reopen} />
+        <Button icon="refresh" label={translate('common.retry')} onPress={reopenDocument} />
       </MessageState>
     );
   }
@@ -36,7 +39,7 @@ export function PdfReader({ file, uri }: { file: StoredFile; uri: string }) {
         <WebViewHost {...hostProps} document="pdf-viewer" accessibilityLabel={file.fileName} />
       </View>
       {state.status === 'open' ? (
-        <PdfControls pageNumber={state.pageNumber} pageCount={state.pageCount} onZoom={zoom} />
+        <PdfControls pageNumber={state.pageNumber} pageCount={state.pageCount} onZoom={stepZoom} />
       ) : (
         <View className="absolute inset-0 bg-background">
           {state.status === 'locked' ? (

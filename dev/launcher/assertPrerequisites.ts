@@ -14,7 +14,7 @@ export function assertPrerequisites(): void {
   }
   if (findExecutable('firebase') === null) {
     throw new LauncherError(
-      'The Firebase CLI is not on PATH: install it with "npm install --global firebase-tools".',
+      'The Firebase CLI is not on PATH: install it with "npm install --global firebase-tools@14".',
     );
   }
   // macOS has a `java` executable even when no JDK is installed, so it must be run.

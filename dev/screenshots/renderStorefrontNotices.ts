@@ -17,6 +17,7 @@ const NOTICE_NAMES: NoticeName[] = [
   'too-many-attempts',
   'duplicate-payment',
   'account-unavailable',
+  'other-account',
   'request-refused',
   'server-error',
 ];

@@ -8,11 +8,11 @@ const UNREGISTER_TIMEOUT_MS = 5_000;
 
 /** Signs out and removes the account's cache, unsent writes and downloads from the device. */
 export function useSignOut() {
-  const { backend, fileStorage, pushService } = useServices();
+  const { backend, filePicker, fileStorage, pushService } = useServices();
   const session = useSession();
 
   async function unregisterDevice() {
-    await pushService.setBadgeCount(0);
+    await pushService.clearNotifications();
     const pushToken = await pushService.getToken();
     if (pushToken) await backend.dispatchAction('unregisterPushToken', { token: pushToken.token });
   }
@@ -29,6 +29,7 @@ export function useSignOut() {
       await session.close();
       await backend.authService.signOut();
       await fileStorage.removeDirectory(getAccountDirectory(session.userId));
+      filePicker.removePickedFiles();
     },
   });
 }

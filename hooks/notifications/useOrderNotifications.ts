@@ -20,7 +20,7 @@ export function useUnreadOrderNotifications(): UserNotification[] {
 }
 
 /** Marks the notification of `orderId` as read, or without it those of all orders. */
-export function useMarkOrdersSeen(orderId?: string): void {
+export function useMarkOrderNotificationsRead(orderId?: string): void {
   const { writeQueue } = useSession();
   const notificationIds = useUnreadOrderNotifications()
     .filter((notification) => orderId === undefined || notification.orderId === orderId)

@@ -5,7 +5,7 @@ import { useServices } from '@/contexts/services';
 import { handleSchema } from '@/domain/handle';
 import { getValidationCode, type ValidationCode } from '@/domain/validation';
 
-const TYPING_PAUSE_MS = 300;
+const INPUT_DEBOUNCE_MS = 300;
 
 export type HandleAvailability =
   | { status: 'empty' | 'checking' | 'unavailable' }
@@ -13,19 +13,19 @@ export type HandleAvailability =
   | { status: 'failed'; error: Error }
   | { status: 'available'; handle: string };
 
-function useSettledValue(value: string): string {
-  const [settledValue, setSettledValue] = useState(value);
+function useDebouncedValue(value: string): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledValue(value), TYPING_PAUSE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), INPUT_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [value]);
-  return settledValue;
+  return debouncedValue;
 }
 
 /** The status is `available` only after the server has answered for exactly this input. */
 export function useHandleAvailability(input: string) {
   const { pagesRepository } = useServices().backend;
-  const isTyping = useSettledValue(input) !== input;
+  const isTyping = useDebouncedValue(input) !== input;
   const { data: handle = '', error: validationError } = handleSchema.safeParse(input);
   const check = useQuery({
     queryKey: ['handle-availability', handle],
@@ -44,5 +44,5 @@ export function useHandleAvailability(input: string) {
     return check.data ? { status: 'available', handle } : { status: 'unavailable' };
   }
 
-  return { availability: getAvailability(), checkAgain: () => void check.refetch() };
+  return { availability: getAvailability(), refetchAvailability: () => void check.refetch() };
 }

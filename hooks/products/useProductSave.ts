@@ -59,7 +59,7 @@ export function useProductSave({ productId, fileUploads, readDraft }: ProductSav
     onSuccess(isSaved, intent) {
       if (!isSaved) return;
       void notificationAsync(NotificationFeedbackType.Success);
-      toast.success(translate(isOnline ? SUCCESS_MESSAGES[intent] : 'productForm.savedOffline'));
+      toast.success(translate(isOnline ? SUCCESS_MESSAGES[intent] : 'common.savedOffline'));
       if (intent === 'submit') registerPushToken({ shouldPrompt: true });
     },
   });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/services';
 import {
@@ -15,14 +15,36 @@ type PdfViewerState =
   | { status: 'locked'; isPasswordWrong: boolean }
   | { status: 'open'; pageNumber: number; pageCount: number };
 
+const RESTART_WINDOW_MS = 60_000;
+const MAX_OPEN_COUNT = 3;
+
 /** Drives the PDF viewer document, and answers its reads from the file at `uri`. */
 export function usePdfViewer(uri: string, totalBytes: number) {
   const { crashReporter, fileStorage } = useServices();
   const [state, setState] = useState<PdfViewerState>({ status: 'opening' });
+  const openTimesRef = useRef<number[]>([]);
 
   function reportFailure(error: unknown) {
     crashReporter.reportError(error);
     setState({ status: 'failed' });
+  }
+
+  /** Runs again each time the system terminates the document's process, as it does without memory. */
+  function openDocument(reply: (command: PdfViewerCommand) => void) {
+    const recentTimes = openTimesRef.current.filter(
+      (time) => Date.now() - time < RESTART_WINDOW_MS,
+    );
+    if (recentTimes.length >= MAX_OPEN_COUNT) {
+      reportFailure(new Error(`The PDF viewer was terminated ${recentTimes.length} times.`));
+      return;
+    }
+    openTimesRef.current = [...recentTimes, Date.now()];
+    reply({ type: 'open', totalBytes, pageNumber: state.status === 'open' ? state.pageNumber : 1 });
+  }
+
+  function reopenDocument() {
+    openTimesRef.current = [];
+    setState({ status: 'opening' });
   }
 
   const { postCommand, hostProps } = useWebViewChannel<PdfViewerCommand, PdfViewerEvent>(
@@ -30,12 +52,7 @@ export function usePdfViewer(uri: string, totalBytes: number) {
     (event, reply) => {
       switch (event.type) {
         case 'ready':
-          // The document is ready again after the system has terminated its process.
-          reply({
-            type: 'open',
-            totalBytes,
-            pageNumber: state.status === 'open' ? state.pageNumber : 1,
-          });
+          openDocument(reply);
           break;
         case 'range-requested':
           fileStorage
@@ -51,6 +68,9 @@ export function usePdfViewer(uri: string, totalBytes: number) {
         case 'page-changed':
           setState({ status: 'open', pageNumber: event.pageNumber, pageCount: event.pageCount });
           break;
+        case 'page-failed':
+          crashReporter.reportError(new Error(`A PDF page failed to render: ${event.reason}`));
+          break;
         case 'failed':
           reportFailure(new Error(`The PDF viewer failed: ${event.reason}`));
           break;
@@ -61,8 +81,8 @@ export function usePdfViewer(uri: string, totalBytes: number) {
   return {
     state,
     hostProps,
-    zoom: (direction: 'in' | 'out') => postCommand({ type: 'zoom', direction }),
+    stepZoom: (direction: 'in' | 'out') => postCommand({ type: 'zoom', direction }),
     submitPassword: (password: string) => postCommand({ type: 'submit-password', password }),
-    reopen: () => setState({ status: 'opening' }),
+    reopenDocument,
   };
 }

@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
+import { ActionError } from '@/domain/errors';
+
 import type { AppServices } from '../AppServices';
 import { getAccountDirectory } from '../FileStorage';
 import { cacheSentWrite } from './cacheSentWrite';
@@ -28,10 +30,14 @@ export async function openAccountStore(
 
   const queryClient = createQueryClient(crashReporter);
   const writeQueue = new WriteQueue({
-    initialEntries: await readQueueFile(fileStorage, queuePath),
+    initialEntries: await readQueueFile(services, queuePath),
     createId: randomUUID,
     storeEntries: (entries) => writeQueueFile(fileStorage, queuePath, entries),
     sendWrite: async (write) => {
+      // The store opens before Firebase has confirmed whose session it holds.
+      if ((await backend.authService.getUserId()) !== userId) {
+        throw new ActionError('unauthenticated', `The session is not that of user ${userId}.`);
+      }
       await sendWrite(backend, userId, write);
       cacheSentWrite(queryClient, userId, write);
     },

@@ -1,6 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
-import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
+import {
+  type PersistedClient,
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
 import { parse, stringify } from 'superjson';
 
 import type { AppServices } from '../AppServices';
@@ -20,7 +25,7 @@ export async function persistQueryCache(
     return lastWrite;
   }
 
-  const [unsubscribe, restoration] = persistQueryClient({
+  const options: PersistQueryClientOptions = {
     queryClient,
     maxAge: Infinity,
     dehydrateOptions: {
@@ -37,8 +42,10 @@ export async function persistQueryCache(
       serialize: stringify,
       deserialize: parse<PersistedClient>,
     }),
-  });
-  await restoration;
+  };
+  // An unreadable cache is discarded, and the listeners fill it again.
+  await persistQueryClientRestore(options).catch(crashReporter.reportError);
+  const unsubscribe = persistQueryClientSubscribe(options);
 
   return async () => {
     isStopped = true;

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -10,6 +10,8 @@ import type { FilePicker } from '../FilePicker';
 import { getImageTransform, type ImageUsage } from '../media/getImageTransform';
 
 const JPEG_QUALITY = 0.85;
+/** Where the three Expo modules write their output, on both platforms. */
+const CACHE_DIRECTORY_NAMES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 /** Decoding applies the EXIF orientation, and encoding writes none of the source's metadata. */
 async function convertToJpeg(sourceUri: string, usage: ImageUsage): Promise<string> {
@@ -59,5 +61,12 @@ export const deviceFilePicker: FilePicker = {
     }
     const uri = await convertToJpeg(source.uri, usage);
     return { purpose: 'image', uri, fileName: `${usage}.jpg`, bytes: new File(uri).size };
+  },
+
+  removePickedFiles() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -1,13 +1,23 @@
-import notifee from '@notifee/react-native';
+import notifee, { AndroidImportance } from '@notifee/react-native';
+import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
 
 import { pushPlatformSchema } from '@/domain/account';
-import { pushMessageSchema } from '@/domain/notification';
+import { selectLanguage } from '@/domain/language';
+import { ORDERS_CHANNEL_ID, pushMessageSchema } from '@/domain/notification';
+import { createTranslator } from '@/i18n/createTranslator';
 
 import type { PushService } from '../PushService';
 
+/** Android shows its permission prompt only for an app with a channel. On iOS this does nothing. */
+async function createOrdersChannel(): Promise<void> {
+  const name = createTranslator(selectLanguage(getLocales()))('orders.title');
+  await notifee.createChannel({ id: ORDERS_CHANNEL_ID, name, importance: AndroidImportance.HIGH });
+}
+
 export const devicePushService: PushService = {
   async requestPermission() {
+    await createOrdersChannel();
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted;
   },
@@ -45,4 +55,9 @@ export const devicePushService: PushService = {
   },
 
   setBadgeCount: (count) => notifee.setBadgeCount(count),
+
+  async clearNotifications() {
+    await Notifications.dismissAllNotificationsAsync();
+    await notifee.setBadgeCount(0);
+  },
 };

@@ -11,9 +11,10 @@ import {
   type UserCredential,
 } from 'firebase/auth';
 
-import { ActionError, getErrorCode } from '@/domain/errors';
+import { getErrorCode } from '@/domain/errors';
 import type { Language } from '@/domain/language';
 
+import { getSignedInUser } from './getSignedInUser';
 import type { AppleIdentity } from '../AppleSignIn';
 import { throwActionError } from './convertFirebaseError';
 
@@ -73,14 +74,12 @@ export function createAuthService(auth: Auth) {
       }
     },
 
-    getUserId: (): string => {
-      if (!auth.currentUser) throw new ActionError('unauthenticated', 'No account is signed in.');
-      return auth.currentUser.uid;
-    },
+    getUserId: async (): Promise<string> => (await getSignedInUser(auth)).uid,
 
     async hasStaffClaim(): Promise<boolean> {
-      const token = await auth.currentUser?.getIdTokenResult().catch(throwActionError);
-      return token?.claims.staff === true;
+      const user = await getSignedInUser(auth);
+      const { claims } = await user.getIdTokenResult().catch(throwActionError);
+      return claims.staff === true;
     },
 
     signOut: () => signOut(auth),

@@ -14,7 +14,7 @@ import { createUsersRepository } from './usersRepository';
 export function createBackend({ auth, firestore, functions }: FirebaseClient) {
   return {
     authService: createAuthService(auth),
-    dispatchAction: createActionDispatcher(functions),
+    dispatchAction: createActionDispatcher(functions, auth),
     libraryRepository: createLibraryRepository(firestore),
     notificationsRepository: createNotificationsRepository(firestore),
     ordersRepository: createOrdersRepository(firestore),

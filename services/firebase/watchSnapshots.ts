@@ -1,60 +1,90 @@
-import { type DocumentReference, limit, onSnapshot, type Query, query } from 'firebase/firestore';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  type QuerySnapshot,
+  type SnapshotMetadata,
+  limit,
+  onSnapshot,
+  type Query,
+  query,
+} from 'firebase/firestore';
 import type * as z from 'zod';
 
 import { ActionError } from '@/domain/errors';
 
-import type { LiveSource, Observer, PagedList } from '../LiveSource';
+import type { LiveSource, PagedList } from '../LiveSource';
 import { convertFirebaseError } from './convertFirebaseError';
 
-interface SnapshotReader<Value> {
-  isFromCache: boolean;
-  isEmpty: boolean;
-  readValue: () => Value;
+interface Snapshot {
+  metadata: SnapshotMetadata;
+}
+
+interface SnapshotReader<Result, Value> {
+  isEmpty: (snapshot: Result) => boolean;
+  readValue: (snapshot: Result) => Value;
 }
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
+const SERVER_RESULT_TIMEOUT_MS = 10_000;
 
 /**
- * Firestore's cache is in memory and incomplete, so its results never replace stored data.
- * It reports an empty result from that cache only once it has failed to reach the server.
+ * Firestore's cache is in memory and incomplete, so its results never replace stored data. It
+ * reports an empty result from that cache only once it has failed to reach the server. Any other
+ * cached result is a failure only if no result from the server follows.
  */
-function emitSnapshot<Value>(observer: Observer<Value>, snapshot: SnapshotReader<Value>): void {
-  try {
-    if (!snapshot.isFromCache) observer.onValue(snapshot.readValue());
-    else if (snapshot.isEmpty) throw new ActionError('unreachable', 'Firestore is offline.');
-  } catch (error) {
-    observer.onError(convertFirebaseError(error));
-  }
+function createLiveSource<Result extends Snapshot, Value>(
+  listen: (onNext: (snapshot: Result) => void, onError: (error: unknown) => void) => () => void,
+  { isEmpty, readValue }: SnapshotReader<Result, Value>,
+): LiveSource<Value> {
+  return (observer) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+
+    function reportError(error: unknown) {
+      clearTimeout(timer);
+      observer.onError(convertFirebaseError(error));
+    }
+
+    function reportOffline() {
+      reportError(new ActionError('unreachable', 'Firestore is offline.'));
+    }
+
+    const unsubscribe = listen((snapshot) => {
+      clearTimeout(timer);
+      try {
+        if (!snapshot.metadata.fromCache) observer.onValue(readValue(snapshot));
+        else if (isEmpty(snapshot)) reportOffline();
+        else timer = setTimeout(reportOffline, SERVER_RESULT_TIMEOUT_MS);
+      } catch (error) {
+        reportError(error);
+      }
+    }, reportError);
+
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  };
 }
 
 /** The value is `null` while the document does not exist. */
-export function watchDocument<Model>(
-  reference: DocumentReference,
-  schema: z.ZodType<Model>,
-): LiveSource<Model | null> {
-  return (observer) =>
-    onSnapshot(reference, LISTEN_OPTIONS, {
-      next: (snapshot) =>
-        emitSnapshot(observer, {
-          isFromCache: snapshot.metadata.fromCache,
-          isEmpty: !snapshot.exists(),
-          readValue: () => (snapshot.exists() ? schema.parse(snapshot.data()) : null),
-        }),
-      error: (error) => observer.onError(convertFirebaseError(error)),
-    });
+export function watchDocument<Model>(reference: DocumentReference, schema: z.ZodType<Model>) {
+  return createLiveSource<DocumentSnapshot, Model | null>(
+    (onNext, onError) => onSnapshot(reference, LISTEN_OPTIONS, onNext, onError),
+    {
+      isEmpty: (snapshot) => !snapshot.exists(),
+      readValue: (snapshot) => (snapshot.exists() ? schema.parse(snapshot.data()) : null),
+    },
+  );
 }
 
-export function watchQuery<Model>(source: Query, schema: z.ZodType<Model>): LiveSource<Model[]> {
-  return (observer) =>
-    onSnapshot(source, LISTEN_OPTIONS, {
-      next: (snapshot) =>
-        emitSnapshot(observer, {
-          isFromCache: snapshot.metadata.fromCache,
-          isEmpty: snapshot.empty,
-          readValue: () => snapshot.docs.map((document) => schema.parse(document.data())),
-        }),
-      error: (error) => observer.onError(convertFirebaseError(error)),
-    });
+export function watchQuery<Model>(source: Query, schema: z.ZodType<Model>) {
+  return createLiveSource<QuerySnapshot, Model[]>(
+    (onNext, onError) => onSnapshot(source, LISTEN_OPTIONS, onNext, onError),
+    {
+      isEmpty: (snapshot) => snapshot.empty,
+      readValue: (snapshot) => snapshot.docs.map((document) => schema.parse(document.data())),
+    },
+  );
 }
 
 /** Watches the first `itemCount` results, and one more to learn whether the list continues. */

@@ -6,7 +6,7 @@ import type { Upload, UploadServices } from './sendMissingParts';
 
 interface MediaStoreServices extends UploadServices {
   /** Returns the signed-in user, whose id is part of the storage key that `cancel` removes. */
-  getUserId: () => string | null;
+  getUserId: () => Promise<string>;
 }
 
 /** The id is not a secret, and needs to be unique only among one user's uploads. */
@@ -27,8 +27,7 @@ export function createMediaStore(services: MediaStoreServices): MediaStore {
     unfinishedUploads.delete(upload.uploadId);
     // A `createUpload` in flight could otherwise arrive after the removal.
     await Promise.allSettled([result]);
-    const userId = getUserId();
-    if (userId !== null) await remove(getStorageKey(upload.file.purpose, userId, upload.uploadId));
+    await remove(getStorageKey(upload.file.purpose, await getUserId(), upload.uploadId));
   }
 
   function startTask(upload: Upload): UploadTask {

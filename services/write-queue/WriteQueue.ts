@@ -45,7 +45,7 @@ export class WriteQueue {
   /** Sends `write` once its resource has had no further write for `delayMs`. */
   enqueue(write: QueuedWrite, delayMs = 0): void {
     const resource = getResource(write);
-    const waitingEntry = this.getEntries(resource).find(({ id }) => !this.inFlightIds.has(id));
+    const waitingEntry = this.getEntries(resource).findLast(({ id }) => !this.inFlightIds.has(id));
     this.replaceEntries(waitingEntry ? [waitingEntry] : [], {
       id: this.options.createId(),
       write: waitingEntry ? mergeWrites(waitingEntry.write, write) : write,

@@ -3,7 +3,7 @@ import type { User } from '@/domain/account';
 import type { UserNotification } from '@/domain/notification';
 import type { Block, Page } from '@/domain/page';
 import type { Asset, Product, ProductStatus } from '@/domain/product';
-import { NEW_PRODUCT_STATE, transitionProduct } from '@/domain/productStatus';
+import { isProductRevised, NEW_PRODUCT_STATE, transitionProduct } from '@/domain/productStatus';
 
 import type { PagedList } from '../LiveSource';
 import type { ProductWrite, QueuedWrite } from './queuedWrites';
@@ -46,11 +46,7 @@ export function applyProductWrite(
     const serverFields = { revision: 1, sellerHandle: null, salesCount: 0, submittedAt: null };
     return { id: productId, ...content, ...creation, ...NEW_PRODUCT_STATE, ...serverFields };
   }
-  const isRevised =
-    content.title !== product.title ||
-    content.priceKrw !== product.priceKrw ||
-    content.assetKeys.join() !== product.assetKeys.join();
-  if (!isRevised) return { ...product, ...content };
+  if (!isProductRevised(product, content)) return { ...product, ...content };
   const state = transitionProduct(product, { type: 'revise' });
   return { ...product, ...content, ...state, revision: product.revision + 1 };
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { errorCodeSchema } from '@/domain/errors';
 
+import type { AppServices } from '../AppServices';
 import type { FileStorage } from '../FileStorage';
 import { queuedWriteSchema } from './queuedWrites';
 
@@ -15,9 +16,20 @@ export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
 const queueFileSchema = z.object({ version: z.literal(1), entries: z.array(queueEntrySchema) });
 
-export async function readQueueFile(fileStorage: FileStorage, path: string): Promise<QueueEntry[]> {
+/** Text that cannot be parsed is copied aside and reported, so that the account still opens. */
+export async function readQueueFile(
+  { fileStorage, crashReporter }: Pick<AppServices, 'fileStorage' | 'crashReporter'>,
+  path: string,
+): Promise<QueueEntry[]> {
   const text = await fileStorage.readText(path);
-  return text === null ? [] : queueFileSchema.parse(JSON.parse(text)).entries;
+  if (text === null) return [];
+  try {
+    return queueFileSchema.parse(JSON.parse(text)).entries;
+  } catch (error) {
+    await fileStorage.writeText(`${path}.invalid`, text);
+    crashReporter.reportError(error);
+    return [];
+  }
 }
 
 export function writeQueueFile(fileStorage: FileStorage, path: string, entries: QueueEntry[]) {

@@ -11,6 +11,7 @@ test.each([
   ['악보.한국', 'https://xn--on3b35m.xn--3e0b707e/'],
   ['mailto:a@example.com', 'mailto:a@example.com'],
   ['a@example.com', 'mailto:a@example.com'],
+  ['010 0000 0000', 'tel:010-0000-0000'],
   ['tel:010-0000-0000', 'tel:010-0000-0000'],
 ])('the link %p becomes %p', (input, expected) => {
   expect(getParseResult(linkUrlSchema, input)).toBe(expected);
@@ -22,6 +23,8 @@ test.each([
   [' JavaScript:alert(1)', 'link-scheme'],
   ['data:text/html,hello', 'link-scheme'],
   ['java\nscript:alert(1)', 'link-invalid'],
+  ['https://example.com/abc 제 영상이에요', 'link-spaces'],
+  ['@mira.piano', 'link-invalid'],
   ['youtube', 'link-invalid'],
   ['my shop', 'link-invalid'],
   ['https://', 'link-invalid'],

@@ -18,6 +18,7 @@ test.each([
   ['', 'price-required'],
   ['15.5', 'price-not-whole'],
   ['15.000', 'price-not-whole'],
+  ['15000,00', 'price-not-whole'],
   ['999', 'price-out-of-range'],
   ['10,000,001', 'price-out-of-range'],
   ['9'.repeat(400), 'price-out-of-range'],

@@ -146,12 +146,12 @@ describe('a refused write', () => {
     expect(screen.getByRole('button', { name: 'Shop' })).toBeOnTheScreen();
   });
 
-  test('restores a deleted block on Discard', async () => {
+  test('restores a deleted block on Keep block', async () => {
     await launchWithRefusal();
     await pressControl('Shop');
     await pressControl('Delete block');
 
-    await pressControl('Discard');
+    await pressControl('Keep block');
 
     expect(screen.getByRole('button', { name: 'Shop' })).toBeOnTheScreen();
   });

@@ -108,6 +108,25 @@ describe('the viewer', () => {
     expect(screen.getByText("This file can't be opened")).toBeOnTheScreen();
   });
 
+  test('stays open when one page fails to render', async () => {
+    const { phone } = await launchLibrary();
+    await openPurchase(phone);
+
+    phone.webView.sendMessage('pdf-viewer', { type: 'page-failed', reason: 'Bad page stream.' });
+
+    expect(screen.queryByText("This file can't be opened")).not.toBeOnTheScreen();
+  });
+
+  test('stops reopening a file whose process is terminated repeatedly', async () => {
+    const { phone } = await launchLibrary();
+    await openPurchase(phone);
+
+    for (let count = 0; count < 4; count++)
+      phone.webView.sendMessage('pdf-viewer', { type: 'ready' });
+
+    expect(screen.getByText("This file can't be opened")).toBeOnTheScreen();
+  });
+
   test('offers Retry after a failed download', async () => {
     const { phone } = await launchLibrary();
     const downloadFile = jest.spyOn(phone.fileStorage, 'downloadFile');
@@ -151,13 +170,9 @@ describe('the viewer', () => {
   });
 
   test('opens a downloaded file after a restart in airplane mode', async () => {
-    const { phone, buyer } = await launchLibrary();
+    const { phone } = await launchLibrary();
     await openPurchase(phone);
-    await waitFor(async () =>
-      expect(await phone.fileStorage.readText(`accounts/${buyer.userId}/cache.json`)).toContain(
-        'assetKeys',
-      ),
-    );
+    await phone.waitUntilCached('assetKeys');
     phone.setOnline(false);
     await phone.launchApp();
 

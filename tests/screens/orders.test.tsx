@@ -28,14 +28,36 @@ test('a filter without a match has its own empty state', async () => {
 });
 
 test('a list that cannot be read says so instead of looking empty', async () => {
+  const { seller } = await createSale();
   const phone = createTestPhone();
-  await phone.launchApp({ user: await server.createSeller(), url: '/orders' });
-  await screen.findByText('No orders yet');
+  await phone.launchApp({ user: seller, url: '/orders' });
+  await screen.findByText('Autumn waltz');
   phone.setOnline(false);
 
   await pressControl('Paid', 'tab');
 
   expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+});
+
+test('a list that Firestore knows only in part fails when the connection has no internet', async () => {
+  const { seller } = await createSale();
+  const phone = createTestPhone();
+  await phone.launchApp({ user: seller, url: '/sell' });
+  await screen.findByText('Autumn waltz');
+  phone.setServerReachable(false);
+
+  await pressControl('Orders');
+
+  expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
+});
+
+test('a creator with a product on sale is asked for alerts on a new phone', async () => {
+  const { seller } = await createSale();
+  const phone = createTestPhone();
+
+  await phone.launchApp({ user: seller, url: '/sell' });
+
+  await waitFor(async () => expect(await phone.pushService.getToken()).not.toBeNull());
 });
 
 test('an order opens from the cached list after a restart without a connection', async () => {

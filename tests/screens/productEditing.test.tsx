@@ -7,7 +7,7 @@ import { expectStoredProduct, launchProductForm } from '../support/app/productSc
 describe('a reviewed product', () => {
   test('that was rejected returns to review with Resubmit', async () => {
     const { seller } = await launchProductForm({ status: 'rejected' });
-    await screen.findByText('The reviewer wrote: Missing file');
+    await screen.findByText('The reviewer wrote “Missing file”');
 
     await pressControl('Resubmit');
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressControl } from '../support/app/interactions';
 import {
@@ -113,6 +113,6 @@ describe('submitting', () => {
     await pressControl('Submit for review');
     await screen.findByText('Submitted for review');
 
-    expect(requestPermission).toHaveBeenCalledTimes(1);
+    await waitFor(() => expect(requestPermission).toHaveBeenCalledTimes(1));
   });
 });

@@ -52,6 +52,30 @@ test('a restart without a connection opens the cached account', async () => {
   expect(await screen.findByText(user.email)).toBeOnTheScreen();
 });
 
+test('a launch does not wait for a request that stalls', async () => {
+  const { phone, user } = await openSettings();
+  await phone.waitUntilCached(user.email);
+  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => undefined));
+
+  await phone.launchApp({ url: '/settings' });
+
+  expect(await screen.findByText(user.email)).toBeOnTheScreen();
+  fetchSpy.mockRestore();
+});
+
+test.each(['cache.json', 'write-queue.json'])(
+  'a truncated %s does not lock the account out',
+  async (fileName) => {
+    const user = await server.createUser();
+    const phone = createTestPhone();
+    await phone.fileStorage.writeText(`accounts/${user.userId}/${fileName}`, '{"version');
+
+    await phone.launchApp({ user, url: '/settings' });
+
+    expect(await screen.findByText(user.email)).toBeOnTheScreen();
+  },
+);
+
 test('a link to a signed-in screen leads to sign-in when signed out', async () => {
   await createTestPhone().launchApp({ url: '/orders' });
 

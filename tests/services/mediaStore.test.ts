@@ -20,7 +20,7 @@ function startUpload(overrides: Partial<LocalFile> = {}) {
   const mediaStore = createMediaStore({
     dispatchAction,
     fileStorage,
-    getUserId: () => UPLOADER_ID,
+    getUserId: () => Promise.resolve(UPLOADER_ID),
   });
   const progressValues: number[] = [];
   const task = mediaStore.upload(

@@ -150,6 +150,18 @@ test('entries from an earlier launch are sent by flush', async () => {
   expect(listSentWrites()).toEqual([write]);
 });
 
+test('an edit after a restart keeps the newer of two restored writes', async () => {
+  const { queue, listSentWrites } = createQueue([
+    { id: 'a', write: { type: 'updatePage', changes: { title: 'Mi' } }, errorCode: null },
+    { id: 'b', write: { type: 'updatePage', changes: { title: 'Mira' } }, errorCode: null },
+  ]);
+
+  queue.enqueue({ type: 'updatePage', changes: { bio: 'Piano' } });
+  await jest.runAllTimersAsync();
+
+  expect(listSentWrites().at(-1)).toMatchObject({ changes: { title: 'Mira', bio: 'Piano' } });
+});
+
 describe('a refused write', () => {
   async function refuseWrite() {
     const fixture = createQueue();

@@ -3,6 +3,7 @@ import { readStorefrontConfig } from '@/functions/src/storefront/StorefrontConfi
 const environment = {
   STOREFRONT_BASE_URL: 'https://madang.example/shop/',
   STOREFRONT_WEB_API_KEY: 'key',
+  STOREFRONT_TRUSTED_PROXY_COUNT: '1',
   OPERATOR_NAME: 'Madang',
   OPERATOR_EMAIL: 'help@madang.example',
 };
@@ -20,6 +21,7 @@ test('an empty or missing store link is absent', () => {
 test.each([
   ['STOREFRONT_BASE_URL', 'http://madang.example'],
   ['STOREFRONT_WEB_API_KEY', undefined],
+  ['STOREFRONT_TRUSTED_PROXY_COUNT', ''],
   ['OPERATOR_EMAIL', 'help'],
 ])('the error for %s = %s names the variable', (name, value) => {
   expect(() => readStorefrontConfig({ ...environment, [name]: value })).toThrow(name);

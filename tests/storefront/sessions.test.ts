@@ -22,6 +22,16 @@ test('a revoked session must sign in again', async () => {
   expect((await client.get(checkoutPath)).location).toContain(SIGN_IN_URL);
 });
 
+// Against the emulator, the Admin SDK checks revocation whether or not it is asked to.
+test('the session cookie is verified with the revocation check', async () => {
+  const { context, client, checkoutPath } = await createBuyerStorefront();
+  const verifySpy = jest.spyOn(context.auth, 'verifySessionCookie');
+
+  await client.get(checkoutPath);
+
+  expect(verifySpy).toHaveBeenCalledWith(expect.any(String), true);
+});
+
 test('the session of a deleted account must sign in again', async () => {
   const { context, buyer, client, checkoutPath } = await createBuyerStorefront();
 

@@ -45,6 +45,14 @@ test.each([
   expect(response).toMatchObject({ status: 422, html: expect.stringContaining(expectedMessage) });
 });
 
+test('a sign-up that is submitted twice signs in', async () => {
+  const { client } = await createTestStorefront();
+  const form = createForm();
+  await client.post('/-/sign-up', form);
+
+  expect((await client.post('/-/sign-up', form)).status).toBe(303);
+});
+
 test('an email in use is refused, and the input is kept', async () => {
   const { seller, client } = await createTestStorefront();
 

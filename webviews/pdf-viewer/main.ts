@@ -38,7 +38,7 @@ async function openPdf(totalBytes: number, initialPageNumber: number): Promise<v
     initialPageNumber,
     onPageChange: (pageNumber) =>
       postEvent({ type: 'page-changed', pageNumber, pageCount: pdf.numPages }),
-    onError: reportFailure,
+    onPageError: (error) => postEvent({ type: 'page-failed', reason: String(error) }),
   });
 }
 

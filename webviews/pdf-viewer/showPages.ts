@@ -11,7 +11,8 @@ interface ShowPagesOptions {
   pageList: HTMLElement;
   initialPageNumber: number;
   onPageChange: (pageNumber: number) => void;
-  onError: (error: unknown) => void;
+  /** A page that cannot be drawn is marked, and the other pages stay readable. */
+  onPageError: (error: unknown) => void;
 }
 
 /** Returns the first page with the largest visible height, or the last page at the end. */
@@ -30,7 +31,7 @@ function findCurrentPageNumber(scroller: HTMLElement, views: PageView[]): number
 
 /** Lays out every page, and renders only those within half a viewport of the visible area. */
 export async function showPages(options: ShowPagesOptions): Promise<void> {
-  const { pdf, scroller, pageList, initialPageNumber, onPageChange, onError } = options;
+  const { pdf, scroller, pageList, initialPageNumber, onPageChange, onPageError } = options;
   // Reading every page's size would read the whole file, so page 1 gives the initial size of all.
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
   pageList.style.setProperty('--page-aspect-ratio', `${width} / ${height}`);
@@ -42,7 +43,12 @@ export async function showPages(options: ShowPagesOptions): Promise<void> {
   let resizeTimer: number | undefined;
 
   function renderNearPages() {
-    for (const view of nearViews) view.render().catch(onError);
+    for (const view of nearViews) {
+      view.render().catch((error: unknown) => {
+        view.element.classList.add('failed');
+        onPageError(error);
+      });
+    }
   }
 
   function reportCurrentPage() {

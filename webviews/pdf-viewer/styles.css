@@ -30,3 +30,14 @@ canvas {
   width: 100%;
   height: 100%;
 }
+
+section.failed:empty {
+  display: grid;
+  place-items: center;
+}
+
+section.failed:empty::after {
+  content: '⚠';
+  font-size: 40px;
+  color: gray;
+}

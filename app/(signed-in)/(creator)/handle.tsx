@@ -22,7 +22,7 @@ export default function HandleSetupScreen() {
   const { translate } = useTranslation();
   const isOnline = useIsOnline();
   const [input, setInput] = useState('');
-  const { availability, checkAgain } = useHandleAvailability(input);
+  const { availability, refetchAvailability } = useHandleAvailability(input);
   const claim = useAction('claimHandle');
   const page = usePage().data;
   const isClaiming = claim.isPending || claim.isSuccess;
@@ -30,7 +30,7 @@ export default function HandleSetupScreen() {
 
   function saveHandle() {
     if (availability.status !== 'available' || isClaiming) return;
-    claim.mutate({ handle: availability.handle }, { onError: checkAgain });
+    claim.mutate({ handle: availability.handle }, { onError: refetchAvailability });
   }
 
   if (page) return <Redirect href="/editor" />;
@@ -63,7 +63,7 @@ export default function HandleSetupScreen() {
           value={input}
           availability={availability}
           onChangeText={setInput}
-          onCheckAgain={checkAgain}
+          onRetry={refetchAvailability}
           onSubmit={saveHandle}
         />
         <View className="mt-2 gap-2">

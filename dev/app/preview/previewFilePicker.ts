@@ -3,6 +3,14 @@ import { limits } from '@/domain/limits';
 import type { FilePicker } from '@/services/FilePicker';
 import { getImageTransform, type ImageUsage } from '@/services/media/getImageTransform';
 
+const fileUrls: string[] = [];
+
+function createFileUrl(file: Blob): string {
+  const url = URL.createObjectURL(file);
+  fileUrls.push(url);
+  return url;
+}
+
 function chooseFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
   return new Promise((resolve) => {
@@ -30,7 +38,7 @@ export const previewFilePicker: FilePicker = {
     const files = await chooseFiles({ accept: 'application/pdf', multiple: true });
     return files.map((file) => ({
       purpose: 'file',
-      uri: URL.createObjectURL(file),
+      uri: createFileUrl(file),
       fileName: file.name.normalize('NFC'),
       bytes: file.size,
     }));
@@ -44,7 +52,11 @@ export const previewFilePicker: FilePicker = {
       throw new ActionError('image-too-large', message);
     }
     const jpeg = await convertToJpeg(source, usage);
-    const uri = URL.createObjectURL(jpeg);
+    const uri = createFileUrl(jpeg);
     return { purpose: 'image', uri, fileName: `${usage}.jpg`, bytes: jpeg.size };
+  },
+
+  removePickedFiles() {
+    fileUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
   },
 };

@@ -4,6 +4,8 @@ import { Readable } from 'node:stream';
 
 import { Hono } from 'hono';
 
+import { formatContentDisposition } from '@/functions/src/adapters/s3/formatContentDisposition';
+
 import type { StorePaths } from './diskFiles';
 
 /** Both offsets are inclusive, as in HTTP. */
@@ -18,15 +20,6 @@ function parseRange(header: string, size: number): ByteRange | null {
   if (first) return { start: Number(first), end: Math.min(last ? Number(last) : size, size - 1) };
   if (last) return { start: Math.max(size - Number(last), 0), end: size - 1 };
   return null;
-}
-
-/** RFC 8187 also escapes the characters that `encodeURIComponent` keeps. */
-function formatContentDisposition(fileName: string): string {
-  const encodedName = encodeURIComponent(fileName).replace(
-    /['()*]/g,
-    (character) => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
-  );
-  return `attachment; filename*=UTF-8''${encodedName}`;
 }
 
 export function createObjectRoutes(paths: StorePaths) {

@@ -2,17 +2,17 @@ import * as z from 'zod';
 
 import type { PaymentGateway, PaymentStatus } from '@/functions/src/adapters/PaymentGateway';
 
+import { fetchOrThrow } from '../fetchOrThrow';
 import { paymentStateSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
 
 const webhookSchema = z.object({ checkoutId: z.string() });
 
 export function createFakePaymentGateway(fakesUrl: string): PaymentGateway {
   async function callApi(path: string, body?: object): Promise<PaymentStatus> {
-    const response = await fetch(
+    const response = await fetchOrThrow(
       `${fakesUrl}/payment/api/${path}`,
       body && { method: 'POST', body: JSON.stringify(body) },
     );
-    if (!response.ok) throw new Error(`Payment API path ${path} returned ${response.status}.`);
     return paymentStateSchema.parse(await response.json()).status;
   }
 

@@ -65,6 +65,10 @@ export function createFakePushService(options: FakePushServiceOptions): FakePush
       badgeCount = count;
       return Promise.resolve();
     },
+    clearNotifications() {
+      badgeCount = 0;
+      return Promise.resolve();
+    },
     pressNotification: (data) => pressListeners.forEach((listener) => listener(data)),
     getBadgeCount: () => badgeCount,
   };

@@ -1,5 +1,13 @@
+import { METRO_URL } from '../../addresses';
 import { accounts } from '../../seed/accounts';
 import type { Scene } from '../Scene';
+
+const BREAK_FILE_STORAGE = `
+  const { getItem } = Storage.prototype;
+  Storage.prototype.getItem = function (key) {
+    if (key.endsWith('write-queue.json')) throw new Error('Caused by the screenshot scene.');
+    return getItem.call(this, key);
+  };`;
 
 export const accountScenes: Scene[] = [
   {
@@ -27,6 +35,35 @@ export const accountScenes: Scene[] = [
       await capture('sign-up');
       await press('Create account');
       await capture('sign-up-invalid');
+    },
+  },
+  {
+    name: 'account-profile-setup',
+    async run({ page, capture, fill, press, waitForText }) {
+      await page.route(/signInWithPassword/, () => undefined);
+      await fill('Email', accounts.buyer.email);
+      await fill('Password', accounts.buyer.password);
+      await press('Sign in');
+      await capture('sign-in-busy');
+      await page.route(/Firestore\/Listen/, () => undefined);
+      await press('Sign in with Apple');
+      await waitForText('Opening your account');
+      await capture('account-opening');
+      await page.context().setOffline(true);
+      await capture('account-failed');
+    },
+  },
+  {
+    name: 'account-unexpected',
+    login: accounts.buyer,
+    async run({ page, capture, waitForText }) {
+      await page.goto(`${METRO_URL}/no/such/screen`);
+      await waitForText("There's nothing here");
+      await capture('not-found');
+      await page.addInitScript(BREAK_FILE_STORAGE);
+      await page.goto(METRO_URL);
+      await waitForText('Something went wrong');
+      await capture('crash');
     },
   },
   {

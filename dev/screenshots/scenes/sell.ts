@@ -7,7 +7,7 @@ export const sellScenes: Scene[] = [
   {
     name: 'sell-new-account',
     login: 'new',
-    async run({ capture, fill, press, waitForText }) {
+    async run({ page, capture, fill, press, waitForText }) {
       await press('Sell', 'tab');
       await waitForText('Start selling');
       await capture('sell-start');
@@ -15,7 +15,12 @@ export const sellScenes: Scene[] = [
       await fill('Handle', 'Mira');
       await waitForText('Handle unavailable');
       await capture('handle-unavailable');
+      await page.context().setOffline(true);
       await fill('Handle', `yuri.${randomUUID().slice(0, 4)}`);
+      await waitForText("Couldn't check this handle");
+      await capture('handle-check-failed');
+      await page.context().setOffline(false);
+      await press('Retry');
       await waitForText('Handle available');
       await capture('handle-available');
       await press('Save');
@@ -63,14 +68,40 @@ export const sellScenes: Scene[] = [
     },
   },
   {
+    name: 'sell-staff',
+    login: accounts.staff,
+    async run({ capture, press, waitForText }) {
+      await press('Sell', 'tab');
+      await waitForText('Review Queue');
+      await capture('sell-staff');
+    },
+  },
+  {
+    name: 'sell-loading',
+    login: accounts.hana,
+    async run({ page, capture, press, waitForText }) {
+      await waitForText('Nothing here yet');
+      await page.route(/Firestore\/Listen/, () => undefined);
+      await press(/Sell/, 'tab');
+      await capture('sell-loading');
+      await page.context().setOffline(true);
+      await capture('sell-failed');
+    },
+  },
+  {
     name: 'sell-korean',
     login: accounts.hana,
     language: 'ko',
     width: 320,
-    async run({ capture, press, waitForText }) {
+    async run({ page, capture, press, waitForText }) {
       await press(/판매/, 'tab');
       await waitForText('최근 주문');
       await capture('sell-korean-320');
+      await page
+        .getByRole('button', { name: /결제 완료/ })
+        .first()
+        .click();
+      await capture('order-korean-320');
     },
   },
 ];

@@ -1,7 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/domain/account';
-import { getEntitlementId } from '@/domain/order';
+import { getEntitlementId, isEntitlementActive } from '@/domain/order';
 import type { Page } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
 
@@ -35,7 +35,7 @@ export async function checkPurchase(
       .then((snapshot) => snapshot.data()),
   ]);
   if (!buyer || buyer.deletedAt) return { failure: 'account-unavailable' };
-  if (entitlement && (entitlement.activeUntil ?? Infinity) > clock.getCurrentTime()) {
+  if (entitlement && isEntitlementActive(entitlement, clock.getCurrentTime())) {
     return { failure: 'already-owned' };
   }
   if (!product?.isVisible) return { failure: 'not-for-sale' };

@@ -1,6 +1,6 @@
 import type { ActionInput, ActionOutput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
-import { getEntitlementId } from '@/domain/order';
+import { getEntitlementId, isEntitlementActive } from '@/domain/order';
 
 import type { UserContext } from '../context';
 import { getCompletedUpload } from './uploads';
@@ -16,7 +16,7 @@ async function isEntitledToFile({ clock, firestore, userId }: UserContext, stora
   );
   return snapshots
     .flatMap((snapshot) => snapshot.data() ?? [])
-    .some(({ activeUntil }) => activeUntil === null || activeUntil > clock.getCurrentTime());
+    .some((entitlement) => isEntitlementActive(entitlement, clock.getCurrentTime()));
 }
 
 export async function signDownloadUrl(

@@ -1,5 +1,4 @@
 import { fileTypeFromBuffer } from 'file-type/core';
-import sharp from 'sharp';
 
 import { uploadPolicies } from '@/domain/files';
 
@@ -18,6 +17,8 @@ async function detectContentType(content: Uint8Array): Promise<string | undefine
 }
 
 async function isDecodableImage(content: Uint8Array): Promise<boolean> {
+  // All functions share one bundle, so a static import would slow every cold start.
+  const { default: sharp } = await import('sharp');
   try {
     await sharp(content).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
     return true;

@@ -1,12 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 import { limits } from '@/domain/limits';
-import type { Product } from '@/domain/product';
-import { isProductSubmitted, NEW_PRODUCT_STATE, transitionProduct } from '@/domain/productStatus';
+import type { Product, ProductDraft } from '@/domain/product';
+import {
+  isProductRevised,
+  isProductSubmitted,
+  NEW_PRODUCT_STATE,
+  transitionProduct,
+} from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
 import { assertProductComplete, assertProductOwner, getCallerPage } from './productChecks';
@@ -15,13 +18,7 @@ import { sanitizeDescription } from './sanitizeDescription';
 import { getCollections } from '../firestore/collections';
 import { markPageChanged } from '../pages/markPageChanged';
 
-const REVIEWED_FIELDS = ['title', 'priceKrw', 'assets'] as const;
-const UNREVIEWED_FIELDS = ['descriptionHtml', 'coverKey'] as const;
-
-type ProductContent = Pick<
-  Product,
-  'type' | 'assetKeys' | (typeof REVIEWED_FIELDS | typeof UNREVIEWED_FIELDS)[number]
->;
+type ProductContent = Pick<Product, keyof ProductDraft | 'assetKeys'>;
 
 async function insertProduct(
   context: UserContext,
@@ -57,12 +54,10 @@ function updateProduct(
   content: ProductContent,
 ): void {
   const { products, publishedProducts } = getCollections(firestore);
-  const hasChanged = (field: keyof ProductContent) =>
-    !isDeepStrictEqual(product[field], content[field]);
   assertProductOwner(product, userId);
   if (isProductSubmitted(product)) assertProductComplete({ ...product, ...content });
 
-  if (REVIEWED_FIELDS.some(hasChanged)) {
+  if (isProductRevised(product, content)) {
     transaction.update(products.doc(product.id), {
       ...content,
       ...transitionProduct(product, { type: 'revise' }),
@@ -71,7 +66,10 @@ function updateProduct(
         product.reviewState === 'approved' ? clock.getCurrentTime() : product.submittedAt,
     });
   }
-  if (UNREVIEWED_FIELDS.some(hasChanged)) {
+  if (
+    content.descriptionHtml !== product.descriptionHtml ||
+    content.coverKey !== product.coverKey
+  ) {
     const changes = { descriptionHtml: content.descriptionHtml, coverKey: content.coverKey };
     transaction.update(products.doc(product.id), changes);
     if (product.hasPublishedCopy) {

@@ -22,7 +22,7 @@ const optionalUrlSchema = z
 const environmentSchema = z.object({
   STOREFRONT_BASE_URL: httpsUrlSchema.transform((url) => url.replace(/\/+$/, '')),
   STOREFRONT_WEB_API_KEY: z.string().min(1),
-  STOREFRONT_TRUSTED_PROXY_COUNT: z.coerce.number().int().nonnegative().default(0),
+  STOREFRONT_TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/).transform(Number),
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
   APP_STORE_URL: optionalUrlSchema,

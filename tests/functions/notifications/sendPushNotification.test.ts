@@ -72,6 +72,16 @@ test('a notification that was read before a retry is not sent', async () => {
   expect(sendMessage).not.toHaveBeenCalled();
 });
 
+test('retries end when the notification is over an hour old', async () => {
+  const { id } = await createNotification();
+  const createdAt = new Date(Date.now() - 61 * 60_000);
+  await context.firestore.doc(`notifications/${id}`).update({ createdAt });
+
+  await sendPushNotification(context, id);
+
+  expect(sendMessage).not.toHaveBeenCalled();
+});
+
 test('an invalid token is removed', async () => {
   const { id, seller } = await createNotification();
   sendMessage.mockResolvedValue('invalid-token');

@@ -32,6 +32,7 @@ export function createFakeFilePicker(fileStorage: MemoryFileStorage): FakeFilePi
       queuedPicks.push(files);
     },
     pickPdfFiles: () => Promise.resolve(takeNextPick('file')),
+    removePickedFiles: () => void fileStorage.removeDirectory('picked'),
     pickImage: () => Promise.resolve(takeNextPick('image')[0] ?? null),
   };
 }

@@ -13,7 +13,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonRows } from '@/components/ui/SkeletonBlock';
 import { useTranslation } from '@/contexts/language';
 import { formatSeoulDateTime } from '@/domain/dates';
-import { useMarkOrdersSeen } from '@/hooks/notifications/useOrderNotifications';
+import { useMarkOrderNotificationsRead } from '@/hooks/notifications/useOrderNotifications';
 import { useOrder } from '@/hooks/orders/useOrders';
 
 export default function OrderDetailScreen() {
@@ -21,7 +21,7 @@ export default function OrderDetailScreen() {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const orderQuery = useOrder(orderId);
   const createdAt = orderQuery.data?.createdAt;
-  useMarkOrdersSeen(orderId);
+  useMarkOrderNotificationsRead(orderId);
 
   return (
     <Screen>

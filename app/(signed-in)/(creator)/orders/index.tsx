@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
 import { type OrderStatus, orderStatusSchema } from '@/domain/order';
-import { useMarkOrdersSeen } from '@/hooks/notifications/useOrderNotifications';
+import { useMarkOrderNotificationsRead } from '@/hooks/notifications/useOrderNotifications';
 import { useOrderList } from '@/hooks/orders/useOrders';
 import { usePage } from '@/hooks/page/usePage';
 
@@ -19,7 +19,8 @@ export default function OrderListScreen() {
   const [status, setStatus] = useState<OrderStatus | null>(null);
   const ordersQuery = useOrderList(status);
   const page = usePage().data;
-  useMarkOrdersSeen();
+  const hasNoOrders = status === null && ordersQuery.data?.items.length === 0;
+  useMarkOrderNotificationsRead();
 
   const emptyState = status ? (
     <MessageState
@@ -46,12 +47,14 @@ export default function OrderListScreen() {
   return (
     <Screen>
       <ScreenHeader title={translate('orders.title')}>
-        <FilterChips
-          values={orderStatusSchema.options}
-          selectedValue={status}
-          getLabel={(value) => translate(`orders.${value}`)}
-          onSelect={setStatus}
-        />
+        {!hasNoOrders && (
+          <FilterChips
+            values={orderStatusSchema.options}
+            selectedValue={status}
+            getLabel={(value) => translate(`orders.${value}`)}
+            onSelect={setStatus}
+          />
+        )}
       </ScreenHeader>
       <QueryContent key={status} query={ordersQuery}>
         {({ items, hasMore }) =>

@@ -17,7 +17,8 @@ export interface ApnsConfig {
 
 /** APNs refuses a provider token that is over an hour old, or renewed within 20 minutes. */
 const PROVIDER_TOKEN_LIFETIME_MS = 40 * 60 * 1_000;
-const INVALID_TOKEN_PATTERN = /"(BadDeviceToken|DeviceTokenNotForTopic|ExpiredToken|Unregistered)"/;
+/** `DeviceTokenNotForTopic` is left out: a wrong `bundleId` causes it for every valid token. */
+const INVALID_TOKEN_PATTERN = /"(BadDeviceToken|ExpiredToken|Unregistered)"/;
 
 export function createApnsGateway(config: ApnsConfig, clock: Clock): PushGateway {
   const privateKey = createPrivateKey(config.privateKey);

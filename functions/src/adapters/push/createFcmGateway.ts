@@ -1,5 +1,7 @@
 import { FirebaseMessagingError, type Messaging } from 'firebase-admin/messaging';
 
+import { ORDERS_CHANNEL_ID } from '@/domain/notification';
+
 import type { PushGateway } from '../PushGateway';
 
 const INVALID_TOKEN_CODES = [
@@ -23,7 +25,10 @@ export function createFcmGateway(messaging: Pick<Messaging, 'send'>): PushGatewa
           notification: { title, body },
           data,
           // With `tag`, a repeated trigger replaces the alert instead of adding a second one.
-          android: { priority: 'high', notification: { tag: data.notificationId } },
+          android: {
+            priority: 'high',
+            notification: { channelId: ORDERS_CHANNEL_ID, tag: data.notificationId },
+          },
         });
         return 'sent';
       } catch (error) {

@@ -2,6 +2,7 @@
 /** @jsxImportSource hono/jsx */
 import type { FormErrors, FormValues } from './accountForm';
 import { FormError, TermsField, TextField } from './FormFields';
+import { isReceiptPath } from './returnPaths';
 import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
@@ -33,7 +34,9 @@ export function AccountPage({ action, returnPath, listing, values, errors }: Acc
         )}
         <header>
           <h1>{formText.title}</h1>
-          <p class="muted">{text.account.subtitle}</p>
+          <p class="muted">
+            {isReceiptPath(returnPath) ? text.account.receiptSubtitle : text.account.subtitle}
+          </p>
         </header>
         <form class="fields" method="post" action={urls.getAccountUrl(action, returnPath)}>
           {isSignUp && (

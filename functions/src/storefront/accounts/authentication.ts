@@ -2,7 +2,7 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 import type * as z from 'zod';
 
 import type { signInSchema, signUpSchema } from '@/domain/account';
-import { ActionError } from '@/domain/errors';
+import { ActionError, getErrorCode } from '@/domain/errors';
 import { limits } from '@/domain/limits';
 
 import { startSession } from './sessions';
@@ -36,17 +36,28 @@ export async function signInAccount(c: RequestContext, input: z.infer<typeof sig
   await startSession(c, idToken);
 }
 
-export async function signUpAccount(c: RequestContext, input: z.infer<typeof signUpSchema>) {
+/** Returns `false` if the email already has an account. */
+async function createAccount(c: RequestContext, input: z.infer<typeof signUpSchema>) {
   const { displayName, email, password } = input;
-  await countAttempt(c, `sign-up:${getClientAddress(c)}`);
   try {
     // The REST API limits sign-ups per IP address, and all of these come from this server's.
     await c.var.server.auth.createUser({ displayName, email, password });
-  } catch (cause) {
-    if (cause instanceof FirebaseAuthError && cause.code === 'auth/email-already-exists') {
-      throw new ActionError('email-in-use', 'An account with this email exists.', { cause });
-    }
-    throw cause;
+    return true;
+  } catch (error) {
+    if (error instanceof FirebaseAuthError && error.code === 'auth/email-already-exists')
+      return false;
+    throw error;
   }
-  await signInAccount(c, { email, password });
+}
+
+/** An existing account with the same password signs in, so that a repeated submission succeeds. */
+export async function signUpAccount(c: RequestContext, input: z.infer<typeof signUpSchema>) {
+  await countAttempt(c, `sign-up:${getClientAddress(c)}`);
+  const isNewAccount = await createAccount(c, input);
+  try {
+    await signInAccount(c, { email: input.email, password: input.password });
+  } catch (cause) {
+    if (isNewAccount || getErrorCode(cause) !== 'wrong-credentials') throw cause;
+    throw new ActionError('email-in-use', 'An account with this email exists.', { cause });
+  }
 }

@@ -15,3 +15,7 @@ export async function findReturnListing(c: RequestContext): Promise<Listing | un
   const productId = CHECKOUT_PATH_PATTERN.exec(getReturnPath(c))?.[1];
   return productId === undefined ? undefined : c.var.catalog.findListing(productId);
 }
+
+export function isReceiptPath(returnPath: string): boolean {
+  return returnPath.startsWith('/-/receipts/');
+}

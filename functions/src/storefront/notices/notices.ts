@@ -12,6 +12,7 @@ interface Notice {
 const noticeTable = {
   'not-found': { status: 404, icon: 'search' },
   'request-refused': { status: 403, icon: 'alert' },
+  'other-account': { status: 403, icon: 'alert' },
   'server-error': { status: 500, icon: 'alert', action: 'tryAgain' },
   'too-many-attempts': { status: 429, icon: 'clock', action: 'tryAgain' },
   'payment-unavailable': { status: 503, icon: 'card', action: 'tryAgain' },

@@ -4,6 +4,7 @@ import { Hono } from 'hono';
 
 import { documentIdSchema } from '@/domain/documents';
 
+import { AccountCard } from './AccountCard';
 import { ReceiptPage } from './ReceiptPage';
 import { getCheckoutCollection } from '../../checkout/collections';
 import { readSession, redirectToSignIn } from '../accounts/sessions';
@@ -19,7 +20,12 @@ export const receiptRoutes = new Hono<StorefrontEnv>().get('/:checkoutId', async
   const session = await readSession(c);
   if (!session) return redirectToSignIn(c, getReceiptPath(checkoutId));
   const checkout = (await getCheckoutCollection(server.firestore).doc(checkoutId).get()).data();
-  if (checkout?.buyerId !== session.userId) return c.notFound();
+  if (!checkout) return c.notFound();
+  // A bank's app can return the buyer to another browser, where a different account is signed in.
+  if (checkout.buyerId !== session.userId) {
+    const details = <AccountCard email={session.email} returnPath={getReceiptPath(checkoutId)} />;
+    return renderNotice(c, 'other-account', { details });
+  }
 
   const sellerPage = await catalog.findSellerPage(checkout.sellerId);
   const urls = createStorefrontUrls(server.storefront.baseUrl);

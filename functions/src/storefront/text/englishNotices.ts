@@ -9,6 +9,10 @@ export const englishNotices: Record<NoticeName, { title: string; body: string }>
     title: 'We couldn’t accept that form',
     body: 'Go back, reload the page and send it again.',
   },
+  'other-account': {
+    title: 'This order is in another account',
+    body: 'Change to the account that you paid with. There’s no need to pay again.',
+  },
   'server-error': {
     title: 'Something went wrong',
     body: 'The problem is on our side. Try again in a moment.',
@@ -39,7 +43,7 @@ export const englishNotices: Record<NoticeName, { title: string; body: string }>
     body: 'The creator changed it while you were checking out. You haven’t been charged.',
   },
   'account-unavailable': {
-    title: 'This account can’t buy',
+    title: 'This account can’t make purchases',
     body: 'It has been deleted or isn’t set up yet. You haven’t been charged.',
   },
   'duplicate-payment': {

@@ -57,7 +57,8 @@ export const englishText = {
       submit: 'Create account',
       alternative: 'I already have an account',
     },
-    subtitle: 'Your Madang account keeps what you buy.',
+    subtitle: 'Your purchases are saved to your Madang account.',
+    receiptSubtitle: 'To see your order, sign in with the account that you paid with.',
     displayName: 'Display name',
     email: 'Email',
     password: 'Password',
@@ -101,7 +102,7 @@ export const englishText = {
   },
   receipt: {
     title: 'Payment complete',
-    body: 'To open it, sign in to the Madang app with this account and go to Library.',
+    body: 'To open your purchase, sign in to the Madang app with this account and go to Library.',
     seller: 'Seller',
     paidAt: 'Paid',
     orderNumber: 'Order number',

@@ -9,6 +9,10 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
     title: '요청을 처리할 수 없어요',
     body: '이전 페이지로 돌아가 새로고침한 뒤 다시 보내 주세요.',
   },
+  'other-account': {
+    title: '다른 계정의 주문이에요',
+    body: '결제한 계정으로 변경해 주세요. 다시 결제하지 않아도 돼요.',
+  },
   'server-error': {
     title: '문제가 생겼어요',
     body: '일시적인 오류예요. 잠시 후 다시 시도해 주세요.',

@@ -55,6 +55,7 @@ export const koreanText: typeof englishText = {
     'sign-in': { title: '로그인', submit: '로그인', alternative: '계정 만들기' },
     'sign-up': { title: '계정 만들기', submit: '가입하기', alternative: '이미 계정이 있어요' },
     subtitle: '구매한 콘텐츠는 마당 계정에 보관돼요.',
+    receiptSubtitle: '주문을 확인하려면 결제한 계정으로 로그인해 주세요.',
     displayName: '표시 이름',
     email: '이메일',
     password: '비밀번호',
