@@ -53,10 +53,13 @@ test('a sign-up that is submitted twice signs in', async () => {
   expect((await client.post('/-/sign-up', form)).status).toBe(303);
 });
 
-test('an email in use is refused, and the input is kept', async () => {
+test('an email in use with another password is refused, and the input is kept', async () => {
   const { seller, client } = await createTestStorefront();
 
-  const { html } = await client.post('/-/sign-up', createForm({ email: seller.email }));
+  const { html } = await client.post(
+    '/-/sign-up',
+    createForm({ email: seller.email, password: 'another-password' }),
+  );
 
   expect(html).toMatch(/value="박준".*This email already has an account.*checked/);
 });

@@ -72,7 +72,7 @@ export function ProductPage({ product, sellerPage }: Listing) {
       <div class="stack">
         <header>
           <IdentityLink sellerPage={sellerPage} />
-          <h1 class="product-title">{product.title}</h1>
+          <h1>{product.title}</h1>
           <p class="muted">
             {typeName} · {text.product.fileCount(product.assets.length)}
           </p>

@@ -10,7 +10,7 @@ export const catalogStyles = `
 .thumbnail+.grow{min-width:6.5rem}
 .cover{width:100%;height:auto;aspect-ratio:16/10}
 img.avatar,img.thumbnail,img.cover{box-shadow:0 0 0 1px var(--border)}
-.product-title{margin-top:8px}
+header>.identity{margin-bottom:8px}
 .prose{display:grid;grid-template-columns:minmax(0,1fr);gap:12px;line-height:1.6}
 .prose ul,.prose ol{padding-left:1.4em;list-style:revert}
 .prose h2{margin-top:8px;font-size:1.125rem}
