@@ -44,6 +44,8 @@ export async function supervise<Result>(
   }
 
   TERMINATION_SIGNALS.forEach((signalName) => process.on(signalName, handleSignal));
+  // Node would otherwise exit at once, and leave the services running.
+  process.on('uncaughtException', reportFailure);
   const addCleanup = (cleanup: Cleanup) => void cleanups.push(cleanup);
   const supervisor = { signal: controller.signal, addCleanup, reportFailure };
   const result = await task(supervisor).catch((error: unknown) => {
@@ -62,6 +64,7 @@ export async function supervise<Result>(
     }
   }
   TERMINATION_SIGNALS.forEach((signalName) => process.off(signalName, handleSignal));
+  process.off('uncaughtException', reportFailure);
   if (failure !== undefined) printError(failure);
   return result;
 }
