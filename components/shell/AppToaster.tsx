@@ -27,14 +27,6 @@ export function AppToaster() {
         },
         titleStyle: { fontFamily: FONT_FAMILY, color: colors.primary },
         descriptionStyle: { fontFamily: FONT_FAMILY, color: colors.secondary },
-        actionButtonStyle: {
-          minHeight: 44,
-          justifyContent: 'center',
-          borderWidth: 0,
-          borderRadius: radii.tile,
-          backgroundColor: colors['accent-tint'],
-        },
-        actionButtonTextStyle: { fontFamily: FONT_FAMILY, color: colors.accent },
       }}
     />
   );

@@ -8,6 +8,8 @@ export interface SceneTools {
   press: (name: string | RegExp, role?: 'button' | 'checkbox' | 'link' | 'tab') => Promise<void>;
   fill: (label: string, text: string) => Promise<void>;
   waitForText: (text: string | RegExp) => Promise<void>;
+  /** Signs in on a second phone, whose browser context the scene closes. */
+  openOtherPhone: (login: Scene['login']) => Promise<SceneTools>;
 }
 
 /** One visit to the app, in a browser context of its own. It must not change the seed's data. */

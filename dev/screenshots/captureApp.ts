@@ -3,6 +3,7 @@ import type { Browser } from 'playwright-core';
 import { openScene } from './openScene';
 import { accountScenes } from './scenes/account';
 import { editorScenes } from './scenes/editor';
+import { firstSaleScene } from './scenes/firstSale';
 import { libraryScenes } from './scenes/library';
 import { productScenes } from './scenes/products';
 import { reviewScenes } from './scenes/review';
@@ -15,6 +16,7 @@ const scenes = [
   ...productScenes,
   ...reviewScenes,
   ...sellScenes,
+  firstSaleScene,
 ];
 
 /** Runs the scenes whose name contains `nameFilter`. */

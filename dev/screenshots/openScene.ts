@@ -14,7 +14,7 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const STEP_TIMEOUT_MS = 60_000;
 const ANIMATION_DURATION_MS = 700;
 
-function createTools(page: Page, outputDirectory: string): SceneTools {
+function createTools(browser: Browser, page: Page, outputDirectory: string): SceneTools {
   return {
     page,
     async capture(name) {
@@ -27,6 +27,7 @@ function createTools(page: Page, outputDirectory: string): SceneTools {
     press: (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click(),
     fill: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     waitForText: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    openOtherPhone: (login) => openScene(browser, { name: 'other-phone', login }, outputDirectory),
   };
 }
 
@@ -76,7 +77,7 @@ export async function openScene(
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   await page.goto(METRO_URL);
 
-  const tools = createTools(page, outputDirectory);
+  const tools = createTools(browser, page, outputDirectory);
   await signIn(tools, scene);
   return tools;
 }

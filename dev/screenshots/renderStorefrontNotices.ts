@@ -1,10 +1,12 @@
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { jsx } from 'hono/jsx';
 
 import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
 import type { NoticeName } from '@/functions/src/storefront/notices/notices';
 import { renderNotice } from '@/functions/src/storefront/notices/renderNotice';
+import { AccountCard } from '@/functions/src/storefront/purchases/AccountCard';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';
@@ -22,6 +24,12 @@ const NOTICE_NAMES: NoticeName[] = [
   'server-error',
 ];
 
+const ACCOUNT_NOTICE_NAMES: NoticeName[] = ['account-unavailable', 'other-account'];
+
+function createAccountCard() {
+  return jsx(AccountCard, { email: 'alex@example.com', returnPath: '/' });
+}
+
 /** Renders each notice through an extra route of a storefront in this process. */
 export async function renderStorefrontNotices(): Promise<{ name: string; html: string }[]> {
   Object.assign(process.env, emulatorEnvironment);
@@ -33,7 +41,11 @@ export async function renderStorefrontNotices(): Promise<{ name: string; html: s
   });
   for (const name of NOTICE_NAMES) {
     app.get(`/-/notices/${name}`, async (c) =>
-      renderNotice(c, name, { sellerPage: await c.var.catalog.findPage('mira'), retryUrl: '#' }),
+      renderNotice(c, name, {
+        sellerPage: await c.var.catalog.findPage('mira'),
+        retryUrl: '#',
+        details: ACCOUNT_NOTICE_NAMES.includes(name) ? createAccountCard() : undefined,
+      }),
     );
   }
 

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
-import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { PushMessage } from '@/domain/notification';
@@ -11,7 +10,8 @@ import type { PushMessage } from '@/domain/notification';
 import { useUnreadOrderNotifications } from './useOrderNotifications';
 import { usePushRegistration } from './usePushRegistration';
 
-function openOrder({ orderId }: PushMessage['data']): void {
+function openOrder({ notificationId, orderId }: PushMessage['data']): void {
+  toast.dismiss(notificationId);
   router.push({ pathname: '/orders/[orderId]', params: { orderId } });
 }
 
@@ -19,7 +19,6 @@ function openOrder({ orderId }: PushMessage['data']): void {
 export function usePushMessages(): void {
   const { crashReporter, pushService } = useServices();
   const { userId } = useSession();
-  const { translate } = useTranslation();
   const isOnline = useIsOnline();
   const registerDevice = usePushRegistration();
   const unreadCount = useUnreadOrderNotifications().length;
@@ -37,10 +36,13 @@ export function usePushMessages(): void {
     () =>
       pushService.onMessage(({ title, body, data }) => {
         if (data.recipientId !== userId) return;
-        const action = { label: translate('orders.view'), onClick: () => openOrder(data) };
-        toast.success(title, { id: data.notificationId, description: body, action });
+        toast.success(title, {
+          id: data.notificationId,
+          description: body,
+          onPress: () => openOrder(data),
+        });
       }),
-    [pushService, translate, userId],
+    [pushService, userId],
   );
 
   useEffect(

@@ -1,18 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { queryKeys } from '@/services/account/queryKeys';
 
-/** Firestore has no listener for counts, so they are fetched each time the screen gains focus. */
+const WATCHED_PRODUCT_COUNT = 30;
+
+/** Firestore has no listener for counts, so they are fetched at focus and after each review. */
 export function useProductCounts() {
   const { productsRepository } = useServices().backend;
   const { userId } = useSession();
-
-  return useQuery({
+  const isFocused = useIsFocused();
+  const { data, refetch } = useQuery({
     queryKey: queryKeys.productCounts,
-    enabled: useIsFocused(),
+    enabled: false,
     queryFn: async () => {
       const [approvedCount, inReviewCount] = await Promise.all([
         productsRepository.countOwnProducts(userId, 'approved'),
@@ -20,5 +23,18 @@ export function useProductCounts() {
       ]);
       return { approvedCount, inReviewCount };
     },
-  }).data;
+  });
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const watchProductsInReview = productsRepository.watchOwnProducts(
+      userId,
+      'in_review',
+      WATCHED_PRODUCT_COUNT,
+    );
+    // After a failure the tile keeps its cached counts, and the screen's other queries report it.
+    return watchProductsInReview({ onValue: () => void refetch(), onError: () => undefined });
+  }, [isFocused, productsRepository, refetch, userId]);
+
+  return data;
 }

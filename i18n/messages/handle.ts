@@ -8,7 +8,7 @@ export const handle = defineMessages(
     title: 'Choose your handle',
     subtitle: "It's the address that you'll put in your social profiles.",
     label: 'Handle',
-    hint: `${limits.minHandleLength}–${limits.maxHandleLength} letters, digits, _ and .`,
+    hint: `${limits.minHandleLength}–${limits.maxHandleLength} letters, digits, dots or underscores`,
     checking: 'Checking…',
     available: 'Handle available',
     checkFailed: "Couldn't check this handle. %{reason}",

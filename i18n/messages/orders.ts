@@ -17,7 +17,6 @@ export const orders = defineMessages(
     amount: 'Amount',
     net: 'Net',
     number: 'Order number',
-    view: 'View',
     intermediaryNotice:
       'The creator is the seller of this item. Madang acts only as an intermediary.',
   },
@@ -37,7 +36,6 @@ export const orders = defineMessages(
     amount: '결제 금액',
     net: '정산 금액',
     number: '주문 번호',
-    view: '보기',
     intermediaryNotice:
       '이 상품의 판매자는 크리에이터이며, 마당은 통신판매중개자로서 거래 당사자가 아니에요.',
   },

@@ -51,15 +51,6 @@ test('a list that Firestore knows only in part fails when the connection has no 
   expect(await screen.findByText("Couldn't load this")).toBeOnTheScreen();
 });
 
-test('a creator with a product on sale is asked for alerts on a new phone', async () => {
-  const { seller } = await createSale();
-  const phone = createTestPhone();
-
-  await phone.launchApp({ user: seller, url: '/sell' });
-
-  await waitFor(async () => expect(await phone.pushService.getToken()).not.toBeNull());
-});
-
 test('an order opens from the cached list after a restart without a connection', async () => {
   const { seller } = await createSale();
   const phone = createTestPhone();
