@@ -1,7 +1,9 @@
 import { act, cleanup, waitFor } from '@testing-library/react-native';
+import { routingQueue } from 'expo-router/build/global-state/routingQueue';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
 import { getFakesUrl, LOOPBACK_HOST } from '@/dev/addresses';
@@ -32,6 +34,12 @@ async function quitApp(): Promise<void> {
   runningClient = undefined;
   cleanup();
   await deleteApp(app);
+}
+
+/** These libraries keep state in their modules, which on a phone ends with the process. */
+function clearModuleState(): void {
+  routingQueue.queue = [];
+  toast.dismiss();
 }
 
 afterEach(async () => {
@@ -90,6 +98,7 @@ export function createTestPhone() {
       };
       if (user) await services.backend.authService.signIn(user);
 
+      clearModuleState();
       renderRouter('./app', {
         initialUrl: url,
         wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
