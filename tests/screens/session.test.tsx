@@ -55,12 +55,12 @@ test('a restart without a connection opens the cached account', async () => {
 test('a launch does not wait for a request that stalls', async () => {
   const { phone, user } = await openSettings();
   await phone.waitUntilCached(user.email);
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => undefined));
+  const resumeRequests = phone.stallRequests();
 
   await phone.launchApp({ url: '/settings' });
 
   expect(await screen.findByText(user.email)).toBeOnTheScreen();
-  fetchSpy.mockRestore();
+  resumeRequests();
 });
 
 test.each(['cache.json', 'write-queue.json'])(

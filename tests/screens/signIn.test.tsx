@@ -57,12 +57,14 @@ test('a wrong password is refused beside its field', async () => {
 });
 
 test('the button is busy while sign-in is slow', async () => {
-  await createTestPhone().launchApp();
-  jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => undefined));
+  const phone = createTestPhone();
+  await phone.launchApp();
+  const resumeRequests = phone.stallRequests();
 
   await submitSignIn({ email: 'mira@example.com', password: 'a-long-password' });
 
   expect(await screen.findByRole('button', { name: 'Sign in', busy: true })).toBeDisabled();
+  resumeRequests();
 });
 
 test('Retry signs in after the server was unreachable', async () => {

@@ -122,6 +122,19 @@ export function createTestPhone() {
       act(() => connectivityListeners.forEach((listener) => listener(isOnline)));
     },
 
+    /** Holds each Auth and action request until the returned function is called. */
+    stallRequests(): () => void {
+      const heldRequests: (() => void)[] = [];
+      const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (...request) => {
+        await new Promise<void>((resolve) => heldRequests.push(resolve));
+        return network.globals.fetch(...request);
+      });
+      return () => {
+        fetchSpy.mockRestore();
+        heldRequests.forEach((resume) => resume());
+      };
+    },
+
     /** A connection without internet: requests fail, and the app is not told. */
     setServerReachable: (isReachable: boolean) => network.setConnected(isReachable),
   };
