@@ -34,6 +34,8 @@ export function defineServerOnlyWriteTests(): void {
     ['notifications/forged', initialDocuments['notifications/sale']],
     ['adCreditLedger/forged', initialDocuments['adCreditLedger/topup']],
     ['settlements/forged', initialDocuments['settlements/january']],
+    ['purchaseReservations/stranger_etudes', { checkoutId: 'forged' }],
+    ['rateLimits/forged', { count: 0 }],
   ])('nobody creates %s', async (path, data) => {
     expect(await listAllowedActors((client) => setDoc(doc(client, path), data))).toEqual([]);
   });
