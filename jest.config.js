@@ -9,6 +9,7 @@ const NODE_ES_MODULES = [
   'entities',
   'file-type',
   'htmlparser2',
+  'ionicons',
   'jose',
   'strtok3',
   'token-types',
@@ -52,6 +53,7 @@ const APP_ES_MODULES = [
   'sonner-native',
   'standard-navigation',
   'superjson',
+  'uqr',
 ];
 
 /** Renders the real screens under the jest-expo preset of `platform`, against the emulators. */
