@@ -5,7 +5,7 @@ import { languageSchema } from './language';
 import { limits } from './limits';
 import { createTextSchema, failWith } from './validation';
 
-const emailSchema = z
+export const emailSchema = z
   .string()
   .normalize('NFKC')
   .trim()

@@ -30,6 +30,16 @@ export const errorCodeSchema = z.enum([
   'image-too-large',
   'image-type-unsupported',
   'upload-incomplete',
+  'video-too-large',
+  'video-type-unsupported',
+  'storage-full',
+  'seller-details-required',
+  'product-sold',
+  'payment-in-progress',
+  'slot-required',
+  'slot-booked',
+  'too-many-slots',
+  'too-many-handle-changes',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -52,10 +52,7 @@ export function getLinkLabel(label: string, url: string): string {
   return label.trim() || fallbackLabel.slice(0, limits.maxTitleLength);
 }
 
-export type LinkIconName = 'link' | 'mail' | 'phone';
-
-/** Selects the icon that the editor and the storefront draw for the normalized `url`. */
-export function getLinkIconName(url: string): LinkIconName {
-  if (/^mailto:/i.test(url)) return 'mail';
-  return /^tel:/i.test(url) ? 'phone' : 'link';
+/** Whether the host of the normalized `url` is `domain` or one of its subdomains. */
+export function isOnDomain(url: string, domain: string): boolean {
+  return `.${new URL(url).hostname}`.endsWith(`.${domain}`);
 }

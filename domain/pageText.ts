@@ -6,6 +6,8 @@ const pageTextLimits = {
   bio: { maxLength: limits.maxBioLength, code: 'bio-too-long' },
   label: { maxLength: limits.maxTitleLength, code: 'title-too-long' },
   url: { maxLength: limits.maxLinkLength, code: 'link-too-long' },
+  body: { maxLength: limits.maxTextLength, code: 'text-too-long' },
+  socialLink: { maxLength: limits.maxSocialLinkLength, code: 'social-link-too-long' },
 } satisfies Record<string, { maxLength: number; code: ValidationCode }>;
 
 /** A text field of a page or of a block. */

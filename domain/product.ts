@@ -1,10 +1,9 @@
 import * as z from 'zod';
 
 import { timestampSchema } from './documents';
-import { storageKeySchema, storedFileSchema } from './files';
+import { storedFileSchema } from './files';
 import { limits } from './limits';
-import { priceKrwSchema } from './price';
-import { createTextSchema, failWith, type ValidationCode } from './validation';
+import { createTextSchema, failWith } from './validation';
 
 export const productTypeSchema = z.enum([
   'lecture',
@@ -25,28 +24,31 @@ export const rejectReasonSchema = createTextSchema(
   'reason-too-long',
 ).min(1, failWith('reason-required'));
 
-/** What a creator edits. A draft may be incomplete; see `listMissingFields`. */
-export const productDraftSchema = z.object({
-  type: productTypeSchema.extract(['pdf']),
-  title: createTextSchema(limits.maxTitleLength, 'title-too-long'),
-  descriptionHtml: z
-    .string()
-    .refine(
-      (html) => new TextEncoder().encode(html).length <= limits.maxDescriptionBytes,
-      failWith('description-too-large'),
-    ),
-  priceKrw: priceKrwSchema.nullable(),
-  coverKey: storageKeySchema.nullable(),
-  assets: z.array(storedFileSchema).max(limits.maxAssetCount, failWith('too-many-files')),
-});
-export type ProductDraft = z.infer<typeof productDraftSchema>;
+export const DEFAULT_NOTICE_MINUTES = 120;
+
+/** Whether the buyer of a product of `type` receives lessons or files. */
+export function hasAssets(type: ProductType): boolean {
+  return type === 'lecture' || type === 'pdf' || type === 'sheet_music' || type === 'ebook';
+}
+
+/** Whether a buyer can have several orders of one product of `type` at a time. */
+export function isBoughtRepeatedly(type: ProductType): boolean {
+  return type === 'booking' || type === 'commission';
+}
 
 const assetSchema = storedFileSchema.extend({
   id: z.string(),
   kind: z.enum(['video', 'file']),
   position: z.int(),
+  title: z.string().default(''),
+  durationSec: z.int().nullable().default(null),
+  /** Anyone can open the approved sample, without a purchase. */
+  isSample: z.boolean().default(false),
 });
 export type Asset = z.infer<typeof assetSchema>;
+
+const questionSchema = z.object({ id: z.string(), prompt: z.string(), required: z.boolean() });
+export type Question = z.infer<typeof questionSchema>;
 
 const productContentSchema = z.object({
   id: z.string(),
@@ -59,6 +61,13 @@ const productContentSchema = z.object({
   assets: z.array(assetSchema),
   /** The `storageKey` of each asset, for `array-contains` queries. */
   assetKeys: z.array(z.string()),
+  previewKeys: z.array(z.string()).default([]),
+  videoUrl: z.string().nullable().default(null),
+  questions: z.array(questionSchema).default([]),
+  /** How long before its start a slot closes. */
+  noticeMinutes: z.int().default(DEFAULT_NOTICE_MINUTES),
+  /** A booking's meeting link or address. It is copied to the entitlement, and never public. */
+  meetingDetails: z.string().default(''),
   /** Increments with each change to what staff review: the title, the price or the assets. */
   revision: z.int(),
 });
@@ -86,19 +95,3 @@ export const publishedProductSchema = productContentSchema.extend({
   approvedAt: timestampSchema,
 });
 export type PublishedProduct = z.infer<typeof publishedProductSchema>;
-
-export interface MissingField {
-  field: 'title' | 'price' | 'assets';
-  code: ValidationCode;
-}
-
-/** Lists what a product needs before it can be reviewed. */
-export function listMissingFields(
-  product: Pick<ProductDraft, 'title' | 'priceKrw' | 'assets'>,
-): MissingField[] {
-  const missingFields: MissingField[] = [];
-  if (product.title === '') missingFields.push({ field: 'title', code: 'title-required' });
-  if (product.priceKrw === null) missingFields.push({ field: 'price', code: 'price-required' });
-  if (product.assets.length === 0) missingFields.push({ field: 'assets', code: 'file-required' });
-  return missingFields;
-}

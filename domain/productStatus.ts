@@ -65,13 +65,19 @@ export function isProductSubmitted({ reviewState }: ReviewFacts): boolean {
   return reviewState === 'pending' || reviewState === 'approved';
 }
 
-type ReviewedContent = Pick<Product, 'title' | 'priceKrw' | 'assetKeys'>;
+type ReviewedContent = Pick<Product, 'title' | 'priceKrw' | 'assets'>;
+
+function serializeAssets({ assets }: ReviewedContent): string {
+  return JSON.stringify(
+    assets.map(({ storageKey, title, isSample }) => [storageKey, title, isSample]),
+  );
+}
 
 /** Whether `content` differs from `product` in what staff review, and so fires `revise`. */
 export function isProductRevised(product: ReviewedContent, content: ReviewedContent): boolean {
   return (
     content.title !== product.title ||
     content.priceKrw !== product.priceKrw ||
-    content.assetKeys.join() !== product.assetKeys.join()
+    serializeAssets(content) !== serializeAssets(product)
   );
 }

@@ -3,15 +3,21 @@ import { common } from './messages/common';
 import { editor } from './messages/editor';
 import { errors } from './messages/errors';
 import { handle } from './messages/handle';
+import { imageCrop } from './messages/imageCrop';
 import { library } from './messages/library';
 import { orders } from './messages/orders';
+import { posts } from './messages/posts';
 import { productForm } from './messages/productForm';
 import { products } from './messages/products';
 import { productTypes } from './messages/productTypes';
 import { review } from './messages/review';
 import { richText } from './messages/richText';
 import { sell } from './messages/sell';
+import { sellerDetails } from './messages/sellerDetails';
 import { settings } from './messages/settings';
+import { share } from './messages/share';
+import { slots } from './messages/slots';
+import { uploads } from './messages/uploads';
 import { validation } from './messages/validation';
 import { viewer } from './messages/viewer';
 
@@ -30,6 +36,12 @@ export const messageGroups = {
   richText,
   sell,
   settings,
+  share,
+  posts,
+  sellerDetails,
+  slots,
+  uploads,
+  imageCrop,
   validation,
   viewer,
 };

@@ -2,17 +2,10 @@ import type { ActionInput, ActionName, ActionOutput } from '@/domain/actions';
 
 import { createUserProfile } from '../accounts/createUserProfile';
 import type { UserContext } from '../context';
-import { completeUpload } from '../media/completeUpload';
-import { createUpload } from '../media/createUpload';
-import { removeUpload } from '../media/removeUpload';
-import { signDownloadUrl } from '../media/signDownloadUrl';
-import { signMissingParts } from '../media/signMissingParts';
+import { mediaHandlers } from '../media/mediaHandlers';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
-import { claimHandle } from '../pages/claimHandle';
-import { approveProduct, rejectProduct } from '../products/reviewProduct';
-import { saveProduct } from '../products/saveProduct';
-import { setProductVisibility } from '../products/setProductVisibility';
-import { submitProduct } from '../products/submitProduct';
+import { pageHandlers } from '../pages/pageHandlers';
+import { productHandlers } from '../products/productHandlers';
 
 type ActionHandler<Name extends ActionName> = (
   context: UserContext,
@@ -23,15 +16,7 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   createUserProfile,
   registerPushToken,
   unregisterPushToken,
-  claimHandle,
-  saveProduct,
-  submitProduct,
-  setProductVisibility,
-  approveProduct,
-  rejectProduct,
-  createUpload,
-  signMissingParts,
-  completeUpload,
-  removeUpload,
-  signDownloadUrl,
+  ...mediaHandlers,
+  ...pageHandlers,
+  ...productHandlers,
 };

@@ -1,12 +1,7 @@
 import * as z from 'zod';
 
-import {
-  type AccessLevel,
-  type ActionInput,
-  type ActionName,
-  type ActionOutput,
-  actions,
-} from '@/domain/actions';
+import { type ActionInput, type ActionName, type ActionOutput, actions } from '@/domain/actions';
+import { type AccessLevel } from '@/domain/actions/actionContract';
 import { ActionError } from '@/domain/errors';
 
 import type { ServerContext, UserContext } from '../context';

@@ -1,17 +1,16 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import * as z from 'zod';
 
 import { userSchema } from '@/domain/account';
-import { timestampSchema } from '@/domain/documents';
+import { blockSchema } from '@/domain/block';
+import { handleClaimSchema } from '@/domain/handle';
 import { notificationSchema } from '@/domain/notification';
 import { entitlementSchema, orderSchema } from '@/domain/order';
-import { blockSchema, pageSchema, publishedPageSchema } from '@/domain/page';
+import { pageSchema } from '@/domain/page';
 import { planSchema } from '@/domain/plan';
 import { productSchema, publishedProductSchema } from '@/domain/product';
+import { publishedPageSchema } from '@/domain/publishedPage';
 
 import { getParsedCollection } from './getParsedCollection';
-
-const handleClaimSchema = z.object({ ownerId: z.string(), createdAt: timestampSchema });
 
 /** The collections that several features share. A feature declares its private ones itself. */
 export function getCollections(firestore: Firestore) {

@@ -22,7 +22,11 @@ export async function claimHandle(
     }
     const user = await getDocument(transaction, users.doc(userId));
 
-    transaction.create(handles.doc(handle), { ownerId: userId, createdAt: clock.getCurrentTime() });
+    transaction.create(handles.doc(handle), {
+      ownerId: userId,
+      createdAt: clock.getCurrentTime(),
+      releasesAt: null,
+    });
     transaction.create(pages.doc(userId), {
       id: userId,
       ownerId: userId,
@@ -31,6 +35,7 @@ export async function claimHandle(
       bio: '',
       avatarKey: null,
       theme: DEFAULT_PAGE_THEME,
+      socialLinks: {},
       updatedAt: FieldValue.serverTimestamp(),
     });
     transaction.update(users.doc(userId), { roles: FieldValue.arrayUnion('creator') });

@@ -1,7 +1,9 @@
+import type { Block } from '@/domain/block';
 import { limits } from '@/domain/limits';
 import { getLinkLabel, linkUrlSchema } from '@/domain/link';
-import type { Block, PublishedBlock } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
+import type { PublishedBlock } from '@/domain/publishedPage';
+import { listSocialUrls } from '@/domain/socialLinks';
 
 import type { ServerContext } from '../context';
 import { getBlockCollection, getCollections } from '../firestore/collections';
@@ -10,17 +12,31 @@ import { findCompletedUploads } from '../media/uploads';
 
 /** Returns `null` for a block that has nothing to show to the public. */
 function toPublishedBlock(block: Block, publicProducts: PublishedProduct[]): PublishedBlock | null {
+  const base = { id: block.id, startsAt: block.startsAt, endsAt: block.endsAt };
   switch (block.kind) {
+    case 'divider':
+      return { ...base, kind: 'divider' };
+    case 'text':
+      return block.body.trim() ? { ...base, kind: 'text', body: block.body.trim() } : null;
     case 'link': {
       const url = linkUrlSchema.safeParse(block.url).data;
       if (url === undefined) return null;
-      return { id: block.id, kind: 'link', label: getLinkLabel(block.label, url), url };
+      return { ...base, kind: 'link', label: getLinkLabel(block.label, url), url };
     }
     case 'product': {
       const product = publicProducts.find(({ id }) => id === block.productId);
       if (!product) return null;
       const { id: productId, type: productType, title, priceKrw, coverKey } = product;
-      return { id: block.id, kind: 'product', productId, productType, title, priceKrw, coverKey };
+      return {
+        ...base,
+        kind: 'product',
+        cardSize: block.cardSize,
+        productId,
+        productType,
+        title,
+        priceKrw,
+        coverKey,
+      };
     }
   }
 }
@@ -61,6 +77,9 @@ export async function republishPage({ firestore }: ServerContext, pageId: string
       bio,
       avatarKey: avatar?.storageKey ?? null,
       theme,
+      socialLinks: Object.fromEntries(
+        listSocialUrls(page.socialLinks).map(({ platform, url }) => [platform, url]),
+      ),
       updatedAt,
       blocks: blocks.flatMap((block) => toPublishedBlock(block, publicProducts) ?? []),
     });

@@ -2,7 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { ActionError } from '@/domain/errors';
 import type { Page } from '@/domain/page';
-import { listMissingFields, type Product } from '@/domain/product';
+import { type Product } from '@/domain/product';
+import { listMissingFields } from '@/domain/productDraft';
 
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';

@@ -2,7 +2,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { ActionError } from '@/domain/errors';
 import type { UploadPurpose } from '@/domain/files';
-import type { Asset, Product, ProductDraft } from '@/domain/product';
+import type { Asset, Product } from '@/domain/product';
+import type { ProductDraft } from '@/domain/productDraft';
 
 import type { UserContext } from '../context';
 import { findCompletedUploads, getUploadId } from '../media/uploads';
@@ -43,6 +44,9 @@ export async function resolveDraftFiles(
     fileName,
     bytes,
     position,
+    title: '',
+    durationSec: null,
+    isSample: false,
   }));
   return { coverKey, assets, assetKeys };
 }

@@ -1,8 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ActionInput } from '@/domain/actions';
+import { getNextBlockPosition } from '@/domain/blockOrder';
 import { limits } from '@/domain/limits';
-import { getNextBlockPosition } from '@/domain/page';
 import { isProductSubmitted, transitionProduct } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
@@ -30,6 +30,9 @@ async function appendProductBlock(
     productId,
     position: getNextBlockPosition(blocks),
     visible: true,
+    cardSize: 'compact',
+    startsAt: null,
+    endsAt: null,
   });
   markPageChanged(firestore, transaction, userId);
 }

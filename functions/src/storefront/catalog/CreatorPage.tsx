@@ -1,7 +1,8 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { getLinkIconName } from '@/domain/link';
-import { getPageTitle, type PublishedBlock, type PublishedPage } from '@/domain/page';
+import { getLinkIconName } from '@/domain/linkIcons';
+import { getPageTitle } from '@/domain/page';
+import { type PublishedBlock, type PublishedPage } from '@/domain/publishedPage';
 import { getPageUrl, getProductUrl } from '@/domain/storefrontUrls';
 
 import { Avatar } from '../components/Avatar';

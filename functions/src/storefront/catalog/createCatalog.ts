@@ -2,8 +2,8 @@ import { LRUCache } from 'lru-cache';
 
 import { documentIdSchema } from '@/domain/documents';
 import { handleSchema } from '@/domain/handle';
-import type { PublishedPage } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
+import type { PublishedPage } from '@/domain/publishedPage';
 
 import type { ServerContext } from '../../context';
 import { getCollections } from '../../firestore/collections';

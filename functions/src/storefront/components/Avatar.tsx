@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { getInitial, getPageTitle, type PublishedPage } from '@/domain/page';
+import { getInitial, getPageTitle } from '@/domain/page';
+import { type PublishedPage } from '@/domain/publishedPage';
 import { getImageUrl } from '@/domain/storefrontUrls';
 
 import { useStorefront } from '../StorefrontEnv';

@@ -3,7 +3,7 @@
 import { raw } from 'hono/html';
 import type { Child } from 'hono/jsx';
 
-import type { PublishedPage } from '@/domain/page';
+import type { PublishedPage } from '@/domain/publishedPage';
 import { getImageUrl } from '@/domain/storefrontUrls';
 
 import { logoUrl } from './logoUrl';

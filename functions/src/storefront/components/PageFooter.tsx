@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { getPageTitle, type PublishedPage } from '@/domain/page';
+import { getPageTitle } from '@/domain/page';
+import { type PublishedPage } from '@/domain/publishedPage';
 import { getPolicyUrl } from '@/domain/storefrontUrls';
 
 import { useStorefront } from '../StorefrontEnv';

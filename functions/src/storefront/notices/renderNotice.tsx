@@ -3,7 +3,7 @@
 
 import type { Child } from 'hono/jsx';
 
-import type { PublishedPage } from '@/domain/page';
+import type { PublishedPage } from '@/domain/publishedPage';
 import { getPageUrl } from '@/domain/storefrontUrls';
 
 import { type NoticeName, notices } from './notices';

@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { formatSeoulDateTime } from '@/domain/dates';
-import type { PublishedPage } from '@/domain/page';
+import type { PublishedPage } from '@/domain/publishedPage';
 
 import type { Checkout } from '../../checkout/Checkout';
 import { HtmlDocument } from '../components/HtmlDocument';

@@ -1,0 +1,27 @@
+import * as z from 'zod';
+
+import { blockScheduleSchema, productBlockFields } from './block';
+import { pageSchema } from './page';
+import { productTypeSchema } from './product';
+
+const blockBaseSchema = blockScheduleSchema.extend({ id: z.string() });
+
+const publishedBlockSchema = z.discriminatedUnion('kind', [
+  blockBaseSchema.extend({ kind: z.literal('link'), label: z.string(), url: z.string() }),
+  blockBaseSchema.extend({
+    ...productBlockFields,
+    productType: productTypeSchema,
+    title: z.string(),
+    priceKrw: z.int(),
+    coverKey: z.string().nullable(),
+  }),
+  blockBaseSchema.extend({ kind: z.literal('text'), body: z.string() }),
+  blockBaseSchema.extend({ kind: z.literal('divider') }),
+]);
+export type PublishedBlock = z.infer<typeof publishedBlockSchema>;
+
+/** `publishedPages/{handle}`: everything that one visit renders. */
+export const publishedPageSchema = pageSchema
+  .omit({ id: true })
+  .extend({ blocks: z.array(publishedBlockSchema) });
+export type PublishedPage = z.infer<typeof publishedPageSchema>;

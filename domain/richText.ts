@@ -1,0 +1,12 @@
+import * as z from 'zod';
+
+import { limits } from './limits';
+import { failWith } from './validation';
+
+/** HTML from the rich-text editor, before the server sanitizes it. */
+export const richTextSchema = z
+  .string()
+  .refine(
+    (html) => new TextEncoder().encode(html).length <= limits.maxDescriptionBytes,
+    failWith('description-too-large'),
+  );

@@ -1,0 +1,3 @@
+import { claimHandle } from './claimHandle';
+
+export const pageHandlers = { claimHandle };
