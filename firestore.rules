@@ -33,6 +33,14 @@ service cloud.firestore {
       return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,255}');
     }
 
+    function getEntitlementPath(productId) {
+      return /databases/$(database)/documents/entitlements/$(request.auth.uid + '_' + productId);
+    }
+
+    function isEntitled(productId) {
+      return isSignedIn() && exists(getEntitlementPath(productId));
+    }
+
     match /users/{userId} {
       allow get: if isUser(userId);
       allow update: if isActiveUser(userId)
@@ -56,16 +64,30 @@ service cloud.firestore {
           && storageKey.matches('image/' + pageId + '/[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
       }
 
+      function isValidSocialLinks(links) {
+        return links.keys().hasOnly(
+            ['instagram', 'youtube', 'tiktok', 'x', 'facebook', 'twitch', 'soundcloud', 'email'])
+          && isText(links.get('instagram', ''), 300)
+          && isText(links.get('youtube', ''), 300)
+          && isText(links.get('tiktok', ''), 300)
+          && isText(links.get('x', ''), 300)
+          && isText(links.get('facebook', ''), 300)
+          && isText(links.get('twitch', ''), 300)
+          && isText(links.get('soundcloud', ''), 300)
+          && isText(links.get('email', ''), 300);
+      }
+
       function isValidProfile(page) {
         return isText(page.title, 100)
           && isText(page.bio, 500)
           && (page.avatarKey == null || isOwnImageKey(page.avatarKey))
-          && page.theme in ['paper', 'midnight'];
+          && page.theme in ['paper', 'snow', 'mint', 'blossom', 'sky', 'midnight', 'forest', 'ink']
+          && isValidSocialLinks(page.get('socialLinks', {}));
       }
 
       allow get: if isUser(pageId);
       allow update: if isActiveUser(pageId)
-        && changesOnly(['title', 'bio', 'avatarKey', 'theme', 'updatedAt'])
+        && changesOnly(['title', 'bio', 'avatarKey', 'theme', 'socialLinks', 'updatedAt'])
         && request.resource.data.updatedAt == request.time
         && isValidProfile(request.resource.data);
 
@@ -78,7 +100,7 @@ service cloud.firestore {
 
         function hasOnlyBlockFields(block, kindFields) {
           return block.keys().hasOnly(
-            ['id', 'pageId', 'kind', 'position', 'visible'].concat(kindFields));
+            ['id', 'pageId', 'kind', 'position', 'visible', 'startsAt', 'endsAt'].concat(kindFields));
         }
 
         function isLinkBlock(block) {
@@ -90,8 +112,23 @@ service cloud.firestore {
 
         function isProductBlock(block) {
           return block.kind == 'product'
-            && hasOnlyBlockFields(block, ['productId'])
-            && isDocumentId(block.productId);
+            && hasOnlyBlockFields(block, ['productId', 'cardSize'])
+            && isDocumentId(block.productId)
+            && block.get('cardSize', 'compact') in ['compact', 'large'];
+        }
+
+        function isTextBlock(block) {
+          return block.kind == 'text'
+            && hasOnlyBlockFields(block, ['body'])
+            && isText(block.body, 1000);
+        }
+
+        function isDividerBlock(block) {
+          return block.kind == 'divider' && hasOnlyBlockFields(block, []);
+        }
+
+        function isOptionalTime(value) {
+          return value == null || value is timestamp;
         }
 
         // A position must stay within the integers that JavaScript represents exactly.
@@ -100,13 +137,16 @@ service cloud.firestore {
             && block.id == blockId
             && block.pageId == pageId
             && block.position is int
-            && block.position >= -1000000000
-            && block.position <= 1000000000
+            && block.position >= -1000000000000000
+            && block.position <= 1000000000000000
             && block.visible is bool
-            && (isLinkBlock(block) || isProductBlock(block));
+            && isOptionalTime(block.get('startsAt', null))
+            && isOptionalTime(block.get('endsAt', null))
+            && (isLinkBlock(block) || isProductBlock(block)
+              || isTextBlock(block) || isDividerBlock(block));
         }
 
-        allow list: if isUser(pageId);
+        allow read: if isUser(pageId);
         allow create, update: if isActiveUser(pageId)
           && updatesPage()
           && isValidBlock(request.resource.data);
@@ -121,15 +161,37 @@ service cloud.firestore {
         || isUser(resource.data.ownerId);
       allow list: if (isStaff() && resource.data.status == 'in_review')
         || isUser(resource.data.ownerId);
+
+      // The slots and posts of a product are deleted before it, so an absent one has none.
+      function isProductOwner() {
+        let productPath = /databases/$(database)/documents/products/$(productId);
+        return isSignedIn() && (!exists(productPath) || isUser(get(productPath).data.ownerId));
+      }
+
+      function isActiveMember() {
+        return isEntitled(productId)
+          && get(getEntitlementPath(productId)).data.activeUntil > request.time;
+      }
+
+      match /slots/{slotId} {
+        allow list: if isStaff() || isProductOwner();
+      }
+
+      match /posts/{postId} {
+        allow read: if isStaff() || isEntitled(productId) || isProductOwner();
+      }
+
+      match /postBodies/{postId} {
+        allow get: if isStaff() || isActiveMember() || isProductOwner();
+      }
     }
 
     match /publishedProducts/{productId} {
-      function isEntitled() {
-        return isSignedIn() && exists(
-          /databases/$(database)/documents/entitlements/$(request.auth.uid + '_' + productId));
-      }
+      allow get: if isStaff() || isUser(resource.data.ownerId) || isEntitled(productId);
+    }
 
-      allow get: if isStaff() || isUser(resource.data.ownerId) || isEntitled();
+    match /sellerDetails/{userId} {
+      allow get: if isStaff() || isUser(userId);
     }
 
     match /orders/{orderId} {

@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Block, Page } from '@/domain/page';
+import type { Block } from '@/domain/block';
+import type { Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
 import { getSelectedRowId, PROFILE_ROW_ID, type Sheet } from '@/hooks/editor/editorState';
 

@@ -5,8 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
+import type { Block } from '@/domain/block';
 import { limits } from '@/domain/limits';
-import type { Block, Page } from '@/domain/page';
+import type { Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
 import { useEditorState } from '@/hooks/editor/useEditorState';
 

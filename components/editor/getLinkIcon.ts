@@ -1,14 +1,8 @@
-import { getLinkIconName, type LinkIconName, linkUrlSchema } from '@/domain/link';
-
-import type { IconName } from '../ui/Icon';
-
-const LINK_ICONS: Record<LinkIconName, IconName> = {
-  link: 'link-outline',
-  mail: 'mail-outline',
-  phone: 'phone-portrait-outline',
-};
+import { linkUrlSchema } from '@/domain/link';
+import { getLinkIconName, type LinkIconName } from '@/domain/linkIcons';
 
 /** `typedUrl` can be incomplete or invalid. */
-export function getLinkIcon(typedUrl: string): IconName {
-  return LINK_ICONS[getLinkIconName(linkUrlSchema.safeParse(typedUrl).data ?? typedUrl)];
+export function getLinkIcon(typedUrl: string): LinkIconName {
+  const url = linkUrlSchema.safeParse(typedUrl).data;
+  return url === undefined ? 'link-outline' : getLinkIconName(url);
 }

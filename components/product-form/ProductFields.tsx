@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { type MissingField, productDraftSchema } from '@/domain/product';
+import { type MissingField, productDraftSchema } from '@/domain/productDraft';
 
 import { CoverField } from './CoverField';
 import { DescriptionField } from './DescriptionField';

@@ -1,4 +1,4 @@
-import { getNextBlockPosition } from '@/domain/page';
+import { getNextBlockPosition } from '@/domain/blockOrder';
 import type { ServerContext } from '@/functions/src/context';
 import { getBlockCollection, getCollections } from '@/functions/src/firestore/collections';
 import { republishPage } from '@/functions/src/pages/republishPage';

@@ -3,7 +3,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useReducer } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { Block } from '@/domain/page';
+import type { Block } from '@/domain/block';
 import { getLengthErrorCode, type PageTextField } from '@/domain/pageText';
 
 import {

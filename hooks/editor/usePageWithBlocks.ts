@@ -1,6 +1,7 @@
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
-import type { Block, Page } from '@/domain/page';
+import type { Block } from '@/domain/block';
+import type { Page } from '@/domain/page';
 import { queryKeys } from '@/services/account/queryKeys';
 import { applyBlockWrite } from '@/services/write-queue/applyWrites';
 

@@ -2,7 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useSession } from '@/contexts/session';
-import type { Block, PageProfile } from '@/domain/page';
+import type { Block } from '@/domain/block';
+import type { PageProfile } from '@/domain/page';
 
 const AUTOSAVE_DELAY_MS = 1_000;
 

@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import type { StoredFile } from '@/domain/files';
 import { formatKrw, priceInputSchema } from '@/domain/price';
-import { listMissingFields, type Product, productDraftSchema } from '@/domain/product';
+import { type Product } from '@/domain/product';
+import { listMissingFields, productDraftSchema } from '@/domain/productDraft';
 
 interface ProductFormValues {
   title: string;
@@ -54,5 +55,14 @@ export function listChangedFields(first: ProductFormValues, second: ProductFormV
 
 export function listMissingValues({ title, price, assets }: ProductFormValues) {
   const priceKrw = priceInputSchema.safeParse(price).data ?? null;
-  return listMissingFields({ title: title.trim(), priceKrw, assets });
+  return listMissingFields(
+    productDraftSchema.parse({
+      type: 'pdf',
+      title: title.trim().slice(0, 100),
+      priceKrw,
+      assets,
+      descriptionHtml: '',
+      coverKey: null,
+    }),
+  );
 }

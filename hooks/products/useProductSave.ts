@@ -6,7 +6,7 @@ import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
-import { listMissingFields, type ProductDraft } from '@/domain/product';
+import { listMissingFields, type ProductDraft } from '@/domain/productDraft';
 
 import type { FileUploads } from '../media/useFileUploads';
 import { usePushRegistration } from '../notifications/usePushRegistration';

@@ -6,7 +6,7 @@ import { useSession } from '@/contexts/session';
 import type { Product, ProductStatus } from '@/domain/product';
 import { addProductCacheUpdates, findCachedProduct } from '@/services/account/cachedProducts';
 import { queryKeys } from '@/services/account/queryKeys';
-import { applyProductWrite, mergeProductIntoList } from '@/services/write-queue/applyWrites';
+import { applyProductWrite, mergeProductIntoList } from '@/services/write-queue/applyProductWrites';
 import type { ProductWrite } from '@/services/write-queue/queuedWrites';
 
 import { type LiveQuery, useLiveQuery } from '../queries/useLiveQuery';

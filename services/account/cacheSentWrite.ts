@@ -1,7 +1,12 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
+import type { Post } from '@/domain/post';
+import type { Slot } from '@/domain/slot';
+
+import type { PagedList } from '../LiveSource';
 import { cacheProductWrite } from './cachedProducts';
 import { queryKeys } from './queryKeys';
+import { applyPostWrite, applySlotWrite } from '../write-queue/applyProductWrites';
 import {
   applyBlockWrite,
   applyNotificationWrite,
@@ -25,4 +30,14 @@ export function cacheSentWrite(queryClient: QueryClient, userId: string, write: 
   updateQuery(queryKeys.blocks, applyBlockWrite);
   updateQuery(queryKeys.unreadNotifications, applyNotificationWrite);
   if (write.type === 'saveProduct') cacheProductWrite(queryClient, userId, write);
+  if (write.type === 'changeSlots') {
+    updateQuery<Slot[]>(queryKeys.slots(write.productId), (slots) =>
+      applySlotWrite(slots, write, userId),
+    );
+  }
+  if (write.type === 'savePost' || write.type === 'deletePost') {
+    updateQuery<PagedList<Post>>(queryKeys.posts(write.productId), (list) =>
+      applyPostWrite(list, write, userId),
+    );
+  }
 }

@@ -4,7 +4,7 @@ import { type Product, productStatusSchema } from '@/domain/product';
 
 import type { LiveSource, PagedList } from '../LiveSource';
 import { queryKeys } from './queryKeys';
-import { applyProductWrite, mergeProductIntoList } from '../write-queue/applyWrites';
+import { applyProductWrite, mergeProductIntoList } from '../write-queue/applyProductWrites';
 import type { ProductWrite } from '../write-queue/queuedWrites';
 
 /** The form reads a product before it edits it, so a product that is not cached is a new one. */

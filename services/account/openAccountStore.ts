@@ -7,6 +7,7 @@ import type { AppServices } from '../AppServices';
 import { getAccountDirectory } from '../FileStorage';
 import { cacheSentWrite } from './cacheSentWrite';
 import { createQueryClient } from './createQueryClient';
+import { type DraftStore, openDraftStore } from './openDraftStore';
 import { persistQueryCache } from './persistQueryCache';
 import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
 import { sendWrite } from '../write-queue/sendWrite';
@@ -16,6 +17,7 @@ import { WriteQueue } from '../write-queue/WriteQueue';
 export interface AccountStore {
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  draftStore: DraftStore;
   /** Stops all sending and storing. The files stay. */
   close: () => Promise<void>;
 }
@@ -43,13 +45,15 @@ export async function openAccountStore(
     },
     reportError: crashReporter.reportError,
   });
+  const draftStore = await openDraftStore(services, `${directory}/drafts.json`);
   const stopPersisting = await persistQueryCache(queryClient, services, `${directory}/cache.json`);
 
   return {
     queryClient,
     writeQueue,
+    draftStore,
     close: async () => {
-      await Promise.all([writeQueue.stop(), stopPersisting()]);
+      await Promise.all([writeQueue.stop(), draftStore.stop(), stopPersisting()]);
     },
   };
 }

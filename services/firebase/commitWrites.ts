@@ -8,12 +8,8 @@ import { throwActionError } from './convertFirebaseError';
  */
 export async function commitWrites(
   firestore: Firestore,
-  addWrites: (transaction: Transaction) => void,
+  addWrites: (transaction: Transaction) => void | Promise<void>,
 ): Promise<void> {
-  function runWrites(transaction: Transaction): Promise<void> {
-    addWrites(transaction);
-    return Promise.resolve();
-  }
-
+  const runWrites = async (transaction: Transaction) => addWrites(transaction);
   await runTransaction(firestore, runWrites, { maxAttempts: 1 }).catch(throwActionError);
 }

@@ -20,6 +20,8 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   'auth/wrong-password': 'wrong-credentials',
   aborted: 'unreachable',
   'deadline-exceeded': 'unreachable',
+  // A document that a transaction read has changed since, so a retry can succeed.
+  'failed-precondition': 'unreachable',
   'permission-denied': 'forbidden',
   'resource-exhausted': 'unreachable',
   unauthenticated: 'unauthenticated',

@@ -7,7 +7,9 @@ import { createLibraryRepository } from './libraryRepository';
 import { createNotificationsRepository } from './notificationsRepository';
 import { createOrdersRepository } from './ordersRepository';
 import { createPagesRepository } from './pagesRepository';
+import { createPostsRepository } from './postsRepository';
 import { createProductsRepository } from './productsRepository';
+import { createSlotsRepository } from './slotsRepository';
 import { createUsersRepository } from './usersRepository';
 
 /** The app's whole view of Firebase. Every failure that leaves it is an `ActionError`. */
@@ -19,7 +21,9 @@ export function createBackend({ auth, firestore, functions }: FirebaseClient) {
     notificationsRepository: createNotificationsRepository(firestore),
     ordersRepository: createOrdersRepository(firestore),
     pagesRepository: createPagesRepository(firestore),
+    postsRepository: createPostsRepository(firestore),
     productsRepository: createProductsRepository(firestore),
+    slotsRepository: createSlotsRepository(firestore),
     usersRepository: createUsersRepository(firestore),
 
     /** On React Native, Firestore cannot see the connection, and would reconnect up to a minute late. */

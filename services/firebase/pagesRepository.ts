@@ -9,7 +9,8 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 
-import { type Block, blockSchema, type PageProfile, pageSchema } from '@/domain/page';
+import { type Block, type BlockChanges, blockSchema } from '@/domain/block';
+import { type PageProfile, pageSchema } from '@/domain/page';
 
 import { commitWrites } from './commitWrites';
 import { throwActionError } from './convertFirebaseError';
@@ -43,6 +44,15 @@ export function createPagesRepository(firestore: Firestore) {
       commitWrites(firestore, (transaction) => {
         transaction.set(doc(getBlockCollection(block.pageId), block.id), block);
         touchPage(transaction, block.pageId);
+      }),
+
+    /** Does nothing if another device has deleted the block. */
+    updateBlock: (pageId: string, blockId: string, changes: BlockChanges) =>
+      commitWrites(firestore, async (transaction) => {
+        const reference = doc(getBlockCollection(pageId), blockId);
+        if (!(await transaction.get(reference)).exists()) return;
+        transaction.update(reference, changes);
+        touchPage(transaction, pageId);
       }),
 
     deleteBlock: (pageId: string, blockId: string) =>

@@ -2,7 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ActionError, getErrorCode } from '@/domain/errors';
 
-import { getResource, mergeWrites, type QueuedWrite, type Resource } from './queuedWrites';
+import { mergeWrites } from './mergeWrites';
+import { getResource, type QueuedWrite, type Resource } from './queuedWrites';
 import type { QueueEntry } from './queueFile';
 
 const MIN_RETRY_DELAY_MS = 1_000;

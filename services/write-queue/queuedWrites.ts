@@ -1,8 +1,11 @@
 import * as z from 'zod';
 
 import { userSchema } from '@/domain/account';
-import { blockSchema, pageSchema } from '@/domain/page';
-import { productDraftSchema } from '@/domain/product';
+import { blockChangesSchema, blockSchema } from '@/domain/block';
+import { pageProfileSchema } from '@/domain/page';
+import { postDraftSchema } from '@/domain/post';
+import { productDraftSchema } from '@/domain/productDraft';
+import { slotChangesSchema } from '@/domain/slot';
 
 /** Every write sets absolute values, so sending it twice has the same result as sending it once. */
 export const queuedWriteSchema = z.discriminatedUnion('type', [
@@ -12,18 +15,31 @@ export const queuedWriteSchema = z.discriminatedUnion('type', [
   }),
   z.object({
     type: z.literal('updatePage'),
-    changes: pageSchema.pick({ title: true, bio: true, avatarKey: true, theme: true }).partial(),
+    changes: pageProfileSchema.partial(),
   }),
+  // `saveBlock` creates or restores a block. `updateBlock` keeps another device's changes to it.
   z.object({ type: z.literal('saveBlock'), block: blockSchema }),
+  z.object({ type: z.literal('updateBlock'), blockId: z.string(), changes: blockChangesSchema }),
   z.object({ type: z.literal('deleteBlock'), blockId: z.string() }),
   z.object({ type: z.literal('saveProduct'), productId: z.string(), draft: productDraftSchema }),
+  z.object({ type: z.literal('changeSlots'), productId: z.string(), changes: slotChangesSchema }),
+  z.object({
+    type: z.literal('savePost'),
+    productId: z.string(),
+    postId: z.string(),
+    draft: postDraftSchema,
+  }),
+  z.object({ type: z.literal('deletePost'), productId: z.string(), postId: z.string() }),
   z.object({ type: z.literal('markNotificationsRead'), notificationIds: z.array(z.string()) }),
 ]);
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
 export type ProductWrite = Extract<QueuedWrite, { type: 'saveProduct' }>;
+export type SlotWrite = Extract<QueuedWrite, { type: 'changeSlots' }>;
+export type PostWrite = Extract<QueuedWrite, { type: 'savePost' | 'deletePost' }>;
 
 /** Writes to one resource are sent in order. Different resources do not block each other. */
-export type Resource = 'user' | 'page' | 'notifications' | `block/${string}` | `product/${string}`;
+export type Resource =
+  'user' | 'page' | 'notifications' | `${'block' | 'product' | 'slots' | 'post'}/${string}`;
 
 export function getResource(write: QueuedWrite): Resource {
   switch (write.type) {
@@ -33,26 +49,17 @@ export function getResource(write: QueuedWrite): Resource {
       return 'page';
     case 'saveBlock':
       return `block/${write.block.id}`;
+    case 'updateBlock':
     case 'deleteBlock':
       return `block/${write.blockId}`;
     case 'saveProduct':
       return `product/${write.productId}`;
+    case 'changeSlots':
+      return `slots/${write.productId}`;
+    case 'savePost':
+    case 'deletePost':
+      return `post/${write.postId}`;
     case 'markNotificationsRead':
       return 'notifications';
   }
-}
-
-/** Returns one write with the effect of `earlier` followed by `later`, both to one resource. */
-export function mergeWrites(earlier: QueuedWrite, later: QueuedWrite): QueuedWrite {
-  if (earlier.type === 'updateUser' && later.type === 'updateUser') {
-    return { ...later, changes: { ...earlier.changes, ...later.changes } };
-  }
-  if (earlier.type === 'updatePage' && later.type === 'updatePage') {
-    return { ...later, changes: { ...earlier.changes, ...later.changes } };
-  }
-  if (earlier.type === 'markNotificationsRead' && later.type === 'markNotificationsRead') {
-    const notificationIds = new Set([...earlier.notificationIds, ...later.notificationIds]);
-    return { ...later, notificationIds: [...notificationIds] };
-  }
-  return later;
 }

@@ -9,13 +9,17 @@ export function sendWrite(backend: Backend, userId: string, write: QueuedWrite):
       return backend.pagesRepository.updatePage(userId, write.changes);
     case 'saveBlock':
       return backend.pagesRepository.saveBlock(write.block);
+    case 'updateBlock':
+      return backend.pagesRepository.updateBlock(userId, write.blockId, write.changes);
     case 'deleteBlock':
       return backend.pagesRepository.deleteBlock(userId, write.blockId);
     case 'saveProduct':
-      return backend.dispatchAction('saveProduct', {
-        productId: write.productId,
-        draft: write.draft,
-      });
+    case 'changeSlots':
+    case 'savePost':
+    case 'deletePost': {
+      const { type, ...input } = write;
+      return backend.dispatchAction(type, input);
+    }
     case 'markNotificationsRead':
       return backend.notificationsRepository.markNotificationsRead(write.notificationIds);
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from '@/contexts/language';
-import type { Block } from '@/domain/page';
+import type { Block } from '@/domain/block';
 
 import { StatusBadge } from '../../ui/StatusBadge';
 import { UnsentBadge } from '../../ui/UnsentBadge';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import type { Block } from '@/domain/page';
+import type { Block } from '@/domain/block';
 import type { PageTheme } from '@/domain/pageThemes';
 import type { Sheet } from '@/hooks/editor/editorState';
 

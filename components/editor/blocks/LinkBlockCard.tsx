@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
+import type { LinkBlock } from '@/domain/block';
 import { getLinkLabel, linkUrlSchema } from '@/domain/link';
-import type { LinkBlock } from '@/domain/page';
 import type { PageTheme } from '@/domain/pageThemes';
 
 import { AppText } from '../../ui/AppText';

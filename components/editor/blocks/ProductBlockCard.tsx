@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import type { ProductBlock } from '@/domain/page';
+import type { ProductBlock } from '@/domain/block';
 import type { PageTheme } from '@/domain/pageThemes';
 import { isProductPublic } from '@/domain/productStatus';
 import { useProduct } from '@/hooks/products/useProducts';

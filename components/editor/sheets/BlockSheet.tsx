@@ -1,5 +1,5 @@
 import { useTranslation } from '@/contexts/language';
-import type { Block } from '@/domain/page';
+import type { Block } from '@/domain/block';
 import type { BindDraft } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
 

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
+import type { LinkBlock } from '@/domain/block';
 import { linkUrlSchema } from '@/domain/link';
-import type { LinkBlock } from '@/domain/page';
 import { getValidationCode } from '@/domain/validation';
 import type { BindDraft } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';

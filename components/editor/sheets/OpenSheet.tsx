@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 
-import { type Block, getNextBlockPosition, type Page } from '@/domain/page';
+import { type Block } from '@/domain/block';
+import { getNextBlockPosition } from '@/domain/blockOrder';
+import { type Page } from '@/domain/page';
 import { useAvatarUpload } from '@/hooks/editor/useAvatarUpload';
 import type { useEditorState } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
@@ -24,7 +26,14 @@ export function OpenSheet({ page, blocks, editor }: OpenSheetProps) {
 
   function createBlockBase() {
     const position = getNextBlockPosition(blocks);
-    return { id: randomUUID(), pageId: page.id, position, visible: true };
+    return {
+      id: randomUUID(),
+      pageId: page.id,
+      position,
+      visible: true,
+      startsAt: null,
+      endsAt: null,
+    };
   }
 
   function addBlock(block: Block) {
@@ -39,7 +48,7 @@ export function OpenSheet({ page, blocks, editor }: OpenSheetProps) {
   function chooseProduct(productId: string) {
     const block = findProductBlock(productId);
     if (block) setSheet({ type: 'block', blockId: block.id });
-    else addBlock({ ...createBlockBase(), kind: 'product', productId });
+    else addBlock({ ...createBlockBase(), kind: 'product', productId, cardSize: 'compact' });
   }
 
   if (!sheet) return null;

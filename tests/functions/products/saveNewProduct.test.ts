@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { limits } from '@/domain/limits';
-import type { ProductDraft } from '@/domain/product';
+import type { ProductDraft } from '@/domain/productDraft';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import { createDraft, getProduct } from '@/tests/support/server/productFactories';

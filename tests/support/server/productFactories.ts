@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Product, ProductDraft, ProductStatus } from '@/domain/product';
+import type { Product, ProductStatus } from '@/domain/product';
+import type { ProductDraft } from '@/domain/productDraft';
 import type { Caller } from '@/functions/src/actions/runAction';
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
