@@ -40,6 +40,11 @@ export const errorCodeSchema = z.enum([
   'slot-booked',
   'too-many-slots',
   'too-many-handle-changes',
+  'pdf-type-unsupported',
+  'sheet-music-type-unsupported',
+  'ebook-type-unsupported',
+  'product-type-locked',
+  'post-empty',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

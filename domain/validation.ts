@@ -52,6 +52,7 @@ const validationCodeSchema = z.enum([
   'phone-invalid',
   'account-number-invalid',
   'registration-number-invalid',
+  'post-empty',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

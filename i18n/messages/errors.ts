@@ -46,6 +46,11 @@ export const errors = defineMessages<ErrorCode>(
     'slot-booked': "A booked time can't be moved, deleted or made smaller than its bookings.",
     'too-many-slots': `A product can have up to ${limits.maxFutureSlotCount} upcoming times.`,
     'too-many-handle-changes': `You can change your handle up to ${limits.maxFormerHandleCount} times in ${limits.handleRedirectDays} days, or go back to an earlier one.`,
+    'pdf-type-unsupported': 'A PDF product takes PDF files only.',
+    'sheet-music-type-unsupported': 'Sheet music takes PDF, PNG and JPG files only.',
+    'ebook-type-unsupported': 'An e-book takes PDF and EPUB files only.',
+    'product-type-locked': "The type can't be changed after the first submission.",
+    'post-empty': 'Write something or attach a file.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -88,5 +93,10 @@ export const errors = defineMessages<ErrorCode>(
     'slot-booked': '예약이 있는 시간은 옮기거나 삭제하거나 예약 인원보다 줄일 수 없어요.',
     'too-many-slots': `예약 시간은 상품마다 ${limits.maxFutureSlotCount}개까지 열 수 있어요.`,
     'too-many-handle-changes': `아이디는 ${limits.handleRedirectDays}일 동안 ${limits.maxFormerHandleCount}번까지 바꿀 수 있어요. 이전 아이디로 되돌릴 수는 있어요.`,
+    'pdf-type-unsupported': 'PDF 상품에는 PDF 파일만 올릴 수 있어요.',
+    'sheet-music-type-unsupported': '악보에는 PDF, PNG, JPG 파일만 올릴 수 있어요.',
+    'ebook-type-unsupported': '전자책에는 PDF, EPUB 파일만 올릴 수 있어요.',
+    'product-type-locked': '한 번 심사를 요청한 상품은 유형을 바꿀 수 없어요.',
+    'post-empty': '내용을 쓰거나 파일을 첨부해 주세요.',
   },
 );

@@ -57,6 +57,7 @@ export const validation = defineMessages<ValidationCode>(
     'phone-invalid': 'Enter a number like 010-1234-5678.',
     'account-number-invalid': 'An account number has 8 to 16 digits.',
     'registration-number-invalid': 'Enter the 10 digits, like 123-45-67890.',
+    'post-empty': 'Write something or attach a file.',
   },
   {
     invalid: '다시 확인해 주세요.',
@@ -110,5 +111,6 @@ export const validation = defineMessages<ValidationCode>(
     'phone-invalid': '010-1234-5678 형식으로 입력해 주세요.',
     'account-number-invalid': '계좌번호는 숫자 8~16자리예요.',
     'registration-number-invalid': '123-45-67890처럼 숫자 10자리를 입력해 주세요.',
+    'post-empty': '내용을 쓰거나 파일을 첨부해 주세요.',
   },
 );
