@@ -1,5 +1,5 @@
 /** Widths in pixels at which the storefront serves an uploaded image. */
-export const IMAGE_WIDTHS = [96, 288, 1200] as const;
+export const IMAGE_WIDTHS = [96, 288, 480, 800, 1200] as const;
 export type ImageWidth = (typeof IMAGE_WIDTHS)[number];
 
 // `baseUrl` has no trailing slash and may have a path prefix.
@@ -10,6 +10,10 @@ export function getPageUrl(baseUrl: string, handle: string): string {
 
 export function getProductUrl(baseUrl: string, handle: string, productId: string): string {
   return `${baseUrl}/${handle}/p/${productId}`;
+}
+
+export function getSellerDetailsUrl(baseUrl: string, handle: string): string {
+  return `${baseUrl}/${handle}/seller`;
 }
 
 export function getImageUrl(baseUrl: string, storageKey: string, width: ImageWidth): string {

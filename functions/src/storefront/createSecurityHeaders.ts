@@ -3,20 +3,37 @@ import { createHash } from 'node:crypto';
 import { secureHeaders } from 'hono/secure-headers';
 
 import type { ServerContext } from '../context';
-import { stylesheet } from './styles/stylesheet';
 
-export function createSecurityHeaders({ storefront, paymentGateway }: ServerContext) {
+/** The origins from which one page embeds players or loads audio and video. */
+export type EmbedSources = Partial<Record<'frame-src' | 'media-src', string[]>>;
+
+/** The policy of one HTML document, which allows its inline `stylesheet` by hash. */
+export function createContentSecurityPolicy(
+  { storefront, paymentGateway }: ServerContext,
+  stylesheet: string,
+  embedSources: EmbedSources = {},
+): string {
   const { origin } = new URL(storefront.baseUrl);
+  const directives = {
+    'default-src': ["'none'"],
+    'style-src': [`'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
+    'img-src': [origin, 'data:'],
+    ...embedSources,
+    // Browsers apply form-action to the redirects that follow a submission.
+    'form-action': [origin, ...paymentGateway.paymentPageOrigins],
+    'base-uri': ["'none'"],
+    'frame-ancestors': ["'none'"],
+  };
+  return Object.entries(directives)
+    .map(([name, sources]) => `${name} ${sources.join(' ')}`)
+    .join('; ');
+}
+
+/** A response that sets no policy of its own gets one that allows nothing. */
+export function createSecurityHeaders() {
   return secureHeaders({
-    contentSecurityPolicy: {
-      defaultSrc: ["'none'"],
-      styleSrc: [`'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
-      imgSrc: [origin, 'data:'],
-      // Browsers apply form-action to the redirects that follow a submission.
-      formAction: [origin, ...paymentGateway.paymentPageOrigins],
-      baseUri: ["'none'"],
-      frameAncestors: ["'none'"],
-    },
+    overwrite: false,
+    contentSecurityPolicy: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     // With no-referrer, browsers send `Origin: null`, which the CSRF check refuses.
     referrerPolicy: 'strict-origin-when-cross-origin',
   });

@@ -15,6 +15,7 @@ import { createMediaRoutes } from './createMediaRoutes';
 import { createSecurityHeaders } from './createSecurityHeaders';
 import { renderNotice } from './notices/renderNotice';
 import { platformRoutes } from './platform/platformRoutes';
+import { productRoutes } from './products/productRoutes';
 import { checkoutRoutes } from './purchases/checkoutRoutes';
 import { paymentRoutes } from './purchases/paymentRoutes';
 import { receiptRoutes } from './purchases/receiptRoutes';
@@ -29,7 +30,7 @@ export function createStorefrontApp(context: ServerContext) {
   // Images come first, because the headers of the HTML pages forbid use by another origin.
   app.route('/-/media', createMediaRoutes(context));
 
-  app.use(compress(), etag(), createSecurityHeaders(context), jsxRenderer());
+  app.use(compress(), etag(), createSecurityHeaders(), jsxRenderer());
   app.use(
     languageDetector({
       supportedLanguages: languageSchema.options,
@@ -52,6 +53,7 @@ export function createStorefrontApp(context: ServerContext) {
   app.route('/-/receipts', receiptRoutes);
   app.route('/-/payments', paymentRoutes);
   app.route('/', catalogRoutes);
+  app.route('/', productRoutes);
 
   app.notFound((c) => renderNotice(c, 'not-found'));
   app.onError((error, c) => {

@@ -2,6 +2,7 @@
 /** @jsxImportSource hono/jsx */
 import type { FormErrors, FormValues } from './accountForm';
 import { FormError, TermsField, TextField } from './FormFields';
+import { formStyles } from './formStyles';
 import { isReceiptPath } from './returnPaths';
 import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
@@ -24,7 +25,7 @@ export function AccountPage({ action, returnPath, listing, values, errors }: Acc
   const isSignUp = action === 'sign-up';
   const formText = text.account[action];
   return (
-    <HtmlDocument title={formText.title} sellerPage={listing?.sellerPage}>
+    <HtmlDocument title={formText.title} sellerPage={listing?.sellerPage} styles={[formStyles]}>
       <div class="stack">
         <IdentityLink sellerPage={listing?.sellerPage} />
         {listing && (

@@ -5,6 +5,7 @@ import { getPageTitle } from '@/domain/page';
 import { type PublishedBlock, type PublishedPage } from '@/domain/publishedPage';
 import { getPageUrl, getProductUrl } from '@/domain/storefrontUrls';
 
+import { creatorPageStyles } from './creatorPageStyles';
 import { Avatar } from '../components/Avatar';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { Icon } from '../components/Icon';
@@ -21,7 +22,7 @@ function BlockCard({ block, handle }: { block: PublishedBlock; handle: string })
             <Icon name={getLinkIconName(block.url)} />
           </span>
           <span class="strong grow">{block.label}</span>
-          <Icon name="chevron" size={16} />
+          <Icon name="chevron-forward" size={16} />
         </a>
       );
     case 'product':
@@ -42,7 +43,7 @@ export function CreatorPage({ page }: { page: PublishedPage }) {
     imageKey: page.avatarKey,
   };
   return (
-    <HtmlDocument title={title} sellerPage={page} preview={preview}>
+    <HtmlDocument title={title} sellerPage={page} preview={preview} styles={[creatorPageStyles]}>
       <div class="stack">
         <header class="profile centered">
           <Avatar page={page} size="large" />

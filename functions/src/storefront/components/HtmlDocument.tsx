@@ -2,15 +2,17 @@
 /** @jsxImportSource hono/jsx */
 import { raw } from 'hono/html';
 import type { Child } from 'hono/jsx';
+import { useRequestContext } from 'hono/jsx-renderer';
 
 import type { PublishedPage } from '@/domain/publishedPage';
 import { getImageUrl } from '@/domain/storefrontUrls';
 
 import { logoUrl } from './logoUrl';
 import { PageFooter } from './PageFooter';
-import { useStorefront } from '../StorefrontEnv';
-import { stylesheet } from '../styles/stylesheet';
-import { storefrontThemes } from '../styles/themeStyles';
+import { createContentSecurityPolicy, type EmbedSources } from '../createSecurityHeaders';
+import { type StorefrontEnv, useStorefront } from '../StorefrontEnv';
+import { baseStyles } from '../styles/baseStyles';
+import { createThemeStyles, storefrontThemes } from '../styles/themeStyles';
 
 interface LinkPreview {
   url: string;
@@ -24,6 +26,9 @@ interface HtmlDocumentProps {
   sellerPage?: PublishedPage;
   /** A page without one is kept out of search engines. */
   preview?: LinkPreview;
+  /** The page's own rules, which follow the theme and the base styles. */
+  styles?: string[];
+  embedSources?: EmbedSources;
   /** Pinned to the bottom of the viewport. */
   bottomBar?: Child;
   children: Child;
@@ -46,16 +51,26 @@ function PreviewTags({ title, url, description, imageKey }: LinkPreview & { titl
   );
 }
 
+/** Also sets the response's Content-Security-Policy, which names the stylesheet by its hash. */
 export function HtmlDocument(props: HtmlDocumentProps) {
-  const { title, sellerPage, preview, bottomBar, children } = props;
+  const { title, sellerPage, preview, styles = [], embedSources, bottomBar, children } = props;
+  const c = useRequestContext<StorefrontEnv>();
   const { language } = useStorefront();
   const themeName = sellerPage?.theme ?? 'platform';
+  const theme = storefrontThemes[themeName];
+  const stylesheet = [createThemeStyles(theme), baseStyles, ...styles]
+    .join('')
+    .replaceAll('\n', '');
+  c.header(
+    'Content-Security-Policy',
+    createContentSecurityPolicy(c.var.server, stylesheet, embedSources),
+  );
   return (
     <html lang={language} data-theme={themeName}>
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width,initial-scale=1" />
-        <meta name="theme-color" content={storefrontThemes[themeName].background[0]} />
+        <meta name="theme-color" content={theme.background[0]} />
         <title>{title}</title>
         {preview ? (
           <PreviewTags title={title} {...preview} />

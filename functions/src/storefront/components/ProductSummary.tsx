@@ -1,10 +1,8 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { formatKrw } from '@/domain/price';
 import type { ProductType } from '@/domain/product';
-import { getImageUrl } from '@/domain/storefrontUrls';
 
-import { Icon } from './Icon';
+import { ProductImage } from './ProductImage';
 import { useStorefront } from '../StorefrontEnv';
 
 interface ProductSummaryProps {
@@ -12,24 +10,20 @@ interface ProductSummaryProps {
   title: string;
   priceKrw: number;
   coverKey: string | null;
+  isBelowFold?: boolean;
 }
 
 /** The contents of a compact product card. The parent is a `row`. */
-export function ProductSummary({ type, title, priceKrw, coverKey }: ProductSummaryProps) {
-  const { text, baseUrl } = useStorefront();
+export function ProductSummary(props: ProductSummaryProps) {
+  const { type, title, priceKrw, coverKey, isBelowFold } = props;
+  const { text } = useStorefront();
   return (
     <>
-      {coverKey ? (
-        <img class="thumbnail" src={getImageUrl(baseUrl, coverKey, 288)} alt="" loading="lazy" />
-      ) : (
-        <span class="thumbnail placeholder">
-          <Icon name="document" size={30} />
-        </span>
-      )}
+      <ProductImage type={type} coverKey={coverKey} variant="thumbnail" isBelowFold={isBelowFold} />
       <div class="grow">
         <p class="detail">{text.productTypes[type]}</p>
         <p class="strong">{title}</p>
-        <p class="price">{formatKrw(priceKrw)}</p>
+        <p class="price">{text.formatPrice(type, priceKrw)}</p>
       </div>
     </>
   );

@@ -11,7 +11,7 @@ interface StatusMessageProps {
 export function StatusMessage({ icon, title, body }: StatusMessageProps) {
   return (
     <header class="centered">
-      <span class={icon === 'check' ? 'emblem success' : 'emblem'}>
+      <span class={icon === 'checkmark' ? 'emblem success' : 'emblem'}>
         <Icon name={icon} size={40} />
       </span>
       <h1>{title}</h1>

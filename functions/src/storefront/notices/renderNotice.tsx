@@ -12,6 +12,7 @@ import { IdentityLink } from '../components/IdentityLink';
 import { LibraryLinks } from '../components/LibraryLinks';
 import { StatusMessage } from '../components/StatusMessage';
 import { type RequestContext, useStorefront } from '../StorefrontEnv';
+import { statusStyles } from '../styles/statusStyles';
 
 interface NoticeOptions {
   sellerPage?: PublishedPage;
@@ -25,7 +26,7 @@ function NoticePage({ name, sellerPage, retryUrl, details }: NoticeOptions & { n
   const { icon, action } = notices[name];
   const { title, body } = text.notices[name];
   return (
-    <HtmlDocument title={title} sellerPage={sellerPage}>
+    <HtmlDocument title={title} sellerPage={sellerPage} styles={[statusStyles]}>
       <div class="stack">
         <IdentityLink sellerPage={sellerPage} />
       </div>

@@ -1,18 +1,23 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import { platformStyles } from './platformStyles';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { Icon } from '../components/Icon';
 import { IdentityLink } from '../components/IdentityLink';
 import { LibraryLinks } from '../components/LibraryLinks';
 import { useStorefront } from '../StorefrontEnv';
 
-const FEATURE_ICONS = ['link', 'bag', 'phone'] as const;
+const FEATURES = [
+  ['link', 'link-outline'],
+  ['bag', 'bag-handle-outline'],
+  ['phone', 'phone-portrait-outline'],
+] as const;
 
 export function HomePage() {
   const { text, urls } = useStorefront();
   const preview = { url: urls.homeUrl, description: text.home.subtitle, imageKey: null };
   return (
-    <HtmlDocument title="Madang" preview={preview}>
+    <HtmlDocument title="Madang" preview={preview} styles={[platformStyles]}>
       <div class="stack">
         <IdentityLink />
         <header class="hero list">
@@ -20,14 +25,14 @@ export function HomePage() {
           <p class="muted">{text.home.subtitle}</p>
         </header>
         <ul class="list">
-          {FEATURE_ICONS.map((icon) => (
+          {FEATURES.map(([feature, icon]) => (
             <li class="card row">
               <span class="tile">
                 <Icon name={icon} />
               </span>
               <div class="grow">
-                <h2>{text.home.features[icon].title}</h2>
-                <p class="detail">{text.home.features[icon].body}</p>
+                <h2>{text.home.features[feature].title}</h2>
+                <p class="detail">{text.home.features[feature].body}</p>
               </div>
             </li>
           ))}

@@ -4,11 +4,13 @@ import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
 
 import { AccountCard } from './AccountCard';
+import { purchaseStyles } from './purchaseStyles';
 import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
 import { ProductSummary } from '../components/ProductSummary';
 import { getCheckoutPath } from '../createStorefrontUrls';
+import { buyBarStyles } from '../products/productStyles';
 import { useStorefront } from '../StorefrontEnv';
 
 export function CheckoutPage({ product, sellerPage, email }: Listing & { email: string }) {
@@ -21,7 +23,12 @@ export function CheckoutPage({ product, sellerPage, email }: Listing & { email: 
     </form>
   );
   return (
-    <HtmlDocument title={text.checkout.title} sellerPage={sellerPage} bottomBar={payBar}>
+    <HtmlDocument
+      title={text.checkout.title}
+      sellerPage={sellerPage}
+      styles={[purchaseStyles, buyBarStyles]}
+      bottomBar={payBar}
+    >
       <div class="stack">
         <IdentityLink sellerPage={sellerPage} />
         <h1>{text.checkout.title}</h1>

@@ -3,6 +3,7 @@
 import { formatSeoulDateTime } from '@/domain/dates';
 import type { PublishedPage } from '@/domain/publishedPage';
 
+import { purchaseStyles } from './purchaseStyles';
 import type { Checkout } from '../../checkout/Checkout';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
@@ -10,6 +11,7 @@ import { LibraryLinks } from '../components/LibraryLinks';
 import { ProductSummary } from '../components/ProductSummary';
 import { StatusMessage } from '../components/StatusMessage';
 import { useStorefront } from '../StorefrontEnv';
+import { statusStyles } from '../styles/statusStyles';
 
 interface ReceiptPageProps {
   checkout: Checkout;
@@ -27,10 +29,14 @@ export function ReceiptPage({ checkout, paidAt, email, sellerPage }: ReceiptPage
     [text.receipt.orderNumber, checkout.id],
   ];
   return (
-    <HtmlDocument title={text.receipt.title} sellerPage={sellerPage}>
+    <HtmlDocument
+      title={text.receipt.title}
+      sellerPage={sellerPage}
+      styles={[statusStyles, purchaseStyles]}
+    >
       <div class="stack">
         <IdentityLink sellerPage={sellerPage} />
-        <StatusMessage icon="check" title={text.receipt.title} body={text.receipt.body} />
+        <StatusMessage icon="checkmark" title={text.receipt.title} body={text.receipt.body} />
         <section class="card">
           <div class="row">
             <ProductSummary

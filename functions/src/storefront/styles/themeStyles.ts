@@ -17,14 +17,11 @@ export const storefrontThemes = { ...pageThemes, platform: platformTheme };
 
 const dangerColors = { light: '#B91C1C', dark: '#FCA5A5' };
 
-function createThemeRule([name, theme]: [string, PageTheme]): string {
-  return `[data-theme=${name}]{
-color-scheme:${theme.colorScheme};--top:${theme.background[0]};--bottom:${theme.background[1]};
+export function createThemeStyles(theme: PageTheme): string {
+  return `
+:root{color-scheme:${theme.colorScheme};--top:${theme.background[0]};--bottom:${theme.background[1]};
 --card:${theme.card};--border:${theme.border};--text:${theme.text};--muted:${theme.secondaryText};
 --accent:${theme.accent};--on-accent:${theme.onAccent};--tint:${theme.accentTint};
---danger:${dangerColors[theme.colorScheme]}}`;
-}
-
-export const themeStyles = `
-${Object.entries(storefrontThemes).map(createThemeRule).join('')}
+--danger:${dangerColors[theme.colorScheme]}}
 .placeholder{background:linear-gradient(135deg,${placeholderGradient.colors.join()});color:${placeholderGradient.content}}`;
+}

@@ -1,10 +1,7 @@
-import { catalogStyles } from './catalogStyles';
-import { formStyles } from './formStyles';
-import { themeStyles } from './themeStyles';
-
-const baseStyles = `
+/** The rules that every page carries. */
+export const baseStyles = `
 *{box-sizing:border-box;margin:0}
-html{background:var(--bottom);-webkit-text-size-adjust:100%;scroll-padding-bottom:6rem}
+html{background:var(--bottom);-webkit-text-size-adjust:100%}
 body{min-height:100vh;min-height:100dvh;display:flex;flex-direction:column;align-items:center;
 background:linear-gradient(var(--top),var(--bottom) 40rem);color:var(--text);
 font:1rem/1.5 -apple-system,BlinkMacSystemFont,"Segoe UI",Roboto,"Apple SD Gothic Neo","Malgun Gothic","Noto Sans CJK KR",sans-serif;
@@ -36,27 +33,24 @@ font:inherit;font-weight:600;text-align:center;text-decoration:none;cursor:point
 .button.secondary{border-color:var(--border);background:var(--card);color:var(--text)}
 .text-button{flex:none;min-height:44px;padding:0;display:inline-flex;align-items:center;border:0;background:none;
 color:var(--accent);font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
-.button:active,.block:active{transform:scale(.985)}
+.button:active{transform:scale(.985)}
 .text-button:active,.identity:active{opacity:.7}
 .identity{min-height:44px;align-self:flex-start;font-weight:600;text-decoration:none}
-.emblem{width:120px;height:120px;margin-bottom:12px;display:grid;place-items:center;
-border:16px solid var(--card);border-radius:50%;background:var(--tint);color:var(--accent)}
-.emblem.success{border-color:var(--tint);background:var(--accent);color:var(--on-accent)}
-.notice{flex:1;justify-content:center;width:100%;max-width:440px;margin:auto}
-.hero{padding:32px 0 12px}
-.hero h1{font-size:2.125rem;line-height:1.2;white-space:pre-line}
+.icon{fill:currentColor;stroke:currentColor;stroke-width:0}
+.ionicon-fill-none{fill:none}
+.ionicon-stroke-width{stroke-width:32px}
+.avatar{width:32px;height:32px;border-radius:50%;font-size:14px;font-weight:700}
+.thumbnail{width:76px;height:76px;border-radius:12px}
+.row:has(>.thumbnail){flex-wrap:wrap}
+.thumbnail+.grow{min-width:6.5rem}
+.cover{width:100%;aspect-ratio:16/9}
+img.avatar,img.thumbnail,img.cover{background:var(--tint);box-shadow:0 0 0 1px var(--border)}
 footer{padding:16px 20px 12px;font-size:.75rem;color:var(--muted);text-align:center}
 footer a{display:inline-block;padding:13px 8px}
-@media (hover:hover){.button:hover{filter:brightness(.96)}.block:hover{border-color:var(--accent)}}
-@media (prefers-reduced-motion:no-preference){.button,.block{transition:transform .12s,border-color .12s}}
+@media (hover:hover){.button:hover{filter:brightness(.96)}}
+@media (prefers-reduced-motion:no-preference){.button{transition:transform .12s}}
 @media (min-width:720px){
 body{padding:48px 0;background:radial-gradient(60rem 32rem at 50% 0,var(--tint),transparent) var(--bottom)}
 .sheet{flex:none;min-height:640px;overflow:clip;border:1px solid var(--border);border-radius:28px;
 background:linear-gradient(var(--top),var(--bottom) 40rem);box-shadow:0 24px 64px -24px rgb(0 0 0/.22)}
-.stack{padding:28px 40px}
-.stack.buy-bar{padding:16px 40px}}`;
-
-/** Inlined in each page. The Content-Security-Policy allows it by its hash. */
-export const stylesheet = [themeStyles, baseStyles, catalogStyles, formStyles]
-  .join('')
-  .replaceAll('\n', '');
+.stack{padding:28px 40px}}`;

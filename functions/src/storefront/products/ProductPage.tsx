@@ -7,12 +7,14 @@ import { formatFileSize } from '@/domain/files';
 import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
 import type { Asset } from '@/domain/product';
-import { getImageUrl, getProductUrl } from '@/domain/storefrontUrls';
+import { getProductUrl } from '@/domain/storefrontUrls';
 
-import type { Listing } from './createCatalog';
+import { buyBarStyles, productStyles } from './productStyles';
+import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { Icon } from '../components/Icon';
 import { IdentityLink } from '../components/IdentityLink';
+import { ProductImage } from '../components/ProductImage';
 import { useStorefront } from '../StorefrontEnv';
 
 function AssetList({ assets }: { assets: Asset[] }) {
@@ -24,7 +26,7 @@ function AssetList({ assets }: { assets: Asset[] }) {
         {assets.map(({ fileName, bytes }) => (
           <li class="row">
             <span class="tile">
-              <Icon name="document" />
+              <Icon name="document-text-outline" />
             </span>
             <div class="grow">
               <p class="strong">{fileName}</p>
@@ -60,15 +62,10 @@ export function ProductPage({ product, sellerPage }: Listing) {
       title={product.title}
       sellerPage={sellerPage}
       preview={preview}
+      styles={[productStyles, buyBarStyles]}
       bottomBar={buyBar}
     >
-      {product.coverKey ? (
-        <img class="cover" src={getImageUrl(baseUrl, product.coverKey, 1200)} alt="" />
-      ) : (
-        <div class="cover placeholder">
-          <Icon name="document" size={72} />
-        </div>
-      )}
+      <ProductImage type={product.type} coverKey={product.coverKey} variant="cover" />
       <div class="stack">
         <header>
           <IdentityLink sellerPage={sellerPage} />
