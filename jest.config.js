@@ -5,13 +5,16 @@ const modulePathIgnorePatterns = ['<rootDir>/.local'];
 const NODE_ES_MODULES = [
   '@borewit',
   '@tokenizer',
+  'copy-anything',
   'dom[\\w-]*',
   'entities',
   'file-type',
   'htmlparser2',
   'ionicons',
+  'is-what',
   'jose',
   'strtok3',
+  'superjson',
   'token-types',
   'uint8array-extras',
 ];

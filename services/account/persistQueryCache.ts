@@ -9,6 +9,7 @@ import {
 import { parse, stringify } from 'superjson';
 
 import type { AppServices } from '../AppServices';
+import { parseCachedQueries } from './parseCachedQueries';
 
 /** Restores the cache from `path` and keeps the file current. Returns the function that stops it. */
 export async function persistQueryCache(
@@ -40,7 +41,7 @@ export async function persistQueryCache(
       },
       // Plain JSON would restore each Date as a string.
       serialize: stringify,
-      deserialize: parse<PersistedClient>,
+      deserialize: (text) => parseCachedQueries(parse<PersistedClient>(text)),
     }),
   };
   // An unreadable cache is discarded, and the listeners fill it again.
