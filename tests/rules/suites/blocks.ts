@@ -1,7 +1,12 @@
 import { deleteDoc, setDoc } from 'firebase/firestore';
 
 import { deleteBlock, setBlock } from '../support/clientWrites';
-import { createLinkBlock, createProductBlock } from '../support/documents';
+import {
+  createDividerBlock,
+  createLinkBlock,
+  createProductBlock,
+  createTextBlock,
+} from '../support/documents';
 import { type Actor, getDecision, getReference } from '../support/rulesEnvironment';
 
 export function defineBlockTests(): void {
@@ -11,13 +16,12 @@ export function defineBlockTests(): void {
     ['staff', 'denied'],
     ['signedOut', 'denied'],
   ])("%s on the seller's page", (actor, decision) => {
-    test(`adding a link block is ${decision}`, async () => {
-      expect(await setBlock(actor, createLinkBlock())).toBe(decision);
-    });
-
-    test(`adding a product block is ${decision}`, async () => {
-      expect(await setBlock(actor, createProductBlock())).toBe(decision);
-    });
+    test.each([createLinkBlock(), createProductBlock(), createTextBlock(), createDividerBlock()])(
+      `adding a $kind block is ${decision}`,
+      async (block) => {
+        expect(await setBlock(actor, block)).toBe(decision);
+      },
+    );
 
     test(`editing a block is ${decision}`, async () => {
       const block = createLinkBlock({ id: 'shop', visible: false });
@@ -34,6 +38,23 @@ export function defineBlockTests(): void {
     expect(await setBlock('seller', createLinkBlock({ url }))).toBe('allowed');
   });
 
+  test('a block can have a start and an end time', async () => {
+    const schedule = { startsAt: new Date('2027-02-01'), endsAt: new Date('2027-03-01') };
+
+    expect(await setBlock('seller', createLinkBlock(schedule))).toBe('allowed');
+  });
+
+  test('a product block can have a large card', async () => {
+    expect(await setBlock('seller', createProductBlock({ cardSize: 'large' }))).toBe('allowed');
+  });
+
+  test.each([createTextBlock({ url: '' }), createDividerBlock({ body: '' })])(
+    "a $kind block with another kind's field is denied",
+    async (block) => {
+      expect(await setBlock('seller', block)).toBe('denied');
+    },
+  );
+
   test('a replayed deletion is allowed', async () => {
     expect(await deleteBlock('seller', { blockId: 'absent' })).toBe('allowed');
   });
@@ -43,21 +64,27 @@ export function defineBlockTests(): void {
     { pageId: 'stranger' },
     { kind: 'profile' },
     { position: 0.5 },
-    { position: 2 ** 40 },
-    { position: -(2 ** 40) },
+    { position: 2 ** 52 },
+    { position: -(2 ** 52) },
     { visible: 'yes' },
+    { startsAt: '2027-01-01' },
+    { endsAt: 0 },
+    { cardSize: 'large' },
     { label: null },
     { productId: 'etudes' },
   ])('a link block with %j is denied', async (overrides) => {
     expect(await setBlock('seller', createLinkBlock(overrides))).toBe('denied');
   });
 
-  test.each([{ productId: '' }, { productId: 'a/b' }, { productId: '__a__' }, { priceKrw: 1 }])(
-    'a product block with %j is denied',
-    async (overrides) => {
-      expect(await setBlock('seller', createProductBlock(overrides))).toBe('denied');
-    },
-  );
+  test.each([
+    { productId: '' },
+    { productId: 'a/b' },
+    { productId: '__a__' },
+    { priceKrw: 1 },
+    { cardSize: 'huge' },
+  ])('a product block with %j is denied', async (overrides) => {
+    expect(await setBlock('seller', createProductBlock(overrides))).toBe('denied');
+  });
 
   test.each(Object.keys(createLinkBlock()))('a link block without %s is denied', async (field) => {
     const entries = Object.entries(createLinkBlock()).filter(([key]) => key !== field);

@@ -9,6 +9,11 @@ export function defineDocumentReadTests(): void {
     ['plans/seller', ['seller']],
     ['products/etudes', ['seller', 'staff']],
     ['publishedProducts/etudes', ['seller', 'buyer', 'staff']],
+    ['pages/seller/blocks/shop', ['seller']],
+    ['publishedProducts/lesson', ['seller', 'staff']],
+    ['products/club/posts/welcome', ['seller', 'buyer', 'expiredMember', 'staff']],
+    ['products/club/postBodies/welcome', ['seller', 'buyer', 'staff']],
+    ['sellerDetails/seller', ['seller', 'staff']],
     ['orders/sale', ['seller']],
     ['entitlements/buyer_etudes', ['buyer']],
   ])('%s is readable only by %j', async (path, expectedActors) => {
@@ -26,25 +31,29 @@ export function defineDocumentReadTests(): void {
     },
   );
 
-  test.each(['handles/mira', 'handles/unclaimed', 'products/unsaved'])(
-    '%s is readable when signed in',
-    async (path) => {
-      const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
+  test.each([
+    'handles/mira',
+    'handles/unclaimed',
+    'products/unsaved',
+    'products/unsaved/postBodies/first',
+  ])('%s is readable when signed in', async (path) => {
+    const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
 
-      expect(actors).toEqual([
-        'seller',
-        'buyer',
-        'stranger',
-        'staff',
-        'staffWithoutClaim',
-        'deletedUser',
-      ]);
-    },
-  );
+    expect(actors).toEqual([
+      'seller',
+      'buyer',
+      'expiredMember',
+      'stranger',
+      'staff',
+      'staffWithoutClaim',
+      'deletedUser',
+    ]);
+  });
 
   test.each([
     'publishedPages/mira',
     'checkouts/sale',
+    'memberships/buyer_club',
     'rateLimits/counter',
     'purchaseReservations/buyer_etudes',
     'settlementEntries/sale',

@@ -32,6 +32,8 @@ export function defineQueryTests(): void {
     ["a seller's paid orders", ['seller'], 'orders', [bySeller, isPaid, newestFirst]],
     ["a buyer's entitlements", ['buyer'], 'entitlements', [byBuyer, newestFirst]],
     ['unread notifications', ['seller'], 'notifications', [byRecipient, isUnread]],
+    ["a booking's slots", ['seller', 'staff'], 'products/lesson/slots', [orderBy('startsAt')]],
+    ['post titles', ['seller', 'buyer', 'expiredMember', 'staff'], 'products/club/posts', []],
     ["all sellers' drafts", [], 'products', [isDraft]],
     ["a buyer's orders", [], 'orders', [byBuyer]],
     ["a seller's buyers", [], 'entitlements', [bySeller]],
@@ -67,6 +69,8 @@ export function defineQueryTests(): void {
     'orders',
     'entitlements',
     'notifications',
+    'sellerDetails',
+    'products/club/postBodies',
   ])('nobody lists all %s', async (path) => {
     const actors = await listAllowedActors((client) => getDocsFromServer(collection(client, path)));
 

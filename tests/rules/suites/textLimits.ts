@@ -1,7 +1,8 @@
 import { limits } from '@/domain/limits';
+import { socialPlatformSchema } from '@/domain/socialLinks';
 
 import { setBlock, updateFields, updatePage } from '../support/clientWrites';
-import { createLinkBlock } from '../support/documents';
+import { createLinkBlock, createTextBlock } from '../support/documents';
 
 type TextField = [name: string, maxLength: number, writeText: (text: string) => Promise<string>];
 
@@ -15,9 +16,21 @@ const textFields: TextField[] = [
   ['bio', limits.maxBioLength, (bio) => updatePage('seller', { bio })],
   ['label', limits.maxTitleLength, (label) => setBlock('seller', createLinkBlock({ label }))],
   ['url', limits.maxLinkLength, (url) => setBlock('seller', createLinkBlock({ url }))],
+  ['body', limits.maxTextLength, (body) => setBlock('seller', createTextBlock({ body }))],
 ];
 
 export function defineTextLimitTests(): void {
+  describe.each(socialPlatformSchema.options)('the social link for %s', (platform) => {
+    test.each([
+      ['allowed', limits.maxSocialLinkLength],
+      ['denied', limits.maxSocialLinkLength + 1],
+    ])('is %s with %i characters', async (decision, length) => {
+      const socialLinks = { [platform]: 'a'.repeat(length) };
+
+      expect(await updatePage('seller', { socialLinks })).toBe(decision);
+    });
+  });
+
   describe.each(textFields)(
     '%s, limited to %i UTF-16 code units',
     (_name, maxLength, writeText) => {

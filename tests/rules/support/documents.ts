@@ -30,6 +30,22 @@ export function createProductBlock(overrides: object = {}) {
   return { id: 'block', pageId: 'seller', position: 0, visible: true, ...product, ...overrides };
 }
 
+export function createTextBlock(overrides: object = {}) {
+  const text = { kind: 'text', body: 'Lessons' };
+  return { id: 'block', pageId: 'seller', position: 0, visible: true, ...text, ...overrides };
+}
+
+export function createDividerBlock(overrides: object = {}) {
+  return {
+    id: 'block',
+    pageId: 'seller',
+    position: 0,
+    visible: true,
+    kind: 'divider',
+    ...overrides,
+  };
+}
+
 const sale = { sellerId: 'seller', buyerId: 'buyer', productId: 'etudes', createdAt: CREATED_AT };
 
 /** The documents that exist before each test, by path, with the fields that the rules read. */
@@ -49,6 +65,16 @@ export const initialDocuments = {
   'publishedPages/mira': { ownerId: 'seller' },
   'products/etudes': { ownerId: 'seller', status: 'in_review', createdAt: CREATED_AT },
   'publishedProducts/etudes': { ownerId: 'seller', priceKrw: 20_000 },
+  'products/lesson': { ownerId: 'seller', status: 'approved' },
+  'products/lesson/slots/monday': { startsAt: CREATED_AT, capacity: 1, booked: 1 },
+  'publishedProducts/lesson': { ownerId: 'seller', meetingDetails: 'Room 2' },
+  'products/club': { ownerId: 'seller', status: 'approved' },
+  'products/club/posts/welcome': { title: 'Welcome', publishedAt: CREATED_AT },
+  'products/club/postBodies/welcome': { bodyMarkdown: 'Hello' },
+  'entitlements/buyer_club': { buyerId: 'buyer', activeUntil: new Date('2999-01-01T00:00:00Z') },
+  'entitlements/expiredMember_club': { buyerId: 'expiredMember', activeUntil: new Date(0) },
+  'memberships/buyer_club': { buyerId: 'buyer', billingKey: 'key' },
+  'sellerDetails/seller': { payoutAccount: { accountNumber: '1234567890' } },
   'orders/sale': { ...sale, status: 'paid' },
   'entitlements/buyer_etudes': sale,
   'notifications/sale': { recipientId: 'seller', isRead: false },

@@ -17,6 +17,7 @@ import { initialDocuments } from './documents';
 const ACTORS = [
   'seller',
   'buyer',
+  'expiredMember',
   'stranger',
   'staff',
   'staffWithoutClaim',
