@@ -32,24 +32,25 @@ const PROFILE_SITES = {
 
 const USERNAME_PATTERN = /^@?([\p{L}\p{N}_][\p{L}\p{N}_.-]*)$/u;
 
-/** Converts a username, a profile address or an email address, as typed, to its URL. */
-export function getSocialUrlSchema(platform: SocialPlatform): z.ZodType<string, string> {
+function findSocialUrl(platform: SocialPlatform, text: string): string | undefined {
   if (platform === 'email') {
-    return linkUrlSchema.refine((url) => /^mailto:/i.test(url), failWith('email-invalid'));
+    const url = linkUrlSchema.safeParse(text).data;
+    return url && /^mailto:/i.test(url) ? url : undefined;
   }
   const { profileUrl, domains } = PROFILE_SITES[platform];
-  const isOnSite = (url: string) => domains.some((domain) => isOnDomain(url, domain));
+  const username = USERNAME_PATTERN.exec(text)?.[1];
+  const url = linkUrlSchema.safeParse(username ? `${profileUrl}${username}` : text).data;
+  return url && domains.some((domain) => isOnDomain(url, domain)) ? url : undefined;
+}
 
+/** Converts a username, a profile address or an email address, as typed, to its URL. */
+export function getSocialUrlSchema(platform: SocialPlatform) {
   return z
     .string()
     .normalize('NFKC')
     .trim()
-    .overwrite((text) => {
-      const username = USERNAME_PATTERN.exec(text)?.[1];
-      return username === undefined ? text : `${profileUrl}${username}`;
-    })
-    .pipe(linkUrlSchema)
-    .refine(isOnSite, failWith('social-link-invalid'));
+    .transform((text) => findSocialUrl(platform, text))
+    .pipe(z.string(failWith(platform === 'email' ? 'email-invalid' : 'social-link-invalid')));
 }
 
 /** Lists the links that are valid, and so public, in the order of their icons. */

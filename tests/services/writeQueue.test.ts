@@ -7,7 +7,16 @@ const UNREACHABLE = new ActionError('unreachable', 'No connection.');
 const FORBIDDEN = new ActionError('forbidden', 'The rules denied the write.');
 
 function createLinkWrite(label: string, id = 'block-1'): QueuedWrite {
-  const block = { id, pageId: 'mira', position: 0, visible: true, label, url: '' };
+  const block = {
+    id,
+    pageId: 'mira',
+    position: 0,
+    visible: true,
+    label,
+    url: '',
+    startsAt: null,
+    endsAt: null,
+  };
   return { type: 'saveBlock', block: { ...block, kind: 'link' } };
 }
 

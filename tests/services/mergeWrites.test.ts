@@ -1,0 +1,42 @@
+import type { LinkBlock } from '@/domain/block';
+import { mergeWrites } from '@/services/write-queue/mergeWrites';
+
+const block: LinkBlock = {
+  id: 'shop',
+  pageId: 'mira',
+  kind: 'link',
+  position: 0,
+  visible: true,
+  startsAt: null,
+  endsAt: null,
+  label: '',
+  url: '',
+};
+const labelEdit = { type: 'updateBlock', blockId: 'shop', changes: { label: 'Shop' } } as const;
+
+test('an edit of a new block is part of its creation', () => {
+  expect(mergeWrites({ type: 'saveBlock', block }, labelEdit)).toEqual({
+    type: 'saveBlock',
+    block: { ...block, label: 'Shop' },
+  });
+});
+
+test('edits of different fields of a block are one edit', () => {
+  expect(mergeWrites({ ...labelEdit, changes: { position: 5 } }, labelEdit)).toEqual({
+    ...labelEdit,
+    changes: { position: 5, label: 'Shop' },
+  });
+});
+
+test('an edit does not cancel the deletion of its block', () => {
+  expect(mergeWrites({ type: 'deleteBlock', blockId: 'shop' }, labelEdit).type).toBe('deleteBlock');
+});
+
+test("changes to a product's slots are merged by slot", () => {
+  const slot = { startsAt: new Date('2027-02-01'), minutes: 50, capacity: 1 };
+  const write = { type: 'changeSlots', productId: 'lesson' } as const;
+
+  expect(
+    mergeWrites({ ...write, changes: { a: slot, b: slot } }, { ...write, changes: { b: null } }),
+  ).toEqual({ ...write, changes: { a: slot, b: null } });
+});
