@@ -36,6 +36,7 @@ export const common = defineMessages(
     notFoundTitle: "There's nothing here",
     notFoundMessage: 'The link may be old, or meant for another account.',
     goHome: 'Go to Library',
+    monthlyPrice: '%{price} / month',
   },
   {
     appName: '마당',
@@ -72,5 +73,6 @@ export const common = defineMessages(
     notFoundTitle: '찾을 수 없는 화면이에요',
     notFoundMessage: '오래된 링크이거나 다른 계정의 링크일 수 있어요.',
     goHome: '보관함으로 가기',
+    monthlyPrice: '월 %{price}',
   },
 );
