@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
 import type { Language } from './language';
@@ -11,8 +11,22 @@ const SEOUL_OFFSET_HOURS = 9;
 const DATE_FORMATS: Record<Language, string> = { en: 'D MMM YYYY', ko: 'YYYY[년] M[월] D[일]' };
 const DAY_FORMATS: Record<Language, string> = { en: 'D MMM', ko: 'M[월] D[일]' };
 
+/** Returns a UTC value whose calendar fields are those of `date` in Seoul. */
+function shiftToSeoul(date: Date): Dayjs {
+  return dayjs.utc(date).add(SEOUL_OFFSET_HOURS, 'hour');
+}
+
+function shiftFromSeoul(seoulTime: Dayjs): Date {
+  return seoulTime.subtract(SEOUL_OFFSET_HOURS, 'hour').toDate();
+}
+
 function formatInSeoul(date: Date, format: string): string {
-  return dayjs.utc(date).add(SEOUL_OFFSET_HOURS, 'hour').format(format);
+  return shiftToSeoul(date).format(format);
+}
+
+/** Keeps the day of the month in Seoul, or uses the last day of a shorter month. */
+export function addSeoulMonths(date: Date, monthCount: number): Date {
+  return shiftFromSeoul(shiftToSeoul(date).add(monthCount, 'month'));
 }
 
 export function formatSeoulDate(date: Date, language: Language): string {

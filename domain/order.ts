@@ -1,13 +1,27 @@
 import * as z from 'zod';
 
+import { answerSchema } from './brief';
 import { timestampSchema } from './documents';
-import { productTypeSchema } from './product';
+import { isBoughtRepeatedly, type ProductType, productTypeSchema } from './product';
 
 export const orderStatusSchema = z.enum(['paid', 'delivered', 'refunded', 'cancelled']);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
+const slotTimeSchema = z.object({ startsAt: timestampSchema, minutes: z.int() });
+export type SlotTime = z.infer<typeof slotTimeSchema>;
+
+/** What the buyer chose or wrote: the slot of a booking, or the brief of a commission. */
+export const selectionSchema = z.object({
+  slotId: z.string().nullable().default(null),
+  slotTime: slotTimeSchema.nullable().default(null),
+  answers: z.array(answerSchema).default([]),
+});
+export type Selection = z.infer<typeof selectionSchema>;
+
+export const EMPTY_SELECTION: Selection = { slotId: null, slotTime: null, answers: [] };
+
 /** The product as it was at the time of the purchase. */
-const purchasedItemSchema = z.object({
+export const purchasedItemSchema = selectionSchema.extend({
   productId: z.string(),
   productType: productTypeSchema,
   productTitle: z.string(),
@@ -30,18 +44,32 @@ export const orderSchema = purchasedItemSchema.extend({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-/** `entitlements/{buyerId}_{productId}`: the buyer's access, and her view of the order. */
+/** `entitlements/{id}`: the buyer's access, and her view of the order. */
 export const entitlementSchema = purchasedItemSchema.extend({
   id: z.string(),
   orderId: z.string(),
   sellerName: z.string(),
   activeUntil: timestampSchema.nullable(),
+  meetingDetails: z.string().default(''),
   progress: z.record(z.string(), z.number()),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+/** The id of the entitlement to a product that is bought once. */
 export function getEntitlementId(buyerId: string, productId: string): string {
   return `${buyerId}_${productId}`;
+}
+
+/** Each order of a booking or a commission has an entitlement of its own. */
+export function getOrderEntitlementId(order: {
+  id: string;
+  buyerId: string;
+  productId: string;
+  productType: ProductType;
+}): string {
+  return isBoughtRepeatedly(order.productType)
+    ? order.id
+    : getEntitlementId(order.buyerId, order.productId);
 }
 
 export function isEntitlementActive({ activeUntil }: Entitlement, now: Date): boolean {

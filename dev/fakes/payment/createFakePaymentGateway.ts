@@ -28,6 +28,9 @@ export function createFakePaymentGateway(fakesUrl: string): PaymentGateway {
       const status = await callApi(`${checkoutId}/capture`, { amountKrw });
       return status === 'captured' ? 'captured' : 'refused';
     },
+    async getBillingKey(checkoutId) {
+      return (await fetchOrThrow(`${fakesUrl}/payment/api/${checkoutId}/billing-key`)).text();
+    },
     async voidPayment(checkoutId) {
       await callApi(`${checkoutId}/void`, {});
     },

@@ -7,6 +7,12 @@ import { renderPaymentPage } from './renderPaymentPage';
 
 const captureSchema = z.object({ amountKrw: z.int() });
 
+const DECISION_STATUSES = {
+  approve: 'authorized',
+  decline: 'declined',
+  cancel: 'cancelled',
+} as const;
+
 async function sendWebhook(webhookUrl: string, checkoutId: string): Promise<void> {
   const body = JSON.stringify({ checkoutId });
   const headers = { 'content-type': 'application/json', [SIGNATURE_HEADER]: signWebhook(body) };
@@ -25,8 +31,7 @@ export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }
     const payment = store.readPayment(checkoutId);
     const choice = decisionSchema.parse(decision);
     if (payment.status !== 'pending' || choice === 'timeout') return false;
-    const status = choice === 'approve' ? 'authorized' : 'declined';
-    store.writePayment(checkoutId, { ...payment, status });
+    store.writePayment(checkoutId, { ...payment, status: DECISION_STATUSES[choice] });
     return true;
   }
 
@@ -45,10 +50,16 @@ export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }
       store.writePayment(c.req.param('id'), { status: 'captured', request });
       return c.json({ status: 'captured' });
     })
+    .get('/api/:id/billing-key', (c) => {
+      const { status, request } = store.readPayment(c.req.param('id'));
+      return status === 'captured' && request?.isRecurring
+        ? c.text(`billing-key-${request.checkoutId}`)
+        : c.text('Only a captured, recurring payment has a billing key.', 409);
+    })
     .post('/api/:id/void', (c) => {
       const { status, request } = store.readPayment(c.req.param('id'));
       if (status === 'captured') return c.text('A captured payment cannot be voided.', 409);
-      if (status === 'declined') return c.json({ status });
+      if (status === 'declined' || status === 'cancelled') return c.json({ status });
       store.writePayment(c.req.param('id'), { status: 'voided', request });
       return c.json({ status: 'voided' });
     })

@@ -11,17 +11,18 @@ export const paymentRequestSchema = z.object({
   checkoutId: z.string(),
   amountKrw: z.int().positive(),
   productTitle: z.string(),
+  isRecurring: z.boolean().default(false),
   language: languageSchema,
   returnUrl: z.url(),
   webhookUrl: z.url(),
 });
 
 export const paymentStateSchema = z.object({
-  status: z.enum(['pending', 'authorized', 'declined', 'captured', 'voided']),
+  status: z.enum(['pending', 'authorized', 'declined', 'cancelled', 'captured', 'voided']),
 });
 
 /** What the buyer chooses on the hosted page. `timeout` leaves the payment without a result. */
-export const decisionSchema = z.enum(['approve', 'decline', 'timeout']);
+export const decisionSchema = z.enum(['approve', 'decline', 'cancel', 'timeout']);
 export type Decision = z.infer<typeof decisionSchema>;
 
 export function signWebhook(body: string): string {

@@ -11,6 +11,8 @@ const translations = {
     approve: 'Approve',
     decline: 'Decline',
     timeout: 'Time out',
+    cancel: 'Cancel',
+    recurring: 'This card is saved and charged every month.',
   },
   ko: {
     title: '테스트 결제',
@@ -19,6 +21,8 @@ const translations = {
     approve: '승인',
     decline: '거절',
     timeout: '시간 초과',
+    cancel: '취소',
+    recurring: '이 카드가 등록되고 매달 자동으로 결제돼요.',
   },
 };
 
@@ -31,12 +35,13 @@ h1{font-size:16px}
 .amount{font-size:34px;font-weight:700}
 .card{min-height:170px;display:grid;align-content:space-between;padding:20px;border-radius:18px;background:linear-gradient(135deg,#1E3A8A,#2563EB);color:#FFF;font-weight:600}
 .card span:last-child{font-size:19px;letter-spacing:.1em}
-form{display:grid;grid-template-columns:1fr 1fr;gap:10px}
+form{display:grid;grid-template-columns:repeat(3,1fr);gap:10px}
 button{min-height:52px;border:0;border-radius:15px;background:#EFF0F3;color:inherit;font:inherit;font-weight:600;cursor:pointer}
-button:first-child{grid-column:span 2;background:#1D4ED8;color:#FFF}
+button:first-child{grid-column:span 3;background:#1D4ED8;color:#FFF}
 button:active{opacity:.8}`;
 
-export function renderPaymentPage({ language, productTitle, amountKrw }: PaymentRequest) {
+export function renderPaymentPage(request: PaymentRequest) {
+  const { language, productTitle, amountKrw, isRecurring } = request;
   const text = translations[language];
   return html`<!doctype html>
     <html lang="${language}">
@@ -55,11 +60,13 @@ export function renderPaymentPage({ language, productTitle, amountKrw }: Payment
           <div>
             <p>${productTitle}</p>
             <p class="amount">${formatKrw(amountKrw)}</p>
+            ${isRecurring && html`<p>${text.recurring}</p>`}
           </div>
           <p class="card"><span>${text.card}</span><span>•••• •••• •••• 0000</span></p>
           <form method="post">
             <button name="decision" value="approve">${text.approve}</button>
             <button name="decision" value="decline">${text.decline}</button>
+            <button name="decision" value="cancel">${text.cancel}</button>
             <button name="decision" value="timeout">${text.timeout}</button>
           </form>
         </main>

@@ -1,12 +1,18 @@
 import type { Language } from '@/domain/language';
 
-/** `declined`, `captured` and `voided` are final. Only `captured` charges the buyer. */
-export type PaymentStatus = 'pending' | 'authorized' | 'declined' | 'captured' | 'voided';
+/**
+ * All but `pending` and `authorized` are final, and only `captured` charges the buyer. A payment
+ * is `cancelled` by the buyer on the hosted page, and `voided` by `voidPayment`.
+ */
+export type PaymentStatus =
+  'pending' | 'authorized' | 'declined' | 'cancelled' | 'captured' | 'voided';
 
 export interface PaymentRequest {
   checkoutId: string;
   amountKrw: number;
   productTitle: string;
+  /** Asks the buyer to consent to monthly charges. Without that consent, nothing is authorized. */
+  isRecurring: boolean;
   language: Language;
   /** Where the hosted page sends the browser, whatever the result. */
   returnUrl: string;
@@ -27,6 +33,11 @@ export interface PaymentGateway {
   getPaymentStatus(checkoutId: string): Promise<PaymentStatus>;
   /** Returns `refused`, and charges nothing, unless exactly `amountKrw` was authorized. */
   capturePayment(checkoutId: string, amountKrw: number): Promise<'captured' | 'refused'>;
+  /**
+   * Returns the key with which the payment method can be charged again, the same on every call.
+   * Rejects unless the payment is recurring and captured.
+   */
+  getBillingKey(checkoutId: string): Promise<string>;
   /** Resolves once the payment can never be captured. Rejects if it has been captured. */
   voidPayment(checkoutId: string): Promise<void>;
   /** Returns the `checkoutId` that a webhook is about, or `null` if its signature is invalid. */

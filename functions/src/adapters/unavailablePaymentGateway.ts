@@ -1,7 +1,7 @@
 import type { PaymentGateway } from './PaymentGateway';
 
 function rejectCall(): Promise<never> {
-  return Promise.reject(new Error('No PaymentGateway is connected. See docs/storefront.md.'));
+  return Promise.reject(new Error('No PaymentGateway is connected. See docs/checkout.md.'));
 }
 
 /** The release adapter until the operator connects a gateway. It accepts no payment. */
@@ -11,6 +11,7 @@ export const unavailablePaymentGateway: PaymentGateway = {
   createPayment: rejectCall,
   getPaymentStatus: rejectCall,
   capturePayment: rejectCall,
+  getBillingKey: rejectCall,
   voidPayment: rejectCall,
   verifyWebhook: () => Promise.resolve(null),
 };

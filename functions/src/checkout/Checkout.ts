@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { timestampSchema } from '@/domain/documents';
+import { selectionSchema } from '@/domain/order';
 import { productTypeSchema } from '@/domain/product';
 
 const checkoutFailureSchema = z.enum([
@@ -10,7 +11,13 @@ const checkoutFailureSchema = z.enum([
   'price-changed',
   'account-unavailable',
   'duplicate-payment',
+  'slot-required',
+  'slot-changed',
+  'slot-closed',
+  'sold-out',
+  'brief-invalid',
   'declined',
+  'cancelled',
   'expired',
 ]);
 export type CheckoutFailure = z.infer<typeof checkoutFailureSchema>;
@@ -19,7 +26,7 @@ export type CheckoutFailure = z.infer<typeof checkoutFailureSchema>;
  * `checkouts/{id}`. A sale moves through `pending`, `reserved` and `paid`. From either of the
  * first two it can move to `voiding`, which becomes `failed` when the gateway confirms the void.
  */
-export const checkoutSchema = z.object({
+export const checkoutSchema = selectionSchema.extend({
   id: z.string(),
   status: z.enum(['pending', 'reserved', 'paid', 'voiding', 'failed']),
   failure: checkoutFailureSchema.nullable(),

@@ -1,15 +1,16 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/domain/account';
-import { getEntitlementId, isEntitlementActive } from '@/domain/order';
+import { getEntitlementId, isEntitlementActive, type Selection } from '@/domain/order';
 import type { Page } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
 
 import type { CheckoutFailure } from './Checkout';
+import { checkSlot } from './checkSlot';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 
-export interface Purchase {
+export interface Purchase extends Selection {
   buyerId: string;
   productId: string;
   /** The price that the buyer was shown. */
@@ -20,12 +21,14 @@ type PurchaseCheck =
   | { failure: CheckoutFailure }
   | { failure: null; product: PublishedProduct; buyer: User; sellerPage: Page };
 
-/** Reads the product and both accounts, and decides whether `purchase` is allowed now. */
+/** Reads the product, the slot and both accounts, and decides whether `purchase` is allowed now. */
 export async function checkPurchase(
-  { firestore, clock }: ServerContext,
+  context: ServerContext,
   transaction: Transaction,
-  { buyerId, productId, amountKrw }: Purchase,
+  purchase: Purchase,
 ): Promise<PurchaseCheck> {
+  const { firestore, clock } = context;
+  const { buyerId, productId, amountKrw } = purchase;
   const { publishedProducts, users, pages, entitlements } = getCollections(firestore);
   const [product, buyer, entitlement] = await Promise.all([
     transaction.get(publishedProducts.doc(productId)).then((snapshot) => snapshot.data()),
@@ -46,6 +49,10 @@ export async function checkPurchase(
     transaction.get(pages.doc(product.ownerId)).then((snapshot) => snapshot.data()),
   ]);
   if (!seller || seller.deletedAt || !sellerPage) return { failure: 'not-for-sale' };
+  if (product.type === 'booking') {
+    const failure = await checkSlot(context, transaction, product, purchase);
+    if (failure) return { failure };
+  }
   if (product.priceKrw !== amountKrw) return { failure: 'price-changed' };
   return { failure: null, product, buyer, sellerPage };
 }

@@ -2,10 +2,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 import * as z from 'zod';
 
 import { timestampSchema } from '@/domain/documents';
-import { getEntitlementId } from '@/domain/order';
+import { getOrderEntitlementId } from '@/domain/order';
 
 import { type Checkout, checkoutSchema } from './Checkout';
 import { getParsedCollection } from '../firestore/getParsedCollection';
+import { getProductSubcollections } from '../products/collections';
 
 /** Immutable. A settlement is the sum of the entries of its seller and `period`. */
 const settlementEntrySchema = z.object({
@@ -21,6 +22,19 @@ const settlementEntrySchema = z.object({
   createdAt: timestampSchema,
 });
 
+/** `memberships/{buyerId}_{productId}`: what a renewal charges, and when. No client reads it. */
+const membershipSchema = z.object({
+  id: z.string(),
+  buyerId: z.string(),
+  sellerId: z.string(),
+  productId: z.string(),
+  /** The price at `joinedAt`, which the member keeps. */
+  priceKrw: z.int(),
+  billingKey: z.string(),
+  joinedAt: timestampSchema,
+  nextChargeAt: timestampSchema,
+});
+
 const reservationSchema = z.object({ checkoutId: z.string() });
 
 export function getCheckoutCollection(firestore: Firestore) {
@@ -31,9 +45,17 @@ export function getSettlementEntryCollection(firestore: Firestore) {
   return getParsedCollection(firestore, 'settlementEntries', settlementEntrySchema);
 }
 
-/** A checkout holds its buyer-and-product pair from `reserved` until `paid` or `failed`. */
-export function getReservationReference(firestore: Firestore, { buyerId, productId }: Checkout) {
+export function getMembershipCollection(firestore: Firestore) {
+  return getParsedCollection(firestore, 'memberships', membershipSchema);
+}
+
+/** A checkout holds the id of its future entitlement from `reserved` until `paid` or `failed`. */
+export function getReservationReference(firestore: Firestore, checkout: Checkout) {
   return getParsedCollection(firestore, 'purchaseReservations', reservationSchema).doc(
-    getEntitlementId(buyerId, productId),
+    getOrderEntitlementId(checkout),
   );
+}
+
+export function getSlotReference(firestore: Firestore, productId: string, slotId: string) {
+  return getProductSubcollections(firestore, productId).slots.doc(slotId);
 }

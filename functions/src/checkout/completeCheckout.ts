@@ -15,6 +15,8 @@ async function applyAuthorization(context: ServerContext, checkout: Checkout): P
     case 'declined':
     case 'voided':
       return abortCheckout(context, checkout, 'declined');
+    case 'cancelled':
+      return abortCheckout(context, checkout, 'cancelled');
     case 'authorized':
     case 'captured':
       return reservePurchase(context, checkout);
@@ -22,10 +24,13 @@ async function applyAuthorization(context: ServerContext, checkout: Checkout): P
 }
 
 async function captureCheckout(context: ServerContext, checkout: Checkout): Promise<Checkout> {
-  const result = await context.paymentGateway.capturePayment(checkout.id, checkout.amountKrw);
-  return result === 'captured'
-    ? recordSale(context, checkout)
-    : abortCheckout(context, checkout, 'declined');
+  const { paymentGateway } = context;
+  const result = await paymentGateway.capturePayment(checkout.id, checkout.amountKrw);
+  if (result === 'refused') return abortCheckout(context, checkout, 'declined');
+
+  const billingKey =
+    checkout.productType === 'membership' ? await paymentGateway.getBillingKey(checkout.id) : null;
+  return recordSale(context, checkout, billingKey);
 }
 
 async function voidCheckout(context: ServerContext, checkout: Checkout): Promise<Checkout> {

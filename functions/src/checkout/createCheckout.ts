@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 
+import { checkBrief } from '@/domain/brief';
 import type { Language } from '@/domain/language';
+import { EMPTY_SELECTION } from '@/domain/order';
 import { getPageTitle } from '@/domain/page';
 
 import type { CheckoutFailure } from './Checkout';
@@ -32,11 +34,19 @@ export async function createCheckout(
   if (check.failure) return check;
 
   const { product, buyer, sellerPage } = check;
+  // Checked only here: each answer has its prompt, so a later edit of the questions changes nothing.
+  const brief = checkBrief(product.questions, purchase.answers);
+  if (product.type === 'commission' && !brief.isValid) return { failure: 'brief-invalid' };
+
+  const { slotId, slotTime } = purchase;
   const createdAt = context.clock.getCurrentTime();
   const checkoutId = createCheckoutId();
   await getCheckoutCollection(context.firestore)
     .doc(checkoutId)
     .create({
+      ...EMPTY_SELECTION,
+      ...(product.type === 'booking' && { slotId, slotTime }),
+      ...(product.type === 'commission' && { answers: brief.answers }),
       id: checkoutId,
       status: 'pending',
       failure: null,
@@ -59,6 +69,7 @@ export async function createCheckout(
     checkoutId,
     amountKrw: product.priceKrw,
     productTitle: product.title,
+    isRecurring: product.type === 'membership',
     language,
     returnUrl: urls.getPaymentReturnUrl(checkoutId),
     webhookUrl: urls.paymentWebhookUrl,

@@ -2,47 +2,41 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { calculateCommission } from '@/domain/commission';
 import { getSettlementPeriod } from '@/domain/dates';
-import { getEntitlementId } from '@/domain/order';
+import { purchasedItemSchema } from '@/domain/order';
 import { getActiveTier } from '@/domain/plan';
 
 import type { Checkout } from './Checkout';
 import { getReservationReference, getSettlementEntryCollection } from './collections';
+import { grantAccess, readMeetingDetails } from './grantAccess';
 import { transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 
-/** Writes every record of a captured payment in one transaction. */
-export function recordSale(context: ServerContext, checkout: Checkout): Promise<Checkout> {
+/** Writes every record of a captured payment in one transaction. A membership has a `billingKey`. */
+export function recordSale(
+  context: ServerContext,
+  checkout: Checkout,
+  billingKey: string | null,
+): Promise<Checkout> {
   const { firestore, clock } = context;
-  const { plans, orders, entitlements, notifications, products } = getCollections(firestore);
-  const { id: orderId, buyerId, buyerName, sellerId, sellerName, amountKrw } = checkout;
-  const { productId, productType, productTitle, coverKey } = checkout;
+  const { plans, orders, notifications, products } = getCollections(firestore);
+  const { id: orderId, buyerName, sellerId, productId, productTitle, amountKrw } = checkout;
 
   return transitionCheckout(context, checkout, async (transaction) => {
     const plan = (await transaction.get(plans.doc(sellerId))).data() ?? null;
+    const meetingDetails = await readMeetingDetails(firestore, transaction, checkout);
     const createdAt = clock.getCurrentTime();
     const split = calculateCommission(amountKrw, getActiveTier(plan, createdAt));
-    const item = { productId, productType, productTitle, coverKey, sellerId, buyerId, createdAt };
 
     transaction.create(orders.doc(orderId), {
-      ...item,
+      ...purchasedItemSchema.parse({ ...checkout, createdAt }),
       ...split,
       id: orderId,
       buyerName,
       status: 'paid',
       settlementId: null,
     });
-
-    const entitlementId = getEntitlementId(buyerId, productId);
-    transaction.set(entitlements.doc(entitlementId), {
-      ...item,
-      id: entitlementId,
-      orderId,
-      amountKrw,
-      sellerName,
-      activeUntil: null,
-      progress: {},
-    });
+    grantAccess(firestore, transaction, checkout, { createdAt, meetingDetails, billingKey });
 
     const entryId = `${orderId}_sale`;
     transaction.create(getSettlementEntryCollection(firestore).doc(entryId), {

@@ -1,12 +1,36 @@
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+
 import type { Checkout } from './Checkout';
-import { checkPurchase } from './checkPurchase';
-import { getReservationReference } from './collections';
-import { transitionCheckout } from './transitionCheckout';
+import { checkPurchase, previewPurchase } from './checkPurchase';
+import { getReservationReference, getSlotReference } from './collections';
+import { abortCheckout, transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 
+function changeBookedCount(
+  firestore: Firestore,
+  transaction: Transaction,
+  { productId, slotId }: Checkout,
+  delta: 1 | -1,
+): void {
+  if (slotId === null) return;
+  transaction.update(getSlotReference(firestore, productId, slotId), {
+    booked: FieldValue.increment(delta),
+  });
+}
+
 /** Moves an authorized checkout to `reserved`, or to `voiding` if the purchase is not allowed. */
-export function reservePurchase(context: ServerContext, checkout: Checkout): Promise<Checkout> {
-  const reservationReference = getReservationReference(context.firestore, checkout);
+export async function reservePurchase(
+  context: ServerContext,
+  checkout: Checkout,
+): Promise<Checkout> {
+  const { firestore } = context;
+  // The buyers of a slot that is already full fail without waiting for its lock.
+  if (checkout.slotId !== null) {
+    const { failure } = await previewPurchase(context, checkout);
+    if (failure) return abortCheckout(context, checkout, failure);
+  }
+
+  const reservationReference = getReservationReference(firestore, checkout);
   return transitionCheckout(context, checkout, async (transaction) => {
     const reservation = await transaction.get(reservationReference);
     const { failure } = await checkPurchase(context, transaction, checkout);
@@ -14,16 +38,21 @@ export function reservePurchase(context: ServerContext, checkout: Checkout): Pro
     if (reservation.exists) return { status: 'voiding', failure: 'duplicate-payment' };
 
     transaction.create(reservationReference, { checkoutId: checkout.id });
+    changeBookedCount(firestore, transaction, checkout, 1);
     return { status: 'reserved' };
   });
 }
 
 /** Moves a checkout whose payment is voided to `failed`, and frees what it reserved. */
 export function releasePurchase(context: ServerContext, checkout: Checkout): Promise<Checkout> {
-  const reservationReference = getReservationReference(context.firestore, checkout);
+  const { firestore } = context;
+  const reservationReference = getReservationReference(firestore, checkout);
   return transitionCheckout(context, checkout, async (transaction) => {
     const reservation = (await transaction.get(reservationReference)).data();
-    if (reservation?.checkoutId === checkout.id) transaction.delete(reservationReference);
+    if (reservation?.checkoutId === checkout.id) {
+      transaction.delete(reservationReference);
+      changeBookedCount(firestore, transaction, checkout, -1);
+    }
     return { status: 'failed' };
   });
 }
