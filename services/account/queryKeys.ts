@@ -17,6 +17,7 @@ export const queryKeys = {
   posts: (productId: string) => ['posts', productId],
   postBody: (postId: string) => ['post-bodies', postId],
   sellerDetails: ['seller-details'],
+  privateSellerDetails: (userId: string) => ['private-seller-details', userId],
   reviewQueue: ['products', 'review-queue'],
   orderLists: ['orders', 'list'],
   latestOrders: ['orders', 'list', 'latest'],

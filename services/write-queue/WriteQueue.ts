@@ -35,6 +35,7 @@ export class WriteQueue {
   private readonly options: WriteQueueOptions;
   private readonly timers = new Map<Resource, ReturnType<typeof setTimeout>>();
   private readonly inFlightIds = new Set<string>();
+  private readonly lastRequests = new Map<Resource, Promise<unknown>>();
   private lastStorageWrite = Promise.resolve();
   private isStopped = false;
 
@@ -89,6 +90,11 @@ export class WriteQueue {
     this.replaceEntries(this.getEntries(resource), null);
   }
 
+  /** Resolves when `resource` has no request in flight. `discard` does not abort one. */
+  async waitUntilIdle(resource: Resource): Promise<void> {
+    await this.lastRequests.get(resource);
+  }
+
   /** Stops sending and storing. Resolves when the last storage write has finished. */
   async stop(): Promise<void> {
     this.isStopped = true;
@@ -127,7 +133,9 @@ export class WriteQueue {
 
     this.inFlightIds.add(entry.id);
     try {
-      await this.options.sendWrite(entry.write);
+      const request = this.options.sendWrite(entry.write);
+      this.lastRequests.set(resource, Promise.allSettled([request]));
+      await request;
       this.replaceEntries([entry], null);
       if (!this.timers.has(resource)) this.scheduleSend(resource, 0);
     } catch (error) {

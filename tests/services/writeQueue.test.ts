@@ -246,3 +246,19 @@ test('a stopped queue sends nothing', async () => {
 
   expect(listSentWrites()).toEqual([]);
 });
+
+test('a discarded resource is not idle until its request in flight has ended', async () => {
+  const { queue, sendWrite } = createQueue();
+  const onIdle = jest.fn();
+  sendWrite.mockReturnValueOnce(resolveAfter(5_000));
+  queue.enqueue(createLinkWrite('Shop'));
+  await jest.advanceTimersByTimeAsync(1);
+
+  queue.discard('block/block-1');
+  void queue.waitUntilIdle('block/block-1').then(onIdle);
+
+  await jest.advanceTimersByTimeAsync(4_998);
+  expect(onIdle).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onIdle).toHaveBeenCalled();
+});
