@@ -12,6 +12,17 @@ export function findCachedProduct(queryClient: QueryClient, productId: string): 
   return queryClient.getQueryData<Product | null>(queryKeys.product(productId)) ?? null;
 }
 
+/** Whether the phone knows that the server has the product. */
+export function isProductCached(queryClient: QueryClient, productId: string): boolean {
+  const lists = queryClient.getQueriesData<PagedList<Product>>({
+    queryKey: queryKeys.productLists,
+  });
+  return (
+    findCachedProduct(queryClient, productId) !== null ||
+    lists.some(([, list]) => list?.items.some(({ id }) => id === productId))
+  );
+}
+
 /** Applies a confirmed write to the cached product and to each cached list. */
 export function cacheProductWrite(queryClient: QueryClient, ownerId: string, write: ProductWrite) {
   const cachedProduct = findCachedProduct(queryClient, write.productId);
@@ -24,6 +35,14 @@ export function cacheProductWrite(queryClient: QueryClient, ownerId: string, wri
       (list) => list && mergeProductIntoList(list, status, product),
     );
   }
+}
+
+export function cacheProductDeletion(queryClient: QueryClient, productId: string): void {
+  queryClient.setQueryData(queryKeys.product(productId), null);
+  queryClient.setQueriesData<PagedList<Product>>(
+    { queryKey: queryKeys.productLists },
+    (list) => list && { ...list, items: list.items.filter(({ id }) => id !== productId) },
+  );
 }
 
 /** Also updates each listed product that is cached by itself, which would otherwise open stale. */

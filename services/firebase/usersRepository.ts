@@ -2,6 +2,7 @@ import { doc, type Firestore } from 'firebase/firestore';
 
 import { type User, userSchema } from '@/domain/account';
 import { planSchema } from '@/domain/plan';
+import { sellerDetailsSchema } from '@/domain/seller';
 
 import { commitWrites } from './commitWrites';
 import { watchDocument } from './watchSnapshots';
@@ -11,6 +12,9 @@ export function createUsersRepository(firestore: Firestore) {
     watchUser: (userId: string) => watchDocument(doc(firestore, 'users', userId), userSchema),
 
     watchPlan: (userId: string) => watchDocument(doc(firestore, 'plans', userId), planSchema),
+
+    watchSellerDetails: (userId: string) =>
+      watchDocument(doc(firestore, 'sellerDetails', userId), sellerDetailsSchema),
 
     updateUser: (userId: string, changes: Partial<Pick<User, 'displayName' | 'language'>>) =>
       commitWrites(firestore, (transaction) => {

@@ -1,0 +1,83 @@
+import { openURL } from 'expo-linking';
+import { type Href, router } from 'expo-router';
+
+import { useIsOnline } from '@/contexts/connectivity';
+import { useTranslation } from '@/contexts/language';
+import { useServices } from '@/contexts/services';
+import type { Product } from '@/domain/product';
+import { isProductPublic } from '@/domain/productStatus';
+import { getProductUrl } from '@/domain/storefrontUrls';
+import { usePage } from '@/hooks/page/usePage';
+import { useProductDuplication, useProductVisibility } from '@/hooks/products/useProductActions';
+import { useWriteStatus } from '@/hooks/queries/useQueuedWrites';
+
+import { MenuItem } from './MenuItem';
+import { FailureNotice } from '../ui/FailureNotice';
+
+interface ProductMenuItemsProps {
+  product: Product;
+  onClose: () => void;
+}
+
+export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
+  const { id: productId, isHidden } = product;
+  const { translate } = useTranslation();
+  const { storefrontUrl } = useServices();
+  const handle = usePage().data?.handle;
+  const visibility = useProductVisibility(productId);
+  const duplication = useProductDuplication(productId);
+  const offlineReason = useIsOnline() ? undefined : translate('common.needsConnection');
+  const isSaved = useWriteStatus(`product/${productId}`).status === 'saved';
+  const unsentReason = isSaved ? undefined : translate('products.duplicateUnsent');
+
+  function openScreen(href: Href) {
+    onClose();
+    router.push(href);
+  }
+
+  const toggleVisibility = () => visibility.mutate(isHidden, { onSuccess: onClose });
+  const duplicateProduct = () =>
+    duplication.mutate(undefined, { onSuccess: (copyId) => openScreen(`/products/${copyId}`) });
+
+  return (
+    <>
+      {product.type === 'membership' && (
+        <MenuItem
+          icon="newspaper-outline"
+          title={translate('products.posts')}
+          detail={translate('products.postsDetail')}
+          onPress={() => openScreen(`/products/${productId}/posts`)}
+        />
+      )}
+      {handle && isProductPublic(product) && (
+        <MenuItem
+          icon="open-outline"
+          title={translate('products.view')}
+          detail={translate('products.viewDetail')}
+          disabledReason={offlineReason}
+          onPress={() => void openURL(getProductUrl(storefrontUrl, handle, productId))}
+        />
+      )}
+      {product.hasPublishedCopy && (
+        <MenuItem
+          icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
+          title={translate(isHidden ? 'products.show' : 'products.hide')}
+          detail={translate(isHidden ? 'products.showDetail' : 'products.hideDetail')}
+          disabledReason={offlineReason}
+          isBusy={visibility.isPending}
+          onPress={toggleVisibility}
+        />
+      )}
+      <FailureNotice error={visibility.error} onRetry={toggleVisibility} />
+      <MenuItem
+        icon="copy-outline"
+        title={translate('products.duplicate')}
+        detail={translate('products.duplicateDetail')}
+        disabledReason={offlineReason ?? unsentReason}
+        isBusy={duplication.isPending}
+        onPress={duplicateProduct}
+      />
+      <FailureNotice error={duplication.error} onRetry={duplicateProduct} />
+    </>
+  );
+}
