@@ -88,7 +88,7 @@ module.exports = {
   maxWorkers: 2,
   projects: [
     createNodeProject('unit', ['domain', 'design', 'services', 'adapters', 'dev']),
-    createNodeProject('server', ['rules', 'functions', 'storefront']),
+    createNodeProject('server', ['rules', 'functions', 'storefront', 'acceptance']),
     createNodeProject('browser', ['browser']),
     createAppProject('ios', ['acceptance', 'screens']),
     createAppProject('android', ['acceptance']),

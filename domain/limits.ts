@@ -37,6 +37,7 @@ export const limits = {
   maxImageBytes: 50 * BYTES_PER_MEGABYTE,
   maxFileBytes: 500 * BYTES_PER_MEGABYTE,
   maxVideoBytes: 4 * 1024 * BYTES_PER_MEGABYTE,
+  maxBriefsPerMinute: 20,
   maxCheckoutsPerMinute: 20,
   maxWebSignInsPerMinute: 10,
 } as const;

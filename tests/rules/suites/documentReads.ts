@@ -53,6 +53,7 @@ export function defineDocumentReadTests(): void {
   test.each([
     'publishedPages/mira',
     'checkouts/sale',
+    'briefDrafts/portrait',
     'memberships/buyer_club',
     'rateLimits/counter',
     'purchaseReservations/buyer_etudes',

@@ -75,6 +75,7 @@ export const initialDocuments = {
   'entitlements/expiredMember_club': { buyerId: 'expiredMember', activeUntil: new Date(0) },
   'memberships/buyer_club': { buyerId: 'buyer', billingKey: 'key' },
   'sellerDetails/seller': { payoutAccount: { accountNumber: '1234567890' } },
+  'briefDrafts/portrait': { answers: [] },
   'orders/sale': { ...sale, status: 'paid' },
   'entitlements/buyer_etudes': sale,
   'notifications/sale': { recipientId: 'seller', isRead: false },
