@@ -5,7 +5,7 @@ import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { FileUploads } from '@/hooks/media/useFileUploads';
 
-import { AddButton } from './AddButton';
+import { AddButton } from '../ui/AddButton';
 import { UploadRow } from './UploadRow';
 import { ProductCover } from '../products/ProductCover';
 import { AppText } from '../ui/AppText';

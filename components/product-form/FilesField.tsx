@@ -7,7 +7,7 @@ import { formatFileSize, type StoredFile } from '@/domain/files';
 import { limits } from '@/domain/limits';
 import type { FileUploads } from '@/hooks/media/useFileUploads';
 
-import { AddButton } from './AddButton';
+import { AddButton } from '../ui/AddButton';
 import { UploadRow } from './UploadRow';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/theme/tokens';
 
+import { PinnedFooter } from './PinnedFooter';
 import { useContentPadding } from './useContentPadding';
 
 /** Space for the error message below the focused field. */
@@ -24,7 +23,6 @@ interface ScrollContentProps extends PropsWithChildren {
 
 /** A column of cards or fields that scrolls, and keeps the focused field above the keyboard. */
 export function ScrollContent({ footer, children }: ScrollContentProps) {
-  const insets = useSafeAreaInsets();
   const padding = useContentPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -50,18 +48,7 @@ export function ScrollContent({ footer, children }: ScrollContentProps) {
         <View ref={originRef} collapsable={false} className="absolute top-0" />
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </KeyboardAwareScrollView>
-      {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="border-t border-border bg-card" style={{ paddingBottom: insets.bottom }}>
-            <View
-              className="gap-3 px-5 py-3"
-              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            >
-              {footer}
-            </View>
-          </View>
-        </KeyboardStickyView>
-      )}
+      {footer && <PinnedFooter onHeightChange={setFooterHeight}>{footer}</PinnedFooter>}
     </>
   );
 }

@@ -2,18 +2,18 @@ import { ActivityIndicator } from 'react-native';
 
 import { useAppearance } from '@/contexts/appearance';
 
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { ScalePressable } from '../ui/ScalePressable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ScalePressable } from './ScalePressable';
 
 interface AddButtonProps {
   label: string;
-  isBusy: boolean;
+  isBusy?: boolean;
   hasError?: boolean;
   onPress: () => void;
 }
 
-export function AddButton({ label, isBusy, hasError = false, onPress }: AddButtonProps) {
+export function AddButton({ label, isBusy = false, hasError = false, onPress }: AddButtonProps) {
   const { colors } = useAppearance();
 
   return (
