@@ -37,6 +37,7 @@ export const common = defineMessages(
     notFoundMessage: 'The link may be old, or meant for another account.',
     goHome: 'Go to Library',
     monthlyPrice: '%{price} / month',
+    koreaTime: 'Korea time (KST)',
   },
   {
     appName: '마당',
@@ -74,5 +75,6 @@ export const common = defineMessages(
     notFoundMessage: '오래된 링크이거나 다른 계정의 링크일 수 있어요.',
     goHome: '보관함으로 가기',
     monthlyPrice: '월 %{price}',
+    koreaTime: '한국 시간 기준',
   },
 );
