@@ -3,8 +3,10 @@ import { registerRootComponent } from 'expo';
 import type { AppServices } from '@/services/AppServices';
 import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
 import { deviceConnectivity } from '@/services/device/deviceConnectivity';
+import { deviceDateTimePicker } from '@/services/device/deviceDateTimePicker';
 import { deviceFilePicker } from '@/services/device/deviceFilePicker';
 import { deviceFileStorage } from '@/services/device/deviceFileStorage';
+import { deviceImagePicker } from '@/services/device/deviceImagePicker';
 import { devicePushService } from '@/services/device/devicePushService';
 import { DeviceWebViewHost } from '@/services/device/DeviceWebViewHost';
 import { startBugsnag } from '@/services/device/startBugsnag';
@@ -39,6 +41,8 @@ const services: AppServices = {
   }),
   fileStorage: deviceFileStorage,
   filePicker: deviceFilePicker,
+  imagePicker: deviceImagePicker,
+  dateTimePicker: deviceDateTimePicker,
   pushService: devicePushService,
   connectivity: deviceConnectivity,
   crashReporter,

@@ -1,9 +1,11 @@
 import type { AppleSignIn } from './AppleSignIn';
 import type { Connectivity } from './Connectivity';
 import type { CrashReporter } from './CrashReporter';
+import type { DateTimePicker } from './DateTimePicker';
 import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
 import type { Backend } from './firebase/createBackend';
+import type { ImagePicker } from './ImagePicker';
 import type { MediaStore } from './MediaStore';
 import type { PushService } from './PushService';
 import type { WebViewHost } from './WebViewHost';
@@ -16,6 +18,8 @@ export interface AppServices {
   mediaStore: MediaStore;
   fileStorage: FileStorage;
   filePicker: FilePicker;
+  imagePicker: ImagePicker;
+  dateTimePicker: DateTimePicker;
   pushService: PushService;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

@@ -9,7 +9,13 @@ import { createFakePushService } from '../fakes/push/createFakePushService';
 /** The services that a phone provides, and that the preview and the tests replace. */
 export type PlatformServices = Pick<
   AppServices,
-  'appleSignIn' | 'connectivity' | 'filePicker' | 'fileStorage' | 'WebViewHost'
+  | 'appleSignIn'
+  | 'connectivity'
+  | 'dateTimePicker'
+  | 'filePicker'
+  | 'fileStorage'
+  | 'imagePicker'
+  | 'WebViewHost'
 >;
 
 export function createDevServices(

@@ -1,7 +1,9 @@
 import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
 import { deviceConnectivity } from '@/services/device/deviceConnectivity';
+import { deviceDateTimePicker } from '@/services/device/deviceDateTimePicker';
 import { deviceFilePicker } from '@/services/device/deviceFilePicker';
 import { deviceFileStorage } from '@/services/device/deviceFileStorage';
+import { deviceImagePicker } from '@/services/device/deviceImagePicker';
 import { DeviceWebViewHost } from '@/services/device/DeviceWebViewHost';
 
 import type { PlatformServices } from './createDevServices';
@@ -10,6 +12,8 @@ export const phoneServices: PlatformServices = {
   appleSignIn: deviceAppleSignIn,
   connectivity: deviceConnectivity,
   filePicker: deviceFilePicker,
+  imagePicker: deviceImagePicker,
+  dateTimePicker: deviceDateTimePicker,
   fileStorage: deviceFileStorage,
   WebViewHost: DeviceWebViewHost,
 };

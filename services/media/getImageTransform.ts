@@ -1,33 +1,34 @@
-interface ImageSize {
-  width: number;
-  height: number;
-}
+import { CENTERED_CROP, type Crop, getCropRectangle, type ImageSize } from './cropGeometry';
 
-interface ImageTransform {
+export interface ImageTransform {
   crop: ImageSize & { originX: number; originY: number };
   outputSize: ImageSize;
 }
 
-export type ImageUsage = 'avatar' | 'cover';
+export type CroppedUsage = 'avatar' | 'cover';
+export type ImageUsage = CroppedUsage | 'preview';
 
-const MAX_SIDE_PIXELS: Record<ImageUsage, number> = { avatar: 600, cover: 1600 };
+export const ASPECT_RATIOS: Record<CroppedUsage, ImageSize> = {
+  avatar: { width: 1, height: 1 },
+  cover: { width: 16, height: 9 },
+};
 
-/** An avatar is the centred square of the source; a cover keeps its aspect ratio. Never enlarges. */
-export function getImageTransform(source: ImageSize, usage: ImageUsage): ImageTransform {
-  const shortSide = Math.min(source.width, source.height);
-  const width = usage === 'avatar' ? shortSide : source.width;
-  const height = usage === 'avatar' ? shortSide : source.height;
-  const scale = Math.min(1, MAX_SIDE_PIXELS[usage] / Math.max(width, height));
+const MAX_SIDE_PIXELS: Record<ImageUsage, number> = { avatar: 600, cover: 1600, preview: 2000 };
+
+/** A `preview` keeps the aspect ratio of `source`. Never enlarges. */
+export function getImageTransform(
+  source: ImageSize,
+  usage: ImageUsage,
+  crop: Crop = CENTERED_CROP,
+): ImageTransform {
+  const frame = usage === 'preview' ? source : ASPECT_RATIOS[usage];
+  const rectangle = getCropRectangle({ image: source, frame }, crop);
+  const scale = Math.min(1, MAX_SIDE_PIXELS[usage] / Math.max(rectangle.width, rectangle.height));
   return {
-    crop: {
-      originX: Math.floor((source.width - width) / 2),
-      originY: Math.floor((source.height - height) / 2),
-      width,
-      height,
-    },
+    crop: rectangle,
     outputSize: {
-      width: Math.max(1, Math.round(width * scale)),
-      height: Math.max(1, Math.round(height * scale)),
+      width: Math.max(1, Math.round(rectangle.width * scale)),
+      height: Math.max(1, Math.round(rectangle.height * scale)),
     },
   };
 }

@@ -2,8 +2,10 @@ import type { Connectivity } from '@/services/Connectivity';
 
 import type { PlatformServices } from '../createDevServices';
 import { fakeAppleSignIn } from '../fakeAppleSignIn';
+import { previewDateTimePicker } from './date-time-picker/previewDateTimePicker';
 import { previewFilePicker } from './previewFilePicker';
 import { previewFileStorage } from './previewFileStorage';
+import { previewImagePicker } from './previewImagePicker';
 import { PreviewWebViewHost } from './PreviewWebViewHost';
 
 const previewConnectivity: Connectivity = {
@@ -21,6 +23,8 @@ export const previewServices: PlatformServices = {
   appleSignIn: fakeAppleSignIn,
   connectivity: previewConnectivity,
   filePicker: previewFilePicker,
+  imagePicker: previewImagePicker,
+  dateTimePicker: previewDateTimePicker,
   fileStorage: previewFileStorage,
   WebViewHost: PreviewWebViewHost,
 };

@@ -14,7 +14,9 @@ import { createFakePushService } from '@/dev/fakes/push/createFakePushService';
 import type { AppServices } from '@/services/AppServices';
 import type { FirebaseClient } from '@/services/firebase/createFirebaseClient';
 
+import { createFakeDateTimePicker } from './createFakeDateTimePicker';
 import { createFakeFilePicker } from './createFakeFilePicker';
+import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakeWebView } from './createFakeWebView';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { network } from './nodeBridge';
@@ -51,6 +53,8 @@ afterEach(async () => {
 export function createTestPhone() {
   const fileStorage = createMemoryFileStorage();
   const filePicker = createFakeFilePicker(fileStorage);
+  const imagePicker = createFakeImagePicker(fileStorage);
+  const dateTimePicker = createFakeDateTimePicker();
   const webView = createFakeWebView();
   const pushService = createFakePushService({ fakesUrl: getFakesUrl(LOOPBACK_HOST) });
   const reportError = jest.fn();
@@ -73,6 +77,8 @@ export function createTestPhone() {
   return {
     fileStorage,
     filePicker,
+    imagePicker,
+    dateTimePicker,
     webView,
     pushService,
     reportError,
@@ -89,6 +95,8 @@ export function createTestPhone() {
           appleSignIn: fakeAppleSignIn,
           connectivity: { subscribe },
           filePicker,
+          imagePicker,
+          dateTimePicker,
           fileStorage,
           WebViewHost: webView.WebViewHost,
         }),
