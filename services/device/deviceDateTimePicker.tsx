@@ -3,12 +3,12 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 
-import { SEOUL_TIME_ZONE } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { palettes } from '@/theme/tokens';
 
 import type { DateTimeOptions, DateTimePicker, InlinePickerProps } from '../DateTimePicker';
 
+const SEOUL_TIME_ZONE = 'Asia/Seoul';
 /** iOS takes the clock format from the locale, and `en_GB` has the app's 24-hour clock. */
 const IOS_LOCALES: Record<Language, string> = { en: 'en_GB', ko: 'ko_KR' };
 
