@@ -45,6 +45,8 @@ export const errorCodeSchema = z.enum([
   'ebook-type-unsupported',
   'product-type-locked',
   'post-empty',
+  'upload-cancelled',
+  'too-many-uploads',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -38,6 +38,7 @@ export const limits = {
   maxFileBytes: 500 * BYTES_PER_MEGABYTE,
   maxVideoBytes: 4 * 1024 * BYTES_PER_MEGABYTE,
   maxBriefsPerMinute: 20,
+  maxPendingUploadCount: 50,
   maxCheckoutsPerMinute: 20,
   maxWebSignInsPerMinute: 10,
 } as const;

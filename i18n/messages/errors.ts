@@ -51,6 +51,9 @@ export const errors = defineMessages<ErrorCode>(
     'ebook-type-unsupported': 'An e-book takes PDF and EPUB files only.',
     'product-type-locked': "The type can't be changed after the first submission.",
     'post-empty': 'Write something or attach a file.',
+    'upload-cancelled':
+      'This upload was cancelled. Remove the file, and add it again if you need it.',
+    'too-many-uploads': `You can have up to ${limits.maxPendingUploadCount} unfinished uploads. Finish or cancel some first.`,
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -98,5 +101,7 @@ export const errors = defineMessages<ErrorCode>(
     'ebook-type-unsupported': '전자책에는 PDF, EPUB 파일만 올릴 수 있어요.',
     'product-type-locked': '한 번 심사를 요청한 상품은 유형을 바꿀 수 없어요.',
     'post-empty': '내용을 쓰거나 파일을 첨부해 주세요.',
+    'upload-cancelled': '업로드를 취소한 파일이에요. 삭제한 뒤 필요하면 다시 추가해 주세요.',
+    'too-many-uploads': `끝나지 않은 업로드는 ${limits.maxPendingUploadCount}개까지 둘 수 있어요. 먼저 끝내거나 취소해 주세요.`,
   },
 );
