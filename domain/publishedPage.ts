@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { blockScheduleSchema, productBlockFields } from './block';
+import { timestampSchema } from './documents';
 import { pageSchema } from './page';
 import { productTypeSchema } from './product';
 
@@ -21,7 +22,15 @@ const publishedBlockSchema = z.discriminatedUnion('kind', [
 export type PublishedBlock = z.infer<typeof publishedBlockSchema>;
 
 /** `publishedPages/{handle}`: everything that one visit renders. */
-export const publishedPageSchema = pageSchema
-  .omit({ id: true })
-  .extend({ blocks: z.array(publishedBlockSchema) });
+export const publishedPageSchema = pageSchema.omit({ id: true }).extend({
+  /** A small copy of the avatar as a data URL. Without it, the page links to `avatarKey`. */
+  inlineAvatar: z.string().nullable().default(null),
+  blocks: z.array(publishedBlockSchema),
+});
 export type PublishedPage = z.infer<typeof publishedPageSchema>;
+
+/** `publishedPages/{formerHandle}`, so that a redirect also costs one read. */
+const handleRedirectSchema = z.object({ currentHandle: z.string(), releasesAt: timestampSchema });
+export type HandleRedirect = z.infer<typeof handleRedirectSchema>;
+
+export const publishedAddressSchema = z.union([publishedPageSchema, handleRedirectSchema]);

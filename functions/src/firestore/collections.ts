@@ -8,7 +8,7 @@ import { entitlementSchema, orderSchema } from '@/domain/order';
 import { pageSchema } from '@/domain/page';
 import { planSchema } from '@/domain/plan';
 import { productSchema, publishedProductSchema } from '@/domain/product';
-import { publishedPageSchema } from '@/domain/publishedPage';
+import { publishedAddressSchema, publishedPageSchema } from '@/domain/publishedPage';
 
 import { getParsedCollection } from './getParsedCollection';
 
@@ -19,6 +19,8 @@ export function getCollections(firestore: Firestore) {
     handles: getParsedCollection(firestore, 'handles', handleClaimSchema),
     pages: getParsedCollection(firestore, 'pages', pageSchema),
     publishedPages: getParsedCollection(firestore, 'publishedPages', publishedPageSchema),
+    /** The same collection, for a handle that may be a former one. */
+    publishedAddresses: getParsedCollection(firestore, 'publishedPages', publishedAddressSchema),
     products: getParsedCollection(firestore, 'products', productSchema),
     publishedProducts: getParsedCollection(firestore, 'publishedProducts', publishedProductSchema),
     plans: getParsedCollection(firestore, 'plans', planSchema),

@@ -1,3 +1,4 @@
+import { changeHandle } from './changeHandle';
 import { claimHandle } from './claimHandle';
 
-export const pageHandlers = { claimHandle };
+export const pageHandlers = { changeHandle, claimHandle };

@@ -1,87 +1,78 @@
-import type { Block } from '@/domain/block';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
 import { limits } from '@/domain/limits';
-import { getLinkLabel, linkUrlSchema } from '@/domain/link';
-import type { PublishedProduct } from '@/domain/product';
-import type { PublishedBlock } from '@/domain/publishedPage';
+import type { Page } from '@/domain/page';
+import type { PublishedPage } from '@/domain/publishedPage';
 import { listSocialUrls } from '@/domain/socialLinks';
 
+import { findPublishedAvatar, publishInlineAvatar } from './publishedAvatars';
+import { toPublishedBlock } from './toPublishedBlock';
 import type { ServerContext } from '../context';
 import { getBlockCollection, getCollections } from '../firestore/collections';
 import { findDocuments } from '../firestore/findDocuments';
 import { findCompletedUploads } from '../media/uploads';
 
-/** Returns `null` for a block that has nothing to show to the public. */
-function toPublishedBlock(block: Block, publicProducts: PublishedProduct[]): PublishedBlock | null {
-  const base = { id: block.id, startsAt: block.startsAt, endsAt: block.endsAt };
-  switch (block.kind) {
-    case 'divider':
-      return { ...base, kind: 'divider' };
-    case 'text':
-      return block.body.trim() ? { ...base, kind: 'text', body: block.body.trim() } : null;
-    case 'link': {
-      const url = linkUrlSchema.safeParse(block.url).data;
-      if (url === undefined) return null;
-      return { ...base, kind: 'link', label: getLinkLabel(block.label, url), url };
-    }
-    case 'product': {
-      const product = publicProducts.find(({ id }) => id === block.productId);
-      if (!product) return null;
-      const { id: productId, type: productType, title, priceKrw, coverKey } = product;
-      return {
-        ...base,
-        kind: 'product',
-        cardSize: block.cardSize,
-        productId,
-        productType,
-        title,
-        priceKrw,
-        coverKey,
-      };
-    }
-  }
+async function listPublicBlocks(firestore: Firestore, transaction: Transaction, page: Page) {
+  const { docs } = await transaction.get(
+    getBlockCollection(firestore, page.id).orderBy('position').limit(limits.maxBlockCount),
+  );
+  const blocks = docs.map((snapshot) => snapshot.data()).filter((block) => block.visible);
+
+  const { publishedProducts } = getCollections(firestore);
+  const products = await findDocuments(
+    transaction,
+    blocks.flatMap((block) =>
+      block.kind === 'product' ? [publishedProducts.doc(block.productId)] : [],
+    ),
+  );
+  const publicProducts = products.filter(
+    (product) => product.ownerId === page.ownerId && product.isVisible,
+  );
+  return blocks.flatMap((block) => toPublishedBlock(block, publicProducts) ?? []);
+}
+
+/** Keeps the inline copy that is already published, if it is of the same image. */
+async function getPublicAvatar(firestore: Firestore, transaction: Transaction, page: Page) {
+  const [upload] = await findCompletedUploads(firestore, transaction, {
+    ownerId: page.ownerId,
+    purpose: 'image',
+    storageKeys: page.avatarKey === null ? [] : [page.avatarKey],
+  });
+  if (!upload) return { avatarKey: null, inlineAvatar: null };
+  const publishedAvatar = await findPublishedAvatar(firestore, transaction, page.handle);
+  return publishedAvatar?.avatarKey === upload.storageKey
+    ? publishedAvatar
+    : { avatarKey: upload.storageKey, inlineAvatar: null };
 }
 
 /** Reads current data and not the event's, because triggers repeat and arrive out of order. */
-export async function republishPage({ firestore }: ServerContext, pageId: string): Promise<void> {
-  const { pages, publishedPages, publishedProducts } = getCollections(firestore);
-  await firestore.runTransaction(async (transaction) => {
+export async function republishPage(context: ServerContext, pageId: string): Promise<void> {
+  const { firestore } = context;
+  const { pages, publishedPages } = getCollections(firestore);
+  const result = await firestore.runTransaction(async (transaction) => {
     const page = (await transaction.get(pages.doc(pageId))).data();
-    if (!page) return;
-    const { ownerId, handle, title, bio, avatarKey, theme, updatedAt } = page;
+    if (!page) return null;
+    const { ownerId, handle, title, bio, theme, updatedAt } = page;
 
-    const blockSnapshots = await transaction.get(
-      getBlockCollection(firestore, pageId).orderBy('position').limit(limits.maxBlockCount),
-    );
-    const blocks = blockSnapshots.docs
-      .map((block) => block.data())
-      .filter((block) => block.visible);
-    const products = await findDocuments(
-      transaction,
-      blocks.flatMap((block) =>
-        block.kind === 'product' ? [publishedProducts.doc(block.productId)] : [],
-      ),
-    );
-    const publicProducts = products.filter(
-      (product) => product.ownerId === ownerId && product.isVisible,
-    );
-    const [avatar] = await findCompletedUploads(firestore, transaction, {
-      ownerId,
-      purpose: 'image',
-      storageKeys: avatarKey === null ? [] : [avatarKey],
-    });
-
-    transaction.set(publishedPages.doc(handle), {
+    const publishedPage: PublishedPage = {
       ownerId,
       handle,
       title,
-      bio,
-      avatarKey: avatar?.storageKey ?? null,
+      bio: bio.trim(),
       theme,
+      updatedAt,
       socialLinks: Object.fromEntries(
         listSocialUrls(page.socialLinks).map(({ platform, url }) => [platform, url]),
       ),
-      updatedAt,
-      blocks: blocks.flatMap((block) => toPublishedBlock(block, publicProducts) ?? []),
-    });
+      blocks: await listPublicBlocks(firestore, transaction, page),
+      ...(await getPublicAvatar(firestore, transaction, page)),
+    };
+    transaction.set(publishedPages.doc(handle), publishedPage);
+    return publishedPage;
   });
+
+  // After the commit, so that a slow object store neither holds locks nor delays the page.
+  if (result?.avatarKey && result.inlineAvatar === null) {
+    await publishInlineAvatar(context, result.handle, result.avatarKey);
+  }
 }

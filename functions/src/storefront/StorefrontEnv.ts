@@ -10,7 +10,13 @@ import { englishText } from './text/englishText';
 import { koreanText } from './text/koreanText';
 
 export interface StorefrontEnv {
-  Variables: { server: ServerContext; catalog: Catalog; language: string };
+  Variables: {
+    server: ServerContext;
+    catalog: Catalog;
+    language: string;
+    /** Set by a route whose response depends only on the path and the language until this time. */
+    reusableUntil?: Date;
+  };
 }
 
 export type RequestContext = Context<StorefrontEnv>;

@@ -9,6 +9,8 @@ import { languageDetector } from 'hono/language';
 import { languageSchema } from '@/domain/language';
 
 import { accountRoutes } from './accounts/accountRoutes';
+import { createPageCompressor } from './caching/createPageCompressor';
+import { createResponseCache } from './caching/createResponseCache';
 import { catalogRoutes } from './catalog/catalogRoutes';
 import { createCatalog } from './catalog/createCatalog';
 import { createMediaRoutes } from './createMediaRoutes';
@@ -23,14 +25,19 @@ import type { StorefrontEnv } from './StorefrontEnv';
 import type { ServerContext } from '../context';
 
 /** Paths are relative to `baseUrl`: whatever serves the app removes the path prefix. */
-export function createStorefrontApp(context: ServerContext) {
+export function createStorefrontApp(
+  context: ServerContext,
+  responseCache = createResponseCache(context.clock),
+) {
   const catalog = createCatalog(context);
   const app = new Hono<StorefrontEnv>({ strict: false });
 
   // Images come first, because the headers of the HTML pages forbid use by another origin.
   app.route('/-/media', createMediaRoutes(context));
 
-  app.use(compress(), etag(), createSecurityHeaders(), jsxRenderer());
+  // On its way out, a response passes these from the last to the first.
+  app.use(responseCache.storeResponse, compress(), createPageCompressor(), etag({ weak: true }));
+  app.use(createSecurityHeaders(), jsxRenderer());
   app.use(
     languageDetector({
       supportedLanguages: languageSchema.options,
@@ -43,7 +50,7 @@ export function createStorefrontApp(context: ServerContext) {
     c.set('server', context);
     c.set('catalog', catalog);
     c.header('Cache-Control', 'no-store');
-    c.header('Vary', 'Accept-Language');
+    c.header('Vary', 'Accept-Language, Accept-Encoding');
     return next();
   });
 

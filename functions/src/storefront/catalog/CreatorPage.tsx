@@ -1,62 +1,55 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { getLinkIconName } from '@/domain/linkIcons';
 import { getPageTitle } from '@/domain/page';
-import { type PublishedBlock, type PublishedPage } from '@/domain/publishedPage';
-import { getPageUrl, getProductUrl } from '@/domain/storefrontUrls';
+import type { PublishedPage } from '@/domain/publishedPage';
+import { getPageUrl } from '@/domain/storefrontUrls';
 
 import { creatorPageStyles } from './creatorPageStyles';
-import { Avatar } from '../components/Avatar';
+import { PageBlock } from './PageBlock';
+import { ProfileHeader } from './ProfileHeader';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { Icon } from '../components/Icon';
-import { ProductSummary } from '../components/ProductSummary';
 import { useStorefront } from '../StorefrontEnv';
 
-function BlockCard({ block, handle }: { block: PublishedBlock; handle: string }) {
-  const { baseUrl } = useStorefront();
-  switch (block.kind) {
-    case 'link':
-      return (
-        <a class="card row block" href={block.url} rel="nofollow ugc">
-          <span class="tile">
-            <Icon name={getLinkIconName(block.url)} />
-          </span>
-          <span class="strong grow">{block.label}</span>
-          <Icon name="chevron-forward" size={16} />
-        </a>
-      );
-    case 'product':
-      return (
-        <a class="card row block" href={getProductUrl(baseUrl, handle, block.productId)}>
-          <ProductSummary {...block} type={block.productType} />
-        </a>
-      );
-  }
-}
+/** About as many blocks as a phone shows under the profile. Later images load on demand. */
+const FIRST_VIEW_BLOCK_COUNT = 3;
 
+/** Draws every block of `page`, so the caller removes those outside their start and end times. */
 export function CreatorPage({ page }: { page: PublishedPage }) {
   const { text, baseUrl } = useStorefront();
   const title = getPageTitle(page);
+  const products = page.blocks.filter((block) => block.kind === 'product');
   const preview = {
     url: getPageUrl(baseUrl, page.handle),
-    description: page.bio || text.page.description(title),
-    imageKey: page.avatarKey,
+    description: page.bio.replace(/\s+/g, ' ') || text.page.description(title),
+    imageKey: page.avatarKey ?? products.find(({ coverKey }) => coverKey)?.coverKey ?? null,
   };
   return (
-    <HtmlDocument title={title} sellerPage={page} preview={preview} styles={[creatorPageStyles]}>
-      <div class="stack">
-        <header class="profile centered">
-          <Avatar page={page} size="large" />
-          <h1>{title}</h1>
-          {page.bio && <p class="muted">{page.bio}</p>}
-        </header>
+    <HtmlDocument
+      title={title}
+      sellerPage={page}
+      hasProducts={products.length > 0}
+      preview={preview}
+      styles={[creatorPageStyles]}
+    >
+      <div class="stack page">
+        <ProfileHeader page={page} />
         {page.blocks.length === 0 ? (
-          <p class="card centered muted">{text.page.empty}</p>
+          <div class="empty centered muted">
+            <span class="tile">
+              <Icon name="sparkles-outline" />
+            </span>
+            <p>{text.page.empty}</p>
+          </div>
         ) : (
           <ul class="list">
-            {page.blocks.map((block) => (
+            {page.blocks.map((block, index) => (
               <li>
-                <BlockCard block={block} handle={page.handle} />
+                <PageBlock
+                  block={block}
+                  handle={page.handle}
+                  isBelowFold={index >= FIRST_VIEW_BLOCK_COUNT}
+                />
               </li>
             ))}
           </ul>

@@ -15,6 +15,9 @@ export function Avatar({ page, size }: { page: PublishedPage; size: 'small' | 'l
       </span>
     );
   }
-  const imageUrl = getImageUrl(baseUrl, page.avatarKey, size === 'large' ? 288 : 96);
+  const imageUrl =
+    size === 'large'
+      ? (page.inlineAvatar ?? getImageUrl(baseUrl, page.avatarKey, 288))
+      : getImageUrl(baseUrl, page.avatarKey, 96);
   return <img class={`avatar ${size}`} src={imageUrl} alt="" />;
 }

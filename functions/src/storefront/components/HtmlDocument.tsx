@@ -4,11 +4,10 @@ import { raw } from 'hono/html';
 import type { Child } from 'hono/jsx';
 import { useRequestContext } from 'hono/jsx-renderer';
 
-import type { PublishedPage } from '@/domain/publishedPage';
 import { getImageUrl } from '@/domain/storefrontUrls';
 
 import { logoUrl } from './logoUrl';
-import { PageFooter } from './PageFooter';
+import { PageFooter, type PageFooterProps } from './PageFooter';
 import { createContentSecurityPolicy, type EmbedSources } from '../createSecurityHeaders';
 import { type StorefrontEnv, useStorefront } from '../StorefrontEnv';
 import { baseStyles } from '../styles/baseStyles';
@@ -20,10 +19,8 @@ interface LinkPreview {
   imageKey: string | null;
 }
 
-interface HtmlDocumentProps {
+interface HtmlDocumentProps extends PageFooterProps {
   title: string;
-  /** Supplies the theme and the intermediary notice. */
-  sellerPage?: PublishedPage;
   /** A page without one is kept out of search engines. */
   preview?: LinkPreview;
   /** The page's own rules, which follow the theme and the base styles. */
@@ -83,7 +80,7 @@ export function HtmlDocument(props: HtmlDocumentProps) {
       <body>
         <div class="sheet">
           <main>{children}</main>
-          <PageFooter sellerPage={sellerPage} />
+          <PageFooter sellerPage={sellerPage} hasProducts={props.hasProducts} />
           {bottomBar}
         </div>
       </body>

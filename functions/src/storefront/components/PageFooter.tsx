@@ -2,23 +2,34 @@
 /** @jsxImportSource hono/jsx */
 import { getPageTitle } from '@/domain/page';
 import { type PublishedPage } from '@/domain/publishedPage';
-import { getPolicyUrl } from '@/domain/storefrontUrls';
+import { getPolicyUrl, getSellerDetailsUrl } from '@/domain/storefrontUrls';
 
 import { useStorefront } from '../StorefrontEnv';
 
-export function PageFooter({ sellerPage }: { sellerPage?: PublishedPage }) {
+export interface PageFooterProps {
+  /** Supplies the theme and the intermediary notice. */
+  sellerPage?: PublishedPage;
+  /** `false` on a creator's page that offers nothing for sale, and so needs no seller details. */
+  hasProducts?: boolean;
+}
+
+export function PageFooter({ sellerPage, hasProducts = true }: PageFooterProps) {
   const { text, baseUrl, urls } = useStorefront();
+  const describeSeller = hasProducts ? text.footer.seller : text.footer.owner;
   return (
     <footer>
       {sellerPage && (
         <>
-          <p>{text.footer.seller(getPageTitle(sellerPage))}</p>
+          <p>{describeSeller(getPageTitle(sellerPage))}</p>
           <p>{text.footer.intermediary}</p>
         </>
       )}
-      <a href={urls.homeUrl}>Madang</a>
+      {sellerPage && hasProducts && (
+        <a href={getSellerDetailsUrl(baseUrl, sellerPage.handle)}>{text.footer.sellerDetails}</a>
+      )}
       <a href={getPolicyUrl(baseUrl, 'terms')}>{text.footer.terms}</a>
       <a href={getPolicyUrl(baseUrl, 'privacy')}>{text.footer.privacy}</a>
+      <a href={urls.homeUrl}>{text.footer.home}</a>
     </footer>
   );
 }

@@ -24,6 +24,9 @@ export const englishText = {
     type === 'membership' ? `${formatKrw(priceKrw)} / month` : formatKrw(priceKrw),
   footer: {
     seller: (sellerName: string) => `${sellerName} is the seller of these products.`,
+    owner: (ownerName: string) => `${ownerName} is the seller of anything offered here.`,
+    sellerDetails: 'Seller details',
+    home: 'Madang',
     intermediary: 'Madang acts only as an intermediary.',
     terms: 'Terms',
     privacy: 'Privacy',
@@ -40,5 +43,16 @@ export const englishText = {
   page: {
     description: (title: string) => `Links and products from ${title}.`,
     empty: 'Nothing here yet. Come back soon.',
+    socialLinks: 'Social links',
+    socialPlatforms: {
+      instagram: 'Instagram',
+      youtube: 'YouTube',
+      tiktok: 'TikTok',
+      x: 'X',
+      facebook: 'Facebook',
+      twitch: 'Twitch',
+      soundcloud: 'SoundCloud',
+      email: 'Email',
+    },
   },
 };

@@ -24,6 +24,9 @@ export const koreanText: typeof englishText = {
     type === 'membership' ? `${formatKrw(priceKrw)} / 월` : formatKrw(priceKrw),
   footer: {
     seller: (sellerName) => `이 상품의 판매자는 ${sellerName}입니다.`,
+    owner: (ownerName) => `이 페이지의 판매 주체는 ${ownerName}입니다.`,
+    sellerDetails: '판매자 정보',
+    home: '마당',
     intermediary: '마당은 통신판매중개자이며 거래 당사자가 아닙니다.',
     terms: '이용약관',
     privacy: '개인정보 처리방침',
@@ -40,5 +43,16 @@ export const koreanText: typeof englishText = {
   page: {
     description: (title) => `${title}의 링크와 상품을 만나 보세요.`,
     empty: '아직 준비 중이에요. 곧 다시 들러 주세요.',
+    socialLinks: '소셜 링크',
+    socialPlatforms: {
+      instagram: '인스타그램',
+      youtube: '유튜브',
+      tiktok: '틱톡',
+      x: 'X',
+      facebook: '페이스북',
+      twitch: '트위치',
+      soundcloud: '사운드클라우드',
+      email: '이메일',
+    },
   },
 };

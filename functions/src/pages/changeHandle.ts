@@ -1,0 +1,54 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { ActionInput } from '@/domain/actions';
+import { ActionError } from '@/domain/errors';
+import { limits } from '@/domain/limits';
+
+import { takeHandle } from './takeHandle';
+import type { UserContext } from '../context';
+import { getCollections } from '../firestore/collections';
+
+const REDIRECT_DURATION_MS = limits.handleRedirectDays * 24 * 60 * 60 * 1_000;
+
+export async function changeHandle(
+  context: UserContext,
+  { handle }: ActionInput<'changeHandle'>,
+): Promise<void> {
+  const { clock, firestore, userId } = context;
+  const { handles, pages, publishedAddresses, publishedPages } = getCollections(firestore);
+  await firestore.runTransaction(async (transaction) => {
+    const page = (await transaction.get(pages.doc(userId))).data();
+    if (!page) throw new ActionError('page-required', `User ${userId} has no page.`);
+    if (page.handle === handle) return;
+    const publishedPage = (await transaction.get(publishedPages.doc(page.handle))).data();
+    const claims = await transaction.get(handles.where('ownerId', '==', userId));
+
+    const now = clock.getCurrentTime();
+    const newReleaseTime = new Date(now.getTime() + REDIRECT_DURATION_MS);
+    const formerHandles = claims.docs
+      .filter(({ id }) => id !== handle)
+      .map((claim) => ({ id: claim.id, releasesAt: claim.data().releasesAt ?? newReleaseTime }));
+    const heldCount = formerHandles.filter(({ releasesAt }) => releasesAt > now).length;
+    if (heldCount > limits.maxFormerHandleCount) {
+      throw new ActionError(
+        'too-many-handle-changes',
+        `User ${userId} would hold ${heldCount} former handles; the limit is ${limits.maxFormerHandleCount}.`,
+      );
+    }
+
+    await takeHandle(context, transaction, handle);
+    for (const { id, releasesAt } of formerHandles) {
+      if (releasesAt > now) {
+        transaction.update(handles.doc(id), { releasesAt });
+        transaction.set(publishedAddresses.doc(id), { currentHandle: handle, releasesAt });
+      } else {
+        transaction.delete(handles.doc(id));
+        transaction.delete(publishedAddresses.doc(id));
+      }
+    }
+    // The page moves in this commit, so that no redirect leads to an address that is not ready.
+    if (publishedPage) transaction.set(publishedPages.doc(handle), { ...publishedPage, handle });
+    else transaction.delete(publishedAddresses.doc(handle));
+    transaction.update(pages.doc(userId), { handle, updatedAt: FieldValue.serverTimestamp() });
+  });
+}

@@ -1,0 +1,71 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource hono/jsx */
+import { getLinkIconName } from '@/domain/linkIcons';
+import type { PublishedBlock } from '@/domain/publishedPage';
+import { getProductUrl } from '@/domain/storefrontUrls';
+
+import { getTextLanguage } from './getTextLanguage';
+import { Icon } from '../components/Icon';
+import { ProductImage } from '../components/ProductImage';
+import { ProductSummary } from '../components/ProductSummary';
+import { useStorefront } from '../StorefrontEnv';
+
+interface PageBlockProps<Kind = PublishedBlock['kind']> {
+  block: Extract<PublishedBlock, { kind: Kind }>;
+  handle: string;
+  isBelowFold: boolean;
+}
+
+function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) {
+  const { text, baseUrl } = useStorefront();
+  const { productType: type, title, priceKrw, coverKey } = block;
+  const productUrl = getProductUrl(baseUrl, handle, block.productId);
+  if (block.cardSize === 'compact') {
+    return (
+      <a class="card row block" href={productUrl}>
+        <ProductSummary {...block} type={type} isBelowFold={isBelowFold} />
+      </a>
+    );
+  }
+  return (
+    <a class="card large-card block" href={productUrl}>
+      <ProductImage type={type} coverKey={coverKey} variant="cover" isBelowFold={isBelowFold} />
+      <div class="row">
+        <div class="grow">
+          <p class="detail">{text.productTypes[type]}</p>
+          <p class="strong" lang={getTextLanguage(title)}>
+            {title}
+          </p>
+        </div>
+        <p class="price">{text.formatPrice(type, priceKrw)}</p>
+      </div>
+    </a>
+  );
+}
+
+export function PageBlock({ block, ...cardProps }: PageBlockProps) {
+  switch (block.kind) {
+    case 'link':
+      return (
+        <a class="card row block" href={block.url} rel="nofollow ugc">
+          <span class="tile">
+            <Icon name={getLinkIconName(block.url)} />
+          </span>
+          <span class="strong grow" lang={getTextLanguage(block.label)}>
+            {block.label}
+          </span>
+          <Icon name="chevron-forward" size={16} />
+        </a>
+      );
+    case 'product':
+      return <ProductCard block={block} {...cardProps} />;
+    case 'text':
+      return (
+        <p class="text" lang={getTextLanguage(block.body)}>
+          {block.body}
+        </p>
+      );
+    case 'divider':
+      return <hr />;
+  }
+}
