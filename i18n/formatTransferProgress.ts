@@ -8,6 +8,13 @@ interface Transfer {
   secondsLeft: number | null;
 }
 
+function formatTimeLeft(translate: Translate, seconds: number): string {
+  if (seconds < 60) return translate('viewer.secondsLeft', { seconds });
+  const minutes = Math.round(seconds / 60);
+  if (minutes < 90) return translate('viewer.minutesLeft', { minutes });
+  return translate('uploads.hoursLeft', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
+}
+
 /** Returns text such as `412 MB of 500 MB · about 1 min left`. */
 export function formatTransferProgress(translate: Translate, transfer: Transfer): string {
   const { transferredBytes, totalBytes, secondsLeft } = transfer;
@@ -15,11 +22,7 @@ export function formatTransferProgress(translate: Translate, transfer: Transfer)
     transferred: formatFileSize(transferredBytes),
     total: formatFileSize(totalBytes),
   });
-  if (secondsLeft === null) return sizeText;
-
-  const timeText =
-    secondsLeft < 60
-      ? translate('viewer.secondsLeft', { seconds: secondsLeft })
-      : translate('viewer.minutesLeft', { minutes: Math.round(secondsLeft / 60) });
-  return `${sizeText} · ${timeText}`;
+  return secondsLeft === null
+    ? sizeText
+    : `${sizeText} · ${formatTimeLeft(translate, secondsLeft)}`;
 }

@@ -2,11 +2,13 @@ import type { UploadRequest } from '@/domain/files';
 
 export interface LocalFile extends UploadRequest {
   uri: string;
+  /** Of a video. It is `null` if the phone cannot read it. */
+  durationSec?: number | null;
 }
 
 export interface FilePicker {
   /** Returns an empty array if the user cancels. */
-  pickPdfFiles(): Promise<LocalFile[]>;
+  pickFiles(purpose: 'file' | 'video'): Promise<LocalFile[]>;
   /** Returns an upright JPEG without metadata, or `null` if the user cancels. */
   pickImage(usage: 'avatar' | 'cover'): Promise<LocalFile | null>;
   /** Deletes the copies that picking has made. */

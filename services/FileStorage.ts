@@ -8,7 +8,10 @@ export interface DownloadOptions {
   signal: AbortSignal;
 }
 
-/** The app's private files. A `path` is relative and uses `/`; parent directories are created. */
+/**
+ * The app's private files. A `path` is relative and uses `/`; parent directories are created. A
+ * write to a full disk rejects with the code `storage-full`.
+ */
 export interface FileStorage {
   /** Returns `null` if the file does not exist. */
   readText(path: string): Promise<string | null>;
@@ -20,6 +23,10 @@ export interface FileStorage {
   getFileUri(path: string): Promise<string | null>;
   /** Reads from a `uri` that `getFileUri` or a picker returned. */
   readBytes(uri: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  /** Takes over a file that a picker returned, and returns its new uri. */
+  moveFile(uri: string, path: string): Promise<string>;
+  /** Deletes the app's copy at `uri`, if there is one. Never deletes the user's original. */
+  removeFile(uri: string): Promise<void>;
   /** Does nothing if the directory does not exist. */
   removeDirectory(path: string): Promise<void>;
 }

@@ -1,19 +1,24 @@
-import type { StoredFile } from '@/domain/files';
+import type { StoredFile, UploadRequest } from '@/domain/files';
 
-import type { LocalFile } from './FilePicker';
 import type { TransferProgress } from './FileStorage';
 
+export interface UploadSource extends UploadRequest {
+  /** An id that an earlier launch has used continues that upload. */
+  uploadId: string;
+  uri: string;
+}
+
 export interface UploadTask {
-  id: string;
-  /** Rejects with an `ActionError`. After the code `unreachable`, `resume(id)` continues it. */
+  /** Rejects with an `ActionError`, after which `resume` can continue the upload. */
   result: Promise<StoredFile>;
-  /** Stops the transfer and deletes its parts. `result` then rejects. */
-  cancel(): void;
+  /** Stops the transfer, and keeps the stored parts. `result` rejects with `upload-cancelled`. */
+  abort(): void;
 }
 
 export interface MediaStore {
-  upload(file: LocalFile, onProgress: (progress: TransferProgress) => void): UploadTask;
-  /** Sends only the parts that the server lacks, and reports to the original `onProgress`. */
+  /** Sends the parts that the server lacks. */
+  upload(file: UploadSource, onProgress: (progress: TransferProgress) => void): UploadTask;
+  /** Continues a failed upload of this launch, and reports to its original `onProgress`. */
   resume(id: string): UploadTask;
   getDownloadUrl(key: string): Promise<string>;
   remove(key: string): Promise<void>;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { type ErrorCode, getErrorCode } from '@/domain/errors';
-import { assertUploadAllowed, fileNameSchema } from '@/domain/files';
+import { checkUploadRequest, fileNameSchema } from '@/domain/files';
 import type { LocalFile } from '@/services/FilePicker';
 import { estimateSecondsLeft } from '@/services/media/estimateSecondsLeft';
 
@@ -32,7 +32,7 @@ export function getUploadFailure(error: unknown): UploadFailure {
 
 function checkFile(file: LocalFile): UploadFailure | null {
   try {
-    assertUploadAllowed(file);
+    checkUploadRequest(file);
   } catch (error) {
     return getUploadFailure(error);
   }

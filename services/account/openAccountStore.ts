@@ -9,14 +9,18 @@ import { cacheSentWrite } from './cacheSentWrite';
 import { createQueryClient } from './createQueryClient';
 import { type DraftStore, openDraftStore } from './openDraftStore';
 import { persistQueryCache } from './persistQueryCache';
+import { assertWriteReady } from '../media/assertWriteReady';
+import { UploadQueue } from '../media/UploadQueue';
+import { restoreUploads } from '../media/uploadsFile';
 import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
 import { sendWrite } from '../write-queue/sendWrite';
 import { WriteQueue } from '../write-queue/WriteQueue';
 
-/** One account's data on this device: its cached reads and its unsent writes. */
+/** One account's data on this device: its cached reads, unsent writes and unfinished uploads. */
 export interface AccountStore {
   queryClient: QueryClient;
   writeQueue: WriteQueue;
+  uploadQueue: UploadQueue;
   draftStore: DraftStore;
   /** Stops all sending and storing. The files stay. */
   close: () => Promise<void>;
@@ -30,30 +34,56 @@ export async function openAccountStore(
   const directory = getAccountDirectory(userId);
   const queuePath = `${directory}/write-queue.json`;
 
+  /** The store opens before Firebase has confirmed whose session it holds. */
+  async function assertSession() {
+    if ((await backend.authService.getUserId()) !== userId) {
+      throw new ActionError('unauthenticated', `The session is not that of user ${userId}.`);
+    }
+  }
+
   const queryClient = createQueryClient(crashReporter);
-  const writeQueue = new WriteQueue({
-    initialEntries: await readQueueFile(services, queuePath),
+  const initialEntries = await readQueueFile(services, queuePath);
+  const draftStore = await openDraftStore(services, `${directory}/drafts.json`);
+  const unsavedJson = JSON.stringify([initialEntries, draftStore.store.getState().drafts]);
+  const uploadQueue = new UploadQueue({
+    services,
+    userId,
+    initialUploads: await restoreUploads(services, userId, (key) => unsavedJson.includes(key)),
+    createId: randomUUID,
+    assertSession,
+    onSettled: () => writeQueue.flush(),
+  });
+  const writeQueue: WriteQueue = new WriteQueue({
+    initialEntries,
     createId: randomUUID,
     storeEntries: (entries) => writeQueueFile(fileStorage, queuePath, entries),
     sendWrite: async (write) => {
-      // The store opens before Firebase has confirmed whose session it holds.
-      if ((await backend.authService.getUserId()) !== userId) {
-        throw new ActionError('unauthenticated', `The session is not that of user ${userId}.`);
-      }
+      await assertSession();
+      assertWriteReady(write, {
+        uploads: uploadQueue.store.getState().uploads,
+        entries: writeQueue.store.getState().entries,
+      });
       await sendWrite(backend, userId, write);
       cacheSentWrite(queryClient, userId, write);
+      // The product's slots and posts have waited for this write.
+      if (write.type === 'saveProduct') writeQueue.flush();
     },
     reportError: crashReporter.reportError,
   });
-  const draftStore = await openDraftStore(services, `${directory}/drafts.json`);
   const stopPersisting = await persistQueryCache(queryClient, services, `${directory}/cache.json`);
 
   return {
     queryClient,
     writeQueue,
+    uploadQueue,
     draftStore,
     close: async () => {
-      await Promise.all([writeQueue.stop(), draftStore.stop(), stopPersisting()]);
+      await Promise.all([
+        writeQueue.stop(),
+        uploadQueue.stop(),
+        draftStore.stop(),
+        stopPersisting(),
+      ]);
     },
   };
 }

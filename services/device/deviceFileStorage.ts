@@ -1,6 +1,9 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { ActionError } from '@/domain/errors';
+
 import type { DownloadOptions, FileStorage } from '../FileStorage';
+import { convertStorageError } from './convertStorageError';
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -29,7 +32,11 @@ function writeTextSync(path: string, text: string): void {
   createParentDirectory(path);
   commitPendingWrite(path);
   const partialFile = getFile(`${path}.partial`);
-  partialFile.write(text);
+  try {
+    partialFile.write(text);
+  } catch (error) {
+    throw convertStorageError(error);
+  }
   partialFile.moveSync(getFile(`${path}.next`));
   commitPendingWrite(path);
 }
@@ -66,10 +73,37 @@ async function downloadFile(url: string, path: string, { onProgress, signal }: D
         onProgress({ transferredBytes: bytesWritten, totalBytes }),
     });
   } catch (error) {
+    const storageError = convertStorageError(error);
     if (partialFile.exists) partialFile.delete();
-    throw error;
+    throw storageError;
   }
   await partialFile.move(getFile(path), { overwrite: true });
+}
+
+/** Android's document picker returns the user's own file, which a move would delete. */
+function isOriginalFile(uri: string): boolean {
+  return uri.startsWith('content:');
+}
+
+function removeFileSync(uri: string): void {
+  const file = new File(uri);
+  if (!isOriginalFile(uri) && file.exists) file.delete();
+}
+
+async function moveFile(uri: string, path: string): Promise<string> {
+  const source = new File(uri);
+  const destination = getFile(path);
+  try {
+    createParentDirectory(path);
+    await (isOriginalFile(uri) ? source.copy(destination) : source.move(destination));
+  } catch (cause) {
+    const error = convertStorageError(
+      new ActionError('file-unreadable', `Cannot move ${uri} to ${path}.`, { cause }),
+    );
+    removeFileSync(destination.uri);
+    throw error;
+  }
+  return destination.uri;
 }
 
 /** Runs `operation` at once, which keeps calls in order, and turns its exception into a rejection. */
@@ -83,5 +117,7 @@ export const deviceFileStorage: FileStorage = {
   downloadFile,
   getFileUri: (path) => runAsPromise(() => getFileUriSync(path)),
   readBytes: (uri, offset, length) => runAsPromise(() => readBytesSync(uri, offset, length)),
+  moveFile,
+  removeFile: (uri) => runAsPromise(() => removeFileSync(uri)),
   removeDirectory: (path) => runAsPromise(() => removeDirectorySync(path)),
 };

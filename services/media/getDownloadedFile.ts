@@ -25,6 +25,7 @@ export async function getDownloadedFile(
   async function download() {
     const url = await mediaStore.getDownloadUrl(storageKey);
     await fileStorage.downloadFile(url, path, options).catch((cause: unknown) => {
+      if (cause instanceof ActionError) throw cause;
       throw new ActionError('unreachable', `The download of ${storageKey} failed.`, { cause });
     });
   }

@@ -1,27 +1,31 @@
 import { ActionError } from '@/domain/errors';
 
 import type { DispatchAction } from '../DispatchAction';
-import type { LocalFile } from '../FilePicker';
 import type { FileStorage, TransferProgress } from '../FileStorage';
+import type { UploadSource } from '../MediaStore';
 
 /** Expo's `fetch` has no timeout, so a stalled connection would otherwise block the upload. */
-const PART_TIMEOUT_MS = 5 * 60_000;
+const PART_TIMEOUT_MS = 10 * 60_000;
+/** Bounds the memory. Several parts keep the connection busy while one is read or acknowledged. */
+const PARALLEL_PART_COUNT = 3;
 
 export interface UploadServices {
   dispatchAction: DispatchAction;
-  fileStorage: FileStorage;
+  fileStorage: Pick<FileStorage, 'readBytes'>;
 }
 
 export interface Upload {
-  uploadId: string;
-  file: LocalFile;
+  file: UploadSource;
   onProgress: (progress: TransferProgress) => void;
-  /** Aborts when the user cancels. */
-  abortController: AbortController;
   transferredBytes: number;
 }
 
-async function readPart(fileStorage: FileStorage, uri: string, offset: number, bytes: number) {
+async function readPart(
+  { fileStorage }: UploadServices,
+  uri: string,
+  offset: number,
+  bytes: number,
+) {
   const content = await fileStorage.readBytes(uri, offset, bytes).catch((cause: unknown) => {
     throw new ActionError('file-unreadable', `Cannot read ${uri} at offset ${offset}.`, { cause });
   });
@@ -47,21 +51,36 @@ async function putPart(url: string, body: Uint8Array<ArrayBuffer>, signal: Abort
   }
 }
 
-/** Sends the parts one after another, so that only one is in memory. */
-export async function sendMissingParts(services: UploadServices, upload: Upload): Promise<void> {
-  const { uploadId, file, abortController } = upload;
+/** After a failure no further part starts, and the ones in flight finish, so none is sent twice. */
+export async function sendMissingParts(
+  services: UploadServices,
+  upload: Upload,
+  signal: AbortSignal,
+): Promise<void> {
+  const { uploadId, uri, bytes: totalBytes } = upload.file;
 
   function reportProgress(transferredBytes: number) {
     upload.transferredBytes = transferredBytes;
-    upload.onProgress({ transferredBytes, totalBytes: file.bytes });
+    upload.onProgress({ transferredBytes, totalBytes });
   }
 
   const { parts } = await services.dispatchAction('signMissingParts', { uploadId });
-  reportProgress(file.bytes - parts.reduce((sum, part) => sum + part.bytes, 0));
+  reportProgress(totalBytes - parts.reduce((sum, part) => sum + part.bytes, 0));
+  const errors: unknown[] = [];
 
-  for (const { url, offset, bytes } of parts) {
-    const content = await readPart(services.fileStorage, file.uri, offset, bytes);
-    await putPart(url, content, abortController.signal);
-    reportProgress(upload.transferredBytes + bytes);
+  async function sendParts() {
+    while (errors.length === 0) {
+      const part = parts.shift();
+      if (!part) return;
+      await putPart(part.url, await readPart(services, uri, part.offset, part.bytes), signal);
+      reportProgress(upload.transferredBytes + part.bytes);
+    }
   }
+
+  await Promise.all(
+    Array.from({ length: PARALLEL_PART_COUNT }, () =>
+      sendParts().catch((error: unknown) => errors.push(error)),
+    ),
+  );
+  if (errors.length > 0) throw errors[0];
 }

@@ -1,4 +1,5 @@
 import { ActionError } from '@/domain/errors';
+import { uploadPolicies } from '@/domain/files';
 import { limits } from '@/domain/limits';
 import type { FilePicker } from '@/services/FilePicker';
 import { getImageTransform, type ImageUsage } from '@/services/media/getImageTransform';
@@ -33,15 +34,25 @@ async function convertToJpeg(source: File, usage: ImageUsage): Promise<Blob> {
   return canvas.convertToBlob({ type: 'image/jpeg' });
 }
 
+function readDuration(uri: string): Promise<number | null> {
+  const video = Object.assign(document.createElement('video'), { preload: 'metadata', src: uri });
+  return new Promise((resolve) => {
+    video.addEventListener('loadedmetadata', () => resolve(Math.round(video.duration)));
+    video.addEventListener('error', () => resolve(null));
+  });
+}
+
 export const previewFilePicker: FilePicker = {
-  async pickPdfFiles() {
-    const files = await chooseFiles({ accept: 'application/pdf', multiple: true });
-    return files.map((file) => ({
-      purpose: 'file',
-      uri: createFileUrl(file),
-      fileName: file.name.normalize('NFC'),
-      bytes: file.size,
-    }));
+  async pickFiles(purpose) {
+    const accept = uploadPolicies[purpose].contentTypes.join(',');
+    const files = await chooseFiles({ accept, multiple: true });
+    return Promise.all(
+      files.map(async (file) => {
+        const uri = createFileUrl(file);
+        const durationSec = purpose === 'video' ? await readDuration(uri) : undefined;
+        return { purpose, uri, fileName: file.name, bytes: file.size, durationSec };
+      }),
+    );
   },
 
   async pickImage(usage) {

@@ -1,8 +1,12 @@
+import { ActionError } from '@/domain/errors';
 import type { DownloadOptions, FileStorage } from '@/services/FileStorage';
 
-// Text is in localStorage, whose writes are synchronous. Downloads are in Cache Storage.
+// Text is in localStorage, whose writes are synchronous. Other files are in Cache Storage.
 const TEXT_KEY_PREFIX = 'madang-files/';
 const CACHE_NAME = 'madang-files';
+
+/** By cache URL. Only a `blob:` URL can be the source of an image or a video. */
+const blobUrls = new Map<string, string>();
 
 function getCacheUrl(path: string): string {
   return `${location.origin}/${path}`;
@@ -25,6 +29,20 @@ async function downloadFile(url: string, path: string, { onProgress, signal }: D
   await cache.put(getCacheUrl(path), new Response(response.body.pipeThrough(progressStream)));
 }
 
+async function getFileUri(path: string): Promise<string | null> {
+  const cacheUrl = getCacheUrl(path);
+  const response = await caches.match(cacheUrl);
+  if (!response) return null;
+  const blobUrl = blobUrls.get(cacheUrl) ?? URL.createObjectURL(await response.blob());
+  blobUrls.set(cacheUrl, blobUrl);
+  return blobUrl;
+}
+
+async function deleteCachedFile(cacheUrl: string): Promise<void> {
+  blobUrls.delete(cacheUrl);
+  await (await caches.open(CACHE_NAME)).delete(cacheUrl);
+}
+
 export const previewFileStorage: FileStorage = {
   readText: (path) => Promise.resolve(localStorage.getItem(TEXT_KEY_PREFIX + path)),
 
@@ -35,16 +53,29 @@ export const previewFileStorage: FileStorage = {
 
   downloadFile,
 
-  async getFileUri(path) {
-    const uri = getCacheUrl(path);
-    return (await caches.match(uri)) ? uri : null;
-  },
+  getFileUri,
 
   async readBytes(uri, offset, length) {
-    const response = uri.startsWith('blob:') ? await fetch(uri) : await caches.match(uri);
-    if (!response) throw new Error(`No file has the uri ${uri}.`);
-    const blob = await response.blob();
-    return new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+    const response = await fetch(uri, {
+      headers: { Range: `bytes=${offset}-${offset + length - 1}` },
+    });
+    return new Uint8Array(await response.arrayBuffer());
+  },
+
+  async moveFile(uri, path) {
+    const cache = await caches.open(CACHE_NAME);
+    const blob = await (await fetch(uri)).blob();
+    await cache.put(getCacheUrl(path), new Response(blob)).catch((cause: unknown) => {
+      throw new ActionError('storage-full', `Cannot store ${blob.size} bytes.`, { cause });
+    });
+    blobUrls.set(getCacheUrl(path), uri);
+    return uri;
+  },
+
+  async removeFile(uri) {
+    for (const [cacheUrl, blobUrl] of blobUrls) {
+      if (blobUrl === uri) await deleteCachedFile(cacheUrl);
+    }
   },
 
   async removeDirectory(path) {
@@ -53,7 +84,7 @@ export const previewFileStorage: FileStorage = {
     }
     const cache = await caches.open(CACHE_NAME);
     for (const request of await cache.keys()) {
-      if (request.url.startsWith(getCacheUrl(`${path}/`))) await cache.delete(request);
+      if (request.url.startsWith(getCacheUrl(`${path}/`))) await deleteCachedFile(request.url);
     }
   },
 };

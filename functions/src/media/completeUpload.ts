@@ -1,6 +1,6 @@
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
-import type { StoredFile } from '@/domain/files';
+import { type StoredFile, storedFileSchema } from '@/domain/files';
 
 import type { ObjectStore } from '../adapters/ObjectStore';
 import type { UserContext } from '../context';
@@ -34,8 +34,7 @@ export async function completeUpload(
   const uploadReference = getUploadReference(firestore, userId, uploadId);
   const upload = (await uploadReference.get()).data();
   assertUploadActive(upload, uploadId);
-  const { storageKey, fileName, bytes } = upload;
-  if (upload.status === 'complete') return { storageKey, fileName, bytes };
+  if (upload.status === 'complete') return storedFileSchema.parse(upload);
 
   await assembleObject(objectStore, upload);
   const verifiedUpload = await verifyObject(objectStore, upload);
@@ -46,7 +45,7 @@ export async function completeUpload(
     return verifiedUpload;
   });
 
-  if (storedUpload.status === 'removed') await objectStore.deleteObject(storageKey);
+  if (storedUpload.status === 'removed') await objectStore.deleteObject(upload.storageKey);
   assertUploadActive(storedUpload, uploadId);
-  return { storageKey, fileName, bytes };
+  return storedFileSchema.parse(storedUpload);
 }

@@ -1,6 +1,6 @@
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
-import { assertUploadAllowed, getStorageKey, storageKeySchema } from '@/domain/files';
+import { checkUploadRequest, getStorageKey, storageKeySchema } from '@/domain/files';
 
 import type { UserContext } from '../context';
 import { assertUploadActive, getUploadReference, type Upload } from './uploads';
@@ -18,7 +18,7 @@ export async function createUpload(
   input: ActionInput<'createUpload'>,
 ): Promise<void> {
   const { uploadId, purpose, fileName, bytes } = input;
-  assertUploadAllowed(input);
+  checkUploadRequest(input);
   const storageKey = getStorageKey(purpose, userId, uploadId);
   if (!storageKeySchema.safeParse(storageKey).success) {
     throw new ActionError('invalid-input', `uploadId ${uploadId} is too long for a storage key.`);

@@ -3,7 +3,12 @@ import * as z from 'zod';
 
 import { timestampSchema } from '@/domain/documents';
 import { ActionError, errorCodeSchema } from '@/domain/errors';
-import { storageKeySchema, type UploadPurpose, uploadPurposeSchema } from '@/domain/files';
+import {
+  contentTypeSchema,
+  storageKeySchema,
+  type UploadPurpose,
+  uploadPurposeSchema,
+} from '@/domain/files';
 
 import { findDocuments } from '../firestore/findDocuments';
 import { getParsedCollection } from '../firestore/getParsedCollection';
@@ -24,7 +29,7 @@ const uploadBaseSchema = z.object({
  */
 const uploadSchema = z.discriminatedUnion('status', [
   uploadBaseSchema.extend({ status: z.literal('pending') }),
-  uploadBaseSchema.extend({ status: z.literal('complete'), contentType: z.string() }),
+  uploadBaseSchema.extend({ status: z.literal('complete'), contentType: contentTypeSchema }),
   uploadBaseSchema.extend({ status: z.literal('removed'), errorCode: errorCodeSchema }),
 ]);
 export type Upload = z.infer<typeof uploadSchema>;

@@ -8,6 +8,7 @@ interface QueuedFile {
   content: Uint8Array;
   /** The size that the picker reports, for tests of the limits. Defaults to `content.length`. */
   bytes?: number;
+  durationSec?: number;
 }
 
 interface FakeFilePicker extends FilePicker {
@@ -19,11 +20,11 @@ export function createFakeFilePicker(fileStorage: MemoryFileStorage): FakeFilePi
   const queuedPicks: QueuedFile[][] = [];
 
   function takeNextPick(purpose: UploadPurpose): LocalFile[] {
-    return (queuedPicks.shift() ?? []).map(({ fileName, content, bytes = content.length }) => ({
+    return (queuedPicks.shift() ?? []).map(({ content, ...file }) => ({
       purpose,
-      fileName,
-      bytes,
-      uri: fileStorage.addFile(fileName, content),
+      bytes: content.length,
+      uri: fileStorage.addFile(file.fileName, content),
+      ...file,
     }));
   }
 
@@ -31,7 +32,7 @@ export function createFakeFilePicker(fileStorage: MemoryFileStorage): FakeFilePi
     queueFiles(...files) {
       queuedPicks.push(files);
     },
-    pickPdfFiles: () => Promise.resolve(takeNextPick('file')),
+    pickFiles: (purpose) => Promise.resolve(takeNextPick(purpose)),
     removePickedFiles: () => void fileStorage.removeDirectory('picked'),
     pickImage: () => Promise.resolve(takeNextPick('image')[0] ?? null),
   };

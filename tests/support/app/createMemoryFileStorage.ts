@@ -10,10 +10,12 @@ export interface MemoryFileStorage extends FileStorage {
 
 export function createMemoryFileStorage(): MemoryFileStorage {
   const files = new Map<string, Buffer>();
+  let pickCount = 0;
 
   return {
     addFile(name, bytes) {
-      const path = `picked/${files.size}/${name}`;
+      pickCount += 1;
+      const path = `picked/${pickCount}/${name}`;
       files.set(path, Buffer.from(bytes));
       return URI_PREFIX + path;
     },
@@ -42,6 +44,16 @@ export function createMemoryFileStorage(): MemoryFileStorage {
       if (!content) return Promise.reject(new Error(`No file has the uri ${uri}.`));
       return Promise.resolve(new Uint8Array(content.subarray(offset, offset + length)));
     },
+
+    moveFile(uri, path) {
+      const content = files.get(uri.slice(URI_PREFIX.length));
+      if (!content) return Promise.reject(new Error(`No file has the uri ${uri}.`));
+      files.delete(uri.slice(URI_PREFIX.length));
+      files.set(path, content);
+      return Promise.resolve(URI_PREFIX + path);
+    },
+
+    removeFile: (uri) => Promise.resolve(void files.delete(uri.slice(URI_PREFIX.length))),
 
     removeDirectory(directory) {
       for (const path of files.keys()) {

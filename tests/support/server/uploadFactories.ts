@@ -19,6 +19,27 @@ export const PDF_CONTENT = Buffer.from(
   ].join('\n'),
 );
 
+/** An ISO base media file that has only its `ftyp` box and an empty `mdat` box. */
+export function createVideoContent(majorBrand: string, ...compatibleBrands: string[]): Buffer {
+  const ftypBox = Buffer.from(`\0\0\0\0ftyp${majorBrand}\0\0\0\0${compatibleBrands.join('')}`);
+  ftypBox.writeUInt32BE(ftypBox.length);
+  return Buffer.concat([ftypBox, Buffer.from('\0\0\0\x08mdat')]);
+}
+
+export const MP4_CONTENT = createVideoContent('isom', 'isom', 'avc1');
+
+/** The first entry of a ZIP archive, stored without compression. */
+export function createZipContent(entryName: string, text: string): Buffer {
+  const header = Buffer.alloc(30);
+  header.write('PK\x03\x04');
+  header.writeUInt32LE(text.length, 18);
+  header.writeUInt32LE(text.length, 22);
+  header.writeUInt16LE(entryName.length, 26);
+  return Buffer.concat([header, Buffer.from(entryName + text)]);
+}
+
+export const EPUB_CONTENT = createZipContent('mimetype', 'application/epub+zip');
+
 interface UploadOverrides {
   purpose?: UploadPurpose;
   fileName?: string;
@@ -66,4 +87,12 @@ export async function uploadImage(
 ): Promise<StoredFile> {
   content ??= await createImageContent();
   return uploadFile(context, owner, { purpose: 'image', fileName, content });
+}
+
+export function uploadVideo(context: ServerContext, owner: Caller): Promise<StoredFile> {
+  return uploadFile(context, owner, {
+    purpose: 'video',
+    fileName: 'lesson.mp4',
+    content: MP4_CONTENT,
+  });
 }
