@@ -20,7 +20,6 @@ function addMissingScheme(link: string): string {
 }
 
 function isPublicWebUrl(link: string): boolean {
-  if (!URL.canParse(link)) return false;
   // Credentials can disguise the host, as in https://bank.example@attacker.example.
   return PUBLIC_HOST_PATTERN.test(new URL(link).hostname) && !CREDENTIALS_PATTERN.test(link);
 }
@@ -35,6 +34,7 @@ export const linkUrlSchema = z
     (link) => WEB_SCHEME_PATTERN.test(link) || CONTACT_SCHEME_PATTERN.test(link),
     failWith('link-scheme'),
   )
+  .refine((link) => URL.canParse(link), failWith('link-invalid'))
   .refine(
     (link) =>
       WEB_SCHEME_PATTERN.test(link) ? isPublicWebUrl(link) : CONTACT_LINK_PATTERN.test(link),
@@ -43,7 +43,8 @@ export const linkUrlSchema = z
   // Text that was pasted along with an address would become part of its path.
   .refine((link) => !WEB_SCHEME_PATTERN.test(link) || !/\s/.test(link), failWith('link-spaces'))
   .transform((link) => (WEB_SCHEME_PATTERN.test(link) ? new URL(link).href : link))
-  .refine((link) => link.length <= limits.maxLinkLength, failWith('link-too-long'));
+  // The encoded length is at least the length in UTF-8, which bounds a published page's size.
+  .refine((link) => new URL(link).href.length <= limits.maxLinkLength, failWith('link-too-long'));
 
 /** Returns `label`, or for an empty label the host or address of the normalized `url`. */
 export function getLinkLabel(label: string, url: string): string {

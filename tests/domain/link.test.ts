@@ -42,3 +42,13 @@ test.each([
 ])('the label %p of %p is shown as %p', (label, url, expected) => {
   expect(getLinkLabel(label, url)).toBe(expected);
 });
+
+test('a mailto: link that is not a valid URL is refused', () => {
+  expect(getParseResult(linkUrlSchema, 'mailto://a@[b.c')).toEqual({ code: 'link-invalid' });
+});
+
+test('the length of a mailto: link is measured after encoding', () => {
+  const link = `mailto:a@example.com?subject=${'가'.repeat(300)}`;
+
+  expect(getParseResult(linkUrlSchema, link)).toEqual({ code: 'link-too-long' });
+});
