@@ -12,11 +12,11 @@ const DATE_FORMATS: Record<Language, string> = { en: 'D MMM YYYY', ko: 'YYYY[년
 const DAY_FORMATS: Record<Language, string> = { en: 'D MMM', ko: 'M[월] D[일]' };
 
 /** Returns a UTC value whose calendar fields are those of `date` in Seoul. */
-function shiftToSeoul(date: Date): Dayjs {
+export function shiftToSeoul(date: Date): Dayjs {
   return dayjs.utc(date).add(SEOUL_OFFSET_HOURS, 'hour');
 }
 
-function shiftFromSeoul(seoulTime: Dayjs): Date {
+export function shiftFromSeoul(seoulTime: Dayjs): Date {
   return seoulTime.subtract(SEOUL_OFFSET_HOURS, 'hour').toDate();
 }
 
