@@ -2,28 +2,56 @@ import * as z from 'zod';
 
 import { timestampSchema } from './documents';
 
-/** `notifications/{id}`. Creating one sends a push message to the recipient's device. */
-export const notificationSchema = z.object({
+const notificationBaseSchema = z.object({
   id: z.string(),
   recipientId: z.string(),
-  kind: z.literal('order-paid'),
-  orderId: z.string(),
-  productTitle: z.string(),
-  buyerName: z.string(),
-  amountKrw: z.int(),
   isRead: z.boolean(),
   createdAt: timestampSchema,
 });
+
+const reviewNotificationSchema = notificationBaseSchema.extend({
+  productId: z.string(),
+  productTitle: z.string(),
+});
+
+/** `notifications/{id}`. Creating one sends a push message to the recipient's device. */
+export const notificationSchema = z.discriminatedUnion('kind', [
+  notificationBaseSchema.extend({
+    kind: z.literal('order-paid'),
+    orderId: z.string(),
+    productTitle: z.string(),
+    buyerName: z.string(),
+    amountKrw: z.int(),
+  }),
+  reviewNotificationSchema.extend({ kind: z.literal('product-approved') }),
+  reviewNotificationSchema.extend({ kind: z.literal('product-rejected'), reason: z.string() }),
+]);
 export type UserNotification = z.infer<typeof notificationSchema>;
+
+const pushDataBaseSchema = z.object({ notificationId: z.string(), recipientId: z.string() });
+
+/** What a tap needs to open its screen. FCM accepts only strings as values. */
+export const pushDataSchema = z.discriminatedUnion('kind', [
+  pushDataBaseSchema.extend({ kind: z.literal('order-paid'), orderId: z.string() }),
+  pushDataBaseSchema.extend({
+    kind: z.literal(['product-approved', 'product-rejected']),
+    productId: z.string(),
+  }),
+]);
 
 export const pushMessageSchema = z.object({
   title: z.string(),
   body: z.string(),
-  data: notificationSchema
-    .pick({ kind: true, orderId: true, recipientId: true })
-    .extend({ notificationId: z.string() }),
+  data: pushDataSchema,
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
-/** The Android notification channel, which the app creates and each FCM message names. */
-export const ORDERS_CHANNEL_ID = 'orders';
+/** Each is an Android notification channel, which the app creates and an FCM message names. */
+export const NOTIFICATION_CATEGORIES = ['orders', 'products'] as const;
+export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
+
+export const categoriesByKind: Record<UserNotification['kind'], NotificationCategory> = {
+  'order-paid': 'orders',
+  'product-approved': 'products',
+  'product-rejected': 'products',
+};

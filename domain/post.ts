@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { timestampSchema } from './documents';
 import { storedFileSchema } from './files';
 import { limits } from './limits';
-import { richTextSchema } from './richText';
+import { isRichTextEmpty, richTextSchema } from './richText';
 import { createTextSchema, failWith } from './validation';
 
 export const postDraftSchema = z.object({
@@ -17,6 +17,10 @@ export const postDraftSchema = z.object({
     .max(limits.maxAttachmentCount, failWith('too-many-attachments')),
 });
 export type PostDraft = z.infer<typeof postDraftSchema>;
+
+export function isPostEmpty({ bodyHtml, attachments }: Omit<PostDraft, 'title'>): boolean {
+  return attachments.length === 0 && isRichTextEmpty(bodyHtml);
+}
 
 const postIdentitySchema = z.object({ id: z.string(), productId: z.string(), ownerId: z.string() });
 

@@ -68,7 +68,7 @@ const productContentSchema = z.object({
   noticeMinutes: z.int().default(DEFAULT_NOTICE_MINUTES),
   /** A booking's meeting link or address. It is copied to the entitlement, and never public. */
   meetingDetails: z.string().default(''),
-  /** Increments with each change to what staff review: the title, the price or the assets. */
+  /** Increments with each change that makes a review stale; see `isProductUnderReview`. */
   revision: z.int(),
 });
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { documentIdSchema } from './documents';
-import { storageKeySchema, storedFileSchema } from './files';
+import { getUploadId, storageKeySchema, storedFileSchema } from './files';
 import { limits } from './limits';
 import { linkUrlSchema } from './link';
 import { priceKrwSchema } from './price';
@@ -47,23 +47,35 @@ export const productDraftSchema = z.object({
   questions: z
     .array(questionDraftSchema)
     .max(limits.maxQuestionCount, failWith('too-many-questions'))
+    .refine((questions) => new Set(questions.map(({ id }) => id)).size === questions.length)
     .default([]),
   noticeMinutes: z.int().min(0).max(limits.maxNoticeMinutes).default(DEFAULT_NOTICE_MINUTES),
   meetingDetails: createTextSchema(limits.maxTextLength, 'text-too-long').default(''),
 });
 export type ProductDraft = z.infer<typeof productDraftSchema>;
 
-/** Returns the fields of a product that `draft` sets. */
-export function toProductContent(
-  draft: ProductDraft,
-): Pick<Product, keyof ProductDraft | 'assetKeys'> {
-  const assets = draft.assets.map((asset, position) => ({
+export type ProductContent = Pick<Product, keyof ProductDraft | 'assetKeys'>;
+
+/** Returns the fields of a product that `draft` sets, without the values of other types. */
+export function toProductContent(draft: ProductDraft): ProductContent {
+  const { type } = draft;
+  const isLecture = type === 'lecture';
+  const assets = (hasAssets(type) ? draft.assets : []).map((asset, position) => ({
     ...asset,
-    id: asset.storageKey.slice(asset.storageKey.lastIndexOf('/') + 1),
-    kind: asset.storageKey.startsWith('video/') ? ('video' as const) : ('file' as const),
+    id: getUploadId(asset.storageKey),
+    kind: isLecture ? ('video' as const) : ('file' as const),
+    title: isLecture ? asset.title : '',
+    durationSec: isLecture ? asset.durationSec : null,
     position,
   }));
-  return { ...draft, assets, assetKeys: assets.map(({ storageKey }) => storageKey) };
+  return {
+    ...draft,
+    assets,
+    assetKeys: assets.map(({ storageKey }) => storageKey),
+    questions: type === 'commission' ? draft.questions : [],
+    noticeMinutes: type === 'booking' ? draft.noticeMinutes : DEFAULT_NOTICE_MINUTES,
+    meetingDetails: type === 'booking' ? draft.meetingDetails : '',
+  };
 }
 
 export interface MissingField {

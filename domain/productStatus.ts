@@ -4,9 +4,10 @@ import type { Product, ProductStatus } from './product';
 type ReviewFacts = Pick<Product, 'reviewState' | 'rejectReason' | 'isHidden' | 'hasPublishedCopy'>;
 type ProductState = ReviewFacts & Pick<Product, 'status'>;
 
-/** `revise` is a change to the title, the price or the assets. */
+/** `revise` changes the title, the price or the assets. `discard` restores the approved ones. */
 export type ProductEvent =
-  { type: 'revise' | 'submit' | 'approve' | 'hide' | 'show' } | { type: 'reject'; reason: string };
+  | { type: 'revise' | 'discard' | 'submit' | 'approve' | 'hide' | 'show' }
+  | { type: 'reject'; reason: string };
 
 export const NEW_PRODUCT_STATE: ProductState = {
   status: 'draft',
@@ -28,6 +29,8 @@ function getChangedFacts(state: ReviewFacts, event: ProductEvent): Partial<Revie
   switch (event.type) {
     case 'revise':
       return reviewState === 'approved' ? { reviewState: 'pending' } : {};
+    case 'discard':
+      return state.hasPublishedCopy ? { reviewState: 'approved', rejectReason: null } : null;
     case 'submit':
       return reviewState === 'approved' ? null : { reviewState: 'pending', rejectReason: null };
     case 'approve':
@@ -63,6 +66,14 @@ export function isProductPublic({ hasPublishedCopy, isHidden }: ReviewFacts): bo
 /** Whether edits go to staff without a separate submission, and so must be complete. */
 export function isProductSubmitted({ reviewState }: ReviewFacts): boolean {
   return reviewState === 'pending' || reviewState === 'approved';
+}
+
+/**
+ * Whether a reviewer may still have the product open, so that any change must increment
+ * `revision`. A rejected product returns to review without an edit.
+ */
+export function isProductUnderReview({ reviewState }: ReviewFacts): boolean {
+  return reviewState === 'pending' || reviewState === 'rejected';
 }
 
 type ReviewedContent = Pick<Product, 'title' | 'priceKrw' | 'assets'>;

@@ -10,3 +10,8 @@ export const richTextSchema = z
     (html) => new TextEncoder().encode(html).length <= limits.maxDescriptionBytes,
     failWith('description-too-large'),
   );
+
+/** Whether `html` shows nothing but white space, as an empty editor's `<p></p>` does. */
+export function isRichTextEmpty(html: string): boolean {
+  return html.replace(/<[^<>]*>|&nbsp;|[\s\u200B]/g, '') === '';
+}

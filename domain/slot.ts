@@ -36,3 +36,14 @@ export function getSlotAvailability(slot: Slot, noticeMinutes: number, now: Date
   if (slot.startsAt.getTime() - noticeMinutes * 60_000 <= now.getTime()) return 'closed';
   return slot.booked < slot.capacity ? 'open' : 'full';
 }
+
+/** A booked slot cannot be deleted (`draft` is `null`), moved, or shrunk below its bookings. */
+export function isSlotChangeAllowed(slot: Slot, draft: SlotDraft | null): boolean {
+  if (slot.booked === 0) return true;
+  return (
+    draft !== null &&
+    draft.startsAt.getTime() === slot.startsAt.getTime() &&
+    draft.minutes === slot.minutes &&
+    draft.capacity >= slot.booked
+  );
+}

@@ -2,11 +2,15 @@ import * as z from 'zod';
 
 import { type ActionTable, noOutput } from './actionContract';
 import { documentIdSchema } from '../documents';
+import { limits } from '../limits';
 import { postDraftSchema } from '../post';
 import { rejectReasonSchema } from '../product';
 import { productDraftSchema } from '../productDraft';
 import { sellerDetailsSchema } from '../seller';
 import { slotChangesSchema } from '../slot';
+
+/** Queued changes merge, so one call can replace a full schedule more than once. */
+const MAX_SLOT_CHANGE_COUNT = 4 * limits.maxFutureSlotCount;
 
 const productInput = z.object({ productId: documentIdSchema });
 const postInput = productInput.extend({ postId: documentIdSchema });
@@ -43,9 +47,14 @@ export const productActions = {
   /** Idempotent. Only for a product that was never sold. Also deletes its blocks. */
   deleteProduct: { access: 'user', input: productInput, output: noOutput },
 
+  /** Applies every allowed change, and then rejects with `slot-booked` if one was refused. */
   changeSlots: {
     access: 'user',
-    input: productInput.extend({ changes: slotChangesSchema }),
+    input: productInput.extend({
+      changes: slotChangesSchema.refine(
+        (changes) => Object.keys(changes).length <= MAX_SLOT_CHANGE_COUNT,
+      ),
+    }),
     output: noOutput,
   },
   /** Publishes or edits a membership's post. The client generates `postId`. */

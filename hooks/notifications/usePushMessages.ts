@@ -7,12 +7,16 @@ import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { PushMessage } from '@/domain/notification';
 
-import { useUnreadOrderNotifications } from './useOrderNotifications';
 import { usePushRegistration } from './usePushRegistration';
+import { useUnreadNotifications } from './useUnreadNotifications';
 
-function openOrder({ notificationId, orderId }: PushMessage['data']): void {
-  toast.dismiss(notificationId);
-  router.push({ pathname: '/orders/[orderId]', params: { orderId } });
+function openNotification(data: PushMessage['data']): void {
+  toast.dismiss(data.notificationId);
+  if (data.kind === 'order-paid') {
+    router.push({ pathname: '/orders/[orderId]', params: { orderId: data.orderId } });
+  } else {
+    router.push({ pathname: '/products/[productId]', params: { productId: data.productId } });
+  }
 }
 
 /** Registers the device, shows messages that arrive in the foreground, and handles taps. */
@@ -21,7 +25,7 @@ export function usePushMessages(): void {
   const { userId } = useSession();
   const isOnline = useIsOnline();
   const registerDevice = usePushRegistration();
-  const unreadCount = useUnreadOrderNotifications().length;
+  const unreadCount = useUnreadNotifications().length;
 
   useEffect(() => {
     if (isOnline) registerDevice({ shouldPrompt: false });
@@ -36,10 +40,11 @@ export function usePushMessages(): void {
     () =>
       pushService.onMessage(({ title, body, data }) => {
         if (data.recipientId !== userId) return;
-        toast.success(title, {
+        const showToast = data.kind === 'product-rejected' ? toast.warning : toast.success;
+        showToast(title, {
           id: data.notificationId,
           description: body,
-          onPress: () => openOrder(data),
+          onPress: () => openNotification(data),
         });
       }),
     [pushService, userId],
@@ -48,7 +53,7 @@ export function usePushMessages(): void {
   useEffect(
     () =>
       pushService.onNotificationPress((data) => {
-        if (data.recipientId === userId) openOrder(data);
+        if (data.recipientId === userId) openNotification(data);
       }),
     [pushService, userId],
   );

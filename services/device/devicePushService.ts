@@ -4,20 +4,26 @@ import * as Notifications from 'expo-notifications';
 
 import { pushPlatformSchema } from '@/domain/account';
 import { selectLanguage } from '@/domain/language';
-import { ORDERS_CHANNEL_ID, pushMessageSchema } from '@/domain/notification';
+import { NOTIFICATION_CATEGORIES, pushDataSchema, pushMessageSchema } from '@/domain/notification';
 import { createTranslator } from '@/i18n/createTranslator';
 
 import type { PushService } from '../PushService';
 
 /** Android shows its permission prompt only for an app with a channel. On iOS this does nothing. */
-async function createOrdersChannel(): Promise<void> {
-  const name = createTranslator(selectLanguage(getLocales()))('orders.title');
-  await notifee.createChannel({ id: ORDERS_CHANNEL_ID, name, importance: AndroidImportance.HIGH });
+async function createChannels(): Promise<void> {
+  const translate = createTranslator(selectLanguage(getLocales()));
+  await notifee.createChannels(
+    NOTIFICATION_CATEGORIES.map((id) => ({
+      id,
+      name: translate(`${id}.title`),
+      importance: AndroidImportance.HIGH,
+    })),
+  );
 }
 
 export const devicePushService: PushService = {
   async requestPermission() {
-    await createOrdersChannel();
+    await createChannels();
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted;
   },
@@ -25,6 +31,8 @@ export const devicePushService: PushService = {
   async getToken() {
     const { granted } = await Notifications.getPermissionsAsync();
     if (!granted) return null;
+    // An update can add a channel after the permission was granted.
+    await createChannels();
     const deviceToken = await Notifications.getDevicePushTokenAsync();
     return {
       token: String(deviceToken.data),
@@ -44,7 +52,7 @@ export const devicePushService: PushService = {
   onNotificationPress(listener) {
     function handleResponse(response: Notifications.NotificationResponse | null) {
       const content = response?.notification.request.content;
-      const data = pushMessageSchema.shape.data.safeParse(content?.data).data;
+      const data = pushDataSchema.safeParse(content?.data).data;
       Notifications.clearLastNotificationResponse();
       if (data) listener(data);
     }

@@ -1,26 +1,43 @@
 import type { Language } from '@/domain/language';
-import type { PushMessage, UserNotification } from '@/domain/notification';
+import { pushDataSchema, type PushMessage, type UserNotification } from '@/domain/notification';
 import { formatKrw } from '@/domain/price';
 
-type TextFormatter = (notification: UserNotification) => Pick<PushMessage, 'title' | 'body'>;
+import { truncateText } from '../truncateText';
 
-const textFormatters: Record<UserNotification['kind'], Record<Language, TextFormatter>> = {
-  'order-paid': {
-    en: ({ amountKrw, buyerName, productTitle }) => ({
-      title: `New order · ${formatKrw(amountKrw)}`,
-      body: `${buyerName} bought ${productTitle}`,
-    }),
-    ko: ({ amountKrw, buyerName, productTitle }) => ({
-      title: `새 주문 · ${formatKrw(amountKrw)}`,
-      body: `${buyerName}님이 ${productTitle} 상품을 구매했어요`,
-    }),
-  },
-};
+/** APNs and FCM refuse a payload over 4 KB. */
+const MAX_BODY_LENGTH = 400;
+
+function getPushTexts(notification: UserNotification): Record<Language, Omit<PushMessage, 'data'>> {
+  const { productTitle } = notification;
+  switch (notification.kind) {
+    case 'order-paid': {
+      const { buyerName } = notification;
+      const amount = formatKrw(notification.amountKrw);
+      return {
+        en: { title: `New order · ${amount}`, body: `${buyerName} bought ${productTitle}` },
+        ko: {
+          title: `새 주문 · ${amount}`,
+          body: `${buyerName}님이 ${productTitle} 상품을 구매했어요`,
+        },
+      };
+    }
+    case 'product-approved':
+      return {
+        en: { title: 'Product approved', body: `${productTitle} passed review` },
+        ko: { title: '상품이 승인됐어요', body: `${productTitle} 상품이 검토를 통과했어요` },
+      };
+    case 'product-rejected': {
+      const body = `${productTitle}: ${notification.reason}`;
+      return { en: { title: 'Product rejected', body }, ko: { title: '상품이 반려됐어요', body } };
+    }
+  }
+}
 
 export function createPushMessage(notification: UserNotification, language: Language): PushMessage {
-  const { id, kind, orderId, recipientId } = notification;
+  const { title, body } = getPushTexts(notification)[language];
   return {
-    ...textFormatters[kind][language](notification),
-    data: { notificationId: id, kind, orderId, recipientId },
+    title,
+    body: body.length > MAX_BODY_LENGTH ? `${truncateText(body, MAX_BODY_LENGTH)}…` : body,
+    data: pushDataSchema.parse({ ...notification, notificationId: notification.id }),
   };
 }

@@ -7,6 +7,7 @@ import { isProductPublic, transitionProduct } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
 import { assertProductComplete } from './productChecks';
+import { pickLiveFields, pickReviewedFields } from './productFields';
 import { getCollections } from '../firestore/collections';
 import { getDocument } from '../firestore/getDocument';
 import { markPageChanged } from '../pages/markPageChanged';
@@ -29,6 +30,24 @@ async function getProductForReview(
   return product;
 }
 
+function notifyOwner(
+  { clock, firestore }: UserContext,
+  transaction: Transaction,
+  product: Product,
+  decision: { kind: 'product-approved' } | { kind: 'product-rejected'; reason: string },
+): void {
+  const reference = getCollections(firestore).notifications.doc();
+  transaction.create(reference, {
+    ...decision,
+    id: reference.id,
+    recipientId: product.ownerId,
+    productId: product.id,
+    productTitle: product.title,
+    isRead: false,
+    createdAt: clock.getCurrentTime(),
+  });
+}
+
 export async function approveProduct(
   context: UserContext,
   input: ActionInput<'approveProduct'>,
@@ -45,22 +64,14 @@ export async function approveProduct(
       id: product.id,
       ownerId: product.ownerId,
       type: product.type,
-      title: product.title,
-      descriptionHtml: product.descriptionHtml,
-      priceKrw: product.priceKrw,
-      coverKey: product.coverKey,
-      assets: product.assets,
-      assetKeys: product.assetKeys,
-      previewKeys: product.previewKeys,
-      videoUrl: product.videoUrl,
-      questions: product.questions,
-      noticeMinutes: product.noticeMinutes,
-      meetingDetails: product.meetingDetails,
+      ...pickReviewedFields(product),
+      ...pickLiveFields(product),
       revision: product.revision,
       isVisible: isProductPublic(state),
       approvedAt: clock.getCurrentTime(),
     });
     markPageChanged(firestore, transaction, product.ownerId);
+    notifyOwner(context, transaction, product, { kind: 'product-approved' });
   });
 }
 
@@ -73,5 +84,6 @@ export async function rejectProduct(
     const product = await getProductForReview(context, transaction, input);
     const state = transitionProduct(product, { type: 'reject', reason: input.reason });
     transaction.update(products.doc(product.id), state);
+    notifyOwner(context, transaction, product, { kind: 'product-rejected', reason: input.reason });
   });
 }

@@ -2,20 +2,18 @@ import type { ActionInput } from '@/domain/actions';
 import { transitionProduct } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
-import { assertProductOwner } from './productChecks';
+import { getCallerProduct } from './productChecks';
 import { getCollections } from '../firestore/collections';
-import { getDocument } from '../firestore/getDocument';
 import { markPageChanged } from '../pages/markPageChanged';
 
 export async function setProductVisibility(
-  { firestore, userId }: UserContext,
+  context: UserContext,
   { productId, isVisible }: ActionInput<'setProductVisibility'>,
 ): Promise<void> {
+  const { firestore, userId } = context;
   const { products, publishedProducts } = getCollections(firestore);
   await firestore.runTransaction(async (transaction) => {
-    const product = await getDocument(transaction, products.doc(productId));
-    assertProductOwner(product, userId);
-
+    const product = await getCallerProduct(context, transaction, productId);
     const state = transitionProduct(product, { type: isVisible ? 'show' : 'hide' });
     transaction.update(products.doc(productId), state);
     transaction.update(publishedProducts.doc(productId), { isVisible });

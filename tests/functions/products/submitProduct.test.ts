@@ -72,7 +72,7 @@ describe('the product block', () => {
 
     expect(await listBlocks(context, seller.userId)).toMatchObject([
       { kind: 'link' },
-      { kind: 'product', productId: id, position: 8, visible: true },
+      { kind: 'product', productId: id, position: 7 + 2 ** 20, visible: true },
     ]);
   });
 

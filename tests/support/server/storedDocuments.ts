@@ -1,5 +1,7 @@
+import { type BlockSchedule, blockSchema, type CardSize } from '@/domain/block';
 import type { ServerContext } from '@/functions/src/context';
 import { getBlockCollection, getCollections } from '@/functions/src/firestore/collections';
+import { getProductSubcollections } from '@/functions/src/products/collections';
 
 export async function getUser({ firestore }: ServerContext, userId: string) {
   return (await getCollections(firestore).users.doc(userId).get()).data()!;
@@ -18,32 +20,52 @@ export async function listBlocks({ firestore }: ServerContext, pageId: string) {
   return docs.map((snapshot) => snapshot.data());
 }
 
-/** Adds a visible link block for each entry of `overrides`, or a product block if it has a `productId`. */
+export async function listSlots({ firestore }: ServerContext, productId: string) {
+  const { slots } = getProductSubcollections(firestore, productId);
+  return (await slots.orderBy('startsAt').get()).docs.map((snapshot) => snapshot.data());
+}
+
+export async function listPosts({ firestore }: ServerContext, productId: string) {
+  const { posts } = getProductSubcollections(firestore, productId);
+  return (await posts.orderBy('publishedAt', 'desc').get()).docs.map((snapshot) => snapshot.data());
+}
+
+export async function getPostBody({ firestore }: ServerContext, productId: string, postId: string) {
+  return (await getProductSubcollections(firestore, productId).postBodies.doc(postId).get()).data();
+}
+
+interface BlockOverrides extends Partial<BlockSchedule> {
+  kind?: 'divider';
+  label?: string;
+  url?: string;
+  body?: string;
+  productId?: string;
+  cardSize?: CardSize;
+  position?: number;
+  visible?: boolean;
+}
+
+function getBlockDefaults({ kind, productId, body }: BlockOverrides) {
+  if (kind) return { kind };
+  if (productId !== undefined) return { kind: 'product' };
+  if (body !== undefined) return { kind: 'text' };
+  return { kind: 'link', label: 'Shop', url: 'example.com' };
+}
+
+/** Adds a visible block for each entry: a product with `productId`, text with `body`, or a link. */
 export async function addBlocks(
   { firestore }: ServerContext,
   pageId: string,
-  overrides: {
-    label?: string;
-    url?: string;
-    productId?: string;
-    position?: number;
-    visible?: boolean;
-  }[],
+  blocks: BlockOverrides[],
 ): Promise<void> {
   const batch = firestore.batch();
-  overrides.forEach(({ label = 'Shop', url = 'example.com', productId, ...fields }, position) => {
+  blocks.forEach((overrides, position) => {
     const reference = getBlockCollection(firestore, pageId).doc();
-    const content = productId
-      ? { kind: 'product' as const, productId }
-      : { kind: 'link' as const, label, url };
-    batch.create(reference, {
-      id: reference.id,
-      pageId,
-      position,
-      visible: true,
-      ...content,
-      ...fields,
-    });
+    const block = { id: reference.id, pageId, position, visible: true };
+    batch.create(
+      reference,
+      blockSchema.parse({ ...block, ...getBlockDefaults(overrides), ...overrides }),
+    );
   });
   await batch.commit();
 }

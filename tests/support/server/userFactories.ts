@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Language } from '@/domain/language';
 import type { PlanTier } from '@/domain/plan';
+import type { SellerDetails } from '@/domain/seller';
 import type { Caller } from '@/functions/src/actions/runAction';
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
@@ -63,17 +64,35 @@ export async function setPlanTier(
     .set({ userId, tier, period: 'yearly', renewsAt, source: 'test' });
 }
 
+export const SELLER_DETAILS: SellerDetails = {
+  identity: { kind: 'individual', legalName: 'Mira Kim', phoneNumber: '01000000000' },
+  payoutAccount: {
+    bankName: 'Shinhan Bank',
+    accountNumber: '110000000000',
+    holderName: 'Mira Kim',
+  },
+};
+
+interface SellerOverrides extends UserOverrides {
+  handle?: string;
+  tier?: PlanTier;
+  /** `null` creates a seller who has not given them. */
+  sellerDetails?: SellerDetails | null;
+}
+
 /** Creates a user with an empty page. In an isolated project, `republishPage` publishes it. */
 export async function createSeller(
   context: ServerContext,
   {
     handle = createHandle(),
     tier = 'free',
+    sellerDetails = SELLER_DETAILS,
     ...overrides
-  }: UserOverrides & { handle?: string; tier?: PlanTier } = {},
+  }: SellerOverrides = {},
 ): Promise<TestSeller> {
   const user = await createUser(context, { displayName: 'Mira Kim', ...overrides });
   await callAction(context, user, 'claimHandle', { handle });
+  if (sellerDetails) await callAction(context, user, 'saveSellerDetails', sellerDetails);
   if (tier !== 'free') await setPlanTier(context, user, tier);
   return { ...user, handle };
 }

@@ -1,6 +1,6 @@
 import { FirebaseMessagingError, type Messaging } from 'firebase-admin/messaging';
 
-import { ORDERS_CHANNEL_ID } from '@/domain/notification';
+import { categoriesByKind } from '@/domain/notification';
 
 import type { PushGateway } from '../PushGateway';
 
@@ -27,7 +27,7 @@ export function createFcmGateway(messaging: Pick<Messaging, 'send'>): PushGatewa
           // With `tag`, a repeated trigger replaces the alert instead of adding a second one.
           android: {
             priority: 'high',
-            notification: { channelId: ORDERS_CHANNEL_ID, tag: data.notificationId },
+            notification: { channelId: categoriesByKind[data.kind], tag: data.notificationId },
           },
         });
         return 'sent';

@@ -1,0 +1,87 @@
+import type { Query, Transaction } from 'firebase-admin/firestore';
+
+import type { ActionInput } from '@/domain/actions';
+import { ActionError } from '@/domain/errors';
+import { NEW_PRODUCT_STATE } from '@/domain/productStatus';
+
+import type { UserContext } from '../context';
+import { getProductSubcollections } from './collections';
+import { findCallerProduct } from './productChecks';
+import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
+import { getCheckoutCollection } from '../checkout/collections';
+import { getBlockCollection, getCollections } from '../firestore/collections';
+import { markPageChanged } from '../pages/markPageChanged';
+
+const PAGE_SIZE = 500;
+/** Deleted documents count toward a transaction's 10 MiB, and a post body can have 700 KB. */
+const POST_BODY_PAGE_SIZE = 10;
+
+async function readPage(transaction: Transaction, query: Query, pageSize: number) {
+  const { docs } = await transaction.get(query.select().limit(pageSize));
+  return { references: docs.map(({ ref }) => ref), isFull: docs.length === pageSize };
+}
+
+async function assertUnsold(
+  { firestore }: UserContext,
+  transaction: Transaction,
+  productId: string,
+): Promise<void> {
+  const hasMatch = async (query: Query) =>
+    (await readPage(transaction, query.where('productId', '==', productId), 1)).isFull;
+
+  // A refund lowers `salesCount`, but its order stays.
+  if (await hasMatch(getCollections(firestore).orders)) {
+    throw new ActionError('product-sold', `Product ${productId} has an order.`);
+  }
+  const checkouts = getCheckoutCollection(firestore);
+  if (await hasMatch(checkouts.where('status', 'in', OPEN_CHECKOUT_STATUSES))) {
+    throw new ActionError('payment-in-progress', `Product ${productId} has an open checkout.`);
+  }
+}
+
+/**
+ * Withdraws the product from sale and review, and deletes a page of what belongs to it. The
+ * product goes with the last page. Every writer of slots and posts reads the product in its own
+ * transaction, so none can add one afterwards. Returns whether the product is gone.
+ */
+async function deleteNextPage(
+  context: UserContext,
+  transaction: Transaction,
+  productId: string,
+): Promise<boolean> {
+  const { firestore, userId } = context;
+  if (!(await findCallerProduct(context, transaction, productId))) return true;
+  await assertUnsold(context, transaction, productId);
+
+  const { slots, posts, postBodies } = getProductSubcollections(firestore, productId);
+  const blocks = getBlockCollection(firestore, userId).where('productId', '==', productId);
+  const pages = await Promise.all([
+    readPage(transaction, blocks, PAGE_SIZE),
+    readPage(transaction, slots, PAGE_SIZE),
+    readPage(transaction, posts, PAGE_SIZE),
+    readPage(transaction, postBodies, POST_BODY_PAGE_SIZE),
+  ]);
+  for (const reference of pages.flatMap(({ references }) => references)) {
+    transaction.delete(reference);
+  }
+
+  const { products, publishedProducts } = getCollections(firestore);
+  const isLastPage = pages.every(({ isFull }) => !isFull);
+  transaction.delete(publishedProducts.doc(productId));
+  if (isLastPage) transaction.delete(products.doc(productId));
+  else transaction.update(products.doc(productId), NEW_PRODUCT_STATE);
+  markPageChanged(firestore, transaction, userId);
+  return isLastPage;
+}
+
+export async function deleteProduct(
+  context: UserContext,
+  { productId }: ActionInput<'deleteProduct'>,
+): Promise<void> {
+  let isDeleted = false;
+  while (!isDeleted) {
+    isDeleted = await context.firestore.runTransaction((transaction) =>
+      deleteNextPage(context, transaction, productId),
+    );
+  }
+}

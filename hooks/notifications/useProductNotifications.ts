@@ -1,0 +1,15 @@
+import { useMarkNotificationsRead, useUnreadNotifications } from './useUnreadNotifications';
+
+/** The review decisions that the creator has not seen. */
+export function useUnreadProductNotifications() {
+  return useUnreadNotifications('products').filter((notification) => 'productId' in notification);
+}
+
+/** Marks the notifications of `productId` as read, or without it those of all products. */
+export function useMarkProductNotificationsRead(productId?: string): void {
+  useMarkNotificationsRead(
+    useUnreadProductNotifications().filter(
+      (notification) => productId === undefined || notification.productId === productId,
+    ),
+  );
+}
