@@ -1,3 +1,4 @@
+import type { Block } from './block';
 import { limits } from './limits';
 import type { ValidationCode } from './validation';
 
@@ -17,4 +18,10 @@ export type PageTextField = keyof typeof pageTextLimits;
 export function getLengthErrorCode(field: PageTextField, text: string): ValidationCode | undefined {
   const { maxLength, code } = pageTextLimits[field];
   return text.length > maxLength ? code : undefined;
+}
+
+/** Whether `block` is a link or a text in which nothing has been typed. */
+export function isBlockEmpty(block: Block): boolean {
+  if (block.kind === 'link') return `${block.label}${block.url}`.trim() === '';
+  return block.kind === 'text' && block.body.trim() === '';
 }

@@ -1,27 +1,30 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { type ReorderableListRenderItem } from 'react-native-reorderable-list';
 
 import type { Block } from '@/domain/block';
 import type { Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
-import { getSelectedRowId, PROFILE_ROW_ID, type Sheet } from '@/hooks/editor/editorState';
+import { getSelectedBlockId, isProfileSelected, type Sheet } from '@/hooks/editor/editorState';
 
 import { ADD_BUTTON_SIZE } from './AddBlockButton';
-import { useContentPadding } from '../ui/useContentPadding';
-import { BlockRow } from './blocks/BlockRow';
+import { BlockRow, DRAG_DELAY_MS } from './blocks/BlockRow';
 import { ProfileRow } from './blocks/ProfileRow';
 import { EmptyPagePrompt } from './EmptyPagePrompt';
+import { GestureHint } from './GestureHint';
 import { RefusedDeletes } from './RefusedDeletes';
+import { useBlockActions } from './useBlockActions';
+import { useScrollToSelection } from './useScrollToSelection';
+import { useContentPadding } from '../ui/useContentPadding';
 
-const PROFILE_ROW = { id: PROFILE_ROW_ID, kind: 'profile' } as const;
-type Row = Block | typeof PROFILE_ROW;
+/** Makes `FlatList` skip the cells whose item is unchanged. Its TypeScript types omit the prop. */
+const MEMOIZED_CELL_PROPS = { strictMode: true };
 
-/** The list's height changes in every frame of the keyboard's animation. */
-const SCROLL_DEBOUNCE_MS = 80;
-/** Aligns a row with the bottom of the list, where the end of a long text stays in view. */
-const ABOVE_SHEET = { viewPosition: 1, viewOffset: 6 };
+/** Activates just after a row's long press, so that an earlier movement is a scroll or a swipe. */
+function createDragGesture() {
+  return Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20);
+}
 
 interface BlockListProps {
   page: Page;
@@ -33,49 +36,57 @@ interface BlockListProps {
 
 /** Fills the height that the sheet and the keyboard leave, and keeps the selected row in it. */
 export function BlockList({ page, blocks, sheet, onOpenSheet, onAddBlock }: BlockListProps) {
-  const listRef = useRef<FlashListRef<Row>>(null);
-  const [listHeight, setListHeight] = useState(0);
-  const animated = !useReducedMotion();
   const { paddingBottom } = useContentPadding();
+  const { moveBlock } = useBlockActions();
+  const [dragGesture] = useState(createDragGesture);
   const theme = pageThemes[page.theme];
-  const rows: Row[] = [PROFILE_ROW, ...blocks];
-  const selectedRowId = getSelectedRowId(sheet);
-  const selectedIndex = rows.findIndex(({ id }) => id === selectedRowId);
-  // An edit can change the row's height.
-  const selectedContent = selectedRowId === PROFILE_ROW_ID ? page : rows[selectedIndex];
+  const blockCount = blocks.length;
+  const selectedBlockId = getSelectedBlockId(sheet);
+  const selectedIndex = blocks.findIndex(({ id }) => id === selectedBlockId);
+  const blockSelection = selectedIndex === -1 ? null : selectedIndex;
+  const { listRef, listProps, onHeaderLayout } = useScrollToSelection(
+    isProfileSelected(sheet) ? 'profile' : blockSelection,
+  );
 
-  useEffect(() => {
-    if (selectedIndex === -1) return;
-    const timer = setTimeout(() => {
-      void listRef.current?.scrollToIndex({ index: selectedIndex, animated, ...ABOVE_SHEET });
-    }, SCROLL_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [selectedIndex, selectedContent, listHeight, animated]);
-
-  function renderRow({ item: row }: { item: Row }) {
-    const rowProps = { isSelected: row.id === selectedRowId, onOpenSheet };
-    if (row.kind === 'profile') return <ProfileRow page={page} {...rowProps} />;
-    return <BlockRow block={row} theme={theme} {...rowProps} />;
-  }
+  const renderBlock = useCallback<ReorderableListRenderItem<Block>>(
+    ({ item: block, index }) => (
+      <BlockRow
+        block={block}
+        index={index}
+        isLast={index === blockCount - 1}
+        theme={theme}
+        isSelected={block.id === selectedBlockId}
+        onOpenSheet={onOpenSheet}
+      />
+    ),
+    [blockCount, theme, selectedBlockId, onOpenSheet],
+  );
 
   return (
-    <View
-      className="min-h-24 flex-1"
-      onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}
-    >
-      <FlashList
+    <View className="min-h-24 flex-1">
+      <ReorderableList
         ref={listRef}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.id}
-        getItemType={(row) => row.kind}
+        {...listProps}
+        {...MEMOIZED_CELL_PROPS}
+        data={blocks}
+        renderItem={renderBlock}
+        keyExtractor={(block) => block.id}
+        panGesture={dragGesture}
+        onReorder={({ from, to }) => moveBlock(from, to)}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingTop: 8, paddingBottom: paddingBottom + ADD_BUTTON_SIZE }}
-        ListHeaderComponent={RefusedDeletes}
-        ListFooterComponent={
-          blocks.length === 0 ? <EmptyPagePrompt theme={theme} onPress={onAddBlock} /> : null
+        contentContainerStyle={{ paddingBottom: paddingBottom + ADD_BUTTON_SIZE }}
+        ListHeaderComponent={
+          <View className="pt-2" onLayout={onHeaderLayout}>
+            <RefusedDeletes />
+            <ProfileRow
+              page={page}
+              isSelected={isProfileSelected(sheet)}
+              onOpenSheet={onOpenSheet}
+            />
+          </View>
         }
+        ListEmptyComponent={<EmptyPagePrompt theme={theme} onPress={onAddBlock} />}
+        ListFooterComponent={blockCount > 0 ? <GestureHint theme={theme} /> : null}
       />
     </View>
   );

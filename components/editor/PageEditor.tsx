@@ -2,29 +2,33 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { Block } from '@/domain/block';
-import { limits } from '@/domain/limits';
 import type { Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
-import { useEditorState } from '@/hooks/editor/useEditorState';
+import type { Editor } from '@/hooks/editor/useEditorState';
 
 import { AddBlockButton } from './AddBlockButton';
 import { BlockList } from './BlockList';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
 import { OpenSheet } from './sheets/OpenSheet';
+import { useBlockActions } from './useBlockActions';
+
+interface PageEditorProps {
+  page: Page;
+  blocks: Block[];
+  editor: Editor;
+}
 
 /** Must be a direct child of `Screen`: `KeyboardAvoidingView` takes its position from its parent. */
-export function PageEditor({ page, blocks }: { page: Page; blocks: Block[] }) {
+export function PageEditor({ page, blocks, editor }: PageEditorProps) {
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
-  const editor = useEditorState(blocks);
+  const { checkBlockLimit } = useBlockActions();
 
   function openAddSheet() {
-    if (blocks.length >= limits.maxBlockCount) toast.error(translate('editor.tooManyBlocks'));
-    else editor.setSheet({ type: 'add' });
+    if (checkBlockLimit()) editor.setSheet({ type: 'add' });
   }
 
   return (

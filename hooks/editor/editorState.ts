@@ -1,47 +1,65 @@
 import { getLengthErrorCode, type PageTextField } from '@/domain/pageText';
 
-export type Sheet = { type: 'profile' | 'add' | 'products' } | { type: 'block'; blockId: string };
+export type Sheet =
+  | { type: 'profile' | 'socialLinks' | 'theme' | 'add' | 'products' }
+  | { type: 'block' | 'schedule'; blockId: string };
+
+interface Draft {
+  /** Distinguishes the fields of one sheet. */
+  name: string;
+  field: PageTextField;
+  text: string;
+}
 
 interface EditorState {
   sheet: Sheet | null;
   /** What was typed in the open sheet. A text over its limit exists only here. */
-  drafts: { field: PageTextField; text: string }[];
+  drafts: Draft[];
   /** A change of sheet that waits for the user to confirm the loss of a text over its limit. */
   blockedChange: { sheet: Sheet | null } | null;
 }
 
-type EditorAction =
+export type EditorAction =
   | { type: 'setSheet'; sheet: Sheet | null }
-  | { type: 'setDraft'; field: PageTextField; text: string }
+  | { type: 'setDraft'; draft: Draft }
   | { type: 'discardDrafts' | 'keepDrafts' };
 
 export const INITIAL_EDITOR_STATE: EditorState = { sheet: null, drafts: [], blockedChange: null };
 
-/** The profile is stored in the page document, so it has no block id of its own. */
-export const PROFILE_ROW_ID = '#profile';
+export function getSelectedBlockId(sheet: Sheet | null): string | null {
+  return sheet && 'blockId' in sheet ? sheet.blockId : null;
+}
 
-export function getSelectedRowId(sheet: Sheet | null): string | null {
-  if (sheet?.type === 'block') return sheet.blockId;
-  return sheet?.type === 'profile' ? PROFILE_ROW_ID : null;
+export function isProfileSelected(sheet: Sheet | null): boolean {
+  return sheet?.type === 'profile' || sheet?.type === 'socialLinks';
+}
+
+/** Returns the sheet from which `sheet` is opened, or `null` if it is opened from the page. */
+export function getParentSheet(sheet: Sheet | null): Sheet | null {
+  if (sheet?.type === 'schedule') return { type: 'block', blockId: sheet.blockId };
+  if (sheet?.type === 'socialLinks') return { type: 'profile' };
+  return sheet?.type === 'products' ? { type: 'add' } : null;
 }
 
 export function hasDraftOverLimit({ drafts }: EditorState): boolean {
   return drafts.some(({ field, text }) => getLengthErrorCode(field, text) !== undefined);
 }
 
+function isSameSheet(first: Sheet | null, second: Sheet | null): boolean {
+  return first?.type === second?.type && getSelectedBlockId(first) === getSelectedBlockId(second);
+}
+
 export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
   switch (action.type) {
     case 'setSheet': {
       const { sheet } = action;
-      const rowId = getSelectedRowId(sheet);
-      if (rowId !== null && rowId === getSelectedRowId(state.sheet)) return state;
+      if (isSameSheet(sheet, state.sheet)) return state;
       if (hasDraftOverLimit(state)) return { ...state, blockedChange: { sheet } };
       return { ...INITIAL_EDITOR_STATE, sheet };
     }
     case 'setDraft': {
-      const { field, text } = action;
-      const otherDrafts = state.drafts.filter((draft) => draft.field !== field);
-      return { ...state, drafts: [...otherDrafts, { field, text }] };
+      const otherDrafts = state.drafts.filter(({ name }) => name !== action.draft.name);
+      return { ...state, drafts: [...otherDrafts, action.draft] };
     }
     case 'discardDrafts':
       return { ...INITIAL_EDITOR_STATE, sheet: state.blockedChange?.sheet ?? null };

@@ -1,17 +1,22 @@
-import { useFocusEffect } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useCallback, useReducer } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import type { Block } from '@/domain/block';
 import { getLengthErrorCode, type PageTextField } from '@/domain/pageText';
 
 import {
+  type EditorAction,
+  getParentSheet,
+  getSelectedBlockId,
   hasDraftOverLimit,
   INITIAL_EDITOR_STATE,
   reduceEditorState,
   type Sheet,
 } from './editorState';
+import { useAndroidBack } from './useAndroidBack';
+import { usePageWrites } from './usePageWrites';
 
 export interface DraftBinding {
   field: PageTextField;
@@ -19,51 +24,56 @@ export interface DraftBinding {
   onChangeText: (text: string) => void;
 }
 
-/** Connects a text field to its draft. `saveText` receives only texts within the field's limit. */
+/**
+ * Connects a text field to its draft. `saveText` receives only texts within the field's limit.
+ * A sheet that has `field` more than once gives each a `name`.
+ */
 export type BindDraft = (
   field: PageTextField,
   savedText: string,
   saveText: (text: string) => void,
+  name?: string,
 ) => DraftBinding;
 
-function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!isEnabled || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isEnabled, onBack]),
-  );
-}
-
-/** Holds the open sheet and the text typed in it. */
-export function useEditorState(blocks: Block[]) {
-  const [state, dispatch] = useReducer(reduceEditorState, INITIAL_EDITOR_STATE);
+/** Holds the open sheet and the text typed in it. A block that is left empty is deleted. */
+export function useEditorState(blocks: Block[] | undefined) {
+  const navigation = useNavigation();
+  const { deleteBlockIfEmpty } = usePageWrites();
+  const [store] = useState(() => createStore(() => INITIAL_EDITOR_STATE));
+  const state = useStore(store);
   const { sheet, drafts, blockedChange } = state;
+
   // Every row receives `setSheet`, so a new identity would re-render all of them.
-  const setSheet = useCallback(
-    (next: Sheet | null) => dispatch({ type: 'setSheet', sheet: next }),
-    [],
-  );
-  const closeSheet = useCallback(() => setSheet(null), [setSheet]);
+  const actions = useMemo(() => {
+    function dispatch(action: EditorAction) {
+      const previousBlockId = getSelectedBlockId(store.getState().sheet);
+      store.setState((current) => reduceEditorState(current, action));
+      const blockId = getSelectedBlockId(store.getState().sheet);
+      if (previousBlockId && previousBlockId !== blockId) deleteBlockIfEmpty(previousBlockId);
+    }
+    const setSheet = (next: Sheet | null) => dispatch({ type: 'setSheet', sheet: next });
+    return { dispatch, setSheet, closeSheet: () => setSheet(null) };
+  }, [store, deleteBlockIfEmpty]);
+  const { dispatch, setSheet, closeSheet } = actions;
+  const openParentSheet = useCallback(() => setSheet(getParentSheet(sheet)), [setSheet, sheet]);
 
-  // The open block can be deleted, here or on another device.
-  if (sheet?.type === 'block' && !blocks.some(({ id }) => id === sheet.blockId)) {
-    dispatch({ type: 'discardDrafts' });
-  }
+  // The selected block can be deleted, here or on another device.
+  const selectedBlockId = getSelectedBlockId(sheet);
+  const isBlockMissing = !!selectedBlockId && !blocks?.some(({ id }) => id === selectedBlockId);
+  useEffect(() => {
+    if (isBlockMissing) dispatch({ type: 'discardDrafts' });
+  }, [isBlockMissing, dispatch]);
 
-  useAndroidBack(sheet !== null, closeSheet);
+  useEffect(() => navigation.addListener('beforeRemove', closeSheet), [navigation, closeSheet]);
   usePreventRemove(hasDraftOverLimit(state), closeSheet);
+  useAndroidBack(sheet !== null, openParentSheet);
 
-  const bindDraft: BindDraft = (field, savedText, saveText) => ({
+  const bindDraft: BindDraft = (field, savedText, saveText, name = field) => ({
     field,
     // The draft takes precedence, so that a late snapshot cannot replace text during typing.
-    value: drafts.find((draft) => draft.field === field)?.text ?? savedText,
+    value: drafts.find((draft) => draft.name === name)?.text ?? savedText,
     onChangeText(text) {
-      dispatch({ type: 'setDraft', field, text });
+      dispatch({ type: 'setDraft', draft: { name, field, text } });
       if (getLengthErrorCode(field, text) === undefined) saveText(text);
     },
   });
@@ -72,9 +82,12 @@ export function useEditorState(blocks: Block[]) {
     sheet,
     setSheet,
     closeSheet,
+    openParentSheet,
     bindDraft,
     isConfirmingDiscard: blockedChange !== null,
     discardDrafts: () => dispatch({ type: 'discardDrafts' }),
     keepDrafts: () => dispatch({ type: 'keepDrafts' }),
   };
 }
+
+export type Editor = ReturnType<typeof useEditorState>;

@@ -9,7 +9,6 @@ import { usePage } from '../page/usePage';
 import { type LiveQuery, useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
-/** A block that no queued write changes keeps its identity, so its row does not re-render. */
 function useBlocks() {
   const { pagesRepository } = useServices().backend;
   const { userId } = useSession();

@@ -4,7 +4,12 @@ import { getResource, type QueuedWrite } from '@/services/write-queue/queuedWrit
 
 import { getWriteStatus, useQueueEntries } from '../queries/useQueuedWrites';
 
-const PAGE_WRITE_TYPES: QueuedWrite['type'][] = ['updatePage', 'saveBlock', 'deleteBlock'];
+const PAGE_WRITE_TYPES: QueuedWrite['type'][] = [
+  'updatePage',
+  'saveBlock',
+  'updateBlock',
+  'deleteBlock',
+];
 
 /** Returns the header's subtitle. All queued writes to one block count as one change. */
 export function useSaveStatus(): string {

@@ -1,14 +1,17 @@
 import { router } from 'expo-router';
+import { View } from 'react-native';
 
 import { EditorSkeleton } from '@/components/editor/EditorSkeleton';
 import { PageEditor } from '@/components/editor/PageEditor';
 import { ShareButton } from '@/components/page/ShareButton';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
+import { useEditorState } from '@/hooks/editor/useEditorState';
 import { usePageWithBlocks } from '@/hooks/editor/usePageWithBlocks';
 import { useFlushOnBlur } from '@/hooks/editor/usePageWrites';
 import { useSaveStatus } from '@/hooks/editor/useSaveStatus';
@@ -16,6 +19,7 @@ import { useSaveStatus } from '@/hooks/editor/useSaveStatus';
 export default function PageEditorScreen() {
   const { translate } = useTranslation();
   const query = usePageWithBlocks();
+  const editor = useEditorState(query.data?.blocks);
   const saveStatus = useSaveStatus();
   useFlushOnBlur();
 
@@ -25,7 +29,18 @@ export default function PageEditorScreen() {
         title={translate('editor.header')}
         subtitle={query.data ? saveStatus : undefined}
         offlineMessage={translate(query.data ? 'editor.offline' : 'common.needsConnection')}
-        actions={query.data && <ShareButton isCompact handle={query.data.page.handle} />}
+        actions={
+          query.data && (
+            <View className="flex-row gap-2">
+              <IconButton
+                icon="color-palette-outline"
+                label={translate('editor.theme')}
+                onPress={() => editor.setSheet({ type: 'theme' })}
+              />
+              <ShareButton isCompact handle={query.data.page.handle} />
+            </View>
+          )
+        }
       />
       <QueryContent
         query={query}
@@ -43,7 +58,7 @@ export default function PageEditorScreen() {
           </MessageState>
         }
       >
-        {({ page, blocks }) => <PageEditor page={page} blocks={blocks} />}
+        {({ page, blocks }) => <PageEditor page={page} blocks={blocks} editor={editor} />}
       </QueryContent>
     </Screen>
   );

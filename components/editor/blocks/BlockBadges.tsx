@@ -1,6 +1,7 @@
 import { useTranslation } from '@/contexts/language';
 import type { Block } from '@/domain/block';
 
+import { ScheduleBadge } from './ScheduleBadge';
 import { StatusBadge } from '../../ui/StatusBadge';
 import { UnsentBadge } from '../../ui/UnsentBadge';
 
@@ -13,6 +14,7 @@ export function BlockBadges({ block }: { block: Block }) {
       {!block.visible && (
         <StatusBadge tone="neutral" icon="eye-off-outline" label={translate('editor.hidden')} />
       )}
+      <ScheduleBadge schedule={block} />
       <UnsentBadge resource={`block/${block.id}`} />
     </>
   );

@@ -9,12 +9,12 @@ import type { MessageKey } from '@/i18n/createTranslator';
 
 import { BlockBadges } from './BlockBadges';
 import { BlockCard } from './BlockCard';
+import { ProductBlockPrice } from './ProductBlockPrice';
 import { ProductCover } from '../../products/ProductCover';
-import { AmountText } from '../../ui/AmountText';
 import { AppText } from '../../ui/AppText';
 import { StatusBadge } from '../../ui/StatusBadge';
 
-const COVER_SIZE = 76;
+const THUMBNAIL_SIZE = 76;
 
 function getPlaceholderKey({ data, error }: ReturnType<typeof useProduct>): MessageKey {
   if (data === null) return 'editor.productMissing';
@@ -25,18 +25,25 @@ export function ProductBlockCard({ block, theme }: { block: ProductBlock; theme:
   const { translate } = useTranslation();
   const productQuery = useProduct(block.productId);
   const product = productQuery.data;
+  const isLarge = block.cardSize === 'large';
+  const price = product && <ProductBlockPrice product={product} theme={theme} isFilled={isLarge} />;
+  const cover = product ? (
+    <ProductCover
+      type={product.type}
+      coverKey={product.coverKey}
+      size={isLarge ? 'banner' : THUMBNAIL_SIZE}
+    />
+  ) : (
+    <View
+      className={isLarge ? 'aspect-video' : 'size-[76px] rounded-tile'}
+      style={{ backgroundColor: theme.accentTint }}
+    />
+  );
 
   return (
-    <BlockCard theme={theme} isVisible={block.visible}>
-      {product ? (
-        <ProductCover type={product.type} coverKey={product.coverKey} size={COVER_SIZE} />
-      ) : (
-        <View
-          className="rounded-tile"
-          style={{ width: COVER_SIZE, height: COVER_SIZE, backgroundColor: theme.accentTint }}
-        />
-      )}
-      <View className="flex-1">
+    <BlockCard theme={theme} isVisible={block.visible} banner={isLarge && cover}>
+      {!isLarge && cover}
+      <View className="shrink grow basis-32">
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <AppText variant="detail" className="shrink grow" style={{ color: theme.secondaryText }}>
             {translate(product ? `productTypes.${product.type}` : getPlaceholderKey(productQuery))}
@@ -51,10 +58,9 @@ export function ProductBlockCard({ block, theme }: { block: ProductBlock; theme:
             {product.title || translate('editor.untitledProduct')}
           </AppText>
         )}
-        {product && product.priceKrw !== null && (
-          <AmountText amountKrw={product.priceKrw} style={{ color: theme.accent }} />
-        )}
+        {!isLarge && price}
       </View>
+      {isLarge && price}
     </BlockCard>
   );
 }

@@ -5,7 +5,9 @@ import { getPageTitle, type Page } from '@/domain/page';
 import { pageThemes } from '@/domain/pageThemes';
 import type { Sheet } from '@/hooks/editor/editorState';
 
+import { hasEqualProps } from './hasEqualProps';
 import { SelectableRow } from './SelectableRow';
+import { SocialIcons } from './SocialIcons';
 import { AppText } from '../../ui/AppText';
 import { Avatar } from '../../ui/Avatar';
 import { UnsentBadge } from '../../ui/UnsentBadge';
@@ -37,10 +39,11 @@ export const ProfileRow = memo(function ProfileRow(props: ProfileRowProps) {
             {page.bio}
           </AppText>
         )}
+        <SocialIcons links={page.socialLinks} theme={theme} />
         <View className="absolute right-2 top-2">
           <UnsentBadge resource="page" />
         </View>
       </View>
     </SelectableRow>
   );
-});
+}, hasEqualProps);

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { Resource } from '@/services/write-queue/queuedWrites';
@@ -7,14 +7,20 @@ import type { Resource } from '@/services/write-queue/queuedWrites';
 import { RefusedWriteNotice } from '../../ui/RefusedWriteNotice';
 import { ScalePressable } from '../../ui/ScalePressable';
 
-interface SelectableRowProps extends PropsWithChildren {
+type ButtonProps = Pick<
+  PressableProps,
+  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress' | 'delayLongPress'
+>;
+
+interface SelectableRowProps extends PropsWithChildren, ButtonProps {
   resource: Resource;
   isSelected: boolean;
   onSelect: () => void;
 }
 
 /** A button whose label is the block's own text, followed by the refusal of its write, if any. */
-export function SelectableRow({ resource, isSelected, onSelect, children }: SelectableRowProps) {
+export function SelectableRow(props: SelectableRowProps) {
+  const { resource, isSelected, onSelect, children, ...buttonProps } = props;
   const { translate } = useTranslation();
 
   return (
@@ -23,6 +29,7 @@ export function SelectableRow({ resource, isSelected, onSelect, children }: Sele
         aria-expanded={isSelected}
         accessibilityHint={translate('editor.editHint')}
         onPress={onSelect}
+        {...buttonProps}
       >
         {children}
         {isSelected && (

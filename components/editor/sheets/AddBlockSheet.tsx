@@ -1,34 +1,32 @@
 import { useTranslation } from '@/contexts/language';
+import type { Block } from '@/domain/block';
 
 import { InlineSheet } from './InlineSheet';
 import { SheetContent } from './SheetContent';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { IconRow } from '../../ui/IconRow';
 
+const CHOICES = [
+  { kind: 'link', icon: 'link-outline', tone: 'info' },
+  { kind: 'product', icon: 'cube-outline', tone: 'accent' },
+  { kind: 'text', icon: 'text-outline', tone: 'warning' },
+  { kind: 'divider', icon: 'remove-outline', tone: 'neutral' },
+] as const;
+
 interface AddBlockSheetProps {
-  onChooseLink: () => void;
-  onChooseProduct: () => void;
+  onChoose: (kind: Block['kind']) => void;
   onClose: () => void;
 }
 
-export function AddBlockSheet({ onChooseLink, onChooseProduct, onClose }: AddBlockSheetProps) {
+export function AddBlockSheet({ onChoose, onClose }: AddBlockSheetProps) {
   const { translate } = useTranslation();
-  const choices = [
-    { kind: 'link', icon: 'link-outline', tone: 'info', onPress: onChooseLink },
-    { kind: 'product', icon: 'cube-outline', tone: 'accent', onPress: onChooseProduct },
-  ] as const;
 
   return (
-    <InlineSheet
-      title={translate('editor.addBlock')}
-      onClose={onClose}
-      actions={<IconButton icon="close" label={translate('common.close')} onPress={onClose} />}
-    >
+    <InlineSheet isChoice title={translate('editor.addBlock')} onClose={onClose}>
       <SheetContent>
-        {choices.map(({ kind, icon, tone, onPress }) => (
-          <Card key={kind} isDense onPress={onPress}>
+        {CHOICES.map(({ kind, icon, tone }) => (
+          <Card key={kind} isDense onPress={() => onChoose(kind)}>
             <IconRow
               icon={icon}
               tone={tone}

@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { LinkBlock } from '@/domain/block';
 import { linkUrlSchema } from '@/domain/link';
+import { isBlockEmpty } from '@/domain/pageText';
 import { getValidationCode } from '@/domain/validation';
 import type { BindDraft } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
@@ -19,31 +20,24 @@ interface LinkFieldsProps {
 
 export function LinkFields({ block, bindDraft, onSubmit }: LinkFieldsProps) {
   const { translate } = useTranslation();
-  const { saveBlock, deleteBlock } = usePageWrites();
+  const { updateBlock } = usePageWrites();
   const urlInputRef = useRef<TextInput>(null);
-  const isEmpty = block.label.trim() === '' && block.url.trim() === '';
   const urlErrorCode = getValidationCode(linkUrlSchema.safeParse(block.url).error?.issues);
   const urlMessage = urlErrorCode && translate(`validation.${urlErrorCode}`);
-
-  // Unmounting covers every way out: Done, another block, Android back and leaving the screen.
-  const deleteIfEmpty = useEffectEvent(() => {
-    if (isEmpty) deleteBlock(block.id);
-  });
-  useEffect(() => () => deleteIfEmpty(), []);
 
   return (
     <>
       <DraftField
-        {...bindDraft('label', block.label, (label) => saveBlock({ ...block, label }))}
+        {...bindDraft('label', block.label, (label) => updateBlock(block.id, { label }))}
         label={translate('editor.label')}
         placeholder={translate('editor.labelPlaceholder')}
-        autoFocus={isEmpty}
+        autoFocus={isBlockEmpty(block)}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => urlInputRef.current?.focus()}
       />
       <DraftField
-        {...bindDraft('url', block.url, (url) => saveBlock({ ...block, url }))}
+        {...bindDraft('url', block.url, (url) => updateBlock(block.id, { url }))}
         ref={urlInputRef}
         label={translate('editor.address')}
         placeholder={translate('editor.addressPlaceholder')}

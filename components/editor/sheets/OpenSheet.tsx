@@ -1,44 +1,39 @@
-import { randomUUID } from 'expo-crypto';
-
-import { type Block } from '@/domain/block';
-import { getNextBlockPosition } from '@/domain/blockOrder';
-import { type Page } from '@/domain/page';
-import { useAvatarUpload } from '@/hooks/editor/useAvatarUpload';
-import type { useEditorState } from '@/hooks/editor/useEditorState';
-import { usePageWrites } from '@/hooks/editor/usePageWrites';
+import type { Block } from '@/domain/block';
+import type { Page } from '@/domain/page';
+import type { Editor } from '@/hooks/editor/useEditorState';
 
 import { AddBlockSheet } from './AddBlockSheet';
 import { BlockSheet } from './BlockSheet';
 import { ProductPickerSheet } from './ProductPickerSheet';
 import { ProfileSheet } from './ProfileSheet';
+import { ScheduleSheet } from './ScheduleSheet';
+import { SocialLinksSheet } from './SocialLinksSheet';
+import { ThemeSheet } from './ThemeSheet';
+import { type BlockContent, useBlockActions } from '../useBlockActions';
+
+const NEW_BLOCKS = {
+  link: { kind: 'link', label: '', url: '' },
+  text: { kind: 'text', body: '' },
+  divider: { kind: 'divider' },
+} as const;
 
 interface OpenSheetProps {
   page: Page;
   blocks: Block[];
-  editor: ReturnType<typeof useEditorState>;
+  editor: Editor;
 }
 
-/** Stays mounted while no sheet is open, so that an avatar upload keeps its state. */
 export function OpenSheet({ page, blocks, editor }: OpenSheetProps) {
-  const { sheet, setSheet, closeSheet, bindDraft } = editor;
-  const { saveBlock } = usePageWrites();
-  const avatarUpload = useAvatarUpload();
+  const { sheet, setSheet, closeSheet } = editor;
+  const { appendBlock } = useBlockActions();
 
-  function createBlockBase() {
-    const position = getNextBlockPosition(blocks);
-    return {
-      id: randomUUID(),
-      pageId: page.id,
-      position,
-      visible: true,
-      startsAt: null,
-      endsAt: null,
-    };
+  function addBlock(content: BlockContent) {
+    setSheet({ type: 'block', blockId: appendBlock(content) });
   }
 
-  function addBlock(block: Block) {
-    saveBlock(block);
-    setSheet({ type: 'block', blockId: block.id });
+  function chooseKind(kind: Block['kind']) {
+    if (kind === 'product') setSheet({ type: 'products' });
+    else addBlock(NEW_BLOCKS[kind]);
   }
 
   function findProductBlock(productId: string) {
@@ -48,40 +43,43 @@ export function OpenSheet({ page, blocks, editor }: OpenSheetProps) {
   function chooseProduct(productId: string) {
     const block = findProductBlock(productId);
     if (block) setSheet({ type: 'block', blockId: block.id });
-    else addBlock({ ...createBlockBase(), kind: 'product', productId, cardSize: 'compact' });
+    else addBlock({ kind: 'product', productId, cardSize: 'compact' });
   }
 
   if (!sheet) return null;
   switch (sheet.type) {
     case 'profile':
-      return (
-        <ProfileSheet
-          page={page}
-          avatarUpload={avatarUpload}
-          bindDraft={bindDraft}
-          onClose={closeSheet}
-        />
-      );
+      return <ProfileSheet page={page} editor={editor} />;
+    case 'socialLinks':
+      return <SocialLinksSheet links={page.socialLinks} editor={editor} />;
+    case 'theme':
+      return <ThemeSheet selectedName={page.theme} onClose={closeSheet} />;
     case 'add':
-      return (
-        <AddBlockSheet
-          onChooseLink={() => addBlock({ ...createBlockBase(), kind: 'link', label: '', url: '' })}
-          onChooseProduct={() => setSheet({ type: 'products' })}
-          onClose={closeSheet}
-        />
-      );
+      return <AddBlockSheet onChoose={chooseKind} onClose={closeSheet} />;
     case 'products':
       return (
         <ProductPickerSheet
           isProductOnPage={(productId) => findProductBlock(productId) !== undefined}
           onChoose={chooseProduct}
+          onBack={editor.openParentSheet}
           onClose={closeSheet}
         />
       );
-    case 'block': {
-      const block = blocks.find(({ id }) => id === sheet.blockId);
+    case 'block':
+    case 'schedule': {
+      const index = blocks.findIndex(({ id }) => id === sheet.blockId);
+      const block = blocks[index];
       if (!block) return null;
-      return <BlockSheet key={block.id} block={block} bindDraft={bindDraft} onClose={closeSheet} />;
+      if (sheet.type === 'schedule') return <ScheduleSheet block={block} editor={editor} />;
+      return (
+        <BlockSheet
+          key={block.id}
+          block={block}
+          index={index}
+          blockCount={blocks.length}
+          editor={editor}
+        />
+      );
     }
   }
 }

@@ -1,18 +1,19 @@
 import { router } from 'expo-router';
 
 import { useTranslation } from '@/contexts/language';
+import type { ProductBlock } from '@/domain/block';
 import { isProductPublic } from '@/domain/productStatus';
 import { useProduct } from '@/hooks/products/useProducts';
 
-import { AppText } from '../../ui/AppText';
-import { Button } from '../../ui/Button';
+import { CardSizePicker } from './CardSizePicker';
+import { SheetRow } from './SheetRow';
 import { FailureNotice } from '../../ui/FailureNotice';
 import { Notice } from '../../ui/Notice';
 import { SkeletonBlock } from '../../ui/SkeletonBlock';
 
-export function ProductBlockSettings({ productId }: { productId: string }) {
+export function ProductBlockSettings({ block }: { block: ProductBlock }) {
   const { translate } = useTranslation();
-  const { data: product, error, retry } = useProduct(productId);
+  const { data: product, error, retry } = useProduct(block.productId);
 
   if (product === null) {
     return <Notice tone="warning" message={translate('editor.productMissing')} />;
@@ -32,14 +33,15 @@ export function ProductBlockSettings({ productId }: { productId: string }) {
           )}
         />
       )}
-      <AppText variant="detail" color="secondary">
-        {translate('editor.productSource')}
-      </AppText>
-      <Button
-        variant="secondary"
+      {isProductPublic(product) && product.reviewState !== 'approved' && (
+        <Notice tone="info" message={translate('editor.unapprovedChangesReason')} />
+      )}
+      <CardSizePicker block={block} />
+      <SheetRow
         icon="create-outline"
         label={translate('editor.editProduct')}
-        onPress={() => router.push(`/products/${productId}`)}
+        value={translate('editor.productSource')}
+        onPress={() => router.push(`/products/${block.productId}`)}
       />
     </>
   );

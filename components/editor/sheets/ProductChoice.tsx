@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { formatKrw } from '@/domain/price';
 import type { Product } from '@/domain/product';
 import { isProductPublic } from '@/domain/productStatus';
+import { formatProductPrice } from '@/i18n/formatProductPrice';
 
 import { ProductCover } from '../../products/ProductCover';
 import { AppText } from '../../ui/AppText';
@@ -30,7 +30,9 @@ export function ProductChoice({ product, isOnPage, onPress }: ProductChoiceProps
         </AppText>
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <AppText variant="detail" color="secondary">
-            {priceKrw === null ? translate(`productTypes.${type}`) : formatKrw(priceKrw)}
+            {priceKrw === null
+              ? translate(`productTypes.${type}`)
+              : formatProductPrice(translate, type, priceKrw)}
           </AppText>
           {isOnPage && <StatusBadge tone="accent" label={translate('editor.onPage')} />}
           {!isOnPage && !isProductPublic(product) && (

@@ -9,26 +9,27 @@ import { InlineSheet } from './InlineSheet';
 import { ProductChoice } from './ProductChoice';
 import { Button } from '../../ui/Button';
 import { CardList } from '../../ui/CardList';
-import { IconButton } from '../../ui/IconButton';
 import { MessageState } from '../../ui/MessageState';
 import { QueryContent } from '../../ui/QueryContent';
 
 interface ProductPickerSheetProps {
   isProductOnPage: (productId: string) => boolean;
   onChoose: (productId: string) => void;
+  onBack: () => void;
   onClose: () => void;
 }
 
 export function ProductPickerSheet(props: ProductPickerSheetProps) {
-  const { isProductOnPage, onChoose, onClose } = props;
+  const { isProductOnPage, onChoose, onBack, onClose } = props;
   const { translate } = useTranslation();
   const productsQuery = useProductList(null);
 
   return (
     <InlineSheet
       title={translate('editor.chooseProduct')}
+      onBack={onBack}
       onClose={onClose}
-      actions={<IconButton icon="close" label={translate('common.close')} onPress={onClose} />}
+      isChoice
     >
       <View className="h-[370px] shrink overflow-hidden">
         <QueryContent query={productsQuery}>

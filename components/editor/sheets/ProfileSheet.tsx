@@ -1,34 +1,32 @@
+import { router } from 'expo-router';
+
 import { useTranslation } from '@/contexts/language';
+import { useServices } from '@/contexts/services';
 import type { Page } from '@/domain/page';
-import type { AvatarUpload } from '@/hooks/editor/useAvatarUpload';
-import type { BindDraft } from '@/hooks/editor/useEditorState';
+import { listSocialUrls } from '@/domain/socialLinks';
+import { getPageUrl, removeUrlScheme } from '@/domain/storefrontUrls';
+import type { Editor } from '@/hooks/editor/useEditorState';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
 
 import { AvatarField } from './AvatarField';
 import { DraftField } from './DraftField';
 import { InlineSheet } from './InlineSheet';
 import { SheetContent } from './SheetContent';
-import { Button } from '../../ui/Button';
+import { SheetRow } from './SheetRow';
 
-interface ProfileSheetProps {
-  page: Page;
-  avatarUpload: AvatarUpload;
-  bindDraft: BindDraft;
-  onClose: () => void;
-}
-
-export function ProfileSheet({ page, avatarUpload, bindDraft, onClose }: ProfileSheetProps) {
+export function ProfileSheet({ page, editor }: { page: Page; editor: Editor }) {
+  const { bindDraft, setSheet, closeSheet } = editor;
   const { translate } = useTranslation();
+  const { storefrontUrl } = useServices();
   const { updateProfile } = usePageWrites();
+  const platformNames = listSocialUrls(page.socialLinks).map(({ platform }) =>
+    translate(`editor.${platform}`),
+  );
 
   return (
-    <InlineSheet
-      title={translate('editor.profile')}
-      onClose={onClose}
-      actions={<Button isCompact label={translate('common.done')} onPress={onClose} />}
-    >
+    <InlineSheet title={translate('editor.profile')} onClose={closeSheet}>
       <SheetContent>
-        <AvatarField page={page} upload={avatarUpload} />
+        <AvatarField page={page} />
         <DraftField
           {...bindDraft('title', page.title, (title) => updateProfile({ title }))}
           label={translate('editor.title')}
@@ -40,6 +38,18 @@ export function ProfileSheet({ page, avatarUpload, bindDraft, onClose }: Profile
           multiline
           label={translate('editor.bio')}
           placeholder={translate('editor.bioPlaceholder')}
+        />
+        <SheetRow
+          icon="share-social-outline"
+          label={translate('editor.socialLinks')}
+          value={platformNames.join(', ') || translate('editor.noSocialLinks')}
+          onPress={() => setSheet({ type: 'socialLinks' })}
+        />
+        <SheetRow
+          icon="at-outline"
+          label={translate('editor.pageAddress')}
+          value={removeUrlScheme(getPageUrl(storefrontUrl, page.handle))}
+          onPress={() => router.push('/change-handle')}
         />
       </SheetContent>
     </InlineSheet>
