@@ -20,7 +20,14 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, usesAppleSignIn: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
+    infoPlist: {
+      // "Save Image" in the system share sheet requires it.
+      NSPhotoLibraryAddUsageDescription: 'Madang saves the images you choose to your photos.',
+    },
+  },
   android: {
     package: APPLICATION_ID,
     // A backup would contain the session token and purchased files.
@@ -53,7 +60,8 @@ export default {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Madang uses the photo you choose as a cover or a profile picture.',
+        photosPermission:
+          'Madang uses the photos and videos you choose for your page and products.',
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -72,6 +80,7 @@ export default {
         dark: { backgroundColor: palettes.dark.background },
       },
     ],
+    ['expo-video', { supportsPictureInPicture: true, supportsBackgroundPlayback: false }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 } satisfies ExpoConfig;

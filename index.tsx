@@ -5,6 +5,7 @@ import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
 import { deviceConnectivity } from '@/services/device/deviceConnectivity';
 import { deviceDateTimePicker } from '@/services/device/deviceDateTimePicker';
 import { deviceFilePicker } from '@/services/device/deviceFilePicker';
+import { deviceFileSharer } from '@/services/device/deviceFileSharer';
 import { deviceFileStorage } from '@/services/device/deviceFileStorage';
 import { deviceImagePicker } from '@/services/device/deviceImagePicker';
 import { devicePushService } from '@/services/device/devicePushService';
@@ -41,6 +42,7 @@ const services: AppServices = {
   }),
   fileStorage: deviceFileStorage,
   filePicker: deviceFilePicker,
+  fileSharer: deviceFileSharer,
   imagePicker: deviceImagePicker,
   dateTimePicker: deviceDateTimePicker,
   pushService: devicePushService,

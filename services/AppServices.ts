@@ -3,6 +3,7 @@ import type { Connectivity } from './Connectivity';
 import type { CrashReporter } from './CrashReporter';
 import type { DateTimePicker } from './DateTimePicker';
 import type { FilePicker } from './FilePicker';
+import type { FileSharer } from './FileSharer';
 import type { FileStorage } from './FileStorage';
 import type { Backend } from './firebase/createBackend';
 import type { ImagePicker } from './ImagePicker';
@@ -18,6 +19,7 @@ export interface AppServices {
   mediaStore: MediaStore;
   fileStorage: FileStorage;
   filePicker: FilePicker;
+  fileSharer: FileSharer;
   imagePicker: ImagePicker;
   dateTimePicker: DateTimePicker;
   pushService: PushService;

@@ -34,8 +34,8 @@ export function HandleField({
   }
 
   function getHint() {
-    if (status === 'available') return translate('handle.available');
-    return translate(status === 'checking' ? 'handle.checking' : 'handle.hint');
+    const hasOwnHint = status === 'available' || status === 'checking' || status === 'current';
+    return translate(hasOwnHint ? `handle.${status}` : 'handle.hint');
   }
 
   return (
@@ -46,7 +46,7 @@ export function HandleField({
         value={value}
         hint={getHint()}
         error={getError()}
-        autoFocus
+        autoFocus={status === 'empty'}
         autoCapitalize="none"
         autoCorrect={false}
         keyboardType="ascii-capable"

@@ -13,6 +13,7 @@ export type PlatformServices = Pick<
   | 'connectivity'
   | 'dateTimePicker'
   | 'filePicker'
+  | 'fileSharer'
   | 'fileStorage'
   | 'imagePicker'
   | 'WebViewHost'

@@ -2,6 +2,7 @@ import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
 import { deviceConnectivity } from '@/services/device/deviceConnectivity';
 import { deviceDateTimePicker } from '@/services/device/deviceDateTimePicker';
 import { deviceFilePicker } from '@/services/device/deviceFilePicker';
+import { deviceFileSharer } from '@/services/device/deviceFileSharer';
 import { deviceFileStorage } from '@/services/device/deviceFileStorage';
 import { deviceImagePicker } from '@/services/device/deviceImagePicker';
 import { DeviceWebViewHost } from '@/services/device/DeviceWebViewHost';
@@ -12,6 +13,7 @@ export const phoneServices: PlatformServices = {
   appleSignIn: deviceAppleSignIn,
   connectivity: deviceConnectivity,
   filePicker: deviceFilePicker,
+  fileSharer: deviceFileSharer,
   imagePicker: deviceImagePicker,
   dateTimePicker: deviceDateTimePicker,
   fileStorage: deviceFileStorage,

@@ -4,6 +4,8 @@ export const settings = defineMessages(
   {
     title: 'Settings',
     saved: 'Name saved',
+    sellerDetails: 'Seller details',
+    sellerDetailsSummary: 'Legal details and payout account',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
     signOutMessage: 'Downloads are removed from this phone. Your purchases stay in your account.',
@@ -16,6 +18,8 @@ export const settings = defineMessages(
   {
     title: '설정',
     saved: '이름을 저장했어요',
+    sellerDetails: '판매자 정보',
+    sellerDetailsSummary: '판매자 신원과 정산 계좌',
     signOut: '로그아웃',
     signOutTitle: '로그아웃할까요?',
     signOutMessage: '이 휴대폰에 내려받은 파일이 삭제돼요. 구매 내역은 계정에 그대로 남아요.',

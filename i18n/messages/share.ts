@@ -1,3 +1,38 @@
 import { defineMessages } from '../defineMessages';
 
-export const share = defineMessages({}, {});
+export const share = defineMessages(
+  {
+    title: 'Share your page',
+    message: 'Put the address in your Instagram, YouTube or KakaoTalk profile, or print the code.',
+    qrCode: 'QR code for %{address}',
+    copyAddress: 'Copy',
+    copied: 'Copied',
+    shareLink: 'Share link',
+    shareImage: 'Share QR',
+    saveImage: 'Save image',
+    openPage: 'Open page',
+    imageSaved: 'QR code saved',
+    copyAddressFailed: "Couldn't copy the address. Try again.",
+    shareLinkFailed: "Couldn't share the link. Copy the address instead.",
+    shareImageFailed: "Couldn't share the image. Check that your phone has free space.",
+    saveImageFailed: "Couldn't save the image. Check that your phone has free space.",
+    openPageFailed: "Couldn't open a browser. Copy the address instead.",
+  },
+  {
+    title: '내 페이지 공유',
+    message: '인스타그램, 유튜브, 카카오톡 프로필에 주소를 넣거나 QR 코드를 인쇄해 보세요.',
+    qrCode: '%{address} QR 코드',
+    copyAddress: '복사',
+    copied: '복사됨',
+    shareLink: '링크 공유',
+    shareImage: 'QR 공유',
+    saveImage: '이미지 저장',
+    openPage: '페이지 열기',
+    imageSaved: 'QR 코드를 저장했어요',
+    copyAddressFailed: '주소를 복사하지 못했어요. 다시 시도해 주세요.',
+    shareLinkFailed: '링크를 공유하지 못했어요. 주소를 복사해서 보내 주세요.',
+    shareImageFailed: '이미지를 공유하지 못했어요. 저장 공간이 충분한지 확인해 주세요.',
+    saveImageFailed: '이미지를 저장하지 못했어요. 저장 공간이 충분한지 확인해 주세요.',
+    openPageFailed: '브라우저를 열지 못했어요. 주소를 복사해서 열어 주세요.',
+  },
+);

@@ -11,10 +11,7 @@ import { Platform } from 'react-native';
 import { radii } from '@/theme/tokens';
 
 import type { AppleButtonProps, AppleIdentity, AppleSignIn } from '../AppleSignIn';
-
-function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED';
-}
+import { hasErrorCode } from './hasErrorCode';
 
 async function requestIdentity(hashedNonce: string): Promise<AppleIdentity | null> {
   try {
@@ -25,7 +22,7 @@ async function requestIdentity(hashedNonce: string): Promise<AppleIdentity | nul
     if (!identityToken) throw new Error('The Apple credential has no identityToken.');
     return { identityToken, fullName: (fullName && formatFullName(fullName)) || null };
   } catch (error) {
-    if (isCancellation(error)) return null;
+    if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
     throw error;
   }
 }

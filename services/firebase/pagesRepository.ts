@@ -10,6 +10,7 @@ import {
 } from 'firebase/firestore';
 
 import { type Block, type BlockChanges, blockSchema } from '@/domain/block';
+import { canTakeHandle, handleClaimSchema } from '@/domain/handle';
 import { type PageProfile, pageSchema } from '@/domain/page';
 
 import { commitWrites } from './commitWrites';
@@ -31,10 +32,11 @@ export function createPagesRepository(firestore: Firestore) {
     watchBlocks: (pageId: string) =>
       watchQuery(query(getBlockCollection(pageId), orderBy('position')), blockSchema),
 
-    async isHandleAvailable(handle: string): Promise<boolean> {
+    async isHandleAvailable(handle: string, userId: string): Promise<boolean> {
       const reference = doc(firestore, 'handles', handle);
       const snapshot = await getDocFromServer(reference).catch(throwActionError);
-      return !snapshot.exists();
+      const claim = handleClaimSchema.optional().parse(snapshot.data());
+      return canTakeHandle(claim, userId, new Date());
     },
 
     updatePage: (pageId: string, changes: Partial<PageProfile>) =>

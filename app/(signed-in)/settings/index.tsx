@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { View } from 'react-native';
 
 import { PolicyLinks } from '@/components/auth/PolicyLinks';
+import { CreatorSettings } from '@/components/settings/CreatorSettings';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { AppText } from '@/components/ui/AppText';
@@ -22,6 +23,7 @@ export default function AccountSettingsScreen() {
         {(user) => (
           <ScrollContent>
             <ProfileCard user={user} />
+            <CreatorSettings />
             <SignOutButton />
             <View className="mt-auto">
               <PolicyLinks />

@@ -4,6 +4,7 @@ import type { PlatformServices } from '../createDevServices';
 import { fakeAppleSignIn } from '../fakeAppleSignIn';
 import { previewDateTimePicker } from './date-time-picker/previewDateTimePicker';
 import { previewFilePicker } from './previewFilePicker';
+import { previewFileSharer } from './previewFileSharer';
 import { previewFileStorage } from './previewFileStorage';
 import { previewImagePicker } from './previewImagePicker';
 import { PreviewWebViewHost } from './PreviewWebViewHost';
@@ -23,6 +24,7 @@ export const previewServices: PlatformServices = {
   appleSignIn: fakeAppleSignIn,
   connectivity: previewConnectivity,
   filePicker: previewFilePicker,
+  fileSharer: previewFileSharer,
   imagePicker: previewImagePicker,
   dateTimePicker: previewDateTimePicker,
   fileStorage: previewFileStorage,

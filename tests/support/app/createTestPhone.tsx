@@ -16,6 +16,7 @@ import type { FirebaseClient } from '@/services/firebase/createFirebaseClient';
 
 import { createFakeDateTimePicker } from './createFakeDateTimePicker';
 import { createFakeFilePicker } from './createFakeFilePicker';
+import { createFakeFileSharer } from './createFakeFileSharer';
 import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakeWebView } from './createFakeWebView';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
@@ -53,6 +54,7 @@ afterEach(async () => {
 export function createTestPhone() {
   const fileStorage = createMemoryFileStorage();
   const filePicker = createFakeFilePicker(fileStorage);
+  const fileSharer = createFakeFileSharer();
   const imagePicker = createFakeImagePicker(fileStorage);
   const dateTimePicker = createFakeDateTimePicker();
   const webView = createFakeWebView();
@@ -77,6 +79,7 @@ export function createTestPhone() {
   return {
     fileStorage,
     filePicker,
+    fileSharer,
     imagePicker,
     dateTimePicker,
     webView,
@@ -95,6 +98,7 @@ export function createTestPhone() {
           appleSignIn: fakeAppleSignIn,
           connectivity: { subscribe },
           filePicker,
+          fileSharer,
           imagePicker,
           dateTimePicker,
           fileStorage,
