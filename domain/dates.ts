@@ -1,4 +1,5 @@
 import dayjs, { type Dayjs } from 'dayjs';
+import 'dayjs/locale/ko';
 import utc from 'dayjs/plugin/utc';
 
 import type { Language } from './language';
@@ -10,6 +11,11 @@ const SEOUL_OFFSET_HOURS = 9;
 
 const DATE_FORMATS: Record<Language, string> = { en: 'D MMM YYYY', ko: 'YYYY[년] M[월] D[일]' };
 const DAY_FORMATS: Record<Language, string> = { en: 'D MMM', ko: 'M[월] D[일]' };
+const WEEKDAY_FORMATS: Record<Language, string> = { en: 'dddd D MMMM', ko: 'M[월] D[일] dddd' };
+const WEEKDAY_YEAR_FORMATS: Record<Language, string> = {
+  en: 'dddd D MMMM YYYY',
+  ko: 'YYYY[년] M[월] D[일] dddd',
+};
 
 /** Returns a UTC value whose calendar fields are those of `date` in Seoul. */
 export function shiftToSeoul(date: Date): Dayjs {
@@ -35,6 +41,30 @@ export function formatSeoulDate(date: Date, language: Language): string {
 
 export function formatSeoulDay(date: Date, language: Language): string {
   return formatInSeoul(date, DAY_FORMATS[language]);
+}
+
+/** "Saturday 16 January". The year is omitted only if it is that of `now`. */
+export function formatSeoulWeekday(date: Date, language: Language, now?: Date): string {
+  const seoulTime = shiftToSeoul(date).locale(language);
+  const isCurrentYear = now && seoulTime.isSame(shiftToSeoul(now), 'year');
+  return seoulTime.format((isCurrentYear ? WEEKDAY_FORMATS : WEEKDAY_YEAR_FORMATS)[language]);
+}
+
+/** "10:00–10:50" */
+export function formatSeoulTimeRange(startsAt: Date, minutes: number): string {
+  const endsAt = dayjs(startsAt).add(minutes, 'minute').toDate();
+  return `${formatSeoulTime(startsAt)}–${formatSeoulTime(endsAt)}`;
+}
+
+/** Returns the day of `date` in Seoul, as `YYYY-MM-DD`. */
+export function getSeoulIsoDate(date: Date): string {
+  return formatInSeoul(date, 'YYYY-MM-DD');
+}
+
+/** Returns the instants at which the day `isoDate` starts in Seoul, and the next day does. */
+export function getSeoulDayRange(isoDate: string): { start: Date; end: Date } {
+  const midnight = dayjs.utc(isoDate);
+  return { start: shiftFromSeoul(midnight), end: shiftFromSeoul(midnight.add(1, 'day')) };
 }
 
 export function formatSeoulTime(date: Date): string {

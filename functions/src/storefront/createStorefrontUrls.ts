@@ -1,18 +1,31 @@
+import { EMPTY_SELECTION, type Selection } from '@/domain/order';
+import { getProductUrl } from '@/domain/storefrontUrls';
+
+import { formatSlotParameter } from './purchases/slotParameter';
+
 /** The platform's own routes. The routes that the app also uses are in `domain/storefrontUrls`. */
 export function createStorefrontUrls(baseUrl: string) {
   return {
     homeUrl: `${baseUrl}/`,
     paymentWebhookUrl: `${baseUrl}/-/payments/webhook`,
     getPaymentReturnUrl: (checkoutId: string) => `${baseUrl}/-/payments/return/${checkoutId}`,
-    getCheckoutUrl: (productId: string) => `${baseUrl}${getCheckoutPath(productId)}`,
+    getCheckoutUrl: (productId: string, selection?: Selection) =>
+      `${baseUrl}${getCheckoutPath(productId, selection)}`,
+    getBriefUrl: (productId: string) => `${baseUrl}${getCheckoutPath(productId)}/brief`,
+    /** The slots of a booking, from the day `isoDate` or from the earliest. */
+    getSlotsUrl: (handle: string, productId: string, isoDate?: string) =>
+      `${getProductUrl(baseUrl, handle, productId)}${isoDate ? `?date=${isoDate}` : ''}#slots`,
+    getSampleUrl: (productId: string) => `${baseUrl}/-/samples/${productId}`,
     getReceiptUrl: (checkoutId: string) => `${baseUrl}${getReceiptPath(checkoutId)}`,
     getAccountUrl: (action: 'sign-in' | 'sign-up' | 'sign-out', returnPath: string) =>
       `${baseUrl}/-/${action}?next=${encodeURIComponent(returnPath)}`,
   };
 }
 
-export function getCheckoutPath(productId: string): string {
-  return `/-/checkout/${productId}`;
+/** The path keeps the slot of a selection. Its answers are private, and stay in a brief draft. */
+export function getCheckoutPath(productId: string, { slotId, slotTime } = EMPTY_SELECTION): string {
+  const query = slotId && slotTime ? `?slot=${formatSlotParameter(slotId, slotTime)}` : '';
+  return `/-/checkout/${productId}${query}`;
 }
 
 export function getReceiptPath(checkoutId: string): string {

@@ -3,18 +3,25 @@ import { every } from 'hono/combine';
 import { csrf } from 'hono/csrf';
 import { createMiddleware } from 'hono/factory';
 
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+
 import type { RequestContext, StorefrontEnv } from './StorefrontEnv';
 
-const MAX_FORM_BYTES = 16 * 1024;
-
 /** Refuses a form that another site submitted, or that is too large to be one of ours. */
-export const protectForm = every(
-  csrf({
-    origin: (origin, c: RequestContext) =>
-      origin === new URL(c.var.server.storefront.baseUrl).origin,
-  }),
-  bodyLimit({ maxSize: MAX_FORM_BYTES }),
-);
+function createFormProtection(maxBytes: number) {
+  return every(
+    csrf({
+      origin: (origin, c: RequestContext) =>
+        origin === new URL(c.var.server.storefront.baseUrl).origin,
+    }),
+    bodyLimit({ maxSize: maxBytes }),
+  );
+}
+
+export const protectForm = createFormProtection(16 * 1024);
+
+/** The longest valid brief is 1 MB of percent-encoded Hangul. A longer one gets its errors back. */
+export const protectBriefForm = createFormProtection(4 * BYTES_PER_MEGABYTE);
 
 /** For pages that are the same for every visitor. A cache revalidates them by their ETag. */
 export const allowPublicCaching = createMiddleware<StorefrontEnv>(async (c, next) => {

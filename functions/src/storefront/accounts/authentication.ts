@@ -9,13 +9,8 @@ import { startSession } from './sessions';
 import { verifyPassword } from './verifyPassword';
 import { createUserProfile } from '../../accounts/createUserProfile';
 import { consumeRateLimit } from '../consumeRateLimit';
+import { getClientAddress } from '../getClientAddress';
 import { getLanguage, type RequestContext } from '../StorefrontEnv';
-
-/** Counts from the end of the header, because the client controls the entries at its start. */
-function getClientAddress(c: RequestContext): string {
-  const addresses = c.req.header('X-Forwarded-For')?.split(',') ?? [];
-  return addresses.at(-1 - c.var.server.storefront.trustedProxyCount)?.trim() ?? 'unknown';
-}
 
 async function countAttempt(c: RequestContext, key: string): Promise<void> {
   const maxPerMinute = limits.maxWebSignInsPerMinute;

@@ -1,8 +1,8 @@
 import type { Listing } from '../catalog/createCatalog';
 import type { RequestContext } from '../StorefrontEnv';
 
-const RETURN_PATH_PATTERN = /^\/-\/(checkout|receipts)\/[\w-]+$/;
-const CHECKOUT_PATH_PATTERN = /^\/-\/checkout\/(.+)$/;
+const RETURN_PATH_PATTERN = /^\/-\/(checkout|receipts)\/[\w-]+(\?slot=[\w.-]+)?$/;
+const CHECKOUT_PATH_PATTERN = /^\/-\/checkout\/([\w-]+)/;
 
 /** Returns the `next` parameter if it names a page that needs a session, and otherwise `/`. */
 export function getReturnPath(c: RequestContext): string {

@@ -21,7 +21,7 @@ export interface Session {
 }
 
 /** The path keeps the cookie off requests for public pages. */
-function getCookieOptions(c: RequestContext) {
+export function getCookieOptions(c: RequestContext) {
   const { pathname, protocol } = new URL(`${c.var.server.storefront.baseUrl}/-/`);
   return {
     path: pathname,

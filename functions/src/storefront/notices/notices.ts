@@ -6,7 +6,14 @@ interface Notice {
   status: ContentfulStatusCode;
   icon: IconName;
   /** The main action, which leads to the library or to the `retryUrl` of the page. */
-  action?: 'openLibrary' | 'tryAgain' | 'checkAgain' | 'reviewPrice';
+  action?:
+    | 'openLibrary'
+    | 'tryAgain'
+    | 'checkAgain'
+    | 'reviewPrice'
+    | 'chooseTime'
+    | 'editBrief'
+    | 'returnToCheckout';
 }
 
 const noticeTable = {
@@ -23,6 +30,12 @@ const noticeTable = {
   'price-changed': { status: 409, icon: 'alert-circle-outline', action: 'reviewPrice' },
   'account-unavailable': { status: 403, icon: 'alert-circle-outline' },
   'duplicate-payment': { status: 409, icon: 'card-outline', action: 'openLibrary' },
+  'slot-required': { status: 422, icon: 'calendar-outline', action: 'chooseTime' },
+  'slot-changed': { status: 409, icon: 'calendar-outline', action: 'chooseTime' },
+  'slot-closed': { status: 409, icon: 'time-outline', action: 'chooseTime' },
+  'sold-out': { status: 409, icon: 'calendar-outline', action: 'chooseTime' },
+  'brief-invalid': { status: 422, icon: 'create-outline', action: 'editBrief' },
+  cancelled: { status: 200, icon: 'close-outline', action: 'returnToCheckout' },
   declined: { status: 402, icon: 'card-outline', action: 'tryAgain' },
   expired: { status: 410, icon: 'time-outline', action: 'tryAgain' },
 } satisfies Record<string, Notice>;

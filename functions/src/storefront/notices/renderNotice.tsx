@@ -11,6 +11,7 @@ import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
 import { LibraryLinks } from '../components/LibraryLinks';
 import { StatusMessage } from '../components/StatusMessage';
+import { purchaseStyles } from '../purchases/purchaseStyles';
 import { type RequestContext, useStorefront } from '../StorefrontEnv';
 import { statusStyles } from '../styles/statusStyles';
 
@@ -26,7 +27,7 @@ function NoticePage({ name, sellerPage, retryUrl, details }: NoticeOptions & { n
   const { icon, action } = notices[name];
   const { title, body } = text.notices[name];
   return (
-    <HtmlDocument title={title} sellerPage={sellerPage} styles={[statusStyles]}>
+    <HtmlDocument title={title} sellerPage={sellerPage} styles={[statusStyles, purchaseStyles]}>
       <div class="stack">
         <IdentityLink sellerPage={sellerPage} />
       </div>

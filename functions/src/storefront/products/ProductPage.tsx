@@ -1,69 +1,71 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-
 import { raw } from 'hono/html';
 
-import { formatFileSize } from '@/domain/files';
 import { getPageTitle } from '@/domain/page';
-import { formatKrw } from '@/domain/price';
-import type { Asset } from '@/domain/product';
+import { hasAssets } from '@/domain/product';
 import { getProductUrl } from '@/domain/storefrontUrls';
 
+import { AssetList } from './AssetList';
+import { BuyBar } from './BuyBar';
+import { listProductFacts } from './listProductFacts';
+import { MembershipTerms } from './MembershipTerms';
+import { ProductMedia } from './ProductMedia';
 import { buyBarStyles, productStyles } from './productStyles';
+import { hasOpenSlot, type SlotPage } from './slotPage';
+import { SlotPicker } from './SlotPicker';
+import { slotStyles } from './slotStyles';
 import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
-import { Icon } from '../components/Icon';
 import { IdentityLink } from '../components/IdentityLink';
 import { ProductImage } from '../components/ProductImage';
+import { BriefFields } from '../purchases/briefs/BriefFields';
+import { briefStyles } from '../purchases/briefs/briefStyles';
 import { useStorefront } from '../StorefrontEnv';
 
-function AssetList({ assets }: { assets: Asset[] }) {
-  const { text } = useStorefront();
-  return (
-    <section class="group">
-      <h2>{text.product.included}</h2>
-      <ul class="card list">
-        {assets.map(({ fileName, bytes }) => (
-          <li class="row">
-            <span class="tile">
-              <Icon name="document-text-outline" />
-            </span>
-            <div class="grow">
-              <p class="strong">{fileName}</p>
-              <p class="detail">{formatFileSize(bytes)}</p>
-            </div>
-          </li>
-        ))}
-      </ul>
-      <p class="detail">{text.product.delivery}</p>
-    </section>
-  );
+interface ProductPageProps extends Listing {
+  /** Present for a booking. */
+  slotPage: SlotPage | undefined;
+  /** Present if the sample is a video: the origins that its URL and the redirect from it have. */
+  videoOrigins: string[] | undefined;
 }
 
-export function ProductPage({ product, sellerPage }: Listing) {
-  const { text, baseUrl, urls } = useStorefront();
+function ProductBuyBar({ product, slotPage }: ProductPageProps) {
+  const { text, urls } = useStorefront();
+  if (slotPage) {
+    const isOpen = hasOpenSlot(slotPage, product);
+    const label = isOpen ? text.slots.book : text.slots.noneOpen;
+    return <BuyBar product={product} label={label} isDisabled={!isOpen} />;
+  }
+  if (product.type === 'commission') return <BuyBar product={product} label={text.brief.submit} />;
+  const label = product.type === 'membership' ? text.membership.join : text.product.buy;
+  return <BuyBar product={product} label={label} href={urls.getCheckoutUrl(product.id)} />;
+}
+
+export function ProductPage(props: ProductPageProps) {
+  const { product, sellerPage, slotPage, videoOrigins } = props;
+  const { text, baseUrl } = useStorefront();
   const typeName = text.productTypes[product.type];
-  const price = formatKrw(product.priceKrw);
+  const price = text.formatPrice(product.type, product.priceKrw);
+  const isCommission = product.type === 'commission';
   const preview = {
     url: getProductUrl(baseUrl, sellerPage.handle, product.id),
     description: `${typeName} · ${price} · ${getPageTitle(sellerPage)}`,
     imageKey: product.coverKey ?? sellerPage.avatarKey,
   };
-  const buyBar = (
-    <div class="stack buy-bar">
-      <p>{price}</p>
-      <a class="button" href={urls.getCheckoutUrl(product.id)} rel="nofollow">
-        {text.product.buy}
-      </a>
-    </div>
-  );
   return (
     <HtmlDocument
       title={product.title}
       sellerPage={sellerPage}
       preview={preview}
-      styles={[productStyles, buyBarStyles]}
-      bottomBar={buyBar}
+      styles={[
+        productStyles,
+        buyBarStyles,
+        slotPage ? slotStyles : '',
+        isCommission ? briefStyles : '',
+      ]}
+      embedSources={videoOrigins && { 'media-src': videoOrigins }}
+      bottomBar={<ProductBuyBar {...props} />}
     >
       <ProductImage type={product.type} coverKey={product.coverKey} variant="cover" />
       <div class="stack">
@@ -71,12 +73,24 @@ export function ProductPage({ product, sellerPage }: Listing) {
           <IdentityLink sellerPage={sellerPage} />
           <h1>{product.title}</h1>
           <p class="muted">
-            {typeName} · {text.product.fileCount(product.assets.length)}
+            {[typeName, ...listProductFacts(product, slotPage, text)].join(' · ')}
           </p>
         </header>
         {/* saveProduct sanitizes descriptionHtml before it is stored. */}
         {product.descriptionHtml && <div class="prose">{raw(product.descriptionHtml)}</div>}
-        <AssetList assets={product.assets} />
+        <ProductMedia product={product} />
+        {hasAssets(product.type) && <AssetList product={product} />}
+        {product.type === 'membership' && <MembershipTerms />}
+        {slotPage && <SlotPicker product={product} sellerPage={sellerPage} slotPage={slotPage} />}
+        {isCommission && (
+          <section class="list">
+            <header>
+              <h2>{text.brief.title}</h2>
+              <p class="detail">{text.brief.hint}</p>
+            </header>
+            <BriefFields product={product} />
+          </section>
+        )}
       </div>
     </HtmlDocument>
   );

@@ -1,10 +1,17 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import type { Selection } from '@/domain/order';
 import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
+import type { ProductType } from '@/domain/product';
+import { getSellerDetailsUrl } from '@/domain/storefrontUrls';
 
 import { AccountCard } from './AccountCard';
+import { HiddenAnswers } from './briefs/BriefFields';
+import { type Fact, FactList } from './FactList';
+import { formatNextCharge } from './formatNextCharge';
 import { purchaseStyles } from './purchaseStyles';
+import { SelectionDetails } from './SelectionDetails';
 import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
@@ -13,12 +20,55 @@ import { getCheckoutPath } from '../createStorefrontUrls';
 import { buyBarStyles } from '../products/productStyles';
 import { useStorefront } from '../StorefrontEnv';
 
-export function CheckoutPage({ product, sellerPage, email }: Listing & { email: string }) {
-  const { text, urls } = useStorefront();
+function getRefundTermsName(type: ProductType) {
+  if (type === 'booking') return 'bookingRefund';
+  return type === 'commission' ? 'commissionRefund' : 'contentRefund';
+}
+
+function CheckoutTerms({ product, sellerPage }: Listing) {
+  const { text, baseUrl } = useStorefront();
+  return (
+    <section>
+      <h2>{text.checkout.termsTitle}</h2>
+      <ul class="terms detail group">
+        {product.type === 'membership' && (
+          <li>{text.checkout.renewal(formatKrw(product.priceKrw))}</li>
+        )}
+        <li>{text.checkout.delivery}</li>
+        <li>{text.checkout[getRefundTermsName(product.type)]}</li>
+        <li>
+          {text.checkout.intermediary(getPageTitle(sellerPage))}{' '}
+          <a href={getSellerDetailsUrl(baseUrl, sellerPage.handle)}>{text.sellerDetails.title}</a>
+        </li>
+      </ul>
+    </section>
+  );
+}
+
+interface CheckoutPageProps extends Listing {
+  selection: Selection;
+  email: string;
+  now: Date;
+}
+
+export function CheckoutPage({ product, sellerPage, selection, email, now }: CheckoutPageProps) {
+  const { text, urls, language } = useStorefront();
   const price = formatKrw(product.priceKrw);
+  const facts: Fact[] =
+    product.type === 'membership'
+      ? [
+          [text.checkout.dueToday, price],
+          [text.checkout.nextCharge, formatNextCharge(product.priceKrw, now, language)],
+        ]
+      : [[text.checkout.total, price]];
+  const changeUrl =
+    product.type === 'booking'
+      ? urls.getSlotsUrl(sellerPage.handle, product.id)
+      : urls.getBriefUrl(product.id);
   const payBar = (
-    <form class="stack buy-bar" method="post" action={urls.getCheckoutUrl(product.id)}>
+    <form class="stack buy-bar" method="post" action={urls.getCheckoutUrl(product.id, selection)}>
       <input type="hidden" name="amountKrw" value={product.priceKrw} />
+      <HiddenAnswers answers={selection.answers} />
       <button class="button">{text.checkout.pay(price)}</button>
     </form>
   );
@@ -34,26 +84,15 @@ export function CheckoutPage({ product, sellerPage, email }: Listing & { email: 
         <h1>{text.checkout.title}</h1>
         <div class="list">
           <section class="card">
-            <div class="row">
+            <div class="row divided">
               <ProductSummary {...product} />
             </div>
-            <dl class="facts divided">
-              <div>
-                <dt>{text.checkout.total}</dt>
-                <dd>{price}</dd>
-              </div>
-            </dl>
+            <FactList facts={facts} />
           </section>
-          <AccountCard email={email} returnPath={getCheckoutPath(product.id)} />
+          <SelectionDetails selection={selection} changeUrl={changeUrl} />
+          <AccountCard email={email} returnPath={getCheckoutPath(product.id, selection)} />
         </div>
-        <section>
-          <h2>{text.checkout.termsTitle}</h2>
-          <ul class="terms detail group">
-            <li>{text.checkout.delivery}</li>
-            <li>{text.checkout.refundTerms}</li>
-            <li>{text.checkout.intermediary(getPageTitle(sellerPage))}</li>
-          </ul>
-        </section>
+        <CheckoutTerms product={product} sellerPage={sellerPage} />
       </div>
     </HtmlDocument>
   );

@@ -3,84 +3,70 @@
 import { error as logError } from 'firebase-functions/logger';
 import { Hono } from 'hono';
 
+import { checkBrief } from '@/domain/brief';
 import { limits } from '@/domain/limits';
 
-import { AccountCard } from './AccountCard';
+import { findBriefDraft } from './briefs/briefDrafts';
+import { BriefPage } from './briefs/BriefPage';
+import { briefRoutes } from './briefs/briefRoutes';
+import { readSubmittedAnswers } from './briefs/readSubmittedAnswers';
 import { CheckoutPage } from './CheckoutPage';
+import { loadCheckoutRequest } from './loadCheckoutRequest';
 import { previewPurchase } from '../../checkout/checkPurchase';
 import { createCheckout } from '../../checkout/createCheckout';
-import { readSession, redirectToSignIn, type Session } from '../accounts/sessions';
-import type { Listing } from '../catalog/createCatalog';
 import { consumeRateLimit } from '../consumeRateLimit';
-import { createStorefrontUrls, getCheckoutPath } from '../createStorefrontUrls';
-import { protectForm } from '../middleware';
-import type { NoticeName } from '../notices/notices';
-import { renderNotice } from '../notices/renderNotice';
-import { getLanguage, type RequestContext, type StorefrontEnv } from '../StorefrontEnv';
-
-/** Another account may be able to make the purchase that these notices refuse. */
-const ACCOUNT_NOTICES: NoticeName[] = ['already-owned', 'own-product', 'account-unavailable'];
-
-function refusePurchase(c: RequestContext, name: NoticeName, listing: Listing, session?: Session) {
-  const { product, sellerPage } = listing;
-  return renderNotice(c, name, {
-    sellerPage,
-    retryUrl: createStorefrontUrls(c.var.server.storefront.baseUrl).getCheckoutUrl(product.id),
-    details: session && ACCOUNT_NOTICES.includes(name) && (
-      <AccountCard email={session.email} returnPath={getCheckoutPath(product.id)} />
-    ),
-  });
-}
-
-/** Returns the product and its buyer, or the response that ends the request without them. */
-async function loadPurchase(c: RequestContext, productId: string) {
-  const [listing, session] = await Promise.all([
-    c.var.catalog.findListing(productId),
-    readSession(c),
-  ]);
-  if (!listing) return { response: await renderNotice(c, 'not-for-sale') };
-  if (!c.var.server.paymentGateway.isAvailable) {
-    return { response: await refusePurchase(c, 'payment-unavailable', listing) };
-  }
-  if (!session) return { response: redirectToSignIn(c, getCheckoutPath(productId)) };
-  return { listing, session };
-}
+import { protectBriefForm } from '../middleware';
+import { getLanguage, type StorefrontEnv } from '../StorefrontEnv';
 
 export const checkoutRoutes = new Hono<StorefrontEnv>()
+  .route('/', briefRoutes)
   .get('/:productId', async (c) => {
-    const { server } = c.var;
-    const { response, listing, session } = await loadPurchase(c, c.req.param('productId'));
-    if (response) return response;
+    const productId = c.req.param('productId');
+    const draft = await findBriefDraft(c, productId);
+    const request = await loadCheckoutRequest(c, productId, draft?.answers ?? []);
+    if (request.response) return request.response;
 
-    const { failure } = await previewPurchase(server, {
+    const { listing, session, selection, refuse } = request;
+    const { failure } = await previewPurchase(c.var.server, {
+      ...selection,
       buyerId: session.userId,
-      productId: listing.product.id,
+      productId,
       amountKrw: listing.product.priceKrw,
     });
-    if (failure) return refusePurchase(c, failure, listing, session);
-    return c.render(<CheckoutPage {...listing} email={session.email} />);
-  })
-  .post('/:productId', protectForm, async (c) => {
-    const { server } = c.var;
-    const { response, listing, session } = await loadPurchase(c, c.req.param('productId'));
-    if (response) return response;
+    if (failure) return refuse(failure);
 
+    const brief = checkBrief(listing.product.questions, selection.answers);
+    if (listing.product.type === 'commission' && !brief.isValid) {
+      return c.render(<BriefPage {...listing} brief={draft && brief} />);
+    }
+    const now = c.var.server.clock.getCurrentTime();
+    return c.render(
+      <CheckoutPage {...listing} selection={selection} email={session.email} now={now} />,
+    );
+  })
+  .post('/:productId', protectBriefForm, async (c) => {
+    const { server } = c.var;
+    const productId = c.req.param('productId');
+    const request = await loadCheckoutRequest(c, productId, await readSubmittedAnswers(c));
+    if (request.response) return request.response;
+
+    const { session, selection, refuse } = request;
     const rateLimitKey = `checkout:${session.userId}`;
     if (!(await consumeRateLimit(server, rateLimitKey, limits.maxCheckoutsPerMinute))) {
-      return refusePurchase(c, 'too-many-attempts', listing);
+      return refuse('too-many-attempts');
     }
     const { amountKrw } = await c.req.parseBody();
     try {
       const result = await createCheckout(server, {
+        ...selection,
         buyerId: session.userId,
-        productId: listing.product.id,
+        productId,
         amountKrw: Number(amountKrw),
         language: getLanguage(c),
       });
-      if (result.failure) return await refusePurchase(c, result.failure, listing, session);
-      return c.redirect(result.paymentUrl, 303);
+      return result.failure ? await refuse(result.failure) : c.redirect(result.paymentUrl, 303);
     } catch (error) {
-      logError(`createCheckout failed for product ${listing.product.id}.`, error);
-      return refusePurchase(c, 'payment-unavailable', listing);
+      logError(`createCheckout failed for product ${productId}.`, error);
+      return refuse('payment-unavailable');
     }
   });

@@ -3,5 +3,11 @@ export const purchaseStyles = `
 .facts>div{display:flex;flex-wrap:wrap;justify-content:space-between;gap:0 16px}
 .facts dt{flex:none;color:var(--muted)}
 .facts dd{font-weight:600}
+.stacked .facts{gap:14px}
+.stacked .facts>div{display:block}
+.stacked dt{font-size:.8125rem}
 .terms{margin-top:8px;padding-left:1.2em;list-style:disc}
-.divided{margin-top:16px;padding-top:16px;border-top:1px solid var(--border)}`;
+.divided{margin-bottom:16px;padding-bottom:16px;border-bottom:1px solid var(--border)}
+.verbatim{white-space:pre-wrap}
+.card .text-button{min-width:44px;justify-content:flex-end}
+.inset{margin:-10px 0}`;

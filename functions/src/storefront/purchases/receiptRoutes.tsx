@@ -3,10 +3,14 @@
 import { Hono } from 'hono';
 
 import { documentIdSchema } from '@/domain/documents';
+import { getOrderEntitlementId } from '@/domain/order';
 
 import { AccountCard } from './AccountCard';
+import { syncBriefDraft } from './briefs/briefDrafts';
 import { ReceiptPage } from './ReceiptPage';
+import { refusePurchase } from './refusePurchase';
 import { getCheckoutCollection } from '../../checkout/collections';
+import { getCollections } from '../../firestore/collections';
 import { readSession, redirectToSignIn } from '../accounts/sessions';
 import { createStorefrontUrls, getReceiptPath } from '../createStorefrontUrls';
 import { renderNotice } from '../notices/renderNotice';
@@ -28,21 +32,28 @@ export const receiptRoutes = new Hono<StorefrontEnv>().get('/:checkoutId', async
   }
 
   const sellerPage = await catalog.findSellerPage(checkout.sellerId);
-  const urls = createStorefrontUrls(server.storefront.baseUrl);
+  if (checkout.productType === 'commission') await syncBriefDraft(c, checkout);
   if (checkout.paidAt) {
+    const { entitlements } = getCollections(server.firestore);
+    const entitlement = (await entitlements.doc(getOrderEntitlementId(checkout)).get()).data();
     return c.render(
       <ReceiptPage
         checkout={checkout}
         paidAt={checkout.paidAt}
         email={session.email}
+        meetingDetails={entitlement?.meetingDetails}
         sellerPage={sellerPage}
       />,
     );
   }
   if (checkout.failure) {
-    const retryUrl = urls.getCheckoutUrl(checkout.productId);
-    return renderNotice(c, checkout.failure, { sellerPage, retryUrl });
+    return refusePurchase(c, checkout.failure, {
+      productId: checkout.productId,
+      sellerPage,
+      selection: checkout,
+      email: session.email,
+    });
   }
-  const retryUrl = urls.getPaymentReturnUrl(checkoutId);
+  const retryUrl = createStorefrontUrls(server.storefront.baseUrl).getPaymentReturnUrl(checkoutId);
   return renderNotice(c, 'processing', { sellerPage, retryUrl });
 });

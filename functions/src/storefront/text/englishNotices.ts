@@ -50,6 +50,30 @@ export const englishNotices: Record<NoticeName, { title: string; body: string }>
     title: 'You’re already paying for this',
     body: 'Another payment for this product came first, so we cancelled this one.',
   },
+  'slot-required': {
+    title: 'Choose a time first',
+    body: 'Pick one of the open times, then continue to checkout.',
+  },
+  'slot-changed': {
+    title: 'That time has changed',
+    body: 'The creator moved or removed it. You haven’t been charged.',
+  },
+  'slot-closed': {
+    title: 'Booking has closed for that time',
+    body: 'It’s too close to the start, or already over. You haven’t been charged.',
+  },
+  'sold-out': {
+    title: 'That time is sold out',
+    body: 'Someone else took the last spot. You haven’t been charged.',
+  },
+  'brief-invalid': {
+    title: 'Check your answers',
+    body: 'Your request needs another look before you pay. You haven’t been charged.',
+  },
+  cancelled: {
+    title: 'Payment cancelled',
+    body: 'You haven’t been charged. You can pick up where you left off.',
+  },
   declined: {
     title: 'Payment declined',
     body: 'You haven’t been charged. Try again, or use another payment method.',

@@ -1,4 +1,7 @@
+import { englishProductText } from './englishProductText';
+
 export const englishPurchaseText = {
+  ...englishProductText,
   actions: {
     openLibrary: 'Open my Library in the app',
     appStore: 'Get Madang on the App Store',
@@ -6,24 +9,31 @@ export const englishPurchaseText = {
     tryAgain: 'Try again',
     checkAgain: 'Check again',
     reviewPrice: 'See the new price',
+    chooseTime: 'See open times',
+    editBrief: 'Edit my answers',
+    returnToCheckout: 'Return to checkout',
     backToPage: 'Back to the page',
     goHome: 'Go to Madang',
-  },
-  product: {
-    fileCount: (count: number) => (count === 1 ? '1 file' : `${count} files`),
-    included: 'What you get',
-    delivery: 'Yours to read in the Madang app as soon as you pay.',
-    buy: 'Buy now',
   },
   checkout: {
     title: 'Checkout',
     total: 'Total',
+    dueToday: 'Due today',
+    nextCharge: 'Next charge',
+    changeSlot: 'Change time',
+    edit: 'Edit',
+    editBrief: 'Edit answers',
     account: 'Account',
     change: 'Change',
     changeAccount: 'Change account',
     termsTitle: 'Before you pay',
     delivery: 'Your purchase goes to this account’s Library in the Madang app.',
-    refundTerms: 'You can ask for a full refund within seven days if you haven’t opened it.',
+    contentRefund: 'You can ask for a full refund within seven days if you haven’t opened it.',
+    bookingRefund: 'You can ask for a full refund until 24 hours before the start.',
+    commissionRefund:
+      'A commission is made for you, so a refund is at the seller’s discretion. If the seller declines your request, you get a full refund.',
+    renewal: (price: string) =>
+      `Your payment method is saved and charged ${price} every month until you cancel.`,
     intermediary: (sellerName: string) =>
       `You are buying from ${sellerName}. Madang is an intermediary, not the seller.`,
     pay: (price: string) => `Pay ${price}`,
@@ -31,6 +41,10 @@ export const englishPurchaseText = {
   receipt: {
     title: 'Payment complete',
     body: 'To open your purchase, sign in to the Madang app with this account and go to Library.',
+    bookingBody: 'Your time is booked. You’ll also find it in your Library in the Madang app.',
+    commissionBody:
+      'The creator has your request. The finished work will appear in your Library in the Madang app.',
+    meetingDetails: 'Where to meet',
     seller: 'Seller',
     paidAt: 'Paid',
     orderNumber: 'Order number',

@@ -50,6 +50,30 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
     title: '이미 결제 중인 상품이에요',
     body: '먼저 진행한 결제가 있어 이번 결제는 취소했어요.',
   },
+  'slot-required': {
+    title: '시간을 먼저 골라 주세요',
+    body: '예약할 수 있는 시간을 고른 뒤 결제를 진행해 주세요.',
+  },
+  'slot-changed': {
+    title: '예약 시간이 바뀌었어요',
+    body: '크리에이터가 시간을 옮기거나 삭제했어요. 결제된 금액은 없어요.',
+  },
+  'slot-closed': {
+    title: '예약 접수가 끝난 시간이에요',
+    body: '시작이 임박했거나 이미 지난 시간이에요. 결제된 금액은 없어요.',
+  },
+  'sold-out': {
+    title: '예약이 마감됐어요',
+    body: '다른 분이 마지막 자리를 예약했어요. 결제된 금액은 없어요.',
+  },
+  'brief-invalid': {
+    title: '답변을 확인해 주세요',
+    body: '결제하기 전에 요청서를 다시 확인해 주세요. 결제된 금액은 없어요.',
+  },
+  cancelled: {
+    title: '결제를 취소했어요',
+    body: '결제된 금액은 없어요. 언제든 이어서 진행할 수 있어요.',
+  },
   declined: {
     title: '결제가 승인되지 않았어요',
     body: '결제된 금액은 없어요. 다시 시도하거나 다른 결제 수단을 이용해 주세요.',

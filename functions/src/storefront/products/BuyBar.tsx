@@ -1,0 +1,34 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource hono/jsx */
+import type { PublishedProduct } from '@/domain/product';
+
+import { useStorefront } from '../StorefrontEnv';
+
+/** The form with the slots or the questions, which the bar's button submits from outside it. */
+export const BUY_FORM_ID = 'buy-form';
+
+interface BuyBarProps {
+  product: PublishedProduct;
+  label: string;
+  /** Makes the action a link, for a product that asks the buyer for nothing. */
+  href?: string;
+  isDisabled?: boolean;
+}
+
+export function BuyBar({ product, label, href, isDisabled }: BuyBarProps) {
+  const { text } = useStorefront();
+  return (
+    <aside class="stack buy-bar">
+      <p>{text.formatPrice(product.type, product.priceKrw)}</p>
+      {href ? (
+        <a class="button" href={href} rel="nofollow">
+          {label}
+        </a>
+      ) : (
+        <button class="button" form={BUY_FORM_ID} disabled={isDisabled}>
+          {label}
+        </button>
+      )}
+    </aside>
+  );
+}

@@ -1,0 +1,45 @@
+/** @jsxRuntime automatic */
+/** @jsxImportSource hono/jsx */
+import type { Selection } from '@/domain/order';
+import type { PublishedPage } from '@/domain/publishedPage';
+
+import { AccountCard } from './AccountCard';
+import { createStorefrontUrls, getCheckoutPath } from '../createStorefrontUrls';
+import { type NoticeName, notices } from '../notices/notices';
+import { renderNotice } from '../notices/renderNotice';
+import type { RequestContext } from '../StorefrontEnv';
+
+/** Another account may be able to make the purchase that these notices refuse. */
+const ACCOUNT_NOTICES: NoticeName[] = ['already-owned', 'own-product', 'account-unavailable'];
+
+interface RefusedPurchase {
+  productId: string;
+  sellerPage: PublishedPage | undefined;
+  selection: Selection;
+  email: string | undefined;
+}
+
+function getRetryUrl(baseUrl: string, name: NoticeName, purchase: RefusedPurchase) {
+  const { productId, sellerPage, selection } = purchase;
+  const urls = createStorefrontUrls(baseUrl);
+  switch (notices[name].action) {
+    case 'chooseTime':
+      return sellerPage && urls.getSlotsUrl(sellerPage.handle, productId);
+    case 'editBrief':
+      return urls.getBriefUrl(productId);
+    default:
+      return urls.getCheckoutUrl(productId, selection);
+  }
+}
+
+/** Renders the notice `name`, with a next step that keeps the buyer's selection. */
+export function refusePurchase(c: RequestContext, name: NoticeName, purchase: RefusedPurchase) {
+  const { productId, sellerPage, selection, email } = purchase;
+  return renderNotice(c, name, {
+    sellerPage,
+    retryUrl: getRetryUrl(c.var.server.storefront.baseUrl, name, purchase),
+    details: email !== undefined && ACCOUNT_NOTICES.includes(name) && (
+      <AccountCard email={email} returnPath={getCheckoutPath(productId, selection)} />
+    ),
+  });
+}

@@ -1,0 +1,83 @@
+import { limits } from '@/domain/limits';
+
+import type { englishProductText } from './englishProductText';
+
+const maxAnswerLength = limits.maxAnswerLength.toLocaleString('ko');
+
+export const koreanProductText: typeof englishProductText = {
+  product: {
+    fileCount: (count) => `파일 ${count}개`,
+    lessonCount: (count) => `총 ${count}강`,
+    questionCount: (count) => `질문 ${count}개`,
+    hours: (count) => `${count}시간`,
+    minutes: (count) => `${count}분`,
+    files: '상품 구성',
+    lessons: '강의 목록',
+    fileDelivery: '결제하면 마당 앱에서 바로 볼 수 있어요.',
+    lessonDelivery: '결제하면 마당 앱에서 바로 수강할 수 있어요.',
+    sample: '무료 샘플',
+    watchSample: '무료로 보기',
+    downloadSample: '무료 샘플 받기',
+    previews: '미리 보기',
+    previewImage: (position, count) => `미리 보기 ${count}장 중 ${position}번째`,
+    videoLink: '영상 보기',
+    buy: '구매하기',
+  },
+  membership: {
+    billing: '매달 결제',
+    title: '이용 안내',
+    posts: { title: '멤버 전용 글', body: '지난 글과 새 글을 마당 앱에서 모두 볼 수 있어요.' },
+    renewal: { title: '매달 가입한 날에 결제', body: '가입할 때의 가격이 계속 유지돼요.' },
+    cancellation: {
+      title: '언제든 해지 가능',
+      body: '결제한 기간이 끝날 때까지 이용할 수 있어요.',
+    },
+    join: '가입하기',
+  },
+  slots: {
+    title: '시간 선택',
+    timeZone: '한국 시간',
+    remaining: (count) => `${count.toLocaleString('ko')}자리 남음`,
+    unavailable: '마감',
+    emptyTitle: '지금은 예약할 수 있는 시간이 없어요',
+    emptyBody: '새 일정이 열릴 수 있으니 나중에 다시 확인해 주세요.',
+    emptyFromDate: '이 날짜부터는 일정이 없어요.',
+    earliest: '가장 빠른 일정',
+    later: '다음 일정',
+    date: '날짜로 이동',
+    showDate: '보기',
+    book: '예약하기',
+    noneOpen: '예약 마감',
+  },
+  brief: {
+    title: '요청서',
+    hint: `답변은 크리에이터만 볼 수 있어요. 질문마다 ${maxAnswerLength}자까지 쓸 수 있어요.`,
+    optional: '(선택)',
+    skipped: '답변 없음',
+    'answer-required': () => '이 질문에 답해 주세요.',
+    'answer-too-long': (length) =>
+      `${maxAnswerLength}자까지 쓸 수 있어요. 지금은 ${length.toLocaleString('ko')}자예요.`,
+    invalid: '고쳐야 할 답변이 있어요. 작성한 내용은 그대로 있어요.',
+    questionsChanged: '크리에이터가 질문을 바꿨어요. 답변을 확인한 뒤 계속해 주세요.',
+    rateLimited: '시도가 너무 많아요. 1분 뒤에 계속해 주세요. 작성한 내용은 그대로 있어요.',
+    orphanedTitle: '삭제된 질문에 쓴 답변',
+    orphanedHint: '이 내용은 전달되지 않아요. 필요한 부분은 답변에 옮겨 적어 주세요.',
+    submit: '계속하기',
+  },
+  sellerDetails: {
+    title: '판매자 정보',
+    pageName: '페이지',
+    kind: '판매자 유형',
+    individual: '개인',
+    businessName: '상호',
+    representativeName: '대표자',
+    registrationNumber: '사업자등록번호',
+    mailOrderNumber: '통신판매업 신고번호',
+    address: '주소',
+    phoneNumber: '전화번호',
+    email: '이메일',
+    individualNotice: '개인 판매자의 실명과 전화번호는 공개하지 않아요.',
+    missingNotice: '등록된 사업자 정보가 없어요.',
+    contact: '구매 관련 문의:',
+  },
+};
