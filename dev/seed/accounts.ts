@@ -22,10 +22,10 @@ function createLogin(user: SeedUser, summary: string) {
 export const accounts = {
   mira: createLogin(createUser('mira', 'Mira Han'), 'Creator with products and orders'),
   hana: createLogin(createUser('hana', '이하나', 'ko'), 'Creator in Korean, with a dark page'),
-  buyer: createLogin(createUser('buyer', 'Jun Park'), 'Buyer with three purchases'),
+  buyer: createLogin(createUser('buyer', 'Jun Park'), 'Buyer with a purchase of every type'),
   staff: createLogin(
     { ...createUser('staff', 'Sora Kim'), isStaff: true },
-    'Staff, with a product to review',
+    'Staff, with products to review',
   ),
 };
 

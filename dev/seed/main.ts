@@ -10,7 +10,7 @@ import { emulatorEnvironment } from '../emulatorEnvironment';
 import { accounts, otherBuyers, SEED_PASSWORD, type SeedUser } from './accounts';
 import { creators } from './creators';
 import { purchases } from './purchases';
-import { backdateContext, runActionAs } from './seedContext';
+import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
 import { createDevAdapters } from '../functions/createDevAdapters';
@@ -26,7 +26,7 @@ async function seedUser(context: ServerContext, user: SeedUser): Promise<void> {
 }
 
 async function markOldNotificationsRead(context: ServerContext): Promise<void> {
-  const cutoff = backdateContext(context, UNREAD_NOTIFICATION_AGE_DAYS).clock.getCurrentTime();
+  const cutoff = getTimeInDays(-UNREAD_NOTIFICATION_AGE_DAYS);
   const { docs } = await getCollections(context.firestore).notifications.get();
   const oldNotifications = docs.filter((notification) => notification.data().createdAt < cutoff);
   await Promise.all(oldNotifications.map(({ ref }) => ref.update({ isRead: true })));
@@ -45,11 +45,11 @@ async function seedEmulators(): Promise<void> {
   const users = Object.values({ ...accounts, ...otherBuyers });
   await Promise.all(users.map((user) => seedUser(signUpContext, user)));
   await Promise.all(creators.map((creator) => seedPage(signUpContext, creator)));
-  for (const [daysAgo, { userId: buyerId }, { productId }] of purchases) {
-    await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId });
+  for (const [daysAgo, { userId: buyerId }, { productId }, selection] of purchases) {
+    await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId, ...selection });
   }
-  await markOldNotificationsRead(context);
   await Promise.all(creators.map((creator) => publishPage(context, creator)));
+  await markOldNotificationsRead(context);
   await deleteApp(app);
 }
 

@@ -8,8 +8,11 @@ const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1_000;
 
 /** Returns `context` with a clock that runs `daysAgo` days behind the system clock. */
 export function backdateContext(context: ServerContext, daysAgo: number): ServerContext {
-  const getCurrentTime = () => new Date(Date.now() - daysAgo * MILLISECONDS_PER_DAY);
-  return { ...context, clock: { getCurrentTime } };
+  return { ...context, clock: { getCurrentTime: () => getTimeInDays(-daysAgo) } };
+}
+
+export function getTimeInDays(dayCount: number): Date {
+  return new Date(Date.now() + dayCount * MILLISECONDS_PER_DAY);
 }
 
 export function runActionAs<Name extends ActionName>(

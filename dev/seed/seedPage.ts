@@ -1,54 +1,66 @@
+import { type Block, blockSchema } from '@/domain/block';
 import { getNextBlockPosition } from '@/domain/blockOrder';
 import type { ServerContext } from '@/functions/src/context';
 import { getBlockCollection, getCollections } from '@/functions/src/firestore/collections';
 import { republishPage } from '@/functions/src/pages/republishPage';
 
-import { renderJpeg } from './art/svg';
-import { runActionAs } from './seedContext';
-import type { SeedCreator, SeedLink } from './SeedCreator';
-import { seedProduct } from './seedProduct';
-import { uploadFile } from './uploadFile';
+import { getTimeInDays, runActionAs } from './seedContext';
+import type { SeedBlock, SeedCreator } from './SeedCreator';
+import { seedLaterChanges, seedProduct, uploadDraft } from './seedProduct';
+import { uploadDrawing } from './uploadFile';
 
-// The app writes profiles and links directly to Firestore, so they have no action.
+function listProducts({ blocks }: SeedCreator) {
+  return blocks.filter((block) => 'productId' in block);
+}
 
-async function appendLink({ firestore }: ServerContext, pageId: string, link: SeedLink) {
-  const blocks = getBlockCollection(firestore, pageId);
-  const position = getNextBlockPosition((await blocks.get()).docs.map((block) => block.data()));
-  const reference = blocks.doc();
-  await reference.create({
-    ...link,
-    id: reference.id,
-    pageId,
-    kind: 'link',
-    position,
-    visible: true,
-  });
+function getBlockContent(block: SeedBlock) {
+  if ('productId' in block) {
+    return { kind: 'product', productId: block.productId, cardSize: block.cardSize };
+  }
+  const startsInDays = block.kind === 'link' ? block.startsInDays : undefined;
+  return { ...block, startsAt: startsInDays === undefined ? null : getTimeInDays(startsInDays) };
+}
+
+/** The app writes profiles and blocks directly to Firestore, so they have no action. */
+async function writePage(context: ServerContext, creator: SeedCreator): Promise<void> {
+  const { firestore } = context;
+  const pageId = creator.user.userId;
+  const avatarKey = await uploadDrawing(context, creator.user, creator.avatarSvg);
+  const batch = firestore.batch();
+  batch.update(getCollections(firestore).pages.doc(pageId), { ...creator.profile, avatarKey });
+
+  const blocks: Block[] = [];
+  for (const seedBlock of creator.blocks) {
+    if ('outcome' in seedBlock && seedBlock.outcome.status === 'draft') continue;
+    const reference = getBlockCollection(firestore, pageId).doc();
+    const placement = { id: reference.id, pageId, position: getNextBlockPosition(blocks) };
+    const block = blockSchema.parse({ ...getBlockContent(seedBlock), ...placement, visible: true });
+    blocks.push(block);
+    batch.create(reference, block);
+  }
+  await batch.commit();
 }
 
 export async function seedPage(context: ServerContext, creator: SeedCreator): Promise<void> {
-  const { user, handle, profile } = creator;
+  const { user, handle, sellerDetails } = creator;
   await runActionAs(context, user, 'claimHandle', { handle });
-  const avatar = await uploadFile(context, user, {
-    purpose: 'image',
-    fileName: 'avatar.jpg',
-    content: await renderJpeg(creator.avatarSvg),
-  });
-  const page = getCollections(context.firestore).pages.doc(user.userId);
-  await page.update({ ...profile, avatarKey: avatar.storageKey });
+  await runActionAs(context, user, 'saveSellerDetails', sellerDetails);
+  await writePage(context, creator);
 
-  // A submission appends the product's block, so the order of these calls is the page's order.
-  for (const block of creator.blocks) {
-    if ('url' in block) await appendLink(context, user.userId, block);
-    else await seedProduct(context, creator, block);
-  }
+  const uploadedProducts = await Promise.all(
+    listProducts(creator).map(async (product) => ({
+      product,
+      draft: await uploadDraft(context, user, product),
+    })),
+  );
+  // Concurrent saves of one creator would wait for each other's lock on the product count.
+  for (const { product, draft } of uploadedProducts)
+    await seedProduct(context, user, product, draft);
 }
 
-/** Hides the products that are meant to be hidden, and publishes the page. */
+/** Applies the changes that follow the sales, and publishes the page. */
 export async function publishPage(context: ServerContext, creator: SeedCreator): Promise<void> {
-  for (const block of creator.blocks) {
-    if ('url' in block || block.outcome.status !== 'hidden') continue;
-    const input = { productId: block.productId, isVisible: false };
-    await runActionAs(context, creator.user, 'setProductVisibility', input);
-  }
+  for (const product of listProducts(creator))
+    await seedLaterChanges(context, creator.user, product);
   await republishPage(context, creator.user.userId);
 }

@@ -1,50 +1,22 @@
+import { type ProductDraft, productDraftSchema } from '@/domain/productDraft';
+import { expandWeeklySeries } from '@/domain/weeklySeries';
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
 
-import { accounts } from './accounts';
-import { renderJpeg } from './art/svg';
-import { createScorePdf } from './score/createScorePdf';
-import { backdateContext, runActionAs } from './seedContext';
-import type { SeedCreator, SeedProduct } from './SeedCreator';
-import { uploadFile } from './uploadFile';
+import { accounts, type SeedUser } from './accounts';
+import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
+import type { ReviewOutcome, SeedProduct } from './SeedCreator';
+import { uploadDrawing, uploadFiles } from './uploadFile';
 
-async function saveDraft(context: ServerContext, creator: SeedCreator, product: SeedProduct) {
-  const { user, composer } = creator;
-  const { productId, title, descriptionHtml, priceKrw } = product;
-  const cover = await uploadFile(context, user, {
-    purpose: 'image',
-    fileName: 'cover.jpg',
-    content: await renderJpeg(product.coverSvg),
-  });
-  const assets = await Promise.all(
-    product.files.map(async ({ fileName, ...score }) => {
-      const content = await createScorePdf({ ...score, composer });
-      return uploadFile(context, user, { purpose: 'file', fileName, content });
-    }),
-  );
-  await runActionAs(context, user, 'saveProduct', {
-    productId,
-    draft: { type: 'pdf', title, descriptionHtml, priceKrw, coverKey: cover.storageKey, assets },
-  });
+async function getStoredProduct({ firestore }: ServerContext, productId: string) {
+  const product = (await getCollections(firestore).products.doc(productId).get()).data();
+  if (!product) throw new Error(`Product ${productId} does not exist after saveProduct.`);
+  return product;
 }
 
-/** Takes `product` as far as its review. A product to be hidden stays on sale for its orders. */
-export async function seedProduct(
-  currentContext: ServerContext,
-  creator: SeedCreator,
-  product: SeedProduct,
-): Promise<void> {
-  const { productId, outcome } = product;
-  const context = backdateContext(currentContext, product.createdDaysAgo);
-  await saveDraft(context, creator, product);
-  if (outcome.status === 'draft') return;
-
-  await runActionAs(context, creator.user, 'submitProduct', { productId });
+async function reviewProduct(context: ServerContext, productId: string, outcome: ReviewOutcome) {
   if (outcome.status === 'in_review') return;
-
-  const submitted = (await getCollections(context.firestore).products.doc(productId).get()).data();
-  if (!submitted) throw new Error(`Product ${productId} does not exist after saveProduct.`);
-  const review = { productId, revision: submitted.revision };
+  const review = { productId, revision: (await getStoredProduct(context, productId)).revision };
   if (outcome.status === 'rejected') {
     await runActionAs(context, accounts.staff, 'rejectProduct', {
       ...review,
@@ -53,4 +25,86 @@ export async function seedProduct(
   } else {
     await runActionAs(context, accounts.staff, 'approveProduct', review);
   }
+}
+
+async function seedSlots(
+  context: ServerContext,
+  user: SeedUser,
+  { productId, slots }: SeedProduct,
+) {
+  if (!slots) return;
+  const { minutes, capacity } = slots;
+  const changes = Object.fromEntries(
+    expandWeeklySeries(slots, getTimeInDays(1)).map((startsAt, index) => [
+      `slot-${index}`,
+      { startsAt, minutes, capacity },
+    ]),
+  );
+  await runActionAs(context, user, 'changeSlots', { productId, changes });
+}
+
+async function seedPosts(
+  context: ServerContext,
+  user: SeedUser,
+  { productId, posts = [] }: SeedProduct,
+) {
+  for (const [index, { daysAgo, ...post }] of posts.entries()) {
+    const draft = { ...post, attachments: await uploadFiles(context, user, post.attachments) };
+    const input = { productId, postId: `post-${index}`, draft };
+    await runActionAs(backdateContext(context, daysAgo), user, 'savePost', input);
+  }
+}
+
+export async function uploadDraft(
+  context: ServerContext,
+  user: SeedUser,
+  product: SeedProduct,
+): Promise<ProductDraft> {
+  const [coverKey, assets, previews] = await Promise.all([
+    uploadDrawing(context, user, product.coverSvg),
+    uploadFiles(context, user, product.assets),
+    uploadFiles(context, user, product.previews),
+  ]);
+  const previewKeys = previews.map(({ storageKey }) => storageKey);
+  return productDraftSchema.parse({ ...product, coverKey, assets, previewKeys });
+}
+
+/** Takes `product` as far as its first review. */
+export async function seedProduct(
+  currentContext: ServerContext,
+  user: SeedUser,
+  product: SeedProduct,
+  draft: ProductDraft,
+): Promise<void> {
+  const { productId, outcome } = product;
+  const context = backdateContext(currentContext, product.createdDaysAgo);
+  await runActionAs(context, user, 'saveProduct', { productId, draft });
+  await seedSlots(context, user, product);
+  await seedPosts(context, user, product);
+  if (outcome.status === 'draft') return;
+
+  await runActionAs(context, user, 'submitProduct', { productId });
+  await reviewProduct(context, productId, outcome);
+}
+
+/** Hides or revises `product`, which follows its sales. */
+export async function seedLaterChanges(
+  currentContext: ServerContext,
+  user: SeedUser,
+  { productId, outcome, revision }: SeedProduct,
+): Promise<void> {
+  if (outcome.status === 'hidden') {
+    await runActionAs(currentContext, user, 'setProductVisibility', {
+      productId,
+      isVisible: false,
+    });
+  }
+  if (!revision) return;
+
+  const context = backdateContext(currentContext, revision.daysAgo);
+  const product = await getStoredProduct(context, productId);
+  const assets = [...product.assets, ...(await uploadFiles(context, user, revision.addedAssets))];
+  const draft = { ...product, ...revision.changes, assets };
+  await runActionAs(context, user, 'saveProduct', { productId, draft });
+  await reviewProduct(context, productId, revision.outcome);
 }

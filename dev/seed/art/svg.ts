@@ -6,22 +6,22 @@ export function repeatShape(count: number, drawShape: (index: number) => string)
 
 type Gradient = [startColor: string, endColor: string];
 
-function drawImage(width: number, height: number, gradient: Gradient, shapes: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+function drawImage(frame: string, gradient: Gradient, shapes: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${frame}>
     <linearGradient id="background" x2="1" y2="1">
       <stop stop-color="${gradient[0]}"/><stop offset="1" stop-color="${gradient[1]}"/>
     </linearGradient>
-    <rect width="100%" height="100%" fill="url(#background)"/>${shapes}</svg>`;
+    <rect width="100%" height="112%" fill="url(#background)"/>${shapes}</svg>`;
 }
 
-/** The canvas is 1200 × 750. A square thumbnail shows x from 225 to 975. */
+/** The cover shows x from 0 to 1200 and y from 45 to 720, and a square one x from 263 to 937. */
 export function drawCover(gradient: Gradient, shapes: string): string {
-  return drawImage(1200, 750, gradient, shapes);
+  return drawImage('width="1280" height="720" viewBox="0 45 1200 675"', gradient, shapes);
 }
 
 /** The canvas is 600 × 600. */
 export function drawAvatar(gradient: Gradient, shapes: string): string {
-  return drawImage(600, 600, gradient, shapes);
+  return drawImage('width="600" height="600"', gradient, shapes);
 }
 
 export function renderJpeg(svg: string): Promise<Buffer> {

@@ -1,13 +1,13 @@
 import { PageSizes, PDFDocument, StandardFonts, type PDFFont, type PDFPage } from 'pdf-lib';
 
 import { composeMeasure } from './composeMeasure';
-import { drawLine, drawNotes, drawStaff, STAFF_HEIGHT } from './drawStaff';
+import { drawLine, drawNotes, drawStaff, type ScorePage, STAFF_HEIGHT } from './drawStaff';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 const [LEFT, RIGHT] = [50, PAGE_WIDTH - 50];
 const CLEF_WIDTH = 44;
 const STAFF_DISTANCE = 64;
-const SYSTEM_DISTANCE = 132;
+export const SYSTEM_DISTANCE = 132;
 const SYSTEMS_PER_PAGE = 5;
 const MEASURES_PER_SYSTEM = 4;
 const MEASURE_WIDTH = (RIGHT - LEFT - CLEF_WIDTH) / MEASURES_PER_SYSTEM;
@@ -23,9 +23,10 @@ interface System {
   index: number;
   trebleBottom: number;
   variation: number;
+  font?: PDFFont;
 }
 
-function drawSystem(page: PDFPage, font: PDFFont, { index, trebleBottom, variation }: System) {
+export function drawSystem(page: ScorePage, { index, trebleBottom, variation, font }: System) {
   const bassBottom = trebleBottom - STAFF_DISTANCE;
   const top = trebleBottom + STAFF_HEIGHT;
   drawStaff(page, 'treble', { left: LEFT, right: RIGHT, bottom: trebleBottom });
@@ -66,7 +67,8 @@ export async function createScorePdf({ title, composer, pageCount }: Score): Pro
     }
     const firstBottom = PAGE_HEIGHT - (pageIndex === 0 ? 170 : 135);
     for (let row = 0; row < SYSTEMS_PER_PAGE; row += 1) {
-      drawSystem(page, boldFont, {
+      drawSystem(page, {
+        font: boldFont,
         index: pageIndex * SYSTEMS_PER_PAGE + row,
         trebleBottom: firstBottom - row * SYSTEM_DISTANCE,
         variation: title.length,

@@ -2,6 +2,8 @@ import { degrees, grayscale, LineCapStyle, type PDFPage } from 'pdf-lib';
 
 import type { Note } from './composeMeasure';
 
+export type ScorePage = Pick<PDFPage, 'drawEllipse' | 'drawLine' | 'drawSvgPath' | 'drawText'>;
+
 const INK = grayscale(0.08);
 const LINE_GAP = 6.5;
 const STEM_LENGTH = 22;
@@ -16,7 +18,7 @@ const CLEF_PATHS = {
 };
 
 export function drawLine(
-  page: PDFPage,
+  page: ScorePage,
   from: [number, number],
   to: [number, number],
   thickness = 0.5,
@@ -29,7 +31,7 @@ export function drawLine(
 }
 
 export function drawStaff(
-  page: PDFPage,
+  page: ScorePage,
   clef: keyof typeof CLEF_PATHS,
   { left, right, bottom }: { left: number; right: number; bottom: number },
 ): void {
@@ -47,7 +49,7 @@ export function drawStaff(
 
 /** Draws the notes of one measure, whose first beat is at `left`. */
 export function drawNotes(
-  page: PDFPage,
+  page: ScorePage,
   notes: Note[],
   { left, bottom, beatWidth }: { left: number; bottom: number; beatWidth: number },
 ): void {
