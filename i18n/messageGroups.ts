@@ -7,6 +7,7 @@ import { imageCrop } from './messages/imageCrop';
 import { library } from './messages/library';
 import { orders } from './messages/orders';
 import { posts } from './messages/posts';
+import { productContent } from './messages/productContent';
 import { productForm } from './messages/productForm';
 import { products } from './messages/products';
 import { productTypes } from './messages/productTypes';
@@ -29,6 +30,7 @@ export const messageGroups = {
   handle,
   library,
   orders,
+  productContent,
   productForm,
   products,
   productTypes,
