@@ -14,7 +14,7 @@ export function getChromiumPath(): string {
   return chromiumPath;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium(extraArgs: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: getChromiumPath(),
     // Playwright's handler exits the process before the launcher has stopped its services.
@@ -28,6 +28,7 @@ export function launchChromium(): Promise<Browser> {
       '--font-render-hinting=none',
       // No page may leave the machine. Firestore probes a Google host after a network failure.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ...extraArgs,
     ],
   });
 }

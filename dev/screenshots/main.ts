@@ -5,6 +5,7 @@ import { ROOT_DIRECTORY } from '@/scripts/paths';
 
 import { launchChromium } from '../launchChromium';
 import { captureApp } from './captureApp';
+import { captureCreatorPages } from './captureCreatorPages';
 import { captureStorefront } from './captureStorefront';
 import { buildPreviewBundle, isDevStackRunning, startSeededStack } from '../launcher/previewStack';
 import { supervise, type Supervisor } from '../launcher/supervise';
@@ -27,6 +28,7 @@ async function captureScreenshots(supervisor: Supervisor): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   await captureApp(browser, OUTPUT_DIRECTORY, NAME_FILTER);
   if ('storefront'.includes(NAME_FILTER)) await captureStorefront(browser, OUTPUT_DIRECTORY);
+  if ('creator-page'.includes(NAME_FILTER)) await captureCreatorPages(browser, OUTPUT_DIRECTORY);
   console.log(`The screenshots are in ${OUTPUT_DIRECTORY}.`);
 }
 

@@ -1,9 +1,10 @@
 import { LOOPBACK_HOST } from '@/dev/addresses';
 import { createDevStorefrontConfig } from '@/dev/functions/createDevStorefrontConfig';
-import { republishPage } from '@/functions/src/pages/republishPage';
+import type { PageProfile } from '@/domain/page';
 import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
 import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
 import type { TestContext } from '@/tests/support/server/createTestContext';
+import { publishProfile } from '@/tests/support/server/pageFactories';
 import { createProduct } from '@/tests/support/server/productFactories';
 import { createSeller, type TestUser } from '@/tests/support/server/userFactories';
 
@@ -49,10 +50,7 @@ export async function createTestStorefront(overrides: Partial<TestContext> = {})
   const seller = await createSeller(context, { handle: 'mira' });
   const product = await createProduct(context, seller);
 
-  async function publishPage(profile: Record<string, string> = {}): Promise<void> {
-    await context.firestore.doc(`pages/${seller.userId}`).set(profile, { merge: true });
-    await republishPage(context, seller.userId);
-  }
+  const publishPage = (profile?: Partial<PageProfile>) => publishProfile(context, seller, profile);
   await publishPage({ title: 'Piano Room' });
 
   return {

@@ -1,12 +1,14 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
-import { getBlockCollection } from '@/functions/src/firestore/collections';
 import { createProduct } from '@/tests/support/server/productFactories';
+import { addBlocks } from '@/tests/support/server/storedDocuments';
 import { uploadFile } from '@/tests/support/server/uploadFactories';
 import { createUser } from '@/tests/support/server/userFactories';
 
 import { createTestStorefront } from './createTestStorefront';
 
 const MARKUP = '"><img src=x onerror=alert(1)>';
+/** A link with a space is not published at all. */
+const SPACELESS_MARKUP = '"><img/src=x>';
 const ESCAPED_MARKUP = '&quot;&gt;&lt;img src=x onerror=alert(1)&gt;';
 
 /** A storefront with `MARKUP` in every field that a creator writes, and a signed-in buyer. */
@@ -17,18 +19,20 @@ async function createStorefrontWithMarkup() {
     descriptionHtml: `<p>${MARKUP}</p>`,
     assets: [await uploadFile(context, seller, { fileName: `${MARKUP}.pdf` })],
   });
-  await getBlockCollection(context.firestore, seller.userId)
-    .doc('link')
-    .create({
-      id: 'link',
-      pageId: seller.userId,
-      kind: 'link',
-      position: 9,
-      visible: true,
-      label: MARKUP,
-      url: `https://example.com/${MARKUP}`,
-    });
-  await publishPage({ title: MARKUP, bio: MARKUP });
+  await addBlocks(context, seller.userId, [
+    { label: MARKUP, url: `https://example.com/${SPACELESS_MARKUP}` },
+    { label: '', url: `mailto:${SPACELESS_MARKUP}@example.com` },
+    { body: MARKUP },
+    { productId: product.id, cardSize: 'large' },
+  ]);
+  await publishPage({
+    title: MARKUP,
+    bio: MARKUP,
+    socialLinks: {
+      x: `x.com/${SPACELESS_MARKUP}`,
+      email: `mailto:${SPACELESS_MARKUP}@example.com`,
+    },
+  });
   const buyer = await createUser(context);
   await client.signIn(buyer);
   return { context, client, purchase: { buyerId: buyer.userId, productId: product.id } };
@@ -36,7 +40,7 @@ async function createStorefrontWithMarkup() {
 
 function expectOnlyEscapedMarkup({ html }: { html: string }): void {
   expect(html).toContain(ESCAPED_MARKUP);
-  expect(html).not.toMatch(/<img src="?x/);
+  expect(html).not.toMatch(/<img[ /]src="?x/);
 }
 
 test.each(['/mira', '/mira/p/:id', '/-/sign-in?next=/-/checkout/:id', '/-/checkout/:id'])(
@@ -47,6 +51,19 @@ test.each(['/mira', '/mira/p/:id', '/-/sign-in?next=/-/checkout/:id', '/-/checko
     expectOnlyEscapedMarkup(await client.get(route.replace(':id', purchase.productId)));
   },
 );
+
+test.each([
+  ['the title element', `<title>${ESCAPED_MARKUP}</title>`],
+  ['og:title', `property="og:title" content="${ESCAPED_MARKUP}"`],
+  ['og:description', `property="og:description" content="${ESCAPED_MARKUP}"`],
+  ['a text block', `class="text">${ESCAPED_MARKUP}</p>`],
+  ['a web link', 'href="https://example.com/%22%3E%3Cimg/src=x%3E"'],
+  ['a social link', 'href="mailto:&quot;&gt;&lt;img/src=x&gt;@example.com" rel="me'],
+])('%s is published with its markup escaped', async (_field, expectedHtml) => {
+  const { client } = await createStorefrontWithMarkup();
+
+  expect((await client.get('/mira')).html).toContain(expectedHtml);
+});
 
 test('markup stays text in the receipt', async () => {
   const { context, client, purchase } = await createStorefrontWithMarkup();

@@ -1,6 +1,9 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { getCollections } from '@/functions/src/firestore/collections';
 import { republishPage } from '@/functions/src/pages/republishPage';
 import { createTestContext } from '@/tests/support/server/createTestContext';
+import { publishProfile } from '@/tests/support/server/pageFactories';
 import { createProduct, editProduct } from '@/tests/support/server/productFactories';
 import { addBlocks } from '@/tests/support/server/storedDocuments';
 import { startUpload, uploadFile, uploadImage } from '@/tests/support/server/uploadFactories';
@@ -13,9 +16,8 @@ beforeEach(async () => {
   seller = await createSeller(context);
 });
 
-async function publishPage() {
-  await republishPage(context, seller.userId);
-  return (await getCollections(context.firestore).publishedPages.doc(seller.handle).get()).data()!;
+function publishPage() {
+  return publishProfile(context, seller);
 }
 
 function setAvatar(avatarKey: string) {
@@ -49,16 +51,58 @@ describe('links', () => {
     expect((await publishPage()).blocks).toMatchObject([{ label: 'First' }, { label: 'Second' }]);
   });
 
-  test('a page publishes its first 200 blocks at their longest', async () => {
-    const block = { label: '가'.repeat(100), url: 'https://example.com/'.padEnd(2_048, 'a') };
-    await addBlocks(
-      context,
-      seller.userId,
-      Array.from({ length: 201 }, () => block),
-    );
+  test('a Korean host is readable as the default label', async () => {
+    await addBlocks(context, seller.userId, [{ label: '', url: 'www.하나피아노.한국/악보' }]);
 
-    expect((await publishPage()).blocks).toHaveLength(200);
+    expect((await publishPage()).blocks).toMatchObject([{ label: '하나피아노.한국' }]);
   });
+});
+
+describe('limits', () => {
+  test.each([
+    ['web links', { label: '가'.repeat(100), url: 'https://example.com/'.padEnd(2_048, 'a') }],
+    ['Korean text blocks', { body: '가'.repeat(1_000) }],
+  ] as const)(
+    'the first 200 %s at their longest are published within 1 MiB',
+    async (_kind, block) => {
+      await addBlocks(
+        context,
+        seller.userId,
+        Array.from({ length: 201 }, () => block),
+      );
+
+      const page = await publishPage();
+
+      expect(page.blocks).toHaveLength(200);
+      // JSON takes more bytes than Firestore for the same fields.
+      expect(Buffer.byteLength(JSON.stringify(page))).toBeLessThan(1024 ** 2);
+    },
+  );
+
+  test.each([
+    ['earliest', new Timestamp(-62_135_596_800, 0)],
+    ['latest', new Timestamp(253_402_300_799, 999_999_000)],
+  ])("a block with Firestore's %s time is published", async (_name, time) => {
+    await addBlocks(context, seller.userId, [{}]);
+    const { docs } = await context.firestore.collection(`pages/${seller.userId}/blocks`).get();
+    await docs[0]!.ref.update({ startsAt: time, endsAt: time });
+
+    expect((await publishPage()).blocks).toHaveLength(1);
+  });
+});
+
+test('a blank text block is omitted', async () => {
+  await addBlocks(context, seller.userId, [{ body: ' \n ' }]);
+
+  expect((await publishPage()).blocks).toEqual([]);
+});
+
+test('only valid social links are published', async () => {
+  const socialLinks = { instagram: '@mira', x: 'javascript:alert(1)', youtube: 'example.com/mira' };
+
+  const page = await publishProfile(context, seller, { socialLinks });
+
+  expect(page.socialLinks).toEqual({ instagram: 'https://www.instagram.com/mira' });
 });
 
 describe('products', () => {
@@ -100,7 +144,7 @@ describe('avatar', () => {
   test("another user's image is omitted", async () => {
     await setAvatar((await uploadImage(context, await createUser(context))).storageKey);
 
-    expect((await publishPage()).avatarKey).toBeNull();
+    expect(await publishPage()).toMatchObject({ avatarKey: null, inlineAvatar: null });
   });
 
   test('a pending image is omitted', async () => {
@@ -121,5 +165,8 @@ test('a repeated trigger publishes the same page', async () => {
   await addBlocks(context, seller.userId, [{}]);
   const publishedPage = await publishPage();
 
-  expect(await publishPage()).toEqual(publishedPage);
+  await republishPage(context, seller.userId);
+
+  const snapshot = await getCollections(context.firestore).publishedPages.doc(seller.handle).get();
+  expect(snapshot.data()).toEqual(publishedPage);
 });

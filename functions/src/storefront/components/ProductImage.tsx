@@ -26,7 +26,7 @@ export function ProductImage({ type, coverKey, variant, isBelowFold }: ProductIm
   const { widths, sizes, iconSize } = variants[variant];
   if (coverKey === null) {
     return (
-      <span class={`${variant} placeholder`}>
+      <span class={`${variant} placeholder`} data-type={type}>
         <Icon name={productTypeIcons[type]} size={iconSize} />
       </span>
     );

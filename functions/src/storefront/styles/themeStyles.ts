@@ -1,4 +1,5 @@
 import { type PageTheme, pageThemes, placeholderGradient } from '@/domain/pageThemes';
+import { productGradients } from '@/domain/productGradients';
 
 /** The app's own colours, for the pages that belong to no creator. */
 const platformTheme: PageTheme = {
@@ -17,11 +18,19 @@ export const storefrontThemes = { ...pageThemes, platform: platformTheme };
 
 const dangerColors = { light: '#B91C1C', dark: '#FCA5A5' };
 
+const placeholderStyles = [
+  `.placeholder{--gradient:${placeholderGradient.colors.join()};`,
+  `background:linear-gradient(135deg,var(--gradient));color:${placeholderGradient.content}}`,
+  ...Object.entries(productGradients).map(
+    ([type, colors]) => `[data-type=${type}]{--gradient:${colors.join()}}`,
+  ),
+].join('');
+
 export function createThemeStyles(theme: PageTheme): string {
   return `
 :root{color-scheme:${theme.colorScheme};--top:${theme.background[0]};--bottom:${theme.background[1]};
 --card:${theme.card};--border:${theme.border};--text:${theme.text};--muted:${theme.secondaryText};
 --accent:${theme.accent};--on-accent:${theme.onAccent};--tint:${theme.accentTint};
 --danger:${dangerColors[theme.colorScheme]}}
-.placeholder{background:linear-gradient(135deg,${placeholderGradient.colors.join()});color:${placeholderGradient.content}}`;
+${placeholderStyles}`;
 }
