@@ -2,68 +2,67 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
-import type { Product } from '@/domain/product';
 import { isProductSubmitted } from '@/domain/productStatus';
 
+import { useProductFormContext } from './productFormContext';
 import { SubmissionMessage } from './SubmissionMessage';
-import type { ProductSubmission } from './useProductSubmission';
+import { UnsavedEditsRow } from './UnsavedEditsRow';
 import { Button } from '../ui/Button';
-import { FieldMessage } from '../ui/FieldMessage';
 
-interface ProductFormFooterProps {
-  product: Product | null;
-  submission: ProductSubmission;
-  hasUnsavedInput: boolean;
-}
-
-export function ProductFormFooter({
-  product,
-  submission,
-  hasUnsavedInput,
-}: ProductFormFooterProps) {
-  const { intent, isSaving, saveProduct } = submission;
+function DraftButtons() {
   const { translate } = useTranslation();
+  const { product, isNew, isUntouched, navigation, submission } = useProductFormContext();
+  const { submit, saveProduct } = submission;
   const isOnline = useIsOnline();
+  const hasNextStep = isNew && navigation.position.step === 'details';
+  const submitKey = product?.status === 'rejected' ? 'products.resubmit' : 'productForm.submit';
 
-  if (product && isProductSubmitted(product)) {
-    return (
-      <>
-        <SubmissionMessage submission={submission} />
-        <Button
-          label={translate('productForm.saveChanges')}
-          isBusy={isSaving}
-          isDisabled={!hasUnsavedInput}
-          onPress={() => saveProduct('update')}
-        />
-      </>
-    );
-  }
-
-  const isSubmitting = isSaving && intent === 'submit';
-  const isSavingDraft = isSaving && intent === 'draft';
   return (
     <>
-      <SubmissionMessage submission={submission} />
-      {!isOnline && <FieldMessage hint={translate('productForm.submitNeedsConnection')} />}
+      {!hasNextStep && <SubmissionMessage />}
       <View className="flex-row gap-3">
         <Button
           variant="secondary"
           label={translate('productForm.saveDraft')}
-          isBusy={isSavingDraft}
-          isDisabled={!hasUnsavedInput || isSubmitting}
+          isDisabled={isUntouched || submit.isPending}
           onPress={() => saveProduct('draft')}
-          className="shrink"
         />
-        <Button
-          label={translate(
-            product?.status === 'rejected' ? 'products.resubmit' : 'productForm.submit',
-          )}
-          isBusy={isSubmitting}
-          isDisabled={!isOnline || isSavingDraft}
-          onPress={() => saveProduct('submit')}
-          className="shrink grow"
-        />
+        {hasNextStep ? (
+          <Button
+            label={translate('productForm.next')}
+            onPress={() => navigation.openStep('content')}
+            className="flex-1"
+          />
+        ) : (
+          <Button
+            label={translate(submitKey)}
+            isBusy={submit.isPending}
+            isDisabled={!isOnline && !submit.isPending}
+            onPress={() => saveProduct('submit')}
+            className="flex-1"
+          />
+        )}
       </View>
+    </>
+  );
+}
+
+export function ProductFormFooter() {
+  const { translate } = useTranslation();
+  const { product, hasUnsavedEdits, submission } = useProductFormContext();
+
+  return (
+    <>
+      {product && hasUnsavedEdits && <UnsavedEditsRow product={product} />}
+      {product && isProductSubmitted(product) ? (
+        <Button
+          label={translate('productForm.saveChanges')}
+          isDisabled={!hasUnsavedEdits}
+          onPress={() => submission.saveProduct('update')}
+        />
+      ) : (
+        <DraftButtons />
+      )}
     </>
   );
 }

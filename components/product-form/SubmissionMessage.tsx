@@ -1,24 +1,47 @@
+import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
+import { getErrorCode } from '@/domain/errors';
 
-import type { ProductSubmission } from './useProductSubmission';
+import { useProductFormContext } from './productFormContext';
+import { Button } from '../ui/Button';
 import { FailureNotice } from '../ui/FailureNotice';
 import { FieldMessage } from '../ui/FieldMessage';
+import { Notice } from '../ui/Notice';
 
-/** Says beside the buttons why a save has not finished, since the cause may be scrolled away. */
-export function SubmissionMessage({ submission }: { submission: ProductSubmission }) {
-  const { intent, invalidFields, isWaitingForUploads, isStoppedByUpload, error } = submission;
+/** Says beside the buttons why a submission is waiting, has failed or is not possible. */
+export function SubmissionMessage() {
   const { translate } = useTranslation();
+  const { submit, sellerDetails, saveProduct } = useProductFormContext().submission;
+  const isOnline = useIsOnline();
+  const errorCode = submit.error && getErrorCode(submit.error);
 
-  if (intent === null) return null;
-  if (invalidFields.length > 0) {
-    const fields = invalidFields.map((field) => translate(`productForm.${field}`)).join(', ');
-    return <FieldMessage error={translate('productForm.checkFields', { fields })} />;
+  if (submit.isWaitingForUploads) {
+    return (
+      <Notice tone="info" icon="cloud-upload" message={translate('productForm.waitingForUploads')}>
+        <Button
+          isCompact
+          variant="on-tint"
+          label={translate('common.cancel')}
+          onPress={submit.stopWaiting}
+        />
+      </Notice>
+    );
   }
-  if (isWaitingForUploads)
-    return <FieldMessage hint={translate('productForm.waitingForUploads')} />;
-  if (isStoppedByUpload) {
-    const key = intent === 'draft' ? 'productForm.savedWithoutFiles' : 'productForm.uploadsFailed';
-    return <FieldMessage error={translate(key)} />;
+  if (!isOnline) return <FieldMessage hint={translate('productForm.submitNeedsConnection')} />;
+  if (errorCode === 'upload-incomplete') {
+    return <Notice tone="danger" message={translate('productForm.uploadsFailed')} />;
   }
-  return <FailureNotice error={error} onRetry={() => submission.saveProduct(intent)} />;
+  if (errorCode === 'seller-details-required') {
+    return (
+      <Notice tone="danger" message={translate('errors.seller-details-required')}>
+        <Button
+          isCompact
+          variant="on-tint"
+          label={translate('productForm.addSellerDetails')}
+          onPress={sellerDetails.requestDetails}
+        />
+      </Notice>
+    );
+  }
+  return <FailureNotice error={submit.error} onRetry={() => saveProduct('submit')} />;
 }

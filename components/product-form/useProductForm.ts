@@ -1,65 +1,86 @@
-import { revalidateLogic, useSelector } from '@tanstack/react-form';
-import { useLayoutEffect, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { hashKey } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
-import type { Product } from '@/domain/product';
-import { useFileUploads } from '@/hooks/media/useFileUploads';
+import { useSession } from '@/contexts/session';
+import type { Product, ProductType } from '@/domain/product';
 import {
+  convertValues,
   getFormValues,
-  listChangedFields,
-  productFormSchema,
+  listUploadKeys,
+  normalizeValues,
+  type ProductValues,
+  productValuesSchema,
+  toProductDraft,
 } from '@/hooks/products/productFormValues';
+import { useFormDraft } from '@/hooks/queries/useFormDraft';
 
 import { useAppForm } from '../ui/useAppForm';
 
+const AUTOSAVE_DELAY_MS = 1_000;
+
 /** The input that the Product Form holds. `product` is `null` until its first save. */
-export function useProductForm(product: Product | null) {
-  const productValues = getFormValues(product);
-  // A store, like the form's values, so that a change to both reaches the same render.
-  const [baseline] = useState(() =>
-    createStore(() => ({ savedValues: productValues, descriptionVersion: 0 })),
-  );
-  const { savedValues, descriptionVersion } = useStore(baseline);
-
-  const form = useAppForm({
-    defaultValues: baseline.getInitialState().savedValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: productFormSchema },
+export function useProductForm(productId: string, product: Product | null) {
+  const { writeQueue, uploadQueue } = useSession();
+  const savedValues = getFormValues(product ?? {});
+  const form = useAppForm({ defaultValues: savedValues });
+  const { values, unsavedFields, removeDraft, discardEdits } = useFormDraft({
+    form,
+    resource: `product/${productId}`,
+    schema: productValuesSchema,
+    savedValues,
+    normalizeValues,
   });
-  const values = useSelector(form.store, (state) => state.values);
-  const fileUploads = useFileUploads((storedFile, purpose) => {
-    if (purpose === 'image') form.setFieldValue('coverKey', storedFile.storageKey);
-    else form.pushFieldValue('assets', storedFile);
+  const valuesHash = hashKey([normalizeValues(values)]);
+  // A save of any other product can start a review or change the public page.
+  const isAutosaved = product === null || product.reviewState === 'draft';
+  const isUntouched = product === null && unsavedFields.every((field) => field === 'type');
+
+  function enqueueValues(delayMs = 0) {
+    if (product && unsavedFields.length === 0) return;
+    const draft = toProductDraft(values, savedValues);
+    writeQueue.enqueue({ type: 'saveProduct', productId, draft }, delayMs);
+  }
+
+  const autosaveValues = useEffectEvent(() => {
+    if (isAutosaved && !isUntouched) enqueueValues(AUTOSAVE_DELAY_MS);
   });
-  const editedFields = listChangedFields(values, savedValues);
+  useEffect(() => autosaveValues(), [valuesHash]);
 
-  // When the product changes elsewhere, edited fields keep their input and the others follow it.
-  useLayoutEffect(() => {
-    const updatedFields = listChangedFields(productValues, savedValues);
-    if (updatedFields.length === 0) return;
-
-    const replacedFields = updatedFields.filter((field) => !editedFields.includes(field));
-    for (const field of replacedFields) {
-      form.setFieldValue(field, productValues[field], { dontRunListeners: true });
-    }
-    baseline.setState({
-      savedValues: productValues,
-      descriptionVersion: descriptionVersion + (replacedFields.includes('descriptionHtml') ? 1 : 0),
-    });
+  const removeUntouchedDraft = useEffectEvent(() => {
+    if (isUntouched) removeDraft();
   });
+  useEffect(() => () => removeUntouchedDraft(), []);
 
-  // `savedValues` lags `product` by one render, and a save can leave the screen in that render.
-  const hasUnsavedFields = listChangedFields(values, productValues).some((field) =>
-    editedFields.includes(field),
-  );
+  /** Cancels the unfinished uploads that `nextValues` does not refer to. */
+  function cancelRemovedUploads(nextValues: ProductValues) {
+    const keptKeys = listUploadKeys(nextValues);
+    const removedKeys = listUploadKeys(values).filter((key) => !keptKeys.includes(key));
+    removedKeys.forEach(uploadQueue.cancel);
+  }
 
   return {
+    productId,
+    product,
     form,
     values,
-    fileUploads,
-    /** Increments when the description is replaced, because its editor reads it only once. */
-    descriptionVersion,
-    hasUnsavedInput: hasUnsavedFields || fileUploads.uploads.length > 0,
+    savedValues,
+    /** Changes with each edit that a save would store. */
+    valuesHash,
+    isUntouched,
+    /** Whether there are edits that only an explicit save sends. */
+    hasUnsavedEdits: !isAutosaved && unsavedFields.length > 0,
+    enqueueValues,
+    removeDraft,
+    changeType(type: ProductType) {
+      const nextValues = convertValues(values, type);
+      cancelRemovedUploads(nextValues);
+      if (type !== 'booking') writeQueue.discard(`slots/${productId}`);
+      form.reset(nextValues, { keepDefaultValues: true });
+    },
+    discardEdits() {
+      cancelRemovedUploads(savedValues);
+      discardEdits();
+    },
   };
 }
 

@@ -1,55 +1,77 @@
-import { useSelector } from '@tanstack/react-form';
-import { useState } from 'react';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
+import { toast } from 'sonner-native';
 
-import { isUploadActive } from '@/hooks/media/fileUpload';
-import { listMissingValues, productFormSchema } from '@/hooks/products/productFormValues';
-import { type SaveIntent, useProductSave } from '@/hooks/products/useProductSave';
+import { useIsOnline } from '@/contexts/connectivity';
+import { useTranslation } from '@/contexts/language';
+import { useSession } from '@/contexts/session';
+import {
+  type FormProblem,
+  listFormProblems,
+  type SaveIntent,
+} from '@/hooks/products/listFormProblems';
+import { listUploadKeys } from '@/hooks/products/productFormValues';
+import { useProductSubmit } from '@/hooks/products/useProductSubmit';
+import { useSellerDetailsGate } from '@/hooks/products/useSellerDetailsGate';
+import { useSlots } from '@/hooks/slots/useSlots';
 
 import type { ProductFormState } from './useProductForm';
-import { navigateBack } from '../ui/ScreenHeader';
 
-/** Validates the form for the button that was pressed, saves it, and leaves the screen. */
-export function useProductSubmission(productId: string, formState: ProductFormState) {
-  const { form, values, fileUploads } = formState;
+/** Validates the form for the button that was pressed, saves it, and calls `closeForm`. */
+export function useProductSubmission(formState: ProductFormState, closeForm: () => void) {
+  const { productId, values, valuesHash } = formState;
+  const { translate } = useTranslation();
+  const { writeQueue } = useSession();
+  const isOnline = useIsOnline();
+  const slots = useSlots(productId, values.type).data;
+  const submit = useProductSubmit(productId, closeForm);
+  const sellerDetails = useSellerDetailsGate(() => saveProduct('submit'));
   const [intent, setIntent] = useState<SaveIntent | null>(null);
-  const fieldMeta = useSelector(form.store, (state) => state.fieldMeta);
-  const save = useProductSave({
-    productId,
-    fileUploads,
-    readDraft: () => productFormSchema.safeParse(form.state.values).data,
-  });
+  const [isProblemListOpen, setIsProblemListOpen] = useState(false);
+  const problems = intent ? listFormProblems(intent, values, slots) : [];
 
-  const activeUploads = fileUploads.uploads.filter(isUploadActive);
-  const isFileUploading = activeUploads.some(({ file }) => file.purpose === 'file');
-  const missingFields = listMissingValues(values).filter(
-    ({ field }) => !(field === 'assets' && isFileUploading),
-  );
-  const shownMissingFields = intent === null || intent === 'draft' ? [] : missingFields;
+  // A submission that waits for an upload would otherwise send half-typed text to review.
+  const stopWaiting = useEffectEvent(submit.stopWaiting);
+  useEffect(() => stopWaiting(), [valuesHash]);
 
-  async function validateAndSave(nextIntent: SaveIntent) {
-    setIntent(nextIntent);
-    save.reset();
+  /** Shows the problems of `nextIntent`, and returns whether there are none. */
+  function validateForm(nextIntent: SaveIntent): boolean {
+    const isValid = listFormProblems(nextIntent, values, slots).length === 0;
     void KeyboardController.dismiss();
-    await form.handleSubmit();
-    if (!form.state.isValid || (nextIntent !== 'draft' && missingFields.length > 0)) return;
-    save.mutate(nextIntent, { onSuccess: (isSaved) => isSaved && navigateBack() });
+    setIntent(isValid ? null : nextIntent);
+    setIsProblemListOpen(!isValid);
+    return isValid;
+  }
+
+  function saveProduct(nextIntent: SaveIntent) {
+    if (!validateForm(nextIntent)) return;
+    formState.enqueueValues();
+    formState.removeDraft();
+    writeQueue.flush();
+
+    if (nextIntent !== 'submit') {
+      const savedKey =
+        nextIntent === 'draft' ? 'productForm.draftSaved' : 'productForm.changesSaved';
+      void notificationAsync(NotificationFeedbackType.Success);
+      toast.success(translate(isOnline ? savedKey : 'common.savedOffline'));
+      closeForm();
+    } else if (sellerDetails.isMissing) sellerDetails.requestDetails();
+    else submit.submitProduct(listUploadKeys(values));
   }
 
   return {
-    /** The last button that was pressed. */
-    intent,
-    isSaving: save.isPending,
-    isWaitingForUploads: save.isPending && activeUploads.length > 0,
-    isStoppedByUpload: save.data === false && activeUploads.length < fileUploads.uploads.length,
-    error: save.error,
-    missingFields: shownMissingFields,
-    invalidFields: (['title', 'descriptionHtml', 'price', 'assets'] as const).filter(
-      (field) =>
-        fieldMeta[field]?.isValid === false ||
-        shownMissingFields.some((missing) => missing.field === field),
-    ),
-    saveProduct: (nextIntent: SaveIntent) => void validateAndSave(nextIntent),
+    submit,
+    sellerDetails,
+    slots,
+    problems,
+    isProblemListOpen,
+    closeProblemList: () => setIsProblemListOpen(false),
+    getError(field: FormProblem['field']): string | undefined {
+      const problem = problems.find((candidate) => candidate.field === field);
+      return problem && translate(problem.messageKey);
+    },
+    saveProduct,
   };
 }
 

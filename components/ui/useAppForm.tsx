@@ -81,7 +81,7 @@ function FormCheckbox({ label }: { label: string }) {
 }
 
 /** TanStack Form with the design system's fields, which translate a domain schema's issues. */
-export const { useAppForm } = createFormHook({
+export const { useAppForm, withFieldGroup } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: {

@@ -1,27 +1,18 @@
-import { View } from 'react-native';
+import { type PressableProps, View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
-import { type ContentType, formatFileSize, type StoredFile } from '@/domain/files';
+import { formatFileSize, type StoredFile } from '@/domain/files';
 import { useUpload } from '@/hooks/media/useUpload';
 
+import { FILE_ICONS } from './fileIcons';
 import { useUploadAppearance } from './useUploadAppearance';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconRow } from '../ui/IconRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { ScalePressable } from '../ui/ScalePressable';
-
-const FILE_ICONS: Record<ContentType, IconName> = {
-  'application/pdf': 'document-text-outline',
-  'application/epub+zip': 'book-outline',
-  'image/jpeg': 'image-outline',
-  'image/png': 'image-outline',
-  'video/mp4': 'play',
-  'video/quicktime': 'play',
-};
 
 interface FileRowProps {
   file: StoredFile;
@@ -32,9 +23,12 @@ interface FileRowProps {
   /** Removing an unfinished upload deletes its local copy, so it cannot be undone. */
   onRemove: (removal: { canUndo: boolean }) => void;
   onPress?: () => void;
+  /** Other gestures of a row that has `onPress`, such as a drag. */
+  pressableProps?: Omit<PressableProps, 'style' | 'onPress'>;
 }
 
-export function FileRow({ file, title = file.fileName, detail, onRemove, onPress }: FileRowProps) {
+export function FileRow(props: FileRowProps) {
+  const { file, title = file.fileName, detail, onRemove, onPress, pressableProps } = props;
   const { translate } = useTranslation();
   const { uploadQueue } = useSession();
   const { storageKey, fileName } = file;
@@ -61,7 +55,11 @@ export function FileRow({ file, title = file.fileName, detail, onRemove, onPress
     <Card isDense className="gap-3">
       <View className="flex-row items-center gap-2">
         {onPress ? (
-          <ScalePressable onPress={() => onPress()} className="min-h-11 flex-1 justify-center">
+          <ScalePressable
+            {...pressableProps}
+            onPress={() => onPress()}
+            className="min-h-11 flex-1 justify-center"
+          >
             {summary}
           </ScalePressable>
         ) : (

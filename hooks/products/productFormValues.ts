@@ -1,68 +1,104 @@
 import * as z from 'zod';
 
-import type { StoredFile } from '@/domain/files';
+import { storedFileSchema } from '@/domain/files';
 import { formatKrw, priceInputSchema } from '@/domain/price';
-import { type Product } from '@/domain/product';
-import { listMissingFields, productDraftSchema } from '@/domain/productDraft';
+import { DEFAULT_NOTICE_MINUTES, type ProductType, productTypeSchema } from '@/domain/product';
+import { isAssetAllowed } from '@/domain/productAssets';
+import { type ProductDraft, productDraftSchema } from '@/domain/productDraft';
+import { getValidationCode } from '@/domain/validation';
 
-interface ProductFormValues {
-  title: string;
-  descriptionHtml: string;
-  /** As typed. */
-  price: string;
-  coverKey: string | null;
-  assets: StoredFile[];
-}
+const assetValuesSchema = storedFileSchema.extend({
+  title: z.string(),
+  durationSec: z.int().nullable(),
+  isSample: z.boolean(),
+});
 
-const FIELDS = ['title', 'descriptionHtml', 'price', 'coverKey', 'assets'] as const;
+/** The form's values as typed, valid or not. They are stored on the phone, so this is a format. */
+export const productValuesSchema = z.object({
+  type: productTypeSchema,
+  title: z.string(),
+  descriptionHtml: z.string(),
+  price: z.string(),
+  coverKey: z.string().nullable(),
+  previewKeys: z.array(z.string()),
+  videoUrl: z.string(),
+  assets: z.array(assetValuesSchema),
+  questions: z.array(z.object({ id: z.string(), prompt: z.string(), required: z.boolean() })),
+  noticeMinutes: z.int(),
+  meetingDetails: z.string(),
+});
+export type ProductValues = z.infer<typeof productValuesSchema>;
+export type ProductField = keyof ProductValues;
 
-const optionalPriceSchema = z
-  .string()
-  .transform((input) => input.trim() || null)
-  .pipe(priceInputSchema.nullable());
+const optionalTextSchema = z.string().transform((input) => input.trim() || null);
 
-/** Converts the form's values to a draft, which may be incomplete. */
-export const productFormSchema = productDraftSchema
-  .omit({ type: true, priceKrw: true })
-  .extend({ price: optionalPriceSchema })
-  .transform(({ price, ...fields }) => ({ ...fields, type: 'pdf' as const, priceKrw: price }));
+const draftFromValuesSchema = productDraftSchema
+  .omit({ priceKrw: true })
+  .extend({
+    price: optionalTextSchema.pipe(priceInputSchema.nullable()),
+    videoUrl: optionalTextSchema.pipe(productDraftSchema.shape.videoUrl.unwrap()),
+  })
+  .transform(({ price, ...fields }) => ({ ...fields, priceKrw: price }));
 
-export function getFormValues(product: Product | null): ProductFormValues {
+export function getFormValues(draft: Partial<ProductDraft>): ProductValues {
   return {
-    title: product?.title ?? '',
-    descriptionHtml: product?.descriptionHtml ?? '',
-    price: product?.priceKrw ? formatKrw(product.priceKrw).replace('₩', '') : '',
-    coverKey: product?.coverKey ?? null,
-    assets: product?.assets ?? [],
+    type: draft.type ?? 'lecture',
+    title: draft.title ?? '',
+    descriptionHtml: draft.descriptionHtml ?? '',
+    price: draft.priceKrw ? formatKrw(draft.priceKrw).replace('₩', '') : '',
+    coverKey: draft.coverKey ?? null,
+    previewKeys: draft.previewKeys ?? [],
+    videoUrl: draft.videoUrl ?? '',
+    assets: z.array(assetValuesSchema).parse(draft.assets ?? []),
+    questions: draft.questions ?? [],
+    noticeMinutes: draft.noticeMinutes ?? DEFAULT_NOTICE_MINUTES,
+    meetingDetails: draft.meetingDetails ?? '',
   };
 }
 
-function normalizeValues(values: ProductFormValues) {
+/** Lists each field that cannot be saved, with the code of its first issue. */
+export function listInvalidFields(values: ProductValues) {
+  const issues = draftFromValuesSchema.safeParse(values).error?.issues ?? [];
+  return productValuesSchema.keyof().options.flatMap((field) => {
+    const code = getValidationCode(issues.filter(({ path }) => path[0] === field));
+    return code ? [{ field, code }] : [];
+  });
+}
+
+function pickInvalidFields(values: ProductValues, source: ProductValues): Partial<ProductValues> {
+  return Object.fromEntries(listInvalidFields(values).map(({ field }) => [field, source[field]]));
+}
+
+/**
+ * Returns what can be saved of `values`. An invalid field keeps its value in `savedValues`, except
+ * the price, which becomes empty: its last valid value is only a prefix of what was typed.
+ */
+export function toProductDraft(values: ProductValues, savedValues: ProductValues): ProductDraft {
+  const fallbackValues = pickInvalidFields(values, { ...savedValues, price: '' });
+  return draftFromValuesSchema.parse({ ...values, ...fallbackValues });
+}
+
+/** Removes the differences that saving would remove, such as that of `15000` and `15,000`. */
+export function normalizeValues(values: ProductValues): ProductValues {
+  const validValues = getFormValues(toProductDraft(values, getFormValues({})));
+  return { ...validValues, ...pickInvalidFields(values, values) };
+}
+
+export function listUploadKeys(
+  values: Pick<ProductValues, 'coverKey' | 'previewKeys' | 'assets'>,
+): string[] {
+  const assetKeys = values.assets.map(({ storageKey }) => storageKey);
+  return [values.coverKey ?? [], values.previewKeys, assetKeys].flat();
+}
+
+/** Returns `values` for `type`, without the content that it cannot have. */
+export function convertValues(values: ProductValues, type: ProductType): ProductValues {
   return {
     ...values,
-    title: values.title.normalize('NFC').trim(),
-    price: priceInputSchema.safeParse(values.price).data ?? values.price.trim(),
-    assets: values.assets.map(({ storageKey }) => storageKey).join(),
+    type,
+    assets: values.assets.filter((asset) => isAssetAllowed(type, asset)),
+    questions: type === 'commission' ? values.questions : [],
+    noticeMinutes: type === 'booking' ? values.noticeMinutes : DEFAULT_NOTICE_MINUTES,
+    meetingDetails: type === 'booking' ? values.meetingDetails : '',
   };
-}
-
-/** Ignores differences that saving would remove, such as `15000` and `15,000`. */
-export function listChangedFields(first: ProductFormValues, second: ProductFormValues) {
-  const firstValues = normalizeValues(first);
-  const secondValues = normalizeValues(second);
-  return FIELDS.filter((field) => firstValues[field] !== secondValues[field]);
-}
-
-export function listMissingValues({ title, price, assets }: ProductFormValues) {
-  const priceKrw = priceInputSchema.safeParse(price).data ?? null;
-  return listMissingFields(
-    productDraftSchema.parse({
-      type: 'pdf',
-      title: title.trim().slice(0, 100),
-      priceKrw,
-      assets,
-      descriptionHtml: '',
-      coverKey: null,
-    }),
-  );
 }

@@ -1,30 +1,44 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ProductForm } from '@/components/product-form/ProductForm';
-import { ProductFormSkeleton } from '@/components/product-form/ProductFormSkeleton';
+import { ProductMenu } from '@/components/products/ProductMenu';
+import { FormSkeleton } from '@/components/ui/FormSkeleton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { navigateBack, ScreenHeader } from '@/components/ui/ScreenHeader';
 import { UnsentBadge } from '@/components/ui/UnsentBadge';
 import { useTranslation } from '@/contexts/language';
+import { useMarkProductNotificationsRead } from '@/hooks/notifications/useProductNotifications';
 import { useProduct } from '@/hooks/products/useProducts';
 
 export default function SavedProductScreen() {
   const { translate } = useTranslation();
   const { productId } = useLocalSearchParams<{ productId: string }>();
   const productQuery = useProduct(productId);
-  const status = productQuery.data?.status;
+  const product = productQuery.data;
+  useMarkProductNotificationsRead(productId);
 
   return (
     <Screen>
       <ScreenHeader
-        title={translate('productForm.editHeader')}
-        subtitle={status && translate(`products.${status}`)}
+        title={product?.title || translate('productForm.editHeader')}
+        subtitle={
+          product
+            ? `${translate(`productTypes.${product.type}`)} · ${translate(`products.${product.status}`)}`
+            : undefined
+        }
         offlineMessage={translate('productForm.offline')}
-        actions={<UnsentBadge resource={`product/${productId}`} />}
+        actions={
+          <>
+            <UnsentBadge resource={`product/${productId}`} />
+            {product && <ProductMenu product={product} onDeleted={navigateBack} />}
+          </>
+        }
       />
-      <QueryContent query={productQuery} skeleton={<ProductFormSkeleton />}>
-        {(product) => <ProductForm key={productId} productId={productId} product={product} />}
+      <QueryContent query={productQuery} skeleton={<FormSkeleton fieldCount={4} />}>
+        {(loadedProduct) => (
+          <ProductForm key={productId} productId={productId} product={loadedProduct} />
+        )}
       </QueryContent>
     </Screen>
   );

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import { useTranslation } from '@/contexts/language';
+import { formatFileSize } from '@/domain/files';
+import { limits } from '@/domain/limits';
+import { useAssetPicker } from '@/hooks/products/useAssetPicker';
+
+import { AddButton } from '../../ui/AddButton';
+import { FieldMessage } from '../../ui/FieldMessage';
+import { Notice } from '../../ui/Notice';
+import { AssetRow } from '../lists/AssetRow';
+import { AssetSheet } from '../lists/AssetSheet';
+import { ListStep } from '../lists/ListStep';
+import { useProductFormContext } from '../productFormContext';
+
+const LISTED_REFUSAL_COUNT = 5;
+
+/** The lessons of a lecture, or the files of another type. */
+export function AssetsStep({ type }: { type: 'lecture' | 'pdf' | 'sheet_music' | 'ebook' }) {
+  const { translate, translateError } = useTranslation();
+  const { form, values, submission } = useProductFormContext();
+  const [editedKey, setEditedKey] = useState<string | null>(null);
+  const picker = useAssetPicker({
+    type,
+    assetCount: values.assets.length,
+    onAdded: (asset) => form.setFieldValue('assets', (assets) => [...assets, asset]),
+  });
+  const isLecture = type === 'lecture';
+  const maxSize = formatFileSize(isLecture ? limits.maxVideoBytes : limits.maxFileBytes);
+  const error = picker.error ? translateError(picker.error) : submission.getError('assets');
+  const tip = translate(isLecture ? 'productContent.lessonTip' : 'productContent.fileTip');
+  const refusals = picker.data ?? [];
+  const unlistedCount = refusals.length - LISTED_REFUSAL_COUNT;
+
+  return (
+    <>
+      <ListStep
+        field="assets"
+        title={translate(isLecture ? 'productContent.lessonsTitle' : 'productContent.filesTitle')}
+        hint={translate(`productContent.${type}Formats`, { size: maxSize })}
+        items={values.assets}
+        getKey={(asset) => asset.storageKey}
+        renderRow={(asset, index) => (
+          <AssetRow asset={asset} index={index} onPress={() => setEditedKey(asset.storageKey)} />
+        )}
+      >
+        {refusals.slice(0, LISTED_REFUSAL_COUNT).map((refusal, index) => (
+          <Notice
+            key={index}
+            tone="danger"
+            message={translate('productContent.notAdded', refusal)}
+          />
+        ))}
+        {unlistedCount > 0 && (
+          <FieldMessage
+            error={translate('productContent.moreNotAdded', { count: unlistedCount })}
+          />
+        )}
+        <AddButton
+          label={translate(isLecture ? 'productContent.addLesson' : 'productContent.addFile')}
+          isBusy={picker.isPending}
+          hasError={error !== undefined}
+          onPress={picker.mutate}
+        />
+        <FieldMessage error={error} hint={values.assets.length > 1 ? tip : undefined} />
+      </ListStep>
+      {editedKey && <AssetSheet storageKey={editedKey} onClose={() => setEditedKey(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { randomUUID } from 'expo-crypto';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { toast } from 'sonner-native';
+
+import { useTranslation } from '@/contexts/language';
+import { useSession } from '@/contexts/session';
+import type { SlotChanges, SlotDraft } from '@/domain/slot';
+
+export function useSlotWrites(productId: string) {
+  const { translate } = useTranslation();
+  const { writeQueue } = useSession();
+
+  function changeSlots(changes: SlotChanges) {
+    writeQueue.enqueue({ type: 'changeSlots', productId, changes });
+  }
+
+  function addSlots(drafts: SlotDraft[]) {
+    changeSlots(Object.fromEntries(drafts.map((draft) => [randomUUID(), draft])));
+    void notificationAsync(NotificationFeedbackType.Success);
+    toast.success(translate('slots.added', { count: drafts.length }));
+  }
+
+  return { addSlots, changeSlots };
+}
