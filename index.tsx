@@ -37,7 +37,6 @@ const services: AppServices = {
   backend,
   mediaStore: createMediaStore({
     dispatchAction: backend.dispatchAction,
-    getUserId: backend.authService.getUserId,
     fileStorage: deviceFileStorage,
   }),
   fileStorage: deviceFileStorage,

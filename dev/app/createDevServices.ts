@@ -32,7 +32,6 @@ export function createDevServices(
     backend,
     mediaStore: createMediaStore({
       dispatchAction: backend.dispatchAction,
-      getUserId: backend.authService.getUserId,
       fileStorage: platform.fileStorage,
     }),
     pushService: createFakePushService({ fakesUrl: getFakesUrl(host), permission: 'granted' }),
