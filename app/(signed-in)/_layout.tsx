@@ -5,12 +5,14 @@ import { ProfileGate } from '@/components/shell/ProfileGate';
 import { PushMessageHandler } from '@/components/shell/PushMessageHandler';
 import { useStackOptions } from '@/components/shell/useStackOptions';
 import { useOptionalSession } from '@/contexts/session';
+import { useUploadWakeLock } from '@/hooks/media/useUploadWakeLock';
 import { useWriteQueueFlush } from '@/hooks/queries/useWriteQueueFlush';
 
 export const unstable_settings = { anchor: '(home)' };
 
 function AccountNavigator() {
   useWriteQueueFlush();
+  useUploadWakeLock();
 
   return (
     <ProfileGate>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useTranslation } from '@/contexts/language';
 import { useSignOut } from '@/hooks/account/useSignOut';
+import { useUnfinishedUploadCount } from '@/hooks/media/useUnfinishedUploadCount';
 import { useQueueEntries } from '@/hooks/queries/useQueuedWrites';
 
 import { Button } from '../ui/Button';
@@ -14,6 +15,13 @@ export function SignOutButton() {
   const unsentCount = useQueueEntries().filter(
     ({ write }) => write.type !== 'markNotificationsRead',
   ).length;
+  const uploadCount = useUnfinishedUploadCount();
+  const warnings = [
+    ...(unsentCount > 0
+      ? [translate('settings.signOutUnsentMessage', { count: unsentCount })]
+      : []),
+    ...(uploadCount > 0 ? [translate('uploads.signOutMessage', { count: uploadCount })] : []),
+  ];
 
   return (
     <>
@@ -27,9 +35,7 @@ export function SignOutButton() {
         <ConfirmationDialog
           title={translate('settings.signOutTitle')}
           message={
-            unsentCount > 0
-              ? translate('settings.signOutUnsentMessage', { count: unsentCount })
-              : translate('settings.signOutMessage')
+            warnings.length > 0 ? warnings.join('\n\n') : translate('settings.signOutMessage')
           }
           confirmLabel={translate('settings.signOut')}
           isBusy={signOut.isPending}

@@ -24,9 +24,9 @@ export const mediaActions = {
   },
   /** Idempotent. Verifies the size, and the type from the content. */
   completeUpload: { access: 'user', input: uploadInput, output: storedFileSchema },
-  /** Deletes a pending or completed upload that no product or page references. */
+  /** Deletes a pending or completed upload that no product, post, order or page references. */
   removeUpload: { access: 'user', input: storageKeyInput, output: noOutput },
-  /** For the owner, staff, and buyers entitled to a product whose approved copy has the file. */
+  /** For the owner, staff, and buyers entitled to a product whose approved copy or post has it. */
   signDownloadUrl: {
     access: 'user',
     input: storageKeyInput,

@@ -1,4 +1,3 @@
-import { getRequestListener } from '@hono/node-server';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -11,9 +10,10 @@ import { FUNCTIONS_REGION } from '@/domain/actions';
 import { handleActionCall } from './actions/handleActionCall';
 import { reconcileCheckouts } from './checkout/reconcileCheckouts';
 import type { ServerContext } from './context';
+import { cleanUpUploads } from './media/cleanUpUploads';
 import { sendPushNotification } from './notifications/sendPushNotification';
 import { republishPage } from './pages/republishPage';
-import { createStorefrontApp } from './storefront/createStorefrontApp';
+import { createStorefrontListener } from './storefront/createStorefrontListener';
 
 /**
  * `createAdapters` runs at the first invocation, because the deployment loads this code without
@@ -26,25 +26,23 @@ export function createFunctions(
   initializeApp();
 
   let context: ServerContext | undefined;
-  let storefrontApp: ReturnType<typeof createStorefrontApp> | undefined;
+  let storefrontListener: ReturnType<typeof createStorefrontListener> | undefined;
   const getContext = () =>
     (context ??= { firestore: getFirestore(), auth: getAuth(), ...createAdapters() });
-  const getStorefrontApp = () => (storefrontApp ??= createStorefrontApp(getContext()));
+  const getStorefrontListener = () =>
+    (storefrontListener ??= createStorefrontListener(getContext()));
 
   const options = { region: FUNCTIONS_REGION, secrets };
-  // Both HTTPS functions decode uploaded images.
-  const httpsOptions = { ...options, memory: '1GiB' } as const;
+  // These functions decode uploaded images.
+  const imageOptions = { ...options, memory: '1GiB' } as const;
 
   return {
-    dispatchAction: onCall(httpsOptions, (request) => handleActionCall(getContext, request)),
-    serveStorefront: onRequest(
-      httpsOptions,
-      getRequestListener((request, bindings) => getStorefrontApp().fetch(request, bindings), {
-        overrideGlobalObjects: false,
-      }),
+    dispatchAction: onCall(imageOptions, (request) => handleActionCall(getContext, request)),
+    serveStorefront: onRequest(imageOptions, (request, response) =>
+      getStorefrontListener()(request, response),
     ),
     republishPage: onDocumentWritten(
-      { ...options, document: 'pages/{pageId}', retry: true },
+      { ...imageOptions, document: 'pages/{pageId}', retry: true },
       (event) => republishPage(getContext(), event.params.pageId),
     ),
     sendPushNotification: onDocumentCreated(
@@ -54,5 +52,9 @@ export function createFunctions(
     reconcileCheckouts: onSchedule({ ...options, schedule: 'every 5 minutes' }, async () => {
       await reconcileCheckouts(getContext());
     }),
+    cleanUpUploads: onSchedule(
+      { ...options, schedule: 'every day 04:00', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },
+      () => cleanUpUploads(getContext()),
+    ),
   };
 }

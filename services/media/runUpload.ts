@@ -1,10 +1,12 @@
-import { ActionError, getErrorCode } from '@/domain/errors';
+import { ActionError, type ErrorCode, getErrorCode } from '@/domain/errors';
 import type { StoredFile } from '@/domain/files';
 
 import { sendMissingParts, type Upload, type UploadServices } from './sendMissingParts';
 
 /** The first retry is immediate, because an expired URL only needs a new signature. */
 const RETRY_DELAYS_MS = [0, 1_000, 3_000];
+/** After `upload-incomplete`, the server has lost parts, which the next attempt sends again. */
+const RETRIED_CODES: ErrorCode[] = ['unreachable', 'upload-incomplete'];
 
 function assertNotAborted({ file }: Upload, signal: AbortSignal): void {
   if (signal.aborted) {
@@ -37,7 +39,7 @@ export async function runUpload(
       assertNotAborted(upload, signal);
       if (upload.transferredBytes > bytesBeforeAttempt) retryIndex = 0;
       const delayMs = RETRY_DELAYS_MS[retryIndex];
-      if (getErrorCode(error) !== 'unreachable' || delayMs === undefined) throw error;
+      if (!RETRIED_CODES.includes(getErrorCode(error)) || delayMs === undefined) throw error;
       retryIndex += 1;
       await new Promise((resolve) => setTimeout(resolve, delayMs));
     }

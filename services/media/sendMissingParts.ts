@@ -6,8 +6,8 @@ import type { UploadSource } from '../MediaStore';
 
 /** Expo's `fetch` has no timeout, so a stalled connection would otherwise block the upload. */
 const PART_TIMEOUT_MS = 10 * 60_000;
-/** Bounds the memory. Several parts keep the connection busy while one is read or acknowledged. */
-const PARALLEL_PART_COUNT = 3;
+/** One part keeps the connection busy while the other is read. `fetch` copies each in memory. */
+const PARALLEL_PART_COUNT = 2;
 
 export interface UploadServices {
   dispatchAction: DispatchAction;
@@ -42,6 +42,8 @@ async function putPart(url: string, body: Uint8Array<ArrayBuffer>, signal: Abort
     method: 'PUT',
     headers: { 'Content-Type': 'application/octet-stream' },
     body,
+    // Following a redirect would need a further copy of the body.
+    redirect: 'error',
     signal: AbortSignal.any([signal, AbortSignal.timeout(PART_TIMEOUT_MS)]),
   }).catch((cause: unknown) => {
     throw new ActionError('unreachable', 'The PUT of a part received no response.', { cause });

@@ -1,4 +1,5 @@
 import type { ObjectStore } from '@/functions/src/adapters/ObjectStore';
+import { getRangeHeaders } from '@/functions/src/adapters/s3/getRangeHeaders';
 
 import { fetchOrThrow } from '../fetchOrThrow';
 import { signUrl } from './signedUrls';
@@ -19,6 +20,13 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
     return fetchOrThrow(signUrl(method, url, REQUEST_EXPIRY_SECONDS), { ...init, method });
   }
 
+  async function findResource(method: string, url: string): Promise<Response | null> {
+    const response = await fetch(signUrl(method, url, REQUEST_EXPIRY_SECONDS), { method });
+    if (response.status === 404) return null;
+    if (!response.ok) throw new Error(`${method} ${url} returned status ${response.status}.`);
+    return response;
+  }
+
   return {
     async createMultipartUpload(storageKey) {
       const response = await sendRequest('POST', uploadsUrl);
@@ -29,8 +37,8 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
       return Promise.resolve(signUrl('PUT', url, expiresInSeconds, { bytes: String(bytes) }));
     },
     async listParts({ multipartId }) {
-      const response = await sendRequest('GET', `${uploadsUrl}/${multipartId}`);
-      return uploadedPartsSchema.parse(await response.json());
+      const response = await findResource('GET', `${uploadsUrl}/${multipartId}`);
+      return response ? uploadedPartsSchema.parse(await response.json()) : [];
     },
     async completeMultipartUpload({ storageKey, multipartId }, parts) {
       const body = JSON.stringify({ storageKey, parts });
@@ -40,14 +48,11 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
       await sendRequest('DELETE', `${uploadsUrl}/${multipartId}`);
     },
     async getObjectSize(storageKey) {
-      const url = signUrl('HEAD', getObjectUrl(storageKey), REQUEST_EXPIRY_SECONDS);
-      const response = await fetch(url, { method: 'HEAD' });
-      if (response.status === 404) return null;
-      if (!response.ok) throw new Error(`HEAD ${url} returned status ${response.status}.`);
-      return Number(response.headers.get('Content-Length'));
+      const response = await findResource('HEAD', getObjectUrl(storageKey));
+      return response && Number(response.headers.get('Content-Length'));
     },
-    async readObject(storageKey, maxBytes) {
-      const headers = maxBytes === undefined ? undefined : { Range: `bytes=0-${maxBytes - 1}` };
+    async readObject(storageKey, range) {
+      const headers = getRangeHeaders(range);
       const response = await sendRequest('GET', getObjectUrl(storageKey), { headers });
       return new Uint8Array(await response.arrayBuffer());
     },

@@ -1,4 +1,3 @@
-import { createReadStream, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 
@@ -7,12 +6,7 @@ import { Hono } from 'hono';
 import { formatContentDisposition } from '@/functions/src/adapters/s3/formatContentDisposition';
 
 import type { StorePaths } from './diskFiles';
-
-/** Both offsets are inclusive, as in HTTP. */
-interface ByteRange {
-  start: number;
-  end: number;
-}
+import { type ByteRange, listSegments, readSegments } from './storedObjects';
 
 /** Returns `null` for a header that is not one byte range. HTTP lets a server ignore it. */
 function parseRange(header: string, size: number): ByteRange | null {
@@ -26,10 +20,10 @@ export function createObjectRoutes(paths: StorePaths) {
   return new Hono()
     .get('/:key{.+}', (context) => {
       const storageKey = context.req.param('key');
-      const objectPath = paths.getObjectPath(storageKey);
-      const size = statSync(objectPath, { throwIfNoEntry: false })?.size;
-      if (size === undefined) return context.text(`Object ${storageKey} does not exist.`, 404);
+      const segments = listSegments(paths.getObjectPath(storageKey));
+      if (!segments) return context.text(`Object ${storageKey} does not exist.`, 404);
 
+      const size = segments.reduce((sum, segment) => sum + segment.size, 0);
       const range = parseRange(context.req.header('Range') ?? '', size);
       if (range && range.start > range.end) {
         return context.body(null, 416, { 'Content-Range': `bytes */${size}` });
@@ -44,11 +38,12 @@ export function createObjectRoutes(paths: StorePaths) {
       // Hono routes HEAD to this handler and discards the body without closing it.
       if (context.req.method === 'HEAD') return context.body(null);
 
-      const stream = Readable.toWeb(createReadStream(objectPath, range ?? undefined));
+      const chunks = readSegments(segments, range ?? { start: 0, end: size - 1 });
+      const stream = Readable.toWeb(Readable.from(chunks, { objectMode: false }));
       return context.body(stream as ReadableStream, range ? 206 : 200);
     })
     .delete('/:key{.+}', async (context) => {
-      await rm(paths.getObjectPath(context.req.param('key')), { force: true });
+      await rm(paths.getObjectPath(context.req.param('key')), { recursive: true, force: true });
       return context.body(null, 204);
     });
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import type { HttpBindings } from '@hono/node-server';
@@ -12,6 +12,7 @@ import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import type { UploadedPart } from '@/functions/src/adapters/ObjectStore';
 
 import { writeFileAtomically, type StorePaths } from './diskFiles';
+import { createObject } from './storedObjects';
 import { uploadedPartsSchema } from './uploadedPartsSchema';
 
 /** S3's minimum for every part except the last. */
@@ -19,14 +20,13 @@ const MIN_PART_BYTES = 5 * BYTES_PER_MEGABYTE;
 
 const completionSchema = z.object({ storageKey: z.string(), parts: uploadedPartsSchema });
 
-async function listParts(directory: string): Promise<UploadedPart[]> {
-  const fileNames = (await readdir(directory)).filter((fileName) => /^\d+$/.test(fileName));
-  const parts = await Promise.all(
-    fileNames.map(async (fileName) => {
-      const { size, mtimeMs } = await stat(path.join(directory, fileName));
+function listParts(directory: string): UploadedPart[] {
+  const parts = readdirSync(directory)
+    .filter((fileName) => /^\d+$/.test(fileName))
+    .map((fileName) => {
+      const { size, mtimeMs } = statSync(path.join(directory, fileName));
       return { partNumber: Number(fileName), bytes: size, etag: `"${size}-${mtimeMs}"` };
-    }),
-  );
+    });
   return parts.sort((left, right) => left.partNumber - right.partNumber);
 }
 
@@ -43,12 +43,6 @@ function assertCompletable(parts: UploadedPart[], storedParts: UploadedPart[]): 
   });
 }
 
-async function* readParts(directory: string, parts: UploadedPart[]): AsyncIterable<Uint8Array> {
-  for (const { partNumber } of parts) {
-    yield* createReadStream(path.join(directory, String(partNumber)));
-  }
-}
-
 export function createUploadRoutes(paths: StorePaths) {
   function requireUploadDirectory(multipartId: string): string {
     const directory = paths.getUploadDirectory(multipartId);
@@ -62,8 +56,8 @@ export function createUploadRoutes(paths: StorePaths) {
       await mkdir(paths.getUploadDirectory(multipartId));
       return context.text(multipartId);
     })
-    .get('/:id', async (context) => {
-      return context.json(await listParts(requireUploadDirectory(context.req.param('id'))));
+    .get('/:id', (context) => {
+      return context.json(listParts(requireUploadDirectory(context.req.param('id'))));
     })
     .put('/:id/:partNumber{\\d+}', async (context) => {
       const { id, partNumber } = context.req.param();
@@ -78,11 +72,11 @@ export function createUploadRoutes(paths: StorePaths) {
       return context.body(null, 200);
     })
     .post('/:id', async (context) => {
-      const directory = requireUploadDirectory(context.req.param('id'));
       const { storageKey, parts } = completionSchema.parse(await context.req.json());
-      assertCompletable(parts, await listParts(directory));
-      await writeFileAtomically(paths.getObjectPath(storageKey), readParts(directory, parts));
-      await rm(directory, { recursive: true, force: true });
+      const directory = requireUploadDirectory(context.req.param('id'));
+      assertCompletable(parts, listParts(directory));
+      const partNumbers = parts.map(({ partNumber }) => partNumber);
+      createObject(paths.getObjectPath(storageKey), directory, partNumbers);
       return context.body(null, 204);
     })
     .delete('/:id', async (context) => {

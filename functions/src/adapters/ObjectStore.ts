@@ -10,6 +10,11 @@ export interface UploadedPart {
   etag: string;
 }
 
+export interface ObjectRange {
+  offset: number;
+  bytes: number;
+}
+
 export interface DownloadOptions {
   fileName: string;
   contentType: string;
@@ -24,7 +29,7 @@ export interface ObjectStore {
     upload: MultipartUpload,
     part: { partNumber: number; bytes: number; expiresInSeconds: number },
   ): Promise<string>;
-  /** Returns each stored part once, in ascending order. */
+  /** Returns each stored part once, in ascending order. An aborted upload has none. */
   listParts(upload: MultipartUpload): Promise<UploadedPart[]>;
   /** Afterwards the URLs of the parts no longer change the object. */
   completeMultipartUpload(upload: MultipartUpload, parts: UploadedPart[]): Promise<void>;
@@ -32,8 +37,8 @@ export interface ObjectStore {
   abortMultipartUpload(upload: MultipartUpload): Promise<void>;
   /** Returns `null` if the object does not exist. */
   getObjectSize(storageKey: string): Promise<number | null>;
-  /** Returns the whole object, or its first `maxBytes` bytes. */
-  readObject(storageKey: string, maxBytes?: number): Promise<Uint8Array>;
+  /** Returns the whole object, or as much of `range` as the object has. */
+  readObject(storageKey: string, range?: ObjectRange): Promise<Uint8Array>;
   /** Returns a URL that serves the object as an attachment and supports range requests. */
   signDownloadUrl(storageKey: string, options: DownloadOptions): Promise<string>;
   /** Succeeds if the object does not exist. */

@@ -41,6 +41,9 @@ export async function completeUpload(
   const storedUpload = await firestore.runTransaction(async (transaction) => {
     const currentUpload = await getDocument(transaction, uploadReference);
     if (currentUpload.status !== 'pending') return currentUpload;
+    if (currentUpload.multipartId !== upload.multipartId) {
+      throw new ActionError('upload-incomplete', `Upload ${uploadId} has been restarted.`);
+    }
     transaction.set(uploadReference, verifiedUpload);
     return verifiedUpload;
   });

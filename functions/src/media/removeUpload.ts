@@ -1,31 +1,9 @@
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
-
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 
 import type { UserContext } from '../context';
-import { getUploadReferenceByKey, type Upload } from './uploads';
-import { getCollections } from '../firestore/collections';
-
-async function isReferenced(firestore: Firestore, transaction: Transaction, upload: Upload) {
-  const { orders, pages, products, publishedProducts } = getCollections(firestore);
-  const { ownerId, purpose, storageKey } = upload;
-  const queriesByPurpose: Record<Upload['purpose'], Query[]> = {
-    file: [products, publishedProducts].map((collection: Query) =>
-      collection.where('assetKeys', 'array-contains', storageKey),
-    ),
-    // An order and its entitlement keep the cover that the product had at the purchase.
-    image: [
-      products.where('coverKey', '==', storageKey),
-      orders.where('coverKey', '==', storageKey),
-      pages.where('ownerId', '==', ownerId).where('avatarKey', '==', storageKey),
-    ],
-  };
-  const results = await Promise.all(
-    queriesByPurpose[purpose].map((query) => transaction.get(query.select().limit(1))),
-  );
-  return results.some((result) => !result.empty);
-}
+import { isUploadReferenced } from './isUploadReferenced';
+import { getUploadReferenceByKey } from './uploads';
 
 export async function removeUpload(
   { firestore, objectStore, userId }: UserContext,
@@ -38,8 +16,14 @@ export async function removeUpload(
     if (upload.ownerId !== userId) {
       throw new ActionError('forbidden', `User ${userId} does not own ${storageKey}.`);
     }
-    if (upload.status === 'complete' && (await isReferenced(firestore, transaction, upload))) {
-      throw new ActionError('file-in-use', `A product, order or page references ${storageKey}.`);
+    if (
+      upload.status === 'complete' &&
+      (await isUploadReferenced(firestore, transaction, upload))
+    ) {
+      throw new ActionError(
+        'file-in-use',
+        `A product, post, order or page references ${storageKey}.`,
+      );
     }
     transaction.set(uploadReference, { ...upload, status: 'removed', errorCode: 'not-found' });
     return upload;

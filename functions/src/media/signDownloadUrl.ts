@@ -1,18 +1,34 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { ActionInput, ActionOutput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 import { getEntitlementId, isEntitlementActive } from '@/domain/order';
+import { postBodySchema } from '@/domain/post';
 
 import type { UserContext } from '../context';
+import { signUploadUrl } from './signUploadUrl';
 import { getCompletedUpload } from './uploads';
 import { getCollections } from '../firestore/collections';
 
-const DOWNLOAD_URL_LIFETIME_SECONDS = 15 * 60;
+/** Lists the products whose approved copy, or one of whose posts, has the file. */
+async function listProductIds(firestore: Firestore, storageKey: string): Promise<string[]> {
+  const { publishedProducts } = getCollections(firestore);
+  const postBodies = firestore.collectionGroup('postBodies');
+  const [products, posts] = await Promise.all([
+    publishedProducts.where('assetKeys', 'array-contains', storageKey).get(),
+    postBodies.where('assetKeys', 'array-contains', storageKey).get(),
+  ]);
+  return [
+    ...products.docs.map(({ id }) => id),
+    ...posts.docs.map((post) => postBodySchema.parse(post.data()).productId),
+  ];
+}
 
 async function isEntitledToFile({ clock, firestore, userId }: UserContext, storageKey: string) {
-  const { entitlements, publishedProducts } = getCollections(firestore);
-  const products = await publishedProducts.where('assetKeys', 'array-contains', storageKey).get();
+  const { entitlements } = getCollections(firestore);
+  const productIds = await listProductIds(firestore, storageKey);
   const snapshots = await Promise.all(
-    products.docs.map(({ id }) => entitlements.doc(getEntitlementId(userId, id)).get()),
+    productIds.map((productId) => entitlements.doc(getEntitlementId(userId, productId)).get()),
   );
   return snapshots
     .flatMap((snapshot) => snapshot.data() ?? [])
@@ -29,11 +45,5 @@ export async function signDownloadUrl(
   if (upload.ownerId !== userId && !isStaff && !(await isEntitledToFile(context, storageKey))) {
     throw new ActionError('forbidden', `User ${userId} has no entitlement to ${storageKey}.`);
   }
-
-  const url = await objectStore.signDownloadUrl(storageKey, {
-    fileName: upload.fileName,
-    contentType: upload.contentType,
-    expiresInSeconds: DOWNLOAD_URL_LIFETIME_SECONDS,
-  });
-  return { url };
+  return { url: await signUploadUrl(objectStore, upload) };
 }

@@ -21,6 +21,10 @@ const uploadBaseSchema = z.object({
   fileName: z.string(),
   bytes: z.int(),
   createdAt: timestampSchema,
+  /** When `cleanUpUploads` reads the record again. It finds a new record by `createdAt`. */
+  nextCheckAt: timestampSchema.nullable().default(null),
+  /** The first of the consecutive checks that found no reference. */
+  unreferencedSince: timestampSchema.nullable().default(null),
 });
 
 /**
@@ -33,14 +37,14 @@ const uploadSchema = z.discriminatedUnion('status', [
   uploadBaseSchema.extend({ status: z.literal('removed'), errorCode: errorCodeSchema }),
 ]);
 export type Upload = z.infer<typeof uploadSchema>;
-type CompletedUpload = Extract<Upload, { status: 'complete' }>;
+export type CompletedUpload = Extract<Upload, { status: 'complete' }>;
 
-export function getUploadReference(firestore: Firestore, ownerId: string, uploadId: string) {
-  return getParsedCollection(firestore, 'uploads', uploadSchema).doc(`${ownerId}:${uploadId}`);
+export function getUploadCollection(firestore: Firestore) {
+  return getParsedCollection(firestore, 'uploads', uploadSchema);
 }
 
-export function getUploadId(storageKey: string): string {
-  return storageKey.slice(storageKey.lastIndexOf('/') + 1);
+export function getUploadReference(firestore: Firestore, ownerId: string, uploadId: string) {
+  return getUploadCollection(firestore).doc(`${ownerId}:${uploadId}`);
 }
 
 /** `storageKey` must match `storageKeySchema`. */

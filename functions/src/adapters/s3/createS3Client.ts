@@ -45,8 +45,11 @@ export function createS3Client({ bucketUrl, ...credentials }: S3Config) {
     throw new Error(`S3 ${method} ${storageKey} returned ${response.status}: ${responseBody}`);
   }
 
-  async function fetchXml(request: S3Request): Promise<unknown> {
-    const xml = await (await sendRequest(request)).text();
+  /** Returns `null` for a response with `allowedStatus`. */
+  async function fetchXml(request: S3Request, allowedStatus?: number): Promise<unknown> {
+    const response = await sendRequest(request, allowedStatus);
+    const xml = await response.text();
+    if (!response.ok) return null;
     // CompleteMultipartUpload can report a failure in the body of a response with status 200.
     if (xml.includes('<Error>')) {
       throw new Error(`S3 ${request.method} ${request.storageKey} failed: ${xml}`);

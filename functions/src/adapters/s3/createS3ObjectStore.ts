@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { ObjectStore, UploadedPart } from '../ObjectStore';
 import { createS3Client, type S3Config } from './createS3Client';
 import { formatContentDisposition } from './formatContentDisposition';
+import { getRangeHeaders } from './getRangeHeaders';
 
 const createUploadResponseSchema = z.object({
   InitiateMultipartUploadResult: z.object({ UploadId: z.string() }),
@@ -38,7 +39,9 @@ export function createS3ObjectStore(config: S3Config): ObjectStore {
       return signUrl({ method: 'PUT', storageKey, query, headers }, expiresInSeconds);
     },
     async listParts({ storageKey, multipartId }) {
-      const xml = await fetchXml({ method: 'GET', storageKey, query: { uploadId: multipartId } });
+      const query = { uploadId: multipartId };
+      const xml = await fetchXml({ method: 'GET', storageKey, query }, 404);
+      if (xml === null) return [];
       const parts = listPartsResponseSchema.parse(xml).ListPartsResult.Part;
       // Some servers list a part once for each time that it was sent.
       return [...new Map(parts.map((part) => [part.partNumber, part])).values()];
@@ -59,8 +62,8 @@ export function createS3ObjectStore(config: S3Config): ObjectStore {
       const response = await sendRequest({ method: 'HEAD', storageKey }, 404);
       return response.ok ? Number(response.headers.get('Content-Length')) : null;
     },
-    async readObject(storageKey, maxBytes) {
-      const headers = maxBytes === undefined ? undefined : { Range: `bytes=0-${maxBytes - 1}` };
+    async readObject(storageKey, range) {
+      const headers = getRangeHeaders(range);
       const response = await sendRequest({ method: 'GET', storageKey, headers });
       return new Uint8Array(await response.arrayBuffer());
     },
