@@ -1,57 +1,48 @@
-import { router } from 'expo-router';
-
 import { useTranslation } from '@/contexts/language';
-import { formatFileSize } from '@/domain/files';
-import type { Product } from '@/domain/product';
+import { hasAssets, type Product } from '@/domain/product';
+import { isRichTextEmpty } from '@/domain/richText';
 
+import { AssetSection } from './AssetSection';
+import { BookingSection } from './BookingSection';
+import { PostSection } from './PostSection';
+import { PreviewSection } from './PreviewSection';
+import { QuestionSection } from './QuestionSection';
+import { SellerSection } from './SellerSection';
 import { SubmissionSummary } from './SubmissionSummary';
 import { ProductCover } from '../products/ProductCover';
+import { RevisionChanges } from '../products/RevisionChanges';
 import { RichTextView } from '../rich-text/RichTextView';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { IconRow } from '../ui/IconRow';
 import { SectionTitle } from '../ui/SectionTitle';
 
-/** Everything that a buyer of `product` would see and receive. */
+/** Everything that a buyer of `product` would see and receive, and who sells it. */
 export function ReviewDetails({ product }: { product: Product }) {
   const { translate } = useTranslation();
-
-  function openAsset(assetId: string) {
-    router.push({
-      pathname: '/review/[productId]/[assetId]',
-      params: { productId: product.id, assetId },
-    });
-  }
+  const { type, descriptionHtml } = product;
 
   return (
     <>
-      <ProductCover type={product.type} coverKey={product.coverKey} size="wide" />
+      <ProductCover type={type} coverKey={product.coverKey} size="wide" />
       <SubmissionSummary isHeading product={product} />
-      <SectionTitle title={translate('review.files')} />
-      {product.assets.map((asset) => (
-        <Card key={asset.id} isDense onPress={() => openAsset(asset.id)}>
-          <IconRow
-            icon="document-text-outline"
-            tone="info"
-            title={asset.fileName}
-            detail={formatFileSize(asset.bytes)}
-          >
-            <Icon name="chevron-forward" size={18} color="secondary" />
-          </IconRow>
-        </Card>
-      ))}
+      <RevisionChanges product={product} />
+      {hasAssets(type) && <AssetSection product={product} />}
+      {type === 'membership' && <PostSection productId={product.id} />}
+      {type === 'booking' && <BookingSection product={product} />}
+      {type === 'commission' && <QuestionSection questions={product.questions} />}
       <SectionTitle title={translate('review.description')} />
       <Card>
-        {product.descriptionHtml === '' ? (
+        {isRichTextEmpty(descriptionHtml) ? (
           <AppText color="secondary">{translate('review.noDescription')}</AppText>
         ) : (
           <RichTextView
-            html={product.descriptionHtml}
+            html={descriptionHtml}
             accessibilityLabel={translate('review.description')}
           />
         )}
       </Card>
+      <PreviewSection product={product} />
+      <SellerSection sellerId={product.ownerId} />
     </>
   );
 }

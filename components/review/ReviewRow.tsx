@@ -6,7 +6,6 @@ import { ReviewActions } from './ReviewActions';
 import { SubmissionSummary } from './SubmissionSummary';
 import { ProductCover } from '../products/ProductCover';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 
 export function ReviewRow({ product }: { product: Product }) {
@@ -17,9 +16,8 @@ export function ReviewRow({ product }: { product: Product }) {
   return (
     <Card isDense className="gap-3">
       <ScalePressable onPress={openProduct} className="flex-row items-center gap-3">
-        <ProductCover type={product.type} coverKey={product.coverKey} size={56} />
+        <ProductCover type={product.type} coverKey={product.coverKey} size={72} />
         <SubmissionSummary product={product} />
-        <Icon name="chevron-forward" size={18} color="secondary" />
       </ScalePressable>
       {/* The list recycles rows, and the key keeps one product's decision from reaching another. */}
       <ReviewActions key={product.id} isCompact product={product} onReviewAgain={openProduct} />

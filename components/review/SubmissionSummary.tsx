@@ -4,7 +4,8 @@ import { useTranslation } from '@/contexts/language';
 import { formatSeoulDateTime } from '@/domain/dates';
 import type { Product } from '@/domain/product';
 
-import { AmountText } from '../ui/AmountText';
+import { WaitingTime } from './WaitingTime';
+import { ProductPrice } from '../products/ProductPrice';
 import { AppText } from '../ui/AppText';
 import { StatusBadge } from '../ui/StatusBadge';
 
@@ -15,31 +16,34 @@ interface SubmissionSummaryProps {
 
 export function SubmissionSummary({ product, isHeading = false }: SubmissionSummaryProps) {
   const { language, translate } = useTranslation();
-  const { type, sellerHandle, title, priceKrw, submittedAt } = product;
-  const detailVariant = isHeading ? 'detail' : 'caption';
+  const { type, sellerHandle, title, submittedAt, hasPublishedCopy } = product;
 
   return (
     <View className={isHeading ? 'gap-1' : 'flex-1 gap-0.5'}>
       <View className="flex-row items-center gap-2">
         <AppText
-          variant={detailVariant}
+          variant={isHeading ? 'detail' : 'caption'}
           color="secondary"
           numberOfLines={isHeading ? undefined : 1}
-          className="shrink"
+          className="flex-1"
         >
           {translate(`productTypes.${type}`)}
           {sellerHandle && ` · @${sellerHandle}`}
         </AppText>
-        {product.hasPublishedCopy && <StatusBadge tone="info" label={translate('review.update')} />}
+        <StatusBadge
+          tone={hasPublishedCopy ? 'info' : 'accent'}
+          label={translate(hasPublishedCopy ? 'review.revision' : 'review.newProduct')}
+        />
       </View>
       <AppText role={isHeading ? 'heading' : undefined} variant={isHeading ? 'title' : 'row'}>
         {title}
       </AppText>
-      {priceKrw !== null && (
-        <AmountText amountKrw={priceKrw} variant={isHeading ? 'total' : 'strong'} />
-      )}
-      {submittedAt && (
-        <AppText variant={detailVariant} color="secondary">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <ProductPrice product={product} variant={isHeading ? 'total' : 'strong'} />
+        {submittedAt && product.status === 'in_review' && <WaitingTime since={submittedAt} />}
+      </View>
+      {isHeading && submittedAt && (
+        <AppText variant="detail" color="secondary">
           {translate('review.submittedAt', { time: formatSeoulDateTime(submittedAt, language) })}
         </AppText>
       )}

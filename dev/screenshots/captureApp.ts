@@ -5,17 +5,25 @@ import { accountScenes } from './scenes/account';
 import { editorScenes } from './scenes/editor';
 import { firstSaleScene } from './scenes/firstSale';
 import { libraryScenes } from './scenes/library';
+import { postScenes } from './scenes/posts';
+import { productListScenes } from './scenes/productList';
 import { productScenes } from './scenes/products';
 import { reviewScenes } from './scenes/review';
+import { reviewTypesScene } from './scenes/reviewTypes';
 import { sellScenes } from './scenes/sell';
+import { sellerDetailsScenes } from './scenes/sellerDetails';
 
 const scenes = [
   ...accountScenes,
   ...editorScenes,
   ...libraryScenes,
+  ...postScenes,
+  ...productListScenes,
   ...productScenes,
   ...reviewScenes,
+  reviewTypesScene,
   ...sellScenes,
+  ...sellerDetailsScenes,
   firstSaleScene,
 ];
 

@@ -21,17 +21,24 @@ interface LiveQueryOptions<Data> {
   sourceVersion?: number;
   /** Finds the value in another cached query, for use until this one has its own. */
   getCachedData?: () => Data | undefined;
+  /** A finite value keeps the data out of the cache file. */
+  gcTime?: number;
 }
 
 const OFFLINE_ERROR = new ActionError('unreachable', 'The device has no connection.');
 
 /** Returns cached data at once, and writes each value that `source` reports to the cache. */
 export function useLiveQuery<Data>(options: LiveQueryOptions<Data>): LiveQuery<Data> {
-  const { queryKey, source, sourceVersion, getCachedData } = options;
+  const { queryKey, source, sourceVersion, getCachedData, gcTime = Infinity } = options;
   const { crashReporter } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken, initialData: getCachedData });
+  const { data } = useQuery<Data>({
+    queryKey,
+    queryFn: skipToken,
+    initialData: getCachedData,
+    gcTime,
+  });
   const [attemptCount, setAttemptCount] = useState(0);
   const [failure, setFailure] = useState<{ listenerId: string; error: ActionError } | null>(null);
   const listenerId = hashKey([queryKey, sourceVersion, attemptCount, isOnline]);

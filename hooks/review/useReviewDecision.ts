@@ -9,15 +9,6 @@ import type { Product } from '@/domain/product';
 
 type Decision = { outcome: 'approved' } | { outcome: 'rejected'; reason: string };
 
-/** The description and the cover do not increment `revision`, but a first approval publishes them. */
-function hasSameContent(first: Product, second: Product): boolean {
-  return (
-    first.revision === second.revision &&
-    first.descriptionHtml === second.descriptionHtml &&
-    first.coverKey === second.coverKey
-  );
-}
-
 /** Decides on `product` as it was at the first render, or at the last `acknowledgeChange`. */
 export function useReviewDecision(product: Product) {
   const { translate } = useTranslation();
@@ -41,5 +32,5 @@ export function useReviewDecision(product: Product) {
     decision.reset();
   }
 
-  return { decision, hasChanged: !hasSameContent(product, seenProduct), acknowledgeChange };
+  return { decision, hasChanged: product.revision !== seenProduct.revision, acknowledgeChange };
 }

@@ -4,6 +4,7 @@ import type { Post } from '@/domain/post';
 import type { Slot } from '@/domain/slot';
 
 import type { PagedList } from '../LiveSource';
+import { cachePostBody } from './cachedPosts';
 import { cacheProductWrite } from './cachedProducts';
 import { queryKeys } from './queryKeys';
 import { applyPostWrite, applySlotWrite } from '../write-queue/applyProductWrites';
@@ -35,6 +36,7 @@ export function cacheSentWrite(queryClient: QueryClient, userId: string, write: 
       applySlotWrite(slots, write, userId),
     );
   }
+  if (write.type === 'savePost') cachePostBody(queryClient, userId, write);
   if (write.type === 'savePost' || write.type === 'deletePost') {
     updateQuery<PagedList<Post>>(queryKeys.posts(write.productId), (list) =>
       applyPostWrite(list, write, userId),

@@ -1,6 +1,8 @@
 import { storageKeySchema } from '@/domain/files';
 
-import type { AccountStore } from './openAccountStore';
+import type { UploadQueue } from '../media/UploadQueue';
+
+export type UploadCanceller = Pick<UploadQueue, 'cancel'>;
 
 function listStorageKeys(content: unknown): string[] {
   if (typeof content === 'object' && content !== null) {
@@ -11,6 +13,6 @@ function listStorageKeys(content: unknown): string[] {
 }
 
 /** Cancels the unfinished uploads that `content`, a queued write or a form's draft, refers to. */
-export function cancelUploads(uploadQueue: AccountStore['uploadQueue'], content: unknown): void {
+export function cancelUploads(uploadQueue: UploadCanceller, content: unknown): void {
   for (const storageKey of listStorageKeys(content)) uploadQueue.cancel(storageKey);
 }

@@ -1,9 +1,13 @@
 import type { DispatchAction } from '../DispatchAction';
 import { cacheProductDeletion, isProductCached } from './cachedProducts';
-import { cancelUploads } from './cancelUploads';
+import { cancelUploads, type UploadCanceller } from './cancelUploads';
 import type { AccountStore } from './openAccountStore';
 import { getPostDraftResource } from './postDrafts';
 import { getResource, type QueuedWrite, type Resource } from '../write-queue/queuedWrites';
+
+interface ProductStores extends Pick<AccountStore, 'queryClient' | 'writeQueue' | 'draftStore'> {
+  uploadQueue: UploadCanceller;
+}
 
 function isWriteOfProduct(write: QueuedWrite, productId: string): boolean {
   const target = write.type === 'saveBlock' ? write.block : write;
@@ -21,7 +25,7 @@ function isDraftOfProduct(resource: string, productId: string): resource is Reso
  * it. One that exists only in the queue needs no connection. After a failure, nothing is lost.
  */
 export async function deleteProduct(
-  { queryClient, writeQueue, draftStore, uploadQueue }: AccountStore,
+  { queryClient, writeQueue, draftStore, uploadQueue }: ProductStores,
   dispatchAction: DispatchAction,
   productId: string,
 ): Promise<void> {

@@ -96,3 +96,82 @@ test('a new price saved offline lists an approved product as in review', async (
 
   expect(await findProductRow('Spring Etudes')).toHaveTextContent(/Unsent.*In review.*₩25,000/);
 });
+
+test('the products after the first 30 load at the end of the list', async () => {
+  const seller = await createSeller();
+  const oldest = await server.createProduct(seller, { title: 'Oldest', status: 'draft' });
+  await Promise.all(
+    Array.from({ length: 30 }, (_, index) => {
+      const id = `${oldest.id}-${index}`;
+      const newerProduct = { ...oldest, id, title: 'Newer', createdAt: new Date() };
+      return server.collections.products.doc(id).set(newerProduct);
+    }),
+  );
+
+  await launchProductList(seller);
+
+  expect(await screen.findByText('Oldest')).toBeOnTheScreen();
+});
+
+test('a membership with a revision says that its approved version is on sale', async () => {
+  const seller = await createSeller();
+  const product = await server.createProduct(seller, { type: 'membership' });
+  await server.editProduct(product, { priceKrw: 9_900 });
+
+  await launchProductList(seller);
+
+  expect(await findProductRow(product.title)).toHaveTextContent(/In review.*₩9,900 \/ month/);
+  expect(screen.getByText('The approved version is still on sale')).toBeOnTheScreen();
+});
+
+describe('the menu', () => {
+  async function launchMenu({ isSold = false } = {}) {
+    const seller = await createSeller();
+    const { id } = await server.createProduct(seller);
+    if (isSold) await server.collections.products.doc(id).update({ salesCount: 1 });
+    await launchProductList(seller);
+    await pressControl('More actions');
+    return seller;
+  }
+
+  test('hides a product', async () => {
+    const seller = await launchMenu();
+
+    await pressControl('Hide');
+
+    await expectStoredProduct(seller, { status: 'hidden' });
+  });
+
+  test('opens the copy of a duplicated product', async () => {
+    await launchMenu();
+
+    await pressControl('Duplicate');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(/Spring Etudes/);
+  });
+
+  test('deletes a product after a confirmation', async () => {
+    await launchMenu();
+    await pressControl('Delete');
+
+    await pressControl('Delete product');
+
+    expect(await screen.findByText('Nothing for sale yet')).toBeOnTheScreen();
+  });
+
+  test('explains why a sold product cannot be deleted', async () => {
+    await launchMenu({ isSold: true });
+
+    expect(screen.getByRole('button', { name: /has been sold can't be deleted/ })).toBeDisabled();
+  });
+
+  test('deletes a draft that was never sent, without a connection', async () => {
+    await saveDraftOffline();
+    await pressControl('More actions');
+    await pressControl('Delete');
+
+    await pressControl('Delete product');
+
+    expect(await screen.findByText('Nothing for sale yet')).toBeOnTheScreen();
+  });
+});

@@ -32,12 +32,10 @@ describe('the queue', () => {
     expect(await screen.findByText("There's nothing here")).toBeOnTheScreen();
   });
 
-  test('shows the seller, the price and the submission time', async () => {
+  test('shows the seller, the price and the waiting time', async () => {
     const { seller, row } = await launchQueue();
 
-    expect(row).toHaveTextContent(
-      new RegExp(`@${seller.handle}.*₩20,000.*Submitted 1 Jan 1970, 09:00`),
-    );
+    expect(row).toHaveTextContent(new RegExp(`@${seller.handle}.*New.*₩20,000.*Waiting \\d+ days`));
   });
 
   test('lists the oldest submission first', async () => {

@@ -5,9 +5,9 @@ import { getCollections } from '@/functions/src/firestore/collections';
 
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
-import { createProduct, editProduct, getProduct } from '../server/productFactories';
+import { createProduct, editProduct, getProduct, savePost } from '../server/productFactories';
 import { addBlocks, getPage, listBlocks } from '../server/storedDocuments';
-import { createImageContent, PDF_CONTENT } from '../server/uploadFactories';
+import { createImageContent, PDF_CONTENT, uploadFile } from '../server/uploadFactories';
 import { createHandle, createSeller, createStaff, createUser } from '../server/userFactories';
 
 const context = createTestContext({ projectId: PROJECT_ID });
@@ -25,6 +25,8 @@ export const server = {
   createProduct: createProduct.bind(null, context),
   editProduct: editProduct.bind(null, context),
   getProduct: getProduct.bind(null, context),
+  savePost: savePost.bind(null, context),
+  uploadFile: uploadFile.bind(null, context),
   purchaseProduct: purchaseProduct.bind(null, context),
   addBlocks: addBlocks.bind(null, context),
   listBlocks: listBlocks.bind(null, context),

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Product } from '@/domain/product';
+
+import { createTestPhone } from '../support/app/createTestPhone';
+import { pressControl } from '../support/app/interactions';
+import { server } from '../support/app/nodeBridge';
+import { createSeller } from '../support/app/productScreens';
+
+async function launchReview({ id }: Product): Promise<void> {
+  await createTestPhone().launchApp({ user: await server.createStaff(), url: `/review/${id}` });
+}
+
+test('a revision shows its price beside the approved one', async () => {
+  const product = await server.createProduct(await createSeller());
+  await server.editProduct(product, { priceKrw: 25_000 });
+
+  await launchReview(product);
+
+  expect(await screen.findByLabelText('Price: was ₩20,000, now ₩25,000')).toBeOnTheScreen();
+});
+
+test("the seller's identity is shown without the payout account", async () => {
+  await launchReview(await server.createProduct(await createSeller(), { status: 'in_review' }));
+
+  expect(await screen.findByText('010-0000-0000')).toBeOnTheScreen();
+  expect(screen.queryByText(/110000000000/)).not.toBeOnTheScreen();
+});
+
+test.each([
+  ['lecture', /12:34/],
+  ['booking', /0 of 1 booked/],
+  ['commission', 'Which song?'],
+] as const)('a %s shows what its buyer gets', async (type, expectedText) => {
+  const seller = await createSeller();
+
+  await launchReview(await server.createProduct(seller, { type, status: 'in_review' }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a post's attachment opens the asset screen with the post's id", async () => {
+  const seller = await createSeller();
+  const product = await server.createProduct(seller, { type: 'membership', status: 'in_review' });
+  const file = await server.uploadFile(seller);
+  const postId = await server.savePost(product, { attachments: [file] });
+  await launchReview(product);
+
+  await pressControl(/score\.pdf/);
+
+  const assetId = file.storageKey.split('/').at(-1);
+  expect(screen).toHavePathnameWithParams(`/review/${product.id}/${assetId}?postId=${postId}`);
+});
