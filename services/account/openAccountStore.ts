@@ -10,6 +10,7 @@ import { createQueryClient } from './createQueryClient';
 import { type DraftStore, openDraftStore } from './openDraftStore';
 import { persistQueryCache } from './persistQueryCache';
 import { assertWriteReady } from '../media/assertWriteReady';
+import { listStorageKeys } from '../media/listStorageKeys';
 import { UploadQueue } from '../media/UploadQueue';
 import { restoreUploads } from '../media/uploadsFile';
 import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
@@ -44,11 +45,11 @@ export async function openAccountStore(
   const queryClient = createQueryClient(crashReporter);
   const initialEntries = await readQueueFile(services, queuePath);
   const draftStore = await openDraftStore(services, `${directory}/drafts.json`);
-  const unsavedJson = JSON.stringify([initialEntries, draftStore.store.getState().drafts]);
+  const referencedKeys = listStorageKeys([initialEntries, draftStore.store.getState().drafts]);
   const uploadQueue = new UploadQueue({
     services,
     userId,
-    initialUploads: await restoreUploads(services, userId, (key) => unsavedJson.includes(key)),
+    initialUploads: await restoreUploads(services, userId, referencedKeys),
     createId: randomUUID,
     assertSession,
     onSettled: () => writeQueue.flush(),

@@ -1,5 +1,6 @@
 import { ActionError } from '@/domain/errors';
 
+import { listStorageKeys } from './listStorageKeys';
 import {
   createUploadError,
   filterUploads,
@@ -9,22 +10,6 @@ import {
 import type { QueuedWrite } from '../write-queue/queuedWrites';
 import type { QueueEntry } from '../write-queue/queueFile';
 import { isRefused } from '../write-queue/WriteQueue';
-
-function listStorageKeys(write: QueuedWrite): string[] {
-  switch (write.type) {
-    case 'updatePage':
-      return write.changes.avatarKey ? [write.changes.avatarKey] : [];
-    case 'saveProduct': {
-      const { coverKey, previewKeys, assets } = write.draft;
-      const imageKeys = coverKey ? [coverKey, ...previewKeys] : previewKeys;
-      return [...imageKeys, ...assets.map(({ storageKey }) => storageKey)];
-    }
-    case 'savePost':
-      return write.draft.attachments.map(({ storageKey }) => storageKey);
-    default:
-      return [];
-  }
-}
 
 function isWaitingForProduct(write: QueuedWrite, entries: QueueEntry[]): boolean {
   if (write.type === 'saveProduct' || !('productId' in write)) return false;

@@ -33,11 +33,11 @@ export function storeUploads(fileStorage: FileStorage, userId: string, uploads: 
   return fileStorage.writeText(`${getUploadsDirectory(userId)}.json`, JSON.stringify(content));
 }
 
-/** Returns the stored uploads whose key `isReferenced`, and deletes the copies of the others. */
+/** Returns the stored uploads of `referencedKeys`, and deletes the copies of the others. */
 export async function restoreUploads(
   services: StorageServices,
   userId: string,
-  isReferenced: (storageKey: string) => boolean,
+  referencedKeys: string[],
 ): Promise<QueuedUpload[]> {
   const { fileStorage, crashReporter } = services;
   const directory = getUploadsDirectory(userId);
@@ -47,7 +47,7 @@ export async function restoreUploads(
   for (const { file, errorCode, transferredBytes } of content?.uploads ?? []) {
     const uri = await fileStorage.getFileUri(getLocalCopyPath(userId, file));
     const upload = { ...createQueuedUpload(file, uri), transferredBytes };
-    if (isReferenced(file.storageKey)) {
+    if (referencedKeys.includes(file.storageKey)) {
       uploads.push(
         isPermanentFailure(errorCode) ? { ...upload, status: 'failed', errorCode } : upload,
       );

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getFakesUrl, LOOPBACK_HOST } from '@/dev/addresses';
 import { createFakeObjectStore } from '@/dev/fakes/objectStore/createFakeObjectStore';
-import type { MultipartUpload } from '@/functions/src/adapters/ObjectStore';
+import type { MultipartUpload, ObjectRange } from '@/functions/src/adapters/ObjectStore';
 import { createS3ObjectStore } from '@/functions/src/adapters/s3/createS3ObjectStore';
 
 // The contract runs against the disk fake, or against the bucket that CONTRACT_S3_CONFIG describes.
@@ -35,8 +35,8 @@ async function storeObject(body: string) {
   await store.completeMultipartUpload(upload, await store.listParts(upload));
 }
 
-async function readText(maxBytes?: number) {
-  return Buffer.from(await store.readObject(upload.storageKey, maxBytes)).toString();
+async function readText(range?: ObjectRange) {
+  return Buffer.from(await store.readObject(upload.storageKey, range)).toString();
 }
 
 describe('multipart upload', () => {
@@ -68,6 +68,23 @@ describe('multipart upload', () => {
     await storeObject(firstPart);
 
     expect((await readText()).slice(firstPart.length - 1)).toBe('aend');
+  });
+
+  test('a range can span two parts', async () => {
+    const firstPart = 'a'.repeat(5 * 1024 ** 2);
+    await putPart(2, 'end');
+
+    await storeObject(firstPart);
+
+    expect(await readText({ offset: firstPart.length - 1, bytes: 3 })).toBe('aen');
+  });
+
+  test('an aborted upload has no parts', async () => {
+    await putPart(1, 'a');
+
+    await store.abortMultipartUpload(upload);
+
+    expect(await store.listParts(upload)).toEqual([]);
   });
 
   test('a part sent after completion does not change the object', async () => {
@@ -107,12 +124,13 @@ describe('object', () => {
   });
 
   test.each([
-    [2, 'sc'],
-    [100, 'score'],
-  ])('read with maxBytes %i is %j', async (maxBytes, expectedText) => {
+    [{ offset: 0, bytes: 2 }, 'sc'],
+    [{ offset: 0, bytes: 100 }, 'score'],
+    [{ offset: 3, bytes: 100 }, 're'],
+  ])('read with the range %j is %j', async (range, expectedText) => {
     await storeObject('score');
 
-    expect(await readText(maxBytes)).toBe(expectedText);
+    expect(await readText(range)).toBe(expectedText);
   });
 
   test('can be deleted twice', async () => {

@@ -1,3 +1,4 @@
+import { ActionError } from '@/domain/errors';
 import { encodeBase64 } from '@/services/media/encodeBase64';
 import { estimateSecondsLeft } from '@/services/media/estimateSecondsLeft';
 import { getDownloadedFile } from '@/services/media/getDownloadedFile';
@@ -63,6 +64,13 @@ test('rejects as unreachable after the second failure', async () => {
   const { download } = createDownloader([EXPIRED_URL, EXPIRED_URL]);
 
   await expect(download()).rejects.toMatchObject({ code: 'unreachable' });
+});
+
+test('a full disk is not reported as a connection failure', async () => {
+  const { download, fileStorage } = createDownloader([VALID_URL, VALID_URL]);
+  fileStorage.downloadFile = () => Promise.reject(new ActionError('storage-full', 'No space.'));
+
+  await expect(download()).rejects.toMatchObject({ code: 'storage-full' });
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import { BYTES_PER_MEGABYTE, limits } from '@/domain/limits';
+import { getUploadReference } from '@/functions/src/media/uploads';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import { PDF_CONTENT, putPart, startUpload } from '@/tests/support/server/uploadFactories';
@@ -81,4 +82,34 @@ test("another user's upload has no parts to sign", async () => {
   const result = listMissingParts(uploadId, await createUser(context));
 
   await expect(result).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test('an upload that the bucket has aborted starts again', async () => {
+  await callAction(context, user, 'createUpload', request);
+  const snapshot = await getUploadReference(context.firestore, user.userId, 'score').get();
+  await context.objectStore.abortMultipartUpload(snapshot.data()!);
+
+  await callAction(context, user, 'createUpload', request);
+
+  expect((await putPart((await listMissingParts('score'))[0]!, PDF_CONTENT)).ok).toBe(true);
+});
+
+describe('with the most pending uploads', () => {
+  function createUpload(uploadId: string) {
+    return callAction(context, user, 'createUpload', { ...request, uploadId });
+  }
+
+  beforeEach(() =>
+    Promise.all(
+      Array.from({ length: limits.maxPendingUploadCount }, (_, index) => createUpload(`${index}`)),
+    ),
+  );
+
+  test('a further one is refused', async () => {
+    await expect(createUpload('further')).rejects.toMatchObject({ code: 'too-many-uploads' });
+  });
+
+  test('one of them can be resumed', async () => {
+    expect(await createUpload('0')).toBeNull();
+  });
 });

@@ -1,6 +1,6 @@
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
-import { createProduct, editProduct } from '@/tests/support/server/productFactories';
+import { createProduct, editProduct, savePost } from '@/tests/support/server/productFactories';
 import {
   PDF_CONTENT,
   putPart,
@@ -85,10 +85,31 @@ test('a file that only the published copy has is in use', async () => {
   await expect(removeUpload(product.assetKeys[0]!)).rejects.toMatchObject({ code: 'file-in-use' });
 });
 
+test("a post's attachment is in use", async () => {
+  const membership = await createProduct(context, seller, { type: 'membership', status: 'draft' });
+  const file = await uploadFile(context, seller);
+  await savePost(context, membership, { attachments: [file] });
+
+  await expect(removeUpload(file.storageKey)).rejects.toMatchObject({ code: 'file-in-use' });
+});
+
+test('a file that one of two products drops is in use', async () => {
+  const assets = [await uploadFile(context, seller)];
+  const original = await createProduct(context, seller, { status: 'draft', assets });
+  await createProduct(context, seller, { status: 'draft', assets });
+  await editProduct(context, original, { assets: [] });
+
+  await expect(removeUpload(assets[0]!.storageKey)).rejects.toMatchObject({ code: 'file-in-use' });
+});
+
 test.each<[string, (storageKey: string) => Promise<unknown>]>([
   [
     "a product's cover",
     (coverKey) => createProduct(context, seller, { status: 'draft', coverKey }),
+  ],
+  [
+    'a preview image',
+    (storageKey) => createProduct(context, seller, { status: 'draft', previewKeys: [storageKey] }),
   ],
   ["an order's cover", (coverKey) => context.firestore.collection('orders').add({ coverKey })],
   [

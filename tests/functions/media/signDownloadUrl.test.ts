@@ -1,10 +1,18 @@
-import { getEntitlementId } from '@/domain/order';
+import { EMPTY_SELECTION, getEntitlementId } from '@/domain/order';
 import type { Product } from '@/domain/product';
 import { getCollections } from '@/functions/src/firestore/collections';
+import { signSampleUrl } from '@/functions/src/media/signSampleUrl';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
-import { createProduct, editProduct } from '@/tests/support/server/productFactories';
-import { PDF_CONTENT, startUpload, uploadFile } from '@/tests/support/server/uploadFactories';
+import { createProduct, editProduct, savePost } from '@/tests/support/server/productFactories';
+import {
+  createImageContent,
+  MP4_CONTENT,
+  PDF_CONTENT,
+  startUpload,
+  uploadFile,
+  uploadVideo,
+} from '@/tests/support/server/uploadFactories';
 import {
   createSeller,
   createStaff,
@@ -25,21 +33,25 @@ beforeEach(async () => {
 async function createBuyer({ productId = product.id, activeUntil = null as Date | null } = {}) {
   const buyer = await createUser(context);
   const id = getEntitlementId(buyer.userId, productId);
-  await getCollections(context.firestore).entitlements.doc(id).create({
-    id,
-    orderId: 'order',
-    productId,
-    productType: 'pdf',
-    productTitle: 'Spring Etudes',
-    coverKey: null,
-    sellerId: seller.userId,
-    sellerName: seller.displayName,
-    buyerId: buyer.userId,
-    amountKrw: 20_000,
-    activeUntil,
-    progress: {},
-    createdAt: new Date(),
-  });
+  await getCollections(context.firestore)
+    .entitlements.doc(id)
+    .create({
+      ...EMPTY_SELECTION,
+      id,
+      meetingDetails: '',
+      orderId: 'order',
+      productId,
+      productType: 'pdf',
+      productTitle: 'Spring Etudes',
+      coverKey: null,
+      sellerId: seller.userId,
+      sellerName: seller.displayName,
+      buyerId: buyer.userId,
+      amountKrw: 20_000,
+      activeUntil,
+      progress: {},
+      createdAt: new Date(),
+    });
   return buyer;
 }
 
@@ -87,4 +99,72 @@ test('a pending upload cannot be downloaded', async () => {
   const { storageKey } = await startUpload(context, seller);
 
   await expect(downloadFile(seller, storageKey)).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test("a download's extension follows its content", async () => {
+  const { storageKey } = await uploadFile(context, seller, {
+    content: await createImageContent('png'),
+  });
+
+  const { url } = await callAction(context, seller, 'signDownloadUrl', { storageKey });
+
+  expect((await fetch(url)).headers.get('Content-Disposition')).toMatch(/score\.png$/);
+});
+
+test("a video's URL lasts six hours", async () => {
+  const { storageKey } = await uploadVideo(context, seller);
+  const signDownloadUrl = jest.fn(() => Promise.resolve('url'));
+  const objectStore = { ...context.objectStore, signDownloadUrl };
+
+  await callAction({ ...context, objectStore }, seller, 'signDownloadUrl', { storageKey });
+
+  expect(signDownloadUrl).toHaveBeenCalledWith(
+    storageKey,
+    expect.objectContaining({ contentType: 'video/mp4', expiresInSeconds: 21_600 }),
+  );
+});
+
+describe("a post's attachment", () => {
+  async function downloadAsMember(activeUntil: Date) {
+    const membership = await createProduct(context, seller, { type: 'membership' });
+    const video = await uploadVideo(context, seller);
+    await savePost(context, membership, { attachments: [video] });
+    const member = await createBuyer({ productId: membership.id, activeUntil });
+    return downloadFile(member, video.storageKey);
+  }
+
+  test('is signed for an active member', async () => {
+    expect(await downloadAsMember(new Date('2100-01-01'))).toEqual(MP4_CONTENT);
+  });
+
+  test('is refused to an expired member', async () => {
+    await expect(downloadAsMember(new Date(0))).rejects.toMatchObject({ code: 'forbidden' });
+  });
+});
+
+describe('signSampleUrl', () => {
+  async function getPublishedCopy(productId: string) {
+    return (await getCollections(context.firestore).publishedProducts.doc(productId).get()).data()!;
+  }
+
+  async function createProductWithSample(status: 'approved' | 'hidden') {
+    const content = Buffer.from('%PDF-1.4 sample');
+    const sample = { ...(await uploadFile(context, seller, { content })), isSample: true };
+    const assets = [await uploadFile(context, seller), sample];
+    return getPublishedCopy((await createProduct(context, seller, { status, assets })).id);
+  }
+
+  test('signs the sample', async () => {
+    const url = await signSampleUrl(context, await createProductWithSample('approved'));
+
+    expect(await (await fetch(url!)).text()).toBe('%PDF-1.4 sample');
+  });
+
+  test('signs nothing of a hidden product', async () => {
+    expect(await signSampleUrl(context, await createProductWithSample('hidden'))).toBeNull();
+  });
+
+  test('signs nothing of a product without a sample', async () => {
+    expect(await signSampleUrl(context, await getPublishedCopy(product.id))).toBeNull();
+  });
 });

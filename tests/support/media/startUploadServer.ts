@@ -7,7 +7,7 @@ import { actions, type ActionName } from '@/domain/actions';
 import { getStorageKey } from '@/domain/files';
 import type { DispatchAction } from '@/services/DispatchAction';
 
-export const UPLOADER_ID = 'creator';
+const UPLOADER_ID = 'creator';
 const PART_BYTES = 4;
 
 /** `stall` never responds. */
@@ -18,12 +18,12 @@ export async function startUploadServer() {
   const parts = new Map<number, Buffer>();
   const receivedOffsets: number[] = [];
   const calls: { action: ActionName; input: unknown }[] = [];
-  const queuedOutcomes: PutOutcome[] = [];
+  const outcomesByOffset = new Map<number, PutOutcome[]>();
   let upload = { storageKey: '', fileName: '', bytes: 0 };
 
   const server = createServer((request, response) => {
     const offset = Number(request.url?.slice(1));
-    const outcome = queuedOutcomes.shift() ?? 'store';
+    const outcome = outcomesByOffset.get(offset)?.shift() ?? 'store';
     receivedOffsets.push(offset);
     if (outcome === 'disconnect') request.socket.destroy();
     if (outcome === 'expired') response.writeHead(403).end();
@@ -51,7 +51,6 @@ export async function startUploadServer() {
 
   function handleAction(action: ActionName, input: unknown): unknown {
     calls.push({ action, input });
-    server.emit(action);
     if (action === 'createUpload') {
       const { uploadId, purpose, fileName, bytes } = actions.createUpload.input.parse(input);
       upload = { storageKey: getStorageKey(purpose, UPLOADER_ID, uploadId), fileName, bytes };
@@ -64,12 +63,16 @@ export async function startUploadServer() {
     dispatchAction: ((action, input) =>
       Promise.resolve(handleAction(action, input))) as DispatchAction,
     calls,
-    receivedOffsets,
-    /** Sets the outcomes of the next PUT requests. Later requests are stored. */
-    queueOutcomes: (...outcomes: PutOutcome[]) => queuedOutcomes.push(...outcomes),
+    listReceivedOffsets: () => receivedOffsets.toSorted((left, right) => left - right),
+    /** Sets the outcomes of the next PUT requests of one part. Later requests are stored. */
+    queueOutcomes: (offset: number, outcomes: PutOutcome[]) =>
+      outcomesByOffset.set(offset, outcomes),
     waitForPut: () => once(server, 'request'),
-    waitForAction: (action: ActionName) => once(server, action),
-    getContent: () => Buffer.concat([...parts.values()]).toString(),
+    getContent: () =>
+      [...parts]
+        .sort(([left], [right]) => left - right)
+        .map(([, content]) => content.toString())
+        .join(''),
     close() {
       server.closeAllConnections();
       server.close();
