@@ -1,118 +1,76 @@
-import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
-import type { Browser, Page } from 'playwright-core';
+import type { Browser } from 'playwright-core';
 
+import { createTestContext } from '@/tests/support/server/createTestContext';
+import { publishProfile } from '@/tests/support/server/pageFactories';
+import { startStorefrontServer } from '@/tests/support/server/startStorefrontServer';
+
+import { createStorefrontProducts } from './createStorefrontProducts';
 import { renderStorefrontNotices } from './renderStorefrontNotices';
-import { getStorefrontUrl, LOOPBACK_HOST } from '../addresses';
-import { accounts, SEED_PASSWORD } from '../seed/accounts';
-import { hanaLullabies } from '../seed/creators';
-import { miraProducts } from '../seed/miraProducts';
+import { storefrontScenes } from './storefrontScenes';
+import { emulatorEnvironment } from '../emulatorEnvironment';
 
-const BASE_URL = getStorefrontUrl(LOOPBACK_HOST);
-const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
-const DESKTOP = { viewport: { width: 1280, height: 860 } };
-const PRODUCT_ID = miraProducts.jazzPiano.productId;
-const CHECKOUT_URL = `${BASE_URL}/-/checkout/${PRODUCT_ID}`;
+const PROFILES = {
+  light: { title: "Mira's Piano Room", theme: 'paper' },
+  dark: { title: '미라의 피아노 방', theme: 'midnight' },
+} as const;
 
-type Capture = (name: string, urlPath?: string) => Promise<void>;
-
-async function submitForm(page: Page, fields: Record<string, string> = {}): Promise<void> {
-  for (const [name, value] of Object.entries(fields)) await page.fill(`[name=${name}]`, value);
-  await page.locator('form button.button').click();
-}
-
-async function signUp(page: Page): Promise<void> {
-  const email = `visitor.${randomUUID().slice(0, 6)}@example.com`;
-  await page.getByRole('checkbox').check();
-  await submitForm(page, { displayName: 'Alex Moon', email, password: SEED_PASSWORD });
-}
-
-async function capturePublicPages(_page: Page, capture: Capture): Promise<void> {
-  await capture('page', '/mira');
-  await capture('product', `/mira/p/${PRODUCT_ID}`);
-  await capture('not-for-sale', `/mira/p/${miraProducts.firstSnow.productId}`);
-  await capture('not-found', '/nobody');
-  await capture('home', '/');
-  await capture('terms', '/-/terms');
-  await capture('privacy', '/-/privacy');
-}
-
-async function capturePurchase(page: Page, capture: Capture): Promise<void> {
-  await capture('sign-in', `/-/checkout/${PRODUCT_ID}`);
-  await submitForm(page, { email: accounts.buyer.email, password: 'wrong-password' });
-  await capture('sign-in-refused');
-  await page.getByRole('link', { name: 'Create an account' }).click();
-  await capture('sign-up');
-  await page.getByRole('checkbox').check();
-  await submitForm(page, { displayName: ' ', email: 'alex@example', password: 'short' });
-  await capture('sign-up-invalid');
-  await signUp(page);
-  await capture('checkout');
-
-  await page.locator('[name=amountKrw]').evaluate((input) => input.setAttribute('value', '1000'));
-  await submitForm(page);
-  await capture('price-changed');
-
-  const results = { Decline: 'declined', 'Time out': 'processing', Approve: 'receipt' };
-  for (const [decision, name] of Object.entries(results)) {
-    await page.goto(CHECKOUT_URL);
-    await submitForm(page);
-    await capture('test-payment');
-    await page.getByRole('button', { name: decision }).click();
-    await capture(name);
-  }
-  await capture('already-owned', `/-/checkout/${PRODUCT_ID}`);
-
-  await page.getByRole('button', { name: 'Change account' }).click();
-  await submitForm(page, { email: accounts.mira.email, password: SEED_PASSWORD });
-  await capture('own-product');
-}
-
-async function captureKoreanPurchase(page: Page, capture: Capture): Promise<void> {
-  await capture('page', '/hana');
-  await capture('product', `/hana/p/${hanaLullabies.productId}`);
-  await page.getByRole('link', { name: '구매하기' }).click();
-  await page.getByRole('link', { name: '계정 만들기' }).click();
-  await capture('sign-up');
-  await signUp(page);
-  await capture('checkout');
-  await submitForm(page);
-  await page.getByRole('button', { name: '승인' }).click();
-  await capture('receipt');
-}
-
-async function captureDesktopPages(_page: Page, capture: Capture): Promise<void> {
-  await capture('page', '/mira');
-  await capture('midnight-page', '/hana');
-  await capture('product', `/mira/p/${PRODUCT_ID}`);
-  await capture('sign-in', `/-/checkout/${PRODUCT_ID}`);
-}
-
-async function captureNotices(page: Page, capture: Capture): Promise<void> {
-  for (const { name, html } of await renderStorefrontNotices()) {
-    await page.setContent(html);
-    await capture(name);
-  }
-}
-
-const scenarios = [
-  { prefix: 'storefront', options: PHONE, run: capturePublicPages },
-  { prefix: 'storefront', options: PHONE, run: capturePurchase },
-  { prefix: 'storefront', options: PHONE, run: captureNotices },
-  { prefix: 'storefront-ko', options: { ...PHONE, locale: 'ko-KR' }, run: captureKoreanPurchase },
-  { prefix: 'storefront-desktop', options: DESKTOP, run: captureDesktopPages },
+const VARIANTS = [
+  { prefix: 'storefront', profile: PROFILES.light, locale: 'en-US', width: 390, height: 844 },
+  { prefix: 'storefront-ko', profile: PROFILES.dark, locale: 'ko-KR', width: 320, height: 568 },
+  {
+    prefix: 'storefront-desktop',
+    profile: PROFILES.light,
+    locale: 'en-US',
+    width: 1280,
+    height: 860,
+  },
+  {
+    prefix: 'storefront-desktop-ko',
+    profile: PROFILES.dark,
+    locale: 'ko-KR',
+    width: 1280,
+    height: 860,
+  },
 ];
 
-/** Needs the seeded dev stack, to which it adds two accounts and an order for each. */
+/** Sells from a project of its own, so the seeded accounts do not change. */
 export async function captureStorefront(browser: Browser, outputDirectory: string): Promise<void> {
-  for (const { prefix, options, run } of scenarios) {
-    const page = await browser.newPage({ locale: 'en-US', ...options });
-    await run(page, async (name, urlPath) => {
-      if (urlPath) await page.goto(`${BASE_URL}${urlPath}`);
-      await page.waitForLoadState('networkidle');
+  Object.assign(process.env, emulatorEnvironment);
+  const context = createTestContext();
+  const catalog = await createStorefrontProducts(context);
+
+  for (const { prefix, profile, locale, ...viewport } of VARIANTS) {
+    await publishProfile(context, catalog.seller, profile);
+    const { baseUrl, close } = await startStorefrontServer(context);
+    const deviceScaleFactor = viewport.width < 720 ? 2 : 1;
+    const page = await browser.newPage({ locale, viewport, deviceScaleFactor });
+    const openPath = (urlPath: string) => page.goto(`${baseUrl}${urlPath}`);
+
+    // A viewport as high as the page shows the pinned bar at its end, below all of the content.
+    async function capture(name: string): Promise<void> {
+      await page.waitForLoadState();
+      const height = await page.evaluate(() => document.documentElement.scrollHeight);
+      await page.setViewportSize({ ...viewport, height });
+      await page.evaluate(() => Promise.all([...document.images].map((image) => image.decode())));
       await page.screenshot({ path: path.join(outputDirectory, `${prefix}-${name}.png`) });
-    });
-    await page.close();
+      await page.setViewportSize(viewport);
+    }
+
+    try {
+      for (const runScene of storefrontScenes)
+        await runScene({ ...catalog, page, openPath, capture });
+      // The policy of the last page would block the stylesheet of a notice.
+      await page.goto('about:blank');
+      for (const notice of await renderStorefrontNotices(context, catalog.seller.handle, locale)) {
+        await page.setContent(notice.html);
+        await capture(`notice-${notice.name}`);
+      }
+    } finally {
+      await page.close();
+      close();
+    }
   }
+  await context.firestore.terminate();
 }

@@ -1,62 +1,30 @@
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
-import { jsx } from 'hono/jsx';
-
+import type { ServerContext } from '@/functions/src/context';
+import { EMPTY_SELECTION } from '@/domain/order';
 import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
-import type { NoticeName } from '@/functions/src/storefront/notices/notices';
-import { renderNotice } from '@/functions/src/storefront/notices/renderNotice';
-import { AccountCard } from '@/functions/src/storefront/purchases/AccountCard';
+import { type NoticeName, notices } from '@/functions/src/storefront/notices/notices';
+import { refusePurchase } from '@/functions/src/storefront/purchases/refusePurchase';
 
-import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
-import { emulatorEnvironment } from '../emulatorEnvironment';
-import { createDevAdapters } from '../functions/createDevAdapters';
+/** Renders every notice through an extra route, since a healthy stack reaches few of them. */
+export async function renderStorefrontNotices(
+  context: ServerContext,
+  handle: string,
+  locale: string,
+): Promise<{ name: string; html: string }[]> {
+  const app = createStorefrontApp(context);
+  app.get('/-/notices/preview/:name', async (c) =>
+    refusePurchase(c, c.req.param('name') as NoticeName, {
+      productId: 'product',
+      sellerPage: await c.var.catalog.findPage(handle),
+      selection: EMPTY_SELECTION,
+      email: 'alex@example.com',
+    }),
+  );
 
-/** The states that a visitor cannot reach quickly while the dev stack is healthy. */
-const NOTICE_NAMES: NoticeName[] = [
-  'expired',
-  'payment-unavailable',
-  'too-many-attempts',
-  'duplicate-payment',
-  'account-unavailable',
-  'other-account',
-  'request-refused',
-  'server-error',
-];
-
-const ACCOUNT_NOTICE_NAMES: NoticeName[] = ['account-unavailable', 'other-account'];
-
-function createAccountCard() {
-  return jsx(AccountCard, { email: 'alex@example.com', returnPath: '/' });
-}
-
-/** Renders each notice through an extra route of a storefront in this process. */
-export async function renderStorefrontNotices(): Promise<{ name: string; html: string }[]> {
-  Object.assign(process.env, emulatorEnvironment);
-  const adminApp = initializeApp({ projectId: PROJECT_ID }, 'storefront-notices');
-  const app = createStorefrontApp({
-    firestore: getFirestore(adminApp),
-    auth: getAuth(adminApp),
-    ...createDevAdapters(LOOPBACK_HOST),
-  });
-  for (const name of NOTICE_NAMES) {
-    app.get(`/-/notices/${name}`, async (c) =>
-      renderNotice(c, name, {
-        sellerPage: await c.var.catalog.findPage('mira'),
-        retryUrl: '#',
-        details: ACCOUNT_NOTICE_NAMES.includes(name) ? createAccountCard() : undefined,
-      }),
-    );
-  }
-
-  try {
-    return await Promise.all(
-      NOTICE_NAMES.map(async (name) => {
-        const response = await app.request(`/-/notices/${name}`);
-        return { name, html: await response.text() };
-      }),
-    );
-  } finally {
-    await deleteApp(adminApp);
-  }
+  return Promise.all(
+    Object.keys(notices).map(async (name) => {
+      const headers = { 'Accept-Language': locale };
+      const response = await app.request(`/-/notices/preview/${name}`, { headers });
+      return { name, html: await response.text() };
+    }),
+  );
 }

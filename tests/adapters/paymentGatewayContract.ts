@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { PaymentGateway } from '@/functions/src/adapters/PaymentGateway';
 
+type Decision = 'approve' | 'decline' | 'cancel';
+
 interface GatewayUnderTest {
   gateway: PaymentGateway;
   /** Acts as the buyer on the hosted page. */
-  decidePayment: (paymentUrl: string, decision: 'approve' | 'decline') => Promise<void>;
+  decidePayment: (paymentUrl: string, decision: Decision) => Promise<void>;
   /** Approves the payment and returns the webhook request that the gateway then sends. */
   receiveWebhook: (paymentUrl: string) => Promise<{ body: string; headers: Headers }>;
   webhookUrl: string;
@@ -21,11 +23,15 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
     gateway = subject.gateway;
   });
 
-  async function createPayment(decision?: 'approve' | 'decline', checkoutId = randomUUID()) {
+  async function createPayment(
+    decision?: Decision,
+    { checkoutId = randomUUID(), isRecurring = false } = {},
+  ) {
     const { paymentUrl } = await gateway.createPayment({
       checkoutId,
       amountKrw: 20_000,
       productTitle: 'Spring Etudes',
+      isRecurring,
       language: 'en',
       returnUrl: 'https://madang.example/return',
       webhookUrl: subject.webhookUrl,
@@ -44,6 +50,7 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
     [undefined, 'pending'],
     ['approve', 'authorized'],
     ['decline', 'declined'],
+    ['cancel', 'cancelled'],
   ] as const)('the decision %s leaves the payment %s', async (decision, expectedStatus) => {
     const { checkoutId } = await createPayment(decision);
 
@@ -57,7 +64,7 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
   test('a repeated creation keeps the authorization', async () => {
     const { checkoutId } = await createPayment('approve');
 
-    await createPayment(undefined, checkoutId);
+    await createPayment(undefined, { checkoutId });
 
     expect(await gateway.getPaymentStatus(checkoutId)).toBe('authorized');
   });
@@ -72,6 +79,7 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
   test.each([
     ['before authorization', undefined, 20_000],
     ['after a decline', 'decline', 20_000],
+    ['after a cancellation', 'cancel', 20_000],
     ['for another amount', 'approve', 25_000],
   ] as const)('a capture %s is refused', async (_name, decision, amountKrw) => {
     const { checkoutId } = await createPayment(decision);
@@ -97,6 +105,39 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
 
   test('a void of an unknown payment resolves', async () => {
     await expect(gateway.voidPayment(randomUUID())).resolves.toBeUndefined();
+  });
+
+  test.each(['decline', 'cancel'] as const)(
+    'a void after the decision %s resolves',
+    async (decision) => {
+      const { checkoutId } = await createPayment(decision);
+
+      await expect(gateway.voidPayment(checkoutId)).resolves.toBeUndefined();
+    },
+  );
+
+  test('a captured recurring payment has the same billing key on every call', async () => {
+    const { checkoutId } = await createPayment('approve', { isRecurring: true });
+    await gateway.capturePayment(checkoutId, 20_000);
+
+    const billingKey = await gateway.getBillingKey(checkoutId);
+
+    expect(billingKey).not.toBe('');
+    expect(await gateway.getBillingKey(checkoutId)).toBe(billingKey);
+  });
+
+  test('a payment that is not recurring has no billing key', async () => {
+    const { checkoutId } = await createPayment('approve');
+    await gateway.capturePayment(checkoutId, 20_000);
+
+    await expect(gateway.getBillingKey(checkoutId)).rejects.toThrow();
+  });
+
+  test('a voided recurring payment has no billing key', async () => {
+    const { checkoutId } = await createPayment('approve', { isRecurring: true });
+    await gateway.voidPayment(checkoutId);
+
+    await expect(gateway.getBillingKey(checkoutId)).rejects.toThrow();
   });
 
   test('a void of a captured payment rejects', async () => {

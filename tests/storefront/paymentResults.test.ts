@@ -45,6 +45,7 @@ test('a buyer who returns without a session is asked for the account that paid',
 
 test.each([
   ['decline', 'Payment declined'],
+  ['cancel', 'Payment cancelled'],
   ['timeout', 'Waiting for your payment'],
 ] as const)('the decision %s shows %s', async (decision, expectedTitle) => {
   const { makePayment, returnFromPayment } = await createBuyerStorefront();

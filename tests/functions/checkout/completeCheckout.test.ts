@@ -1,3 +1,5 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { completeCheckout } from '@/functions/src/checkout/completeCheckout';
 import { callAction } from '@/tests/support/server/callAction';
 import { editProduct } from '@/tests/support/server/productFactories';
@@ -53,6 +55,28 @@ test('a declined payment fails the checkout', async () => {
 
   expect(checkout).toMatchObject({ status: 'failed', failure: 'declined' });
   expect(await countRecords()).toEqual(NO_SALE);
+});
+
+test('a payment that the buyer cancels fails the checkout', async () => {
+  const { context, startCheckout } = await createSale();
+
+  const checkout = await completeCheckout(context, await startCheckout('cancel'));
+
+  expect(checkout).toMatchObject({ status: 'failed', failure: 'cancelled' });
+});
+
+test('a checkout stored without a selection completes', async () => {
+  const { context, startCheckout, countRecords } = await createSale();
+  const checkoutId = await startCheckout('approve');
+  await context.firestore.doc(`checkouts/${checkoutId}`).update({
+    slotId: FieldValue.delete(),
+    slotTime: FieldValue.delete(),
+    answers: FieldValue.delete(),
+  });
+
+  await completeCheckout(context, checkoutId);
+
+  expect(await countRecords()).toEqual(ONE_SALE);
 });
 
 test('a refused capture releases the reservation', async () => {

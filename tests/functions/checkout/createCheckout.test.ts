@@ -33,18 +33,18 @@ test('a seller cannot buy her own product', async () => {
 });
 
 test('a product that the buyer owns is refused', async () => {
-  const { context, purchase } = await createSale();
-  await purchaseProduct(context, purchase);
+  const { context, request, purchase } = await createSale();
+  await purchaseProduct(context, request);
 
   expect(await createCheckout(context, purchase)).toEqual({ failure: 'already-owned' });
 });
 
 test('a product can be bought again after its entitlement is removed', async () => {
-  const { context, purchase, listDocuments } = await createSale();
-  await purchaseProduct(context, purchase);
+  const { context, request, listDocuments } = await createSale();
+  await purchaseProduct(context, request);
   await context.firestore.recursiveDelete(context.firestore.collection('entitlements'));
 
-  await purchaseProduct(context, purchase);
+  await purchaseProduct(context, request);
 
   expect(await listDocuments('orders')).toHaveLength(2);
 });

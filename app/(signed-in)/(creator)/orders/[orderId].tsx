@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
 import { CommissionBreakdown } from '@/components/orders/CommissionBreakdown';
+import { OrderBrief } from '@/components/orders/OrderBrief';
+import { OrderSlot } from '@/components/orders/OrderSlot';
 import { OrderSummary } from '@/components/orders/OrderSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -33,6 +35,8 @@ export default function OrderDetailScreen() {
         {(order) => (
           <ScrollContent>
             <OrderSummary order={order} />
+            {order.slotTime && <OrderSlot slotTime={order.slotTime} />}
+            {order.answers.length > 0 && <OrderBrief answers={order.answers} />}
             <CommissionBreakdown
               split={order}
               amountLabel={translate('orders.amount')}

@@ -3,6 +3,7 @@
 import { getPageTitle } from '@/domain/page';
 import type { PublishedPage } from '@/domain/publishedPage';
 import type { SellerDetails } from '@/domain/seller';
+import { formatPhoneNumber, formatRegistrationNumber } from '@/domain/sellerFormats';
 import { getPageUrl } from '@/domain/storefrontUrls';
 
 import { HtmlDocument } from '../components/HtmlDocument';
@@ -24,10 +25,10 @@ function listPublicFacts(
   return [
     [labels.businessName, identity.businessName],
     [labels.representativeName, identity.representativeName],
-    [labels.registrationNumber, identity.registrationNumber.replace(/^(\d{3})(\d{2})/, '$1-$2-')],
+    [labels.registrationNumber, formatRegistrationNumber(identity.registrationNumber)],
     [labels.mailOrderNumber, identity.mailOrderNumber],
     [labels.address, identity.address],
-    [labels.phoneNumber, identity.phoneNumber.replace(/^(02|0\d\d)(\d{3,4})(\d{4})$/, '$1-$2-$3')],
+    [labels.phoneNumber, formatPhoneNumber(identity.phoneNumber)],
     [labels.email, identity.email],
   ];
 }
