@@ -76,7 +76,14 @@ function createAppProject(platform, directories) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro uses the source. In the CommonJS build, Babel misses the worklets of the swipeable.
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+    },
     modulePathIgnorePatterns,
   };
 }
