@@ -9,8 +9,6 @@ export interface LocalFile extends UploadRequest {
 export interface FilePicker {
   /** Returns an empty array if the user cancels. */
   pickFiles(purpose: 'file' | 'video'): Promise<LocalFile[]>;
-  /** Returns an upright JPEG without metadata, or `null` if the user cancels. */
-  pickImage(usage: 'avatar' | 'cover'): Promise<LocalFile | null>;
   /** Deletes the copies that picking has made. */
   removePickedFiles(): void;
 }

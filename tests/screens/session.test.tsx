@@ -1,5 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { storedFileSchema } from '@/domain/files';
+import { createQueuedUpload } from '@/services/media/queuedUploads';
+import { storeUploads } from '@/services/media/uploadsFile';
+
 import { createTestPhone, type TestPhone } from '../support/app/createTestPhone';
 import { fillField, pressControl } from '../support/app/interactions';
 import { server } from '../support/app/nodeBridge';
@@ -109,6 +113,27 @@ test('sign-out warns about unsent changes', async () => {
   await pressControl('Sign out');
 
   expect(await screen.findByText(/1 change hasn't been sent/)).toBeOnTheScreen();
+});
+
+test('sign-out warns about unfinished uploads', async () => {
+  const { phone, user } = await openSettings();
+  const file = storedFileSchema.parse({
+    storageKey: `file/${user.userId}/score`,
+    fileName: 'score.pdf',
+    bytes: 3,
+  });
+  phone.setOnline(false);
+  await storeUploads(phone.fileStorage, user.userId, [createQueuedUpload(file, null)]);
+  await phone.fileStorage.writeText(
+    `accounts/${user.userId}/drafts.json`,
+    JSON.stringify({ version: 1, drafts: { 'product/etudes': { assets: [file] } } }),
+  );
+  await phone.waitUntilCached(user.email);
+  await phone.launchApp({ url: '/settings' });
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/1 file hasn't finished uploading/)).toBeOnTheScreen();
 });
 
 test("sign-out removes the account's files, unsent changes included", async () => {

@@ -34,6 +34,5 @@ export function createFakeFilePicker(fileStorage: MemoryFileStorage): FakeFilePi
     },
     pickFiles: (purpose) => Promise.resolve(takeNextPick(purpose)),
     removePickedFiles: () => void fileStorage.removeDirectory('picked'),
-    pickImage: () => Promise.resolve(takeNextPick('image')[0] ?? null),
   };
 }
