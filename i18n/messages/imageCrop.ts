@@ -15,7 +15,7 @@ export const imageCrop = defineMessages(
   },
   {
     avatarTitle: '프로필 사진 자르기',
-    coverTitle: '커버 이미지 자르기',
+    coverTitle: '표지 자르기',
     hint: '끌어서 옮기고, 두 손가락으로 확대해 보세요',
     photo: '자를 사진',
     zoomIn: '확대',

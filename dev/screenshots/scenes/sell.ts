@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import { pickerScenes } from './pickers';
+import { shareScenes } from './share';
 import { accounts } from '../../seed/accounts';
 import type { Scene } from '../Scene';
 
 export const sellScenes: Scene[] = [
+  ...pickerScenes,
+  ...shareScenes,
   {
     name: 'sell-new-account',
     login: 'new',
@@ -39,9 +43,6 @@ export const sellScenes: Scene[] = [
       await press(/Sell/, 'tab');
       await waitForText('Paid');
       await capture('sell');
-      await press('Share');
-      await capture('share');
-      await page.keyboard.press('Escape');
       await press(/Orders/);
       await capture('orders');
       await page.getByRole('button', { name: /Paid/ }).first().click();

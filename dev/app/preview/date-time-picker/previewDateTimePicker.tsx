@@ -1,25 +1,17 @@
-import dayjs, { type Dayjs } from 'dayjs';
-import utc from 'dayjs/plugin/utc';
+import type { Dayjs } from 'dayjs';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { shiftFromSeoul, shiftToSeoul } from '@/domain/dates';
 import type { DateTimePicker, InlinePickerProps } from '@/services/DateTimePicker';
 
 import { PreviewCalendar } from './PreviewCalendar';
 
-dayjs.extend(utc);
-
-const SEOUL_OFFSET_HOURS = 9;
 const TIME_COLUMNS = [
   { unit: 'hour', step: 1, count: 24, format: 'HH' },
   { unit: 'minute', step: 5, count: 60, format: 'mm' },
 ] as const;
-
-/** Returns a UTC value whose fields are those of a clock in Seoul. */
-function getSeoulClock(date: Date): Dayjs {
-  return dayjs.utc(date).add(SEOUL_OFFSET_HOURS, 'hour');
-}
 
 function TimeSteppers({ value, onChange }: { value: Dayjs; onChange: (value: Dayjs) => void }) {
   return (
@@ -43,14 +35,14 @@ function TimeSteppers({ value, onChange }: { value: Dayjs; onChange: (value: Day
 
 function PreviewPicker({ mode, value, minimumDate, onChange }: InlinePickerProps) {
   const clockProps = {
-    value: getSeoulClock(value),
-    onChange: (clock: Dayjs) => onChange(clock.subtract(SEOUL_OFFSET_HOURS, 'hour').toDate()),
+    value: shiftToSeoul(value),
+    onChange: (clock: Dayjs) => onChange(shiftFromSeoul(clock)),
   };
 
   return (
     <View style={{ alignSelf: 'stretch' }}>
       {mode !== 'time' && (
-        <PreviewCalendar {...clockProps} minimum={minimumDate && getSeoulClock(minimumDate)} />
+        <PreviewCalendar {...clockProps} minimum={minimumDate && shiftToSeoul(minimumDate)} />
       )}
       {mode !== 'date' && <TimeSteppers {...clockProps} />}
     </View>
