@@ -80,7 +80,7 @@ type ReviewedContent = Pick<Product, 'title' | 'priceKrw' | 'assets'>;
 
 function serializeAssets({ assets }: ReviewedContent): string {
   return JSON.stringify(
-    assets.map(({ storageKey, title, isSample }) => [storageKey, title, isSample]),
+    assets.map((asset) => [asset.storageKey, asset.title, asset.durationSec, asset.isSample]),
   );
 }
 

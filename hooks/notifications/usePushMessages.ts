@@ -25,7 +25,7 @@ export function usePushMessages(): void {
   const { userId } = useSession();
   const isOnline = useIsOnline();
   const registerDevice = usePushRegistration();
-  const unreadCount = useUnreadNotifications().length;
+  const unreadCount = useUnreadNotifications('orders').length;
 
   useEffect(() => {
     if (isOnline) registerDevice({ shouldPrompt: false });

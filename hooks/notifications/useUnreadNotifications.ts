@@ -13,8 +13,7 @@ import { applyNotificationWrite } from '@/services/write-queue/applyWrites';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
-/** Returns the unread notifications of `category`, or without it those of every category. */
-export function useUnreadNotifications(category?: NotificationCategory): UserNotification[] {
+export function useUnreadNotifications(category: NotificationCategory): UserNotification[] {
   const { notificationsRepository } = useServices().backend;
   const { userId } = useSession();
   const query = useLiveQuery({
@@ -22,7 +21,7 @@ export function useUnreadNotifications(category?: NotificationCategory): UserNot
     source: notificationsRepository.watchUnreadNotifications(userId),
   });
   const notifications = useQueryWithWrites(query, applyNotificationWrite).data ?? [];
-  return notifications.filter(({ kind }) => !category || categoriesByKind[kind] === category);
+  return notifications.filter(({ kind }) => categoriesByKind[kind] === category);
 }
 
 export function useMarkNotificationsRead(notifications: UserNotification[]): void {

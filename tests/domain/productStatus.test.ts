@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/domain/errors';
 import {
   isProductPublic,
   NEW_PRODUCT_STATE,
@@ -43,6 +44,55 @@ test.each([
   expect(() => applyEvents(eventTypes)).toThrow(
     expect.objectContaining({ code: 'product-status-conflict' }),
   );
+});
+
+const eventsByState = {
+  draft: [],
+  pending: ['submit'],
+  rejected: ['submit', 'reject'],
+  approved: ['submit', 'approve'],
+  hidden: ['submit', 'approve', 'hide'],
+  'pending revision': ['submit', 'approve', 'revise'],
+  'rejected revision': ['submit', 'approve', 'revise', 'reject'],
+  'hidden pending revision': ['submit', 'approve', 'hide', 'revise'],
+  'hidden rejected revision': ['submit', 'approve', 'hide', 'revise', 'reject'],
+} as const;
+
+function getOutcome(eventTypes: readonly ProductEvent['type'][]) {
+  try {
+    return applyEvents(eventTypes).status;
+  } catch (error) {
+    if (getErrorCode(error) === 'product-status-conflict') return null;
+    throw error;
+  }
+}
+
+const EVENT_TYPES = ['revise', 'discard', 'submit', 'approve', 'reject', 'hide', 'show'] as const;
+
+// Each row has the status after each of EVENT_TYPES, or `null` if the event is refused.
+test.each([
+  ['draft', ['draft', null, 'in_review', null, null, null, null]],
+  ['pending', ['in_review', null, 'in_review', 'approved', 'rejected', null, null]],
+  ['rejected', ['rejected', null, 'in_review', null, null, null, null]],
+  ['approved', ['in_review', 'approved', null, null, null, 'hidden', 'approved']],
+  ['hidden', ['in_review', 'hidden', null, null, null, 'hidden', 'approved']],
+  [
+    'pending revision',
+    ['in_review', 'approved', 'in_review', 'approved', 'rejected', 'in_review', 'in_review'],
+  ],
+  ['rejected revision', ['rejected', 'approved', 'in_review', null, null, 'rejected', 'rejected']],
+  [
+    'hidden pending revision',
+    ['in_review', 'hidden', 'in_review', 'hidden', 'rejected', 'in_review', 'in_review'],
+  ],
+  [
+    'hidden rejected revision',
+    ['rejected', 'hidden', 'in_review', null, null, 'rejected', 'rejected'],
+  ],
+] as const)('the transitions from %s are %j', (state, expectedOutcomes) => {
+  const outcomes = EVENT_TYPES.map((type) => getOutcome([...eventsByState[state], type]));
+
+  expect(outcomes).toEqual(expectedOutcomes);
 });
 
 test('a rejection records its reason', () => {

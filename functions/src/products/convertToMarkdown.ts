@@ -1,22 +1,29 @@
 import TurndownService from 'turndown';
 
 const ASCII_PUNCTUATION = /[!-/:-@[-`{-~]/g;
+const FORMATTING_TAG_NAMES = ['STRONG', 'EM', 'S', 'U'];
+/** Invisible. It separates a delimiter from a neighbor that would change its meaning. */
 const WORD_JOINER = '\u2060';
 
-/**
- * CommonMark ignores a delimiter that has punctuation inside and a letter outside, as in
- * `**"중요"**합니다`. An invisible character between the delimiter and the punctuation prevents it.
- */
-function createDelimiterRule(tagName: 'strong' | 'em' | 's', delimiter: string) {
+/** CommonMark ignores a delimiter with punctuation inside and a letter outside: `**"중요"**합니다`. */
+function wrapLine(line: string, delimiter: string): string {
+  const prefix = /^[\p{L}\p{N}]/u.test(line) ? '' : WORD_JOINER;
+  const suffix = /[\p{L}\p{N}]$/u.test(line) ? '' : WORD_JOINER;
+  return `${delimiter}${prefix}${line}${suffix}${delimiter}`;
+}
+
+function createDelimiterRule(
+  tagName: 'strong' | 'em' | 's',
+  delimiter: string,
+): TurndownService.Rule {
   return {
     filter: tagName,
-    replacement(content: string) {
-      // A delimiter cannot span a line break at its edge, so each line is wrapped by itself.
-      return content.replace(/\S(.*\S)?/g, (line) => {
-        const prefix = /^[\p{L}\p{N}]/u.test(line) ? '' : WORD_JOINER;
-        const suffix = /[\p{L}\p{N}]$/u.test(line) ? '' : WORD_JOINER;
-        return `${delimiter}${prefix}${line}${suffix}${delimiter}`;
-      });
+    replacement(content, node) {
+      // A delimiter next to white space is text, so it encloses each trimmed line.
+      const markdown = content.replace(/\S(.*\S)?/g, (line) => wrapLine(line, delimiter));
+      // Adjacent delimiters would merge into one, as in `*a**b*`.
+      const nextTagName = (node.nextSibling ?? node.parentNode)?.nodeName ?? '';
+      return FORMATTING_TAG_NAMES.includes(nextTagName) ? markdown + WORD_JOINER : markdown;
     },
   };
 }

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { limits } from '@/domain/limits';
-import type { ProductDraft } from '@/domain/productDraft';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
-import { createDraft, getProduct } from '@/tests/support/server/productFactories';
+import {
+  createDraft,
+  type DraftOverrides,
+  getProduct,
+} from '@/tests/support/server/productFactories';
 import {
   PDF_CONTENT,
   startUpload,
@@ -25,7 +28,7 @@ beforeEach(async () => {
   seller = await createSeller(context);
 });
 
-async function saveDraft(overrides: Partial<ProductDraft> = {}, owner: TestUser = seller) {
+async function saveDraft(overrides: DraftOverrides = {}, owner: TestUser = seller) {
   const productId = randomUUID();
   await callAction(context, owner, 'saveProduct', { productId, draft: createDraft(overrides) });
   return getProduct(context, productId);

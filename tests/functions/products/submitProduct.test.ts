@@ -1,6 +1,10 @@
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
-import { createProduct, getProduct } from '@/tests/support/server/productFactories';
+import {
+  createProduct,
+  type DraftOverrides,
+  getProduct,
+} from '@/tests/support/server/productFactories';
 import { addBlocks, listBlocks } from '@/tests/support/server/storedDocuments';
 import { createSeller, type TestSeller, type TestUser } from '@/tests/support/server/userFactories';
 
@@ -42,6 +46,35 @@ test("another seller's draft is refused", async () => {
   await expect(submitProduct(id, await createSeller(context))).rejects.toMatchObject({
     code: 'forbidden',
   });
+});
+
+test.each<DraftOverrides>([
+  { type: 'lecture', assets: [] },
+  { type: 'commission', questions: [] },
+  { type: 'booking', meetingDetails: '' },
+])('an incomplete draft with %j is refused', async (overrides) => {
+  const { id } = await createProduct(context, seller, { status: 'draft', ...overrides });
+
+  await expect(submitProduct(id)).rejects.toMatchObject({ code: 'product-incomplete' });
+});
+
+test.each(['draft', 'rejected'] as const)(
+  'a product with status %s needs seller details',
+  async (status) => {
+    const { id } = await createProduct(context, seller, { status });
+    await context.firestore.doc(`sellerDetails/${seller.userId}`).delete();
+
+    await expect(submitProduct(id)).rejects.toMatchObject({ code: 'seller-details-required' });
+  },
+);
+
+test.each([
+  ['no slot', []],
+  ['only a slot within the minimum notice', [{ hoursAhead: 1 }]],
+])('a booking with %s is refused', async (_name, slots) => {
+  const { id } = await createProduct(context, seller, { status: 'draft', type: 'booking', slots });
+
+  await expect(submitProduct(id)).rejects.toMatchObject({ code: 'slot-required' });
 });
 
 test('resubmitting clears the reason of the rejection', async () => {

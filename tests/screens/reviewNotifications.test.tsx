@@ -1,0 +1,44 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestPhone } from '../support/app/createTestPhone';
+import { server } from '../support/app/nodeBridge';
+
+test('a rejection in the foreground shows a toast with the reason', async () => {
+  const seller = await server.createSeller();
+  const product = await server.createProduct(seller, { title: 'Etudes', status: 'in_review' });
+  const phone = createTestPhone();
+  await phone.pushService.requestPermission();
+  await phone.launchApp({ user: seller });
+  await waitFor(async () => {
+    expect(
+      (await server.collections.users.doc(seller.userId).get()).data()?.pushToken,
+    ).toBeTruthy();
+  });
+
+  await server.callAction(server.context, await server.createStaff(), 'rejectProduct', {
+    productId: product.id,
+    revision: product.revision,
+    reason: 'Missing file',
+  });
+
+  expect(await screen.findByText('Etudes: Missing file')).toBeOnTheScreen();
+});
+
+test('a tap on a review notification opens the product', async () => {
+  const seller = await server.createSeller();
+  const product = await server.createProduct(seller, { title: 'Etudes', status: 'rejected' });
+  const phone = createTestPhone();
+  await phone.launchApp({ user: seller });
+  await screen.findByRole('tab', { name: 'Library' });
+
+  act(() => {
+    phone.pushService.pressNotification({
+      kind: 'product-rejected',
+      notificationId: 'notification',
+      recipientId: seller.userId,
+      productId: product.id,
+    });
+  });
+
+  expect(await screen.findByDisplayValue('Etudes')).toBeOnTheScreen();
+});
