@@ -27,12 +27,14 @@ export function useCropGestures(layout: CropLayout, canvas: ImageSize, crop: Sha
     .withTestId('crop-pan')
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       crop.set(panCrop(layout, crop.get(), { x: changeX, y: changeY }));
     });
 
   const pinch = Gesture.Pinch()
     .withTestId('crop-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       const focus = { x: focalX - canvas.width / 2, y: focalY - canvas.height / 2 };
       crop.set(zoomCrop(layout, crop.get(), scaleChange, focus));
     });

@@ -1,4 +1,3 @@
-import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '@/contexts/services';
@@ -7,18 +6,17 @@ import { getPageUrl, removeUrlScheme } from '@/domain/storefrontUrls';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-/** The full public address, with the handle emphasized, and `children` at the right. */
-export function PageAddress({ handle, children }: PropsWithChildren<{ handle: string }>) {
+/** The full public address, with the handle emphasized. */
+export function PageAddress({ handle }: { handle: string }) {
   const { storefrontUrl } = useServices();
 
   return (
-    <View className="min-h-14 flex-row items-center gap-2.5 rounded-input bg-control py-2 pl-4 pr-2">
+    <View className="flex-row items-center gap-2.5 rounded-input bg-control px-4 py-3.5">
       <Icon name="link" color="accent" />
-      <AppText color="secondary" className="flex-1">
+      <AppText color="secondary" className="min-w-0 flex-1">
         {removeUrlScheme(getPageUrl(storefrontUrl, ''))}
         <AppText variant="strong">{handle}</AppText>
       </AppText>
-      {children}
     </View>
   );
 }

@@ -34,7 +34,6 @@ export function QrCard({ ref, title, url }: { ref: Ref<Svg>; title: string; url:
   const titleLine = truncateText(title, TEXT_WIDTH, FONT_SIZES.minTitle);
   const address = removeUrlScheme(url);
   const textProps = {
-    x: WIDTH / 2,
     textAnchor: 'middle',
     fontFamily: `${FONT_FAMILY}, sans-serif`,
   } as const;
@@ -63,8 +62,7 @@ export function QrCard({ ref, title, url }: { ref: Ref<Svg>; title: string; url:
           </Defs>
           <Rect width={WIDTH} height={HEIGHT} fill="url(#qr-card)" />
           <Rect
-            x={MARGIN}
-            y={MARGIN}
+            transform={`translate(${MARGIN} ${MARGIN})`}
             width={CODE_SIZE}
             height={CODE_SIZE}
             rx={radii.tile}
@@ -77,7 +75,7 @@ export function QrCard({ ref, title, url }: { ref: Ref<Svg>; title: string; url:
           />
           <Text
             {...textProps}
-            y={HEIGHT - 43}
+            transform={`translate(${WIDTH / 2} ${HEIGHT - 43})`}
             fontSize={getFittedFontSize(titleLine, TEXT_WIDTH, FONT_SIZES.maxTitle)}
             fontWeight="700"
             fill={colors['on-headline']}
@@ -86,7 +84,7 @@ export function QrCard({ ref, title, url }: { ref: Ref<Svg>; title: string; url:
           </Text>
           <Text
             {...textProps}
-            y={HEIGHT - 23}
+            transform={`translate(${WIDTH / 2} ${HEIGHT - 23})`}
             fontSize={getFittedFontSize(address, TEXT_WIDTH, FONT_SIZES.maxAddress)}
             fontWeight="500"
             fill={colors['on-headline-secondary']}

@@ -6,7 +6,7 @@ import { getPageTitle } from '@/domain/page';
 import { getPageUrl } from '@/domain/storefrontUrls';
 import { usePage } from '@/hooks/page/usePage';
 
-import { PageAddress } from './PageAddress';
+import { OneLineAddress } from './OneLineAddress';
 import { QrCard } from './QrCard';
 import { ShareAction } from './ShareAction';
 import { type ShareActionName, useShareActions } from './useShareActions';
@@ -43,7 +43,10 @@ export function ShareSheet({ handle, onClose }: { handle: string; onClose: () =>
       onClose={onClose}
     >
       <QrCard ref={qrCardRef} title={title} url={url} />
-      <PageAddress handle={handle}>
+      <View className="flex-row items-center gap-2.5 rounded-input bg-control py-2 pl-4 pr-2">
+        <View className="flex-1">
+          <OneLineAddress handle={handle} variant="row" />
+        </View>
         <View aria-live="polite">
           <Button
             isCompact
@@ -52,7 +55,7 @@ export function ShareSheet({ handle, onClose }: { handle: string; onClose: () =>
             onPress={() => mutation.mutate('copyAddress')}
           />
         </View>
-      </PageAddress>
+      </View>
       {confirmedAction === 'saveImage' && (
         <Notice tone="accent" message={translate('share.imageSaved')} />
       )}

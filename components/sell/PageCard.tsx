@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { useServices } from '@/contexts/services';
 import { getPageTitle, type Page } from '@/domain/page';
-import { removeUrlScheme } from '@/domain/storefrontUrls';
 
+import { OneLineAddress } from '../page/OneLineAddress';
 import { ShareButton } from '../page/ShareButton';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -14,7 +13,6 @@ import { HeadlineCard } from '../ui/HeadlineCard';
 
 export function PageCard({ page }: { page: Page }) {
   const { translate } = useTranslation();
-  const { storefrontUrl } = useServices();
   const title = getPageTitle(page);
 
   return (
@@ -25,25 +23,7 @@ export function PageCard({ page }: { page: Page }) {
           <AppText variant="row" color="on-headline" numberOfLines={1}>
             {title}
           </AppText>
-          {/* Only the base address is truncated, so that the handle stays visible. */}
-          <View accessible className="flex-row">
-            <AppText
-              variant="detail"
-              color="on-headline-secondary"
-              numberOfLines={1}
-              className="shrink"
-            >
-              {removeUrlScheme(storefrontUrl)}
-            </AppText>
-            <AppText
-              variant="detail"
-              color="on-headline-secondary"
-              numberOfLines={1}
-              className="max-w-[75%] shrink-0"
-            >
-              /{page.handle}
-            </AppText>
-          </View>
+          <OneLineAddress handle={page.handle} variant="detail" color="on-headline-secondary" />
         </View>
       </View>
       <View className="flex-row gap-2">

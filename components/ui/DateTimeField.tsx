@@ -43,7 +43,10 @@ export function DateTimeField(props: DateTimeFieldProps) {
   function openPicker() {
     Keyboard.dismiss();
     const initialValue = getSelectableDate(value, minimumDate);
-    if (dateTimePicker.presentation === 'inline') return setSheetValue(initialValue);
+    if (dateTimePicker.presentation === 'inline') {
+      setSheetValue(initialValue);
+      return;
+    }
     dateTimePicker
       .pickDateTime({ ...options, value: initialValue })
       .then(closePicker, crashReporter.reportError);

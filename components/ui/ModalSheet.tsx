@@ -9,6 +9,9 @@ import { useTranslation } from '@/contexts/language';
 import { AppText } from './AppText';
 import { ThemeScope } from './ThemeScope';
 
+/** A press on the scrim closes the sheet, so a tall sheet leaves a touch target of it. */
+const MIN_SCRIM_HEIGHT = 44;
+
 interface ModalSheetProps extends PropsWithChildren {
   title: string;
   message?: string;
@@ -35,7 +38,7 @@ export function ModalSheet({ title, message, onClose, children }: ModalSheetProp
           style={{
             flex: 1,
             justifyContent: 'flex-end',
-            marginTop: insets.top,
+            marginTop: insets.top + MIN_SCRIM_HEIGHT,
             pointerEvents: 'box-none',
           }}
         >

@@ -1,4 +1,4 @@
-import { CENTERED_CROP, type Crop, getCropRectangle, type ImageSize } from './cropGeometry';
+import { CENTERED_CROP, getCropRectangle, type ImageSize } from './cropGeometry';
 
 export interface ImageTransform {
   crop: ImageSize & { originX: number; originY: number };
@@ -19,7 +19,7 @@ const MAX_SIDE_PIXELS: Record<ImageUsage, number> = { avatar: 600, cover: 1600, 
 export function getImageTransform(
   source: ImageSize,
   usage: ImageUsage,
-  crop: Crop = CENTERED_CROP,
+  crop = CENTERED_CROP,
 ): ImageTransform {
   const frame = usage === 'preview' ? source : ASPECT_RATIOS[usage];
   const rectangle = getCropRectangle({ image: source, frame }, crop);

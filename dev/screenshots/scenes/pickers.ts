@@ -47,8 +47,8 @@ export const pickerScenes: Scene[] = [
       const { capture, press } = tools;
       await press(/판매/, 'tab');
       await press(/상품/);
-      await press('상품 만들기');
-      await pickPhoto(tools, '표지 추가');
+      await press(/달빛 자장가 악보집.*₩/);
+      await pickPhoto(tools, '표지 바꾸기');
       await capture('crop-cover-korean-dark-320');
     },
   },

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '@/scripts/paths';
@@ -50,7 +51,9 @@ export const shareScenes: Scene[] = [
     name: 'share-change-handle',
     async run(tools) {
       const { page, capture, fill, press, waitForText } = tools;
-      const seller = await createSeller(createSceneContext());
+      const seller = await createSeller(createSceneContext(), {
+        email: `mira.${randomUUID().slice(0, 6)}@example.com`,
+      });
       await signInToSell(tools, seller);
       await press('Settings');
       await capture('settings-creator');
