@@ -56,22 +56,19 @@ export function usePostForm({ productId, post }: PostFormTarget) {
     savedValues,
   });
 
-  function getSuccessMessage({ attachments }: PostDraft) {
-    if (!isOnline) return 'common.savedOffline';
-    const isUploading = uploadQueue.store
-      .getState()
-      .uploads.some(({ file }) =>
-        attachments.some(({ storageKey }) => storageKey === file.storageKey),
-      );
-    if (isUploading) return 'posts.publishing';
-    return post ? 'posts.saved' : 'posts.published';
+  function hasUnfinishedUploads({ attachments }: PostDraft): boolean {
+    const { uploads } = uploadQueue.store.getState();
+    const uploadKeys = uploads.map(({ file }) => file.storageKey);
+    return attachments.some(({ storageKey }) => uploadKeys.includes(storageKey));
   }
 
   function savePost(draft: PostDraft) {
     writeQueue.enqueue({ type: 'savePost', productId, postId, draft });
     removeDraft();
     void notificationAsync(NotificationFeedbackType.Success);
-    toast.success(translate(getSuccessMessage(draft)));
+    // Otherwise the list shows the result, which can be a refusal.
+    if (!isOnline) toast.success(translate('common.savedOffline'));
+    else if (hasUnfinishedUploads(draft)) toast.info(translate('posts.publishing'));
     navigateBack();
   }
 

@@ -34,7 +34,7 @@ export const sellerDetails = defineMessages(
   },
   {
     title: '판매자 정보',
-    offline: '오프라인이에요. 판매자 정보는 인터넷 연결이 필요해요.',
+    offline: '판매자 정보는 인터넷 연결이 필요해요.',
     identityTitle: '누가 판매하나요?',
     individual: '개인',
     business: '사업자',

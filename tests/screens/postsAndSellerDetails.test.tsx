@@ -68,7 +68,7 @@ describe('a post', () => {
     await typeBody(phone, '<p>Dear members</p>');
 
     await phone.launchApp({ url });
-    await pressControl(/Half written/);
+    await pressControl('Continue writing');
 
     await expectOpenedBody(phone, '<p>Dear members</p>');
   });
@@ -146,6 +146,18 @@ describe('seller details', () => {
     await pressControl('Save');
 
     expect(await screen.findByText('Enter the 10 digits, like 123-45-67890.')).toBeOnTheScreen();
+  });
+
+  test('of an individual are saved despite invalid business fields', async () => {
+    await launchSellerDetails();
+    await userEvent.press(screen.getByRole('radio', { name: 'Business' }));
+    await pressControl('Save');
+    await screen.findByText('Check the fields marked above.');
+    await userEvent.press(screen.getByRole('radio', { name: 'Individual' }));
+
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
   });
 
   test('are not left unsaved without a question', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { screen as routerScreen } from 'expo-router/testing-library';
 
 import type { Product } from '@/domain/product';
 
@@ -49,5 +50,30 @@ test("a post's attachment opens the asset screen with the post's id", async () =
   await pressControl(/score\.pdf/);
 
   const assetId = file.storageKey.split('/').at(-1);
-  expect(screen).toHavePathnameWithParams(`/review/${product.id}/${assetId}?postId=${postId}`);
+  expect(routerScreen.getSearchParams()).toEqual({ productId: product.id, assetId, postId });
+});
+
+describe("a post's Markdown", () => {
+  async function launchPost(bodyMarkdown: string): Promise<void> {
+    const seller = await createSeller();
+    const product = await server.createProduct(seller, { type: 'membership', status: 'in_review' });
+    const postId = await server.savePost(product);
+    const bodies = server.collections.products.doc(product.id).collection('postBodies');
+    await bodies.doc(postId).update({ bodyMarkdown });
+    await launchReview(product);
+  }
+
+  test('shows a remote image as a link', async () => {
+    await launchPost('![Tracker](https://example.com/pixel.png)');
+
+    expect(await screen.findByRole('link', { name: 'Tracker' })).toBeOnTheScreen();
+  });
+
+  test('does not open a link into an app', async () => {
+    await launchPost('[Settings](madang://settings)');
+
+    await pressControl('Settings', 'link');
+
+    expect(await screen.findByText("This link can't be opened.")).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Product, ProductStatus } from '@/domain/product';
+import { productDraftSchema } from '@/domain/productDraft';
 import { cacheProductWrite, findCachedProduct } from '@/services/account/cachedProducts';
 import { queryKeys } from '@/services/account/queryKeys';
 import type { PagedList } from '@/services/LiveSource';
@@ -8,7 +9,7 @@ import type { ProductWrite } from '@/services/write-queue/queuedWrites';
 
 function createWrite(changes: Partial<ProductWrite['draft']> = {}): ProductWrite {
   const content = { title: 'Etudes', descriptionHtml: '', priceKrw: 5_000, coverKey: null };
-  const draft = { type: 'pdf' as const, assets: [], ...content, ...changes };
+  const draft = productDraftSchema.parse({ type: 'pdf', assets: [], ...content, ...changes });
   return { type: 'saveProduct', productId: 'etudes', draft };
 }
 

@@ -11,13 +11,25 @@ async function openPosts(tools: SceneTools, title: string, language: Language) {
   const translate = createTranslator(language);
   const context = createSceneContext();
   const seller = await createSeller(context, { language });
-  const product = await createProduct(context, seller, { type: 'membership', title });
+  const product = await createProduct(context, seller, {
+    type: 'membership',
+    title,
+    status: 'draft',
+  });
   await signInToSell(tools, seller, language);
   await tools.press(new RegExp(`^${translate('products.title')}`));
   await tools.press(translate('products.menu'));
   await tools.press(new RegExp(`^${translate('products.posts')}`));
   await tools.waitForText(translate('posts.emptyTitle'));
   return { context, seller, product };
+}
+
+async function attachFiles({ page, press }: SceneTools, contentsByName: Record<string, Buffer>) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('File')]);
+  const files = Object.entries(contentsByName);
+  await chooser.setFiles(
+    files.map(([name, buffer]) => ({ name, buffer, mimeType: 'application/pdf' })),
+  );
 }
 
 export const postScenes: Scene[] = [
@@ -32,11 +44,7 @@ export const postScenes: Scene[] = [
       await capture('post-form-invalid');
       await fill('Title', 'A waltz for February');
       await page.frameLocator('iframe').getByRole('textbox').fill('Keep the left hand light.');
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('File')]);
-      await chooser.setFiles([
-        { name: 'Waltz.pdf', mimeType: 'application/pdf', buffer: PDF_CONTENT },
-        { name: 'Notes.docx', mimeType: 'application/msword', buffer: PDF_CONTENT },
-      ]);
+      await attachFiles(tools, { 'Waltz.pdf': PDF_CONTENT, 'Notes.docx': PDF_CONTENT });
       await waitForText(/Uploaded/);
       await capture('post-form');
       await press('Back');
@@ -53,10 +61,19 @@ export const postScenes: Scene[] = [
       await press('Delete');
       await capture('post-delete');
       await press('Delete post');
-      await press(/A waltz for February/);
+      await press('Continue writing');
       await press('Publish');
       await waitForText('Unsent');
       await capture('posts-unsent');
+
+      await press('Write a post');
+      await fill('Title', 'Bonus score');
+      await attachFiles(tools, { 'Damaged.pdf': Buffer.from('Not a PDF') });
+      await waitForText('Damaged.pdf');
+      await press('Publish');
+      await page.context().setOffline(false);
+      await waitForText('Not saved');
+      await capture('posts-refused');
     },
   },
   {

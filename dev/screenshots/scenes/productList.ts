@@ -5,6 +5,14 @@ import { accounts } from '../../seed/accounts';
 import type { Scene, SceneTools } from '../Scene';
 import { createSceneContext, signInToSell } from '../sceneAccounts';
 
+const DRAFTS = [
+  { type: 'commission', title: 'Your song, arranged', priceKrw: 120_000 },
+  { type: 'booking', title: '1:1 online lesson', priceKrw: 55_000 },
+  { type: 'ebook', title: '', priceKrw: null },
+  { type: 'sheet_music', title: 'Autumn waltz', priceKrw: 4_500 },
+  { type: 'lecture', title: 'Jazz piano from zero', priceKrw: 89_000 },
+] as const;
+
 async function openMenu({ page }: SceneTools, index: number, label = 'More actions') {
   await page.getByRole('button', { name: label }).nth(index).click();
 }
@@ -31,37 +39,44 @@ export const productListScenes: Scene[] = [
   {
     name: 'catalog-list-new-creator',
     async run(tools) {
-      const { page, capture, press, waitForText } = tools;
-      const context = createSceneContext();
-      const seller = await createSeller(context);
-      await signInToSell(tools, seller);
+      const { page, capture, fill, press, waitForText } = tools;
+      await signInToSell(tools, await createSeller(createSceneContext()));
       await press(/Products/);
       await waitForText('Nothing for sale yet');
       await capture('products-empty');
-
-      const drafts = [
-        { type: 'commission', title: 'Your song, arranged', priceKrw: 120_000 },
-        { type: 'booking', title: '1:1 online lesson', priceKrw: 55_000 },
-        { type: 'ebook', title: '', priceKrw: null },
-        { type: 'sheet_music', title: 'Autumn waltz', priceKrw: 4_500 },
-        { type: 'lecture', title: 'Jazz piano from zero', priceKrw: 89_000 },
-      ] as const;
-      for (const draft of drafts)
+      await page.context().setOffline(true);
+      await press('Create product');
+      await press(/^Sheet music/);
+      await fill('Title', 'Written on the train');
+      await press('Save draft');
+      await waitForText('0 sold');
+      await capture('products-unsent');
+      await openMenu(tools, 0);
+      await capture('products-menu-offline');
+    },
+  },
+  {
+    name: 'catalog-list-types',
+    async run(tools) {
+      const { capture, press, waitForText } = tools;
+      const context = createSceneContext();
+      const seller = await createSeller(context);
+      for (const draft of DRAFTS)
         await createProduct(context, seller, { ...draft, status: 'draft' });
       const club = await createProduct(context, seller, {
         type: 'membership',
         title: 'Score club',
       });
       await editProduct(context, club, { priceKrw: 9_900 });
+      await signInToSell(tools, seller);
+      await press(/Products/);
       await waitForText('still on sale');
       await capture('products-types');
       await openMenu(tools, 0);
       await capture('products-menu');
-      await page.context().setOffline(true);
-      await capture('products-menu-offline');
-      await page.context().setOffline(false);
       await press(/^Delete/);
       await capture('products-delete');
+      // Also removes the revision from the Review Queue.
       await press('Delete product');
       await waitForText('Product deleted');
     },

@@ -89,6 +89,12 @@ export const reviewTypesScene: Scene = {
         await capture(`review-${type}`);
         await press('Back');
       }
+      await page.setViewportSize({ ...TALL_VIEWPORT, height: 844 });
+      await Promise.all(
+        products.map((product) => editProduct(context, product, { priceKrw: 5_000 })),
+      );
+      await waitForText('has changed this product');
+      await capture('review-changed');
     } finally {
       for (const { id } of products) {
         await callAction(context, seller, 'deleteProduct', { productId: id });

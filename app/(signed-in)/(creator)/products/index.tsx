@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
 import { type ProductStatus, productStatusSchema } from '@/domain/product';
+import { useMarkProductNotificationsRead } from '@/hooks/notifications/useProductNotifications';
 import { useProductList } from '@/hooks/products/useProducts';
 
 export default function OwnProductsScreen() {
@@ -19,6 +20,7 @@ export default function OwnProductsScreen() {
   const productsQuery = useProductList(status);
   const hasNoProducts = status === null && productsQuery.data?.items.length === 0;
   const openNewProduct = () => router.push('/products/new');
+  useMarkProductNotificationsRead();
 
   const emptyState = hasNoProducts ? (
     <MessageState
