@@ -3,7 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
-  VideoExportPreset,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
 
@@ -50,8 +49,7 @@ async function pickLibraryVideos(): Promise<LocalFile[]> {
     allowsMultipleSelection: true,
     orderedSelection: true,
     shouldDownloadFromNetwork: true,
-    // Any other value of these two transcodes the video.
-    videoExportPreset: VideoExportPreset.Passthrough,
+    // The other modes can transcode the video.
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
   }).catch((cause: unknown) => {
     const error = new ActionError('file-unreadable', 'Cannot copy the video.', { cause });

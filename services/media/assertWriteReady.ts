@@ -31,7 +31,7 @@ export function assertWriteReady(
 ): void {
   const unfinishedUploads = filterUploads(uploads, listStorageKeys(write));
   for (const { file, errorCode } of unfinishedUploads) {
-    if (isPermanentFailure(errorCode)) throw createUploadError(file, errorCode);
+    if (errorCode && isPermanentFailure(errorCode)) throw createUploadError(file, errorCode);
   }
   if (unfinishedUploads.length > 0 || isWaitingForProduct(write, entries)) {
     throw new ActionError('unreachable', `A ${write.type} write has an unsent dependency.`);

@@ -33,7 +33,7 @@ export function createQueuedUpload(file: StoredFile, uri: string | null): Queued
   return { file, uri, status: 'waiting', errorCode: null, ...progress };
 }
 
-export function isPermanentFailure(errorCode: ErrorCode | null): errorCode is ErrorCode {
+export function isPermanentFailure(errorCode: ErrorCode | null): boolean {
   return errorCode !== null && PERMANENT_ERROR_CODES.includes(errorCode);
 }
 

@@ -182,7 +182,9 @@ test('waitForUploads ignores the uploads of other keys', async () => {
 
 test("waitForUploads rejects with an upload's error", async () => {
   const file = await device.addFile();
-  const result = store.uploadQueue.waitForUploads([file.storageKey]).catch((error) => error);
+  const result = store.uploadQueue
+    .waitForUploads([file.storageKey])
+    .catch((error: unknown) => error);
 
   await device.endTransfer(file, 'file-type-unsupported');
 
