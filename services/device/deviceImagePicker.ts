@@ -9,8 +9,8 @@ import type { ImagePicker } from '../ImagePicker';
 
 const JPEG_QUALITY = 0.85;
 /**
- * iOS returns the photo while the picker is still closing, and drops a modal that opens meanwhile
- * (expo/expo#33495). No event marks the end of that animation.
+ * iOS returns the photo while the picker is still closing, and drops a modal that opens meanwhile.
+ * No event marks the end of that animation.
  */
 const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
