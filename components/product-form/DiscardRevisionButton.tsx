@@ -21,13 +21,16 @@ export function DiscardRevisionButton() {
   const [isConfirming, setIsConfirming] = useState(false);
   const onlineHint = isSent ? undefined : translate('productForm.discardAfterSending');
 
-  function discardRevision() {
+  // The action unmounts this button, which would skip the callbacks of `mutate`.
+  async function discardRevision() {
     setIsConfirming(false);
-    discardEdits();
-    discard.mutateAsync({ productId }).then(
-      () => toast.success(translate('productForm.revisionDiscarded')),
-      (error) => toast.error(translateError(error)),
-    );
+    try {
+      await discard.mutateAsync({ productId });
+      discardEdits();
+      toast.success(translate('productForm.revisionDiscarded'));
+    } catch (error) {
+      toast.error(translateError(error));
+    }
   }
 
   return (
@@ -46,7 +49,7 @@ export function DiscardRevisionButton() {
           title={translate('productForm.discardRevisionTitle')}
           message={translate('productForm.discardRevisionMessage')}
           confirmLabel={translate('common.discard')}
-          onConfirm={discardRevision}
+          onConfirm={() => void discardRevision()}
           onCancel={() => setIsConfirming(false)}
         />
       )}

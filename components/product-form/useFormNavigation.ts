@@ -38,7 +38,7 @@ export function useFormNavigation({ isNew }: { isNew: boolean }) {
     position,
     openStep,
     openField: (field: FormProblem['field']) => setPosition({ step: getFieldStep(field), field }),
-    closeForm() {
+    closeForm: () => {
       isClosingRef.current = true;
       navigateBack();
     },

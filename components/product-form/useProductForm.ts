@@ -1,3 +1,4 @@
+import { evaluate } from '@tanstack/react-form';
 import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -36,8 +37,8 @@ export function useProductForm(productId: string, product: Product | null) {
   const isUntouched = product === null && unsavedFields.every((field) => field === 'type');
 
   function enqueueValues(delayMs = 0) {
-    if (product && unsavedFields.length === 0) return;
     const draft = toProductDraft(values, savedValues);
+    if (product && evaluate(getFormValues(draft), savedValues)) return;
     writeQueue.enqueue({ type: 'saveProduct', productId, draft }, delayMs);
   }
 
@@ -71,13 +72,13 @@ export function useProductForm(productId: string, product: Product | null) {
     hasUnsavedEdits: !isAutosaved && unsavedFields.length > 0,
     enqueueValues,
     removeDraft,
-    changeType(type: ProductType) {
+    changeType: (type: ProductType) => {
       const nextValues = convertValues(values, type);
       cancelRemovedUploads(nextValues);
       if (type !== 'booking') writeQueue.discard(`slots/${productId}`);
       form.reset(nextValues, { keepDefaultValues: true });
     },
-    discardEdits() {
+    discardEdits: () => {
       cancelRemovedUploads(savedValues);
       discardEdits();
     },

@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { toast } from 'sonner-native';
 
@@ -25,15 +25,11 @@ export function useProductSubmission(formState: ProductFormState, closeForm: () 
   const { writeQueue } = useSession();
   const isOnline = useIsOnline();
   const slots = useSlots(productId, values.type).data;
-  const submit = useProductSubmit(productId, closeForm);
+  const submit = useProductSubmit(productId, valuesHash, closeForm);
   const sellerDetails = useSellerDetailsGate(() => saveProduct('submit'));
   const [intent, setIntent] = useState<SaveIntent | null>(null);
   const [isProblemListOpen, setIsProblemListOpen] = useState(false);
   const problems = intent ? listFormProblems(intent, values, slots) : [];
-
-  // A submission that waits for an upload would otherwise send half-typed text to review.
-  const stopWaiting = useEffectEvent(submit.stopWaiting);
-  useEffect(() => stopWaiting(), [valuesHash]);
 
   /** Shows the problems of `nextIntent`, and returns whether there are none. */
   function validateForm(nextIntent: SaveIntent): boolean {
@@ -48,7 +44,7 @@ export function useProductSubmission(formState: ProductFormState, closeForm: () 
     if (!validateForm(nextIntent)) return;
     formState.enqueueValues();
     formState.removeDraft();
-    writeQueue.flush();
+    writeQueue.retry(`product/${productId}`);
 
     if (nextIntent !== 'submit') {
       const savedKey =

@@ -58,7 +58,7 @@ export function SeriesSheet({ productId, slots, onClose }: SeriesSheetProps) {
         onChange={(weekdays) => form.setFieldValue('weekdays', weekdays)}
       />
       <View className="flex-row flex-wrap gap-3">
-        <View className="grow basis-32">
+        <View className="grow basis-28">
           <DateTimeField
             mode="time"
             label={translate('slots.startTime')}
@@ -66,7 +66,7 @@ export function SeriesSheet({ productId, slots, onClose }: SeriesSheetProps) {
             onChange={(startsAt) => form.setFieldValue('startsAt', startsAt)}
           />
         </View>
-        <View className="grow basis-32">
+        <View className="grow basis-44">
           <DateTimeField
             mode="date"
             label={translate('slots.firstDay')}

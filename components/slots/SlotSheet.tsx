@@ -50,7 +50,8 @@ export function SlotSheet({ productId, slots, slot, onClose }: SlotSheetProps) {
     onSubmit({ value }) {
       const draft = { startsAt: value.startsAt, ...slotSizeSchema.parse(value) };
       const refusal = getRefusal(draft);
-      if (refusal) return setError(refusal);
+      setError(refusal);
+      if (refusal) return;
       if (slot) changeSlots({ [slot.id]: draft });
       else addSlots([draft]);
       onClose();

@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { toast } from 'sonner-native';
+import { useStore } from 'zustand';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
@@ -11,31 +12,33 @@ import { ActionError } from '@/domain/errors';
 
 import { usePushRegistration } from '../notifications/usePushRegistration';
 
+interface SubmitRequest {
+  storageKeys: string[];
+  valuesHash: string;
+  controller: AbortController;
+}
+
 /**
- * Submits a product once its uploads and queued writes have reached the server. The submission
- * continues after its screen has closed, and then reports its result in a toast.
+ * Submits a product once its uploads and queued writes have reached the server. The request
+ * outlives its screen, and a form that reopens shows it. A change of `valuesHash` stops its wait.
  */
-export function useProductSubmit(productId: string, onSubmitted: () => void) {
+export function useProductSubmit(productId: string, valuesHash: string, onSubmitted: () => void) {
   const { translate, translateError } = useTranslation();
   const { dispatchAction } = useServices().backend;
   const { writeQueue, uploadQueue } = useSession();
   const navigation = useNavigation();
   const registerPushToken = usePushRegistration();
-  const controllerRef = useRef<AbortController>(null);
-  const [areUploadsComplete, setAreUploadsComplete] = useState(false);
+  const mutationKey = ['submit-product', productId];
 
-  /** Returns `false` if `stopWaiting` was called before the uploads were complete. */
-  async function submitProduct(storageKeys: string[]): Promise<boolean> {
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    setAreUploadsComplete(false);
-    const [uploads] = await Promise.allSettled([uploadQueue.waitForUploads(storageKeys)]);
-    if (controller.signal.aborted) return false;
-    if (uploads.status === 'rejected') {
-      const message = `An upload of product ${productId} failed.`;
-      throw new ActionError('upload-incomplete', message, { cause: uploads.reason });
-    }
-    setAreUploadsComplete(true);
+  /** Returns `false` if the request was aborted before the uploads were complete. */
+  async function sendRequest({ storageKeys, controller: { signal } }: SubmitRequest) {
+    const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
+    await Promise.race([uploadQueue.waitForUploads(storageKeys), aborted]).catch(
+      (cause: unknown) => {
+        throw new ActionError('upload-incomplete', `An upload of ${productId} failed.`, { cause });
+      },
+    );
+    if (signal.aborted) return false;
 
     await writeQueue.sendNow(`product/${productId}`);
     await writeQueue.sendNow(`slots/${productId}`);
@@ -44,7 +47,8 @@ export function useProductSubmit(productId: string, onSubmitted: () => void) {
   }
 
   const mutation = useMutation({
-    mutationFn: submitProduct,
+    mutationKey,
+    mutationFn: sendRequest,
     onSuccess(isSubmitted) {
       if (!isSubmitted) return;
       void notificationAsync(NotificationFeedbackType.Success);
@@ -57,17 +61,27 @@ export function useProductSubmit(productId: string, onSubmitted: () => void) {
       toast.error(translate('productForm.notSubmitted', { reason: translateError(error) }));
     },
   });
+  const [request] = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as SubmitRequest,
+  });
+  const isWaitingForUploads = useStore(uploadQueue.store, ({ uploads }) =>
+    uploads.some(({ file }) => request?.storageKeys.includes(file.storageKey)),
+  );
+
+  // The request would otherwise send half-typed text to review.
+  const abortStaleRequest = useEffectEvent(() => {
+    if (request && request.valuesHash !== valuesHash) request.controller.abort();
+    if (mutation.isError) mutation.reset();
+  });
+  useEffect(() => abortStaleRequest(), [valuesHash]);
 
   return {
-    submitProduct: mutation.mutate,
-    isPending: mutation.isPending,
-    isWaitingForUploads: mutation.isPending && !areUploadsComplete,
+    submitProduct: (storageKeys: string[]) =>
+      mutation.mutate({ storageKeys, valuesHash, controller: new AbortController() }),
+    isPending: request !== undefined,
+    isWaitingForUploads,
     error: mutation.error,
-    /** Also clears `error`. Does nothing once the product is being sent. */
-    stopWaiting() {
-      if (mutation.isPending && areUploadsComplete) return;
-      controllerRef.current?.abort();
-      mutation.reset();
-    },
+    stopWaiting: () => request?.controller.abort(),
   };
 }

@@ -21,7 +21,7 @@ export function useSellerDetailsGate(onProvided: () => void) {
 
   return {
     isMissing: details === null,
-    requestDetails() {
+    requestDetails: () => {
       isRequestedRef.current = true;
       router.push('/seller-details');
     },

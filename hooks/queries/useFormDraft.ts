@@ -1,6 +1,6 @@
 import { type AnyFormApi, evaluate, useSelector } from '@tanstack/react-form';
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type * as z from 'zod';
 
 import { useSession } from '@/contexts/session';
@@ -22,7 +22,7 @@ function listChangedFields<Values extends object>(values: Values, baseValues: Va
   return fields.filter((field) => !evaluate(values[field], baseValues[field]));
 }
 
-function pickFields<Values>(values: Values, fields: (keyof Values)[]) {
+function pickFields<Values>(values: Values, fields: (keyof Values & string)[]) {
   return Object.fromEntries(fields.map((field) => [field, values[field]]));
 }
 
@@ -31,28 +31,27 @@ function pickFields<Values>(values: Values, fields: (keyof Values)[]) {
  * The other fields follow `savedValues`, so a draft never reverts a change made elsewhere.
  */
 export function useFormDraft<Values extends object>(options: FormDraftOptions<Values>) {
-  const { form, resource, schema, savedValues, normalizeValues = (values) => values } = options;
+  const { form, resource, schema, savedValues, normalizeValues = (same: Values) => same } = options;
   const { draftStore } = useSession();
   const values = useSelector(form.store, (state) => state.values as Values);
+  const [discardCount, setDiscardCount] = useState(0);
   const getValues = () => form.store.state.values as Values;
   const removeDraft = () => draftStore.removeDraft(resource);
 
   function readEdits() {
-    return schema.partial().safeParse(draftStore.store.getState().drafts[resource]).data;
+    const storedDraft = draftStore.store.getState().drafts[resource];
+    return (schema.partial().safeParse(storedDraft).data ?? {}) as Partial<Values>;
   }
 
   function listUnsavedFields(editedValues: Values) {
     return listChangedFields(normalizeValues(editedValues), normalizeValues(savedValues));
   }
 
-  function setValues(nextValues: Values) {
-    for (const field of listChangedFields(nextValues, getValues())) {
-      form.setFieldValue(field, nextValues[field]);
-    }
-  }
-
   const connectForm = useEffectEvent(() => {
-    setValues({ ...savedValues, ...readEdits() });
+    const restoredValues = { ...savedValues, ...readEdits() };
+    for (const field of listChangedFields(restoredValues, getValues())) {
+      form.setFieldValue(field, restoredValues[field]);
+    }
     let lastValues = getValues();
     return form.store.subscribe(() => {
       const changedFields = listChangedFields(getValues(), lastValues);
@@ -62,7 +61,7 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
     }).unsubscribe;
   });
   const savedValuesHash = hashKey([savedValues]);
-  useLayoutEffect(() => connectForm(), [savedValuesHash]);
+  useLayoutEffect(() => connectForm(), [savedValuesHash, discardCount]);
 
   const removeSavedEdits = useEffectEvent(() => {
     const editedValues = { ...savedValues, ...readEdits() };
@@ -78,9 +77,9 @@ export function useFormDraft<Values extends object>(options: FormDraftOptions<Va
     /** Call it after queueing the save. */
     removeDraft,
     /** Resets the form to `savedValues`. */
-    discardEdits() {
-      setValues(savedValues);
+    discardEdits: () => {
       removeDraft();
+      setDiscardCount((count) => count + 1);
     },
   };
 }

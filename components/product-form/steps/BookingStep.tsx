@@ -20,7 +20,8 @@ export function BookingStep() {
   const { productId, form, submission } = useProductFormContext();
 
   function getSlotSummary(): string {
-    const { slots = [] } = submission;
+    const { slots } = submission;
+    if (!slots) return translate('slots.summaryUnknown');
     if (!slots[0]) return translate('slots.noneYet');
     const { startsAt } = slots[0];
     const nextSlot = { day: formatSeoulDay(startsAt, language), time: formatSeoulTime(startsAt) };

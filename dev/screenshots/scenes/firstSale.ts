@@ -4,6 +4,7 @@ import type { Page } from 'playwright-core';
 
 import { getPageUrl } from '@/domain/storefrontUrls';
 
+import { chooseFiles } from './productFormSteps';
 import { getStorefrontUrl, LOOPBACK_HOST } from '../../addresses';
 import { accounts } from '../../seed/accounts';
 import { createScorePdf } from '../../seed/score/createScorePdf';
@@ -25,19 +26,26 @@ async function createPage({ fill, press, waitForText }: SceneTools, handle: stri
   await press('Back');
 }
 
-async function submitProduct({ page, fill, press, waitForText }: SceneTools) {
+async function submitProduct(tools: SceneTools) {
+  const { page, fill, press, waitForText } = tools;
   await press(/Products/);
   await press('Create product');
+  await press(/^PDF/);
   await fill('Title', TITLE);
   await page.frameLocator('iframe').getByRole('textbox').fill('Three quiet pages for piano.');
   await fill('Price', '20,000원');
   const pdf = await createScorePdf({ title: TITLE, composer: 'Yuri Choi', pageCount: 3 });
-  const fileChooser = page.waitForEvent('filechooser');
-  await press('Add a PDF');
-  await (
-    await fileChooser
-  ).setFiles({ name: '녹턴.PDF', mimeType: 'application/pdf', buffer: Buffer.from(pdf) });
+  await press('Next');
+  const file = { name: '녹턴.PDF', mimeType: 'application/pdf', buffer: Buffer.from(pdf) };
+  await chooseFiles(tools, 'Add a file', [file]);
+  await waitForText('녹턴.PDF');
   await press('Submit for review');
+  await fill('Legal name', 'Yuri Choi');
+  await fill('Phone number', '010-1234-5678');
+  await fill('Bank', 'Toss Bank');
+  await fill('Account number', '1000-1234-5678');
+  await fill('Account holder', 'Yuri Choi');
+  await press('Save');
   await waitForText('Submitted for review');
   await press('Back');
 }

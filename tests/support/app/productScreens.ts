@@ -9,6 +9,7 @@ import { pressControl } from './interactions';
 import { server } from './nodeBridge';
 
 type Seller = Awaited<ReturnType<typeof server.createSeller>>;
+type SellerOverrides = Parameters<typeof server.createSeller>[0];
 type ProductOverrides = Parameters<typeof server.createProduct>[1];
 
 const sellerIds: string[] = [];
@@ -24,7 +25,7 @@ async function listStoredProducts(ownerId: string): Promise<Product[]> {
   return docs.map((snapshot) => snapshot.data());
 }
 
-export async function createSeller(overrides?: Parameters<typeof server.createSeller>[0]) {
+export async function createSeller(overrides?: SellerOverrides) {
   const seller = await server.createSeller(overrides);
   sellerIds.push(seller.userId);
   return seller;
@@ -44,10 +45,12 @@ export async function launchProductList(seller: Seller): Promise<TestPhone> {
   return phone;
 }
 
-export async function launchNewProductForm() {
-  const seller = await createSeller();
+/** Opens the details step of a new product. `typeName` is its label in the type picker. */
+export async function launchNewProductForm(typeName = 'PDF', overrides?: SellerOverrides) {
+  const seller = await createSeller(overrides);
   const phone = await launchProductList(seller);
   await pressControl('Create product');
+  await pressControl(new RegExp(`^${typeName}$`));
   await screen.findByLabelText('Title');
   return { seller, phone };
 }
@@ -67,7 +70,7 @@ export function findProductRow(title: string) {
 
 export async function pickPdf({ filePicker }: TestPhone, fileName = 'score.pdf'): Promise<void> {
   filePicker.queueFiles({ fileName, content: server.PDF_CONTENT });
-  await pressControl('Add a PDF');
+  await pressControl('Add a file');
 }
 
 /** Waits until the seller's only product matches `expected`. */

@@ -6,8 +6,13 @@ import { getCollections } from '@/functions/src/firestore/collections';
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
 import { createProduct, editProduct, getProduct, savePost } from '../server/productFactories';
-import { addBlocks, getPage, listBlocks } from '../server/storedDocuments';
-import { createImageContent, PDF_CONTENT, uploadFile } from '../server/uploadFactories';
+import { addBlocks, getPage, listBlocks, listSlots } from '../server/storedDocuments';
+import {
+  createImageContent,
+  MP4_CONTENT,
+  PDF_CONTENT,
+  uploadFile,
+} from '../server/uploadFactories';
 import { createHandle, createSeller, createStaff, createUser } from '../server/userFactories';
 
 const context = createTestContext({ projectId: PROJECT_ID });
@@ -16,6 +21,7 @@ const context = createTestContext({ projectId: PROJECT_ID });
 export const server = {
   context,
   collections: getCollections(context.firestore),
+  MP4_CONTENT,
   PDF_CONTENT,
   createImageContent,
   createHandle,
@@ -30,6 +36,7 @@ export const server = {
   purchaseProduct: purchaseProduct.bind(null, context),
   addBlocks: addBlocks.bind(null, context),
   listBlocks: listBlocks.bind(null, context),
+  listSlots: listSlots.bind(null, context),
   getPage: getPage.bind(null, context),
   callAction,
 
