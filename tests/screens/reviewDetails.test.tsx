@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { screen as routerScreen } from 'expo-router/testing-library';
 
 import type { Product } from '@/domain/product';
 
@@ -50,7 +49,7 @@ test("a post's attachment opens the asset screen with the post's id", async () =
   await pressControl(/score\.pdf/);
 
   const assetId = file.storageKey.split('/').at(-1);
-  expect(routerScreen.getSearchParams()).toEqual({ productId: product.id, assetId, postId });
+  expect(screen).toHavePathnameWithParams(`/review/${product.id}/${assetId}?postId=${postId}`);
 });
 
 describe("a post's Markdown", () => {

@@ -36,6 +36,7 @@ export const sellerDetailsScenes: Scene[] = [
       const { page, capture, press, waitForText } = tools;
       await signInToSell(tools, await createSeller(createSceneContext(), { language: 'ko' }), 'ko');
       await press('설정');
+      await waitForText('판매자 정보');
       await page.context().setOffline(true);
       await press(/판매자 정보/);
       await capture('seller-details-offline-dark-korean-320');
