@@ -1,5 +1,5 @@
-import type { ServerContext } from '@/functions/src/context';
 import { EMPTY_SELECTION } from '@/domain/order';
+import type { ServerContext } from '@/functions/src/context';
 import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
 import { type NoticeName, notices } from '@/functions/src/storefront/notices/notices';
 import { refusePurchase } from '@/functions/src/storefront/purchases/refusePurchase';

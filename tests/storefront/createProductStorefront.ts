@@ -32,6 +32,11 @@ export async function createProductStorefront(overrides: Parameters<typeof creat
     return client.get((await response).location);
   }
 
+  /** Returns the page that shows the result of the payment. */
+  async function finishPayment(html: string, decision: Decision) {
+    return followRedirect(client.get(await makePayment(html, decision)));
+  }
+
   return {
     context,
     seller,
@@ -43,9 +48,6 @@ export async function createProductStorefront(overrides: Parameters<typeof creat
     submitCheckout,
     makePayment,
     followRedirect,
-    /** Returns the page that shows the result of the payment. */
-    async finishPayment(html: string, decision: Decision) {
-      return followRedirect(client.get(await makePayment(html, decision)));
-    },
+    finishPayment,
   };
 }

@@ -36,7 +36,7 @@ h1{font-size:16px}
 .card{min-height:170px;display:grid;align-content:space-between;padding:20px;border-radius:18px;background:linear-gradient(135deg,#1E3A8A,#2563EB);color:#FFF;font-weight:600}
 .card span:last-child{font-size:19px;letter-spacing:.1em}
 form{display:grid;grid-template-columns:repeat(3,1fr);gap:10px}
-button{min-height:52px;border:0;border-radius:15px;background:#EFF0F3;color:inherit;font:inherit;font-weight:600;cursor:pointer}
+button{min-height:52px;padding:0;white-space:nowrap;border:0;border-radius:15px;background:#EFF0F3;color:inherit;font:inherit;font-weight:600;cursor:pointer}
 button:first-child{grid-column:span 3;background:#1D4ED8;color:#FFF}
 button:active{opacity:.8}`;
 

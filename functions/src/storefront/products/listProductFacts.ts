@@ -35,7 +35,9 @@ export function listProductFacts(
     }
     case 'commission':
       return [text.product.questionCount(questions.length)];
-    default:
+    case 'pdf':
+    case 'sheet_music':
+    case 'ebook':
       return [text.product.fileCount(assets.length)];
   }
 }

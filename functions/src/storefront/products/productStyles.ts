@@ -12,7 +12,7 @@ header>.identity{margin-bottom:8px}
 .link-card:active{opacity:.7}
 .previews{display:flex;gap:12px;margin:0 -20px;padding:4px 20px;overflow-x:auto;scroll-snap-type:x proximity;scroll-padding:20px}
 .previews a{flex:none;scroll-snap-align:start;border-radius:12px}
-.previews img{height:240px;min-width:120px;max-width:300px;object-fit:contain;border:1px solid var(--border);border-radius:12px;background:var(--card)}
+.previews img{height:min(240px,60vw);min-width:120px;max-width:min(300px,72vw);object-fit:contain;border:1px solid var(--border);border-radius:12px;background:var(--card)}
 video{width:100%;aspect-ratio:16/9;border-radius:20px;background:var(--tint)}
 #sample,#slots{scroll-margin-top:20px}
 @media (min-width:720px){.previews{margin:0 -40px;padding:4px 40px;scroll-padding:40px}}`;

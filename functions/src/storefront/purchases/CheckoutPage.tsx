@@ -89,7 +89,7 @@ export function CheckoutPage({ product, sellerPage, selection, email, now }: Che
             </div>
             <FactList facts={facts} />
           </section>
-          <SelectionDetails selection={selection} changeUrl={changeUrl} />
+          <SelectionDetails selection={selection} changeUrl={changeUrl} now={now} />
           <AccountCard email={email} returnPath={getCheckoutPath(product.id, selection)} />
         </div>
         <CheckoutTerms product={product} sellerPage={sellerPage} />

@@ -11,10 +11,12 @@ interface SelectionDetailsProps {
   selection: Selection;
   /** Where the buyer can change the selection. Absent once it is paid for. */
   changeUrl?: string;
+  /** Lets a date omit the current year. */
+  now?: Date;
 }
 
 /** The slot of a booking or the brief of a commission, and nothing for any other type. */
-export function SelectionDetails({ selection, changeUrl }: SelectionDetailsProps) {
+export function SelectionDetails({ selection, changeUrl, now }: SelectionDetailsProps) {
   const { text, language } = useStorefront();
   const { slotTime, answers } = selection;
   if (slotTime) {
@@ -24,9 +26,10 @@ export function SelectionDetails({ selection, changeUrl }: SelectionDetailsProps
           <Icon name="calendar-outline" />
         </span>
         <div class="grow">
-          <p class="strong">{formatSeoulWeekday(slotTime.startsAt, language)}</p>
+          <p class="strong">{formatSeoulWeekday(slotTime.startsAt, language, now)}</p>
           <p class="detail">
-            {formatSeoulTimeRange(slotTime.startsAt, slotTime.minutes)} · {text.slots.timeZone}
+            {formatSeoulTimeRange(slotTime.startsAt, slotTime.minutes)} ·{' '}
+            <span class="nowrap">{text.slots.timeZone}</span>
           </p>
         </div>
         {changeUrl && (

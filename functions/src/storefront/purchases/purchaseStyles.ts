@@ -8,6 +8,7 @@ export const purchaseStyles = `
 .stacked dt{font-size:.8125rem}
 .terms{margin-top:8px;padding-left:1.2em;list-style:disc}
 .divided{margin-bottom:16px;padding-bottom:16px;border-bottom:1px solid var(--border)}
+.nowrap{white-space:nowrap}
 .verbatim{white-space:pre-wrap}
 .card .text-button{min-width:44px;justify-content:flex-end}
 .inset{margin:-10px 0}`;

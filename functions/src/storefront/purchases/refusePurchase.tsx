@@ -22,14 +22,10 @@ interface RefusedPurchase {
 function getRetryUrl(baseUrl: string, name: NoticeName, purchase: RefusedPurchase) {
   const { productId, sellerPage, selection } = purchase;
   const urls = createStorefrontUrls(baseUrl);
-  switch (notices[name].action) {
-    case 'chooseTime':
-      return sellerPage && urls.getSlotsUrl(sellerPage.handle, productId);
-    case 'editBrief':
-      return urls.getBriefUrl(productId);
-    default:
-      return urls.getCheckoutUrl(productId, selection);
-  }
+  const { action } = notices[name];
+  if (action === 'chooseTime') return sellerPage && urls.getSlotsUrl(sellerPage.handle, productId);
+  if (action === 'editBrief') return urls.getBriefUrl(productId);
+  return urls.getCheckoutUrl(productId, selection);
 }
 
 /** Renders the notice `name`, with a next step that keeps the buyer's selection. */

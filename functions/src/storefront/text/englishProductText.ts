@@ -28,7 +28,7 @@ export const englishProductText = {
   membership: {
     billing: 'Billed monthly',
     title: 'How it works',
-    posts: { title: 'Every members’ post', body: 'Read past and new posts in the Madang app.' },
+    posts: { title: 'All member posts', body: 'Read past and new posts in the Madang app.' },
     renewal: { title: 'Renews on the day you join', body: 'You keep the price that you join at.' },
     cancellation: { title: 'Cancel any time', body: 'Access lasts until your paid month ends.' },
     join: 'Join now',
@@ -50,7 +50,7 @@ export const englishProductText = {
   },
   brief: {
     title: 'Your request',
-    hint: `Only the creator sees your answers. Up to ${maxAnswerLength} characters each.`,
+    hint: `Your answers go to the creator and aren’t public. Up to ${maxAnswerLength} characters each.`,
     optional: '(optional)',
     skipped: 'No answer',
     'answer-required': () => 'Answer this question to continue.',

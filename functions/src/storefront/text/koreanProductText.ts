@@ -51,7 +51,7 @@ export const koreanProductText: typeof englishProductText = {
   },
   brief: {
     title: '요청서',
-    hint: `답변은 크리에이터만 볼 수 있어요. 질문마다 ${maxAnswerLength}자까지 쓸 수 있어요.`,
+    hint: `답변은 크리에이터에게 전달되고 공개되지 않아요. 질문마다 ${maxAnswerLength}자까지 쓸 수 있어요.`,
     optional: '(선택)',
     skipped: '답변 없음',
     'answer-required': () => '이 질문에 답해 주세요.',
