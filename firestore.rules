@@ -199,7 +199,14 @@ service cloud.firestore {
     }
 
     match /entitlements/{entitlementId} {
+      // The app checks for a refund before it sends queued progress.
+      allow get: if resource == null && isSignedIn()
+        && entitlementId.split('_')[0] == request.auth.uid;
       allow read: if isUser(resource.data.buyerId);
+      allow update: if isActiveUser(resource.data.buyerId)
+        && changesOnly(['progress'])
+        && request.resource.data.progress is map
+        && request.resource.data.progress.size() <= 2000;
     }
 
     match /notifications/{notificationId} {

@@ -1,9 +1,11 @@
 import { auth } from './messages/auth';
 import { common } from './messages/common';
+import { downloads } from './messages/downloads';
 import { editor } from './messages/editor';
 import { errors } from './messages/errors';
 import { handle } from './messages/handle';
 import { imageCrop } from './messages/imageCrop';
+import { lecture } from './messages/lecture';
 import { library } from './messages/library';
 import { orders } from './messages/orders';
 import { posts } from './messages/posts';
@@ -11,6 +13,8 @@ import { productContent } from './messages/productContent';
 import { productForm } from './messages/productForm';
 import { products } from './messages/products';
 import { productTypes } from './messages/productTypes';
+import { purchase } from './messages/purchase';
+import { reader } from './messages/reader';
 import { review } from './messages/review';
 import { richText } from './messages/richText';
 import { sell } from './messages/sell';
@@ -44,6 +48,10 @@ export const messageGroups = {
   slots,
   uploads,
   imageCrop,
+  lecture,
+  reader,
+  downloads,
+  purchase,
   validation,
   viewer,
 };

@@ -1,8 +1,9 @@
 import { collection, doc, type Firestore, orderBy, query, where } from 'firebase/firestore';
 
-import { entitlementSchema } from '@/domain/order';
+import { type Entitlement, entitlementSchema } from '@/domain/order';
 import { publishedProductSchema } from '@/domain/product';
 
+import { commitWrites } from './commitWrites';
 import { watchDocument, watchQuery } from './watchSnapshots';
 
 export function createLibraryRepository(firestore: Firestore) {
@@ -15,6 +16,14 @@ export function createLibraryRepository(firestore: Firestore) {
       );
       return watchQuery(source, entitlementSchema);
     },
+
+    /** Keeps the positions of other assets. Does nothing if a refund has removed the entitlement. */
+    saveProgress: (entitlementId: string, progress: Entitlement['progress']) =>
+      commitWrites(firestore, async (transaction) => {
+        const reference = doc(firestore, 'entitlements', entitlementId);
+        if (!(await transaction.get(reference)).exists()) return;
+        transaction.set(reference, { progress }, { merge: true });
+      }),
 
     watchPublishedProduct: (productId: string) =>
       watchDocument(doc(firestore, 'publishedProducts', productId), publishedProductSchema),

@@ -3,6 +3,7 @@ import type { User } from '@/domain/account';
 import type { Block } from '@/domain/block';
 import { compareBlocks } from '@/domain/blockOrder';
 import type { UserNotification } from '@/domain/notification';
+import type { Entitlement } from '@/domain/order';
 import type { Page } from '@/domain/page';
 
 import type { QueuedWrite } from './queuedWrites';
@@ -29,4 +30,13 @@ export function applyBlockWrite(blocks: Block[], write: QueuedWrite): Block[] {
 export function applyNotificationWrite(unread: UserNotification[], write: QueuedWrite) {
   if (write.type !== 'markNotificationsRead') return unread;
   return unread.filter(({ id }) => !write.notificationIds.includes(id));
+}
+
+export function applyProgressWrite(entitlements: Entitlement[], write: QueuedWrite): Entitlement[] {
+  if (write.type !== 'saveProgress') return entitlements;
+  return entitlements.map((entitlement) =>
+    entitlement.id === write.entitlementId
+      ? { ...entitlement, progress: { ...entitlement.progress, ...write.changes } }
+      : entitlement,
+  );
 }

@@ -10,6 +10,11 @@ import { slotChangesSchema } from '@/domain/slot';
 /** Every write sets absolute values, so sending it twice has the same result as sending it once. */
 export const queuedWriteSchema = z.discriminatedUnion('type', [
   z.object({
+    type: z.literal('saveProgress'),
+    entitlementId: z.string(),
+    changes: z.record(z.string(), z.number()),
+  }),
+  z.object({
     type: z.literal('updateUser'),
     changes: userSchema.pick({ displayName: true, language: true }).partial(),
   }),
@@ -39,7 +44,10 @@ export type PostWrite = Extract<QueuedWrite, { type: 'savePost' | 'deletePost' }
 
 /** Writes to one resource are sent in order. Different resources do not block each other. */
 export type Resource =
-  'user' | 'page' | 'notifications' | `${'block' | 'product' | 'slots' | 'post'}/${string}`;
+  | 'user'
+  | 'page'
+  | 'notifications'
+  | `${'block' | 'product' | 'slots' | 'post' | 'progress'}/${string}`;
 
 export function getResource(write: QueuedWrite): Resource {
   switch (write.type) {
@@ -59,6 +67,8 @@ export function getResource(write: QueuedWrite): Resource {
     case 'savePost':
     case 'deletePost':
       return `post/${write.postId}`;
+    case 'saveProgress':
+      return `progress/${write.entitlementId}`;
     case 'markNotificationsRead':
       return 'notifications';
   }

@@ -20,6 +20,8 @@ export function sendWrite(backend: Backend, userId: string, write: QueuedWrite):
       const { type, ...input } = write;
       return backend.dispatchAction(type, input);
     }
+    case 'saveProgress':
+      return backend.libraryRepository.saveProgress(write.entitlementId, write.changes);
     case 'markNotificationsRead':
       return backend.notificationsRepository.markNotificationsRead(write.notificationIds);
   }

@@ -1,5 +1,6 @@
 import { defineBlockTests } from './suites/blocks';
 import { defineDocumentReadTests } from './suites/documentReads';
+import { defineEntitlementTests } from './suites/entitlements';
 import { defineNotificationTests } from './suites/notifications';
 import { definePageTests } from './suites/pages';
 import { defineQueryTests } from './suites/queries';
@@ -31,6 +32,7 @@ describe('writes', () => {
   describe('users', defineUserTests);
   describe('pages', definePageTests);
   describe('blocks', defineBlockTests);
+  describe('entitlements', defineEntitlementTests);
   describe('notifications', defineNotificationTests);
   describe('text limits', defineTextLimitTests);
   describe('server-only data', defineServerOnlyWriteTests);
