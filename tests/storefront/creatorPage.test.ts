@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { portrait } from '@/dev/seed/art/portrait';
 import { renderJpeg } from '@/dev/seed/art/svg';
+import { publishProfile } from '@/tests/support/server/pageFactories';
 import { createProduct } from '@/tests/support/server/productFactories';
 import { addBlocks } from '@/tests/support/server/storedDocuments';
 import { uploadImage } from '@/tests/support/server/uploadFactories';
 import { createSeller } from '@/tests/support/server/userFactories';
-import { publishProfile } from '@/tests/support/server/pageFactories';
 
 import { BASE_URL, createTestStorefront } from './createTestStorefront';
 

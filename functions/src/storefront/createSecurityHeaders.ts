@@ -4,8 +4,8 @@ import { secureHeaders } from 'hono/secure-headers';
 
 import type { ServerContext } from '../context';
 
-/** The origins from which one page embeds players or loads audio and video. */
-export type EmbedSources = Partial<Record<'frame-src' | 'media-src', string[]>>;
+/** The origins from which one page loads audio or video. */
+export type EmbedSources = { 'media-src'?: string[] };
 
 /** The policy of one HTML document, which allows its inline `stylesheet` by hash. */
 export function createContentSecurityPolicy(

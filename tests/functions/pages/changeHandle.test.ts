@@ -1,3 +1,5 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { republishPage } from '@/functions/src/pages/republishPage';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
@@ -52,7 +54,7 @@ test('a repeated change does not extend the 30 days', async () => {
   await changeHandle(seller, handle);
 
   const claim = await getStoredData(`handles/${seller.handle}`);
-  expect(claim?.releasesAt.toDate()).toEqual(RELEASE_TIME);
+  expect(claim?.releasesAt).toEqual(Timestamp.fromDate(RELEASE_TIME));
 });
 
 test("another seller's handle is unavailable", async () => {

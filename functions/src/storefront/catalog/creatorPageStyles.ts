@@ -3,8 +3,8 @@ export const creatorPageStyles = `
 .profile{padding:28px 0 4px;gap:6px}
 .profile p{max-width:28rem;font-size:.9375rem;white-space:pre-line}
 .avatar.large{width:88px;height:88px;margin-bottom:8px;font-size:36px}
-.social{display:flex;flex-wrap:wrap;justify-content:center;margin:2px 0 -8px}
-.social a{width:44px;height:44px;display:grid;place-items:center;border-radius:50%}
+.social{margin:2px -12px -8px}
+.social a{width:44px;height:44px;display:inline-grid;vertical-align:top;place-items:center;border-radius:50%}
 .block{padding:9px 14px 9px 9px;text-decoration:none}
 .block>svg{color:var(--muted)}
 .large-card{display:block;padding:0;overflow:hidden}

@@ -21,7 +21,7 @@ export const koreanText: typeof englishText = {
     commission: '커미션',
   },
   formatPrice: (type, priceKrw) =>
-    type === 'membership' ? `${formatKrw(priceKrw)} / 월` : formatKrw(priceKrw),
+    type === 'membership' ? `월 ${formatKrw(priceKrw)}` : formatKrw(priceKrw),
   footer: {
     seller: (sellerName) => `이 상품의 판매자는 ${sellerName}입니다.`,
     owner: (ownerName) => `이 페이지의 판매 주체는 ${ownerName}입니다.`,
