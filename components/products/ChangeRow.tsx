@@ -24,7 +24,7 @@ function formatValues(
   change: ProductChange,
   translate: Translate,
 ): { before?: string; after?: string } {
-  const formatPrice = (priceKrw: number | null) =>
+  const formatOptionalPrice = (priceKrw: number | null) =>
     priceKrw === null ? translate('products.noPrice') : formatKrw(priceKrw);
   const formatSample = (asset: Asset | null) =>
     asset ? getAssetName(asset) : translate('products.noSample');
@@ -33,7 +33,10 @@ function formatValues(
     case 'title':
       return { before: change.before, after: change.after || translate('products.untitled') };
     case 'price':
-      return { before: formatPrice(change.before), after: formatPrice(change.after) };
+      return {
+        before: formatOptionalPrice(change.before),
+        after: formatOptionalPrice(change.after),
+      };
     case 'added':
       return { after: getAssetName(change.asset) };
     case 'removed':
