@@ -21,6 +21,9 @@ import { useContentPadding } from '../ui/useContentPadding';
 /** Makes `FlatList` skip the cells whose item is unchanged. Its TypeScript types omit the prop. */
 const MEMOIZED_CELL_PROPS = { strictMode: true };
 
+/** A dragged row grows, and by default would also fade. */
+const DRAGGED_ROW_STYLE = { opacity: 1 };
+
 /** Activates just after a row's long press, so that an earlier movement is a scroll or a swipe. */
 function createDragGesture() {
   return Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20);
@@ -72,6 +75,7 @@ export function BlockList({ page, blocks, sheet, onOpenSheet, onAddBlock }: Bloc
         renderItem={renderBlock}
         keyExtractor={(block) => block.id}
         panGesture={dragGesture}
+        cellAnimations={DRAGGED_ROW_STYLE}
         onReorder={({ from, to }) => moveBlock(from, to)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: paddingBottom + ADD_BUTTON_SIZE }}

@@ -11,7 +11,7 @@ export function GestureHint({ theme }: { theme: PageTheme }) {
     <AppText
       aria-hidden
       variant="caption"
-      className="px-5 pt-3 text-center"
+      className="px-20 pt-3 text-center"
       style={{ color: theme.secondaryText }}
     >
       {translate('editor.gestureHint')}

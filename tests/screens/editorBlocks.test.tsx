@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
 import { limits } from '@/domain/limits';
@@ -108,6 +108,17 @@ describe('a link', () => {
     await screen.findByText('Saved');
     expect(await server.listBlocks(seller.userId)).toEqual([]);
   });
+});
+
+test('an empty text block is removed on leaving the screen', async () => {
+  const { seller } = await launchEditorWithLinks();
+  await pressControl('Add a block');
+  await pressControl('Text');
+  await waitFor(async () => expect(await server.listBlocks(seller.userId)).toHaveLength(1));
+
+  await pressControl('Back');
+
+  await waitFor(async () => expect(await server.listBlocks(seller.userId)).toEqual([]));
 });
 
 describe('a product', () => {

@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { limits } from '@/domain/limits';
+import { pageThemes } from '@/domain/pageThemes';
 
+import type { TestPhone } from '../support/app/createTestPhone';
 import { fillField, pressControl } from '../support/app/interactions';
 import { launchEditor, expectPublicPage } from '../support/app/launchEditor';
 import { server } from '../support/app/nodeBridge';
@@ -74,38 +76,55 @@ describe('a bio over the limit', () => {
 });
 
 describe('the avatar', () => {
-  async function openProfileWithImage() {
-    const editor = await openProfile();
-    const content = await server.createImageContent();
-    editor.phone.filePicker.queueFiles({ fileName: 'avatar.jpg', content });
-    return editor;
+  async function addPhoto(phone: TestPhone): Promise<void> {
+    phone.imagePicker.queueImage({ content: await server.createImageContent() });
+    await pressControl('Add photo');
+    await phone.imagePicker.confirmCrop();
+    await screen.findByRole('button', { name: 'Change photo' });
+  }
+
+  async function expectPublishedAvatar({ handle, userId }: { handle: string; userId: string }) {
+    await waitFor(async () => {
+      const publishedPage = await server.collections.publishedPages.doc(handle).get();
+      expect(publishedPage.get('avatarKey')).toContain(`image/${userId}/`);
+    });
   }
 
   test('is uploaded and published', async () => {
-    const { seller } = await openProfileWithImage();
+    const { seller, phone } = await openProfile();
 
-    await pressControl('Add photo');
+    await addPhoto(phone);
 
-    await screen.findByRole('button', { name: 'Change photo' });
-    await expectPublicPage(seller, { presentText: `image/${seller.userId}/` });
+    await expectPublishedAvatar(seller);
+  });
+
+  test('that is chosen offline is published after a restart and a reconnection', async () => {
+    const { seller, phone } = await openProfile();
+    await phone.waitUntilCached(seller.handle);
+    phone.setOnline(false);
+    await addPhoto(phone);
+    await phone.launchApp({ url: '/editor' });
+
+    phone.setOnline(true);
+
+    await expectPublishedAvatar(seller);
   });
 
   test('resumes a failed upload on Retry', async () => {
-    const { phone } = await openProfileWithImage();
+    const { seller, phone } = await openProfile();
     phone.setServerReachable(false);
-    await pressControl('Add photo');
-    await screen.findByText(/Can't reach Madang/);
+    await addPhoto(phone);
+    await screen.findByText(/Stopped at/);
     phone.setServerReachable(true);
 
     await pressControl('Retry');
 
-    expect(await screen.findByRole('button', { name: 'Change photo' })).toBeOnTheScreen();
+    await expectPublishedAvatar(seller);
   });
 
   test('is removed', async () => {
-    const { seller } = await openProfileWithImage();
-    await pressControl('Add photo');
-    await screen.findByRole('button', { name: 'Change photo' });
+    const { seller, phone } = await openProfile();
+    await addPhoto(phone);
     await screen.findByText('Saved');
 
     await pressControl('Remove photo');
@@ -113,4 +132,35 @@ describe('the avatar', () => {
     await screen.findByText('Saved');
     expect(await server.getPage(seller.userId)).toMatchObject({ avatarKey: null });
   });
+});
+
+test('an invalid social link is marked, and only the valid one is public', async () => {
+  const { seller } = await openProfile();
+  await pressControl('Social icons');
+
+  await fillField('YouTube', 'vimeo.com/mira');
+  await fillField('Instagram', '@mira.piano');
+
+  expect(screen.getByLabelText('YouTube')).toHaveDisplayValue('vimeo.com/mira');
+  expect(screen.getByText('Check social icons')).toBeOnTheScreen();
+  await expectPublicPage(seller, { presentText: 'instagram.com/mira.piano', absentText: 'vimeo' });
+});
+
+test('a theme is previewed at once, and saved', async () => {
+  const { seller } = await openProfile();
+  await pressControl('Theme');
+
+  await userEvent.press(screen.getByRole('radio', { name: 'Midnight' }));
+
+  expect(screen.getByText('Mira Kim')).toHaveStyle({ color: pageThemes.midnight.text });
+  await screen.findByText('Saved');
+  expect(await server.getPage(seller.userId)).toMatchObject({ theme: 'midnight' });
+});
+
+test('the page address leads to Change handle', async () => {
+  await openProfile();
+
+  await pressControl('Page address');
+
+  expect(await screen.findByRole('heading', { name: 'Change handle' })).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { limits } from '@/domain/limits';
+
 import { fillField, pressControl } from '../support/app/interactions';
-import { launchEditorWithLinks } from '../support/app/launchEditor';
+import { launchEditorWithLinks, listSavedLabels } from '../support/app/launchEditor';
 import { server } from '../support/app/nodeBridge';
 
 async function renameLink(label: string, newLabel: string): Promise<void> {
@@ -10,15 +12,15 @@ async function renameLink(label: string, newLabel: string): Promise<void> {
   await pressControl('Done');
 }
 
-async function listLabels(pageId: string) {
-  const blocks = await server.listBlocks(pageId);
-  return blocks.map((block) => block.kind === 'link' && block.label);
-}
-
 /** The rules refuse every write of an account whose deletion has begun. */
 async function setWritesRefused(userId: string, isRefused: boolean): Promise<void> {
   const deletedAt = isRefused ? server.context.clock.getCurrentTime() : null;
   await act(() => server.collections.users.doc(userId).update('deletedAt', deletedAt));
+}
+
+function launchFullPage() {
+  const labels = Array.from({ length: limits.maxBlockCount - 2 }, (_, index) => `Link ${index}`);
+  return launchEditorWithLinks('Shop', 'Blog', ...labels);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -31,16 +33,16 @@ describe('autosave', () => {
     await fillField('Label', 'Store');
 
     expect(screen.getByText('Saving…')).toBeOnTheScreen();
-    await screen.findByText('Saved');
-    expect(await listLabels(seller.userId)).toEqual(['Store']);
+    expect(await listSavedLabels(seller)).toEqual(['Store']);
   });
 
-  test('sends a burst of typing as one write', async () => {
-    const { seller } = await launchEditorWithLinks('Shop');
+  test('sends a burst of typing as one write, on a page of 200 blocks', async () => {
+    const { seller } = await launchFullPage();
     await pressControl('Shop');
     const storedLabels: string[] = [];
     const stopListener = server.context.firestore
       .collection(`pages/${seller.userId}/blocks`)
+      .orderBy('position')
       .onSnapshot(({ docs }) => storedLabels.push(docs[0]!.get('label')));
     await waitFor(() => expect(storedLabels).toEqual(['Shop']));
 
@@ -67,17 +69,24 @@ describe('autosave', () => {
 
     await pressControl('Back');
 
-    await waitFor(async () => expect(await listLabels(seller.userId)).toEqual(['Store']));
+    await waitFor(async () =>
+      expect(await server.listBlocks(seller.userId)).toMatchObject([{ label: 'Store' }]),
+    );
   });
 
-  test('re-renders no other link for a keystroke', async () => {
-    await launchEditorWithLinks('Shop', 'Blog');
+  test('re-renders one of 200 blocks for a keystroke, while another is also unsent', async () => {
+    const { phone } = await launchFullPage();
+    phone.setOnline(false);
+    await renameLink('Blog', 'Blogs');
     await pressControl('Shop');
-    const propsBefore = screen.getByText('Blog').props;
+    const listLabelProps = () =>
+      screen.getAllByText(/^(Shop|Blog|Link \d)/).map(({ props }) => props);
+    const propsBefore = listLabelProps();
 
     await fillField('Label', 'Shops');
 
-    expect(screen.getByText('Blog').props).toBe(propsBefore);
+    const renderedProps = listLabelProps().filter((props) => !propsBefore.includes(props));
+    expect(renderedProps.map(({ children }) => children)).toEqual(['Shops']);
   });
 });
 
@@ -113,8 +122,7 @@ describe('an offline edit', () => {
 
     phone.setOnline(true);
 
-    await screen.findByText('Saved');
-    expect(await listLabels(seller.userId)).toEqual(['Store']);
+    expect(await listSavedLabels(seller)).toEqual(['Store']);
   });
 });
 
@@ -133,8 +141,7 @@ describe('a refused write', () => {
 
     await pressControl('Retry');
 
-    await screen.findByText('Saved');
-    expect(await listLabels(seller.userId)).toEqual(['Store']);
+    expect(await listSavedLabels(seller)).toEqual(['Store']);
   });
 
   test('returns to the stored block on Discard', async () => {

@@ -13,7 +13,7 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 
 /** Leaves room above the sheet for the profile or a large product card. */
-const MAX_WINDOW_FRACTION = 0.52;
+const MAX_WINDOW_FRACTION = 0.55;
 const ENTRANCE_OFFSET = 48;
 const CLOSE_DISTANCE = 64;
 const SHEET_SPRING = { duration: 280, dampingRatio: 1 };

@@ -37,3 +37,10 @@ export async function expectPublicPage(
     { interval: 500 },
   );
 }
+
+/** Waits until the header shows Saved, and returns the labels of the page's stored links. */
+export async function listSavedLabels({ userId }: Seller): Promise<string[]> {
+  await screen.findByText('Saved');
+  const blocks = await server.listBlocks(userId);
+  return blocks.flatMap((block) => (block.kind === 'link' ? [block.label] : []));
+}
