@@ -1,21 +1,14 @@
 import { uploadPolicies } from '@/domain/files';
 import type { FilePicker } from '@/services/FilePicker';
 
+import { chooseFiles } from './chooseFiles';
+
 const fileUrls: string[] = [];
 
 function createFileUrl(file: Blob): string {
   const url = URL.createObjectURL(file);
   fileUrls.push(url);
   return url;
-}
-
-function chooseFiles(options: { accept: string; multiple: boolean }): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', ...options });
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
 }
 
 function readDuration(uri: string): Promise<number | null> {
