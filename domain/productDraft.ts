@@ -78,7 +78,7 @@ export function toProductContent(draft: ProductDraft): ProductContent {
   };
 }
 
-export interface MissingField {
+interface MissingField {
   field: 'title' | 'price' | 'assets' | 'questions' | 'meetingDetails';
   code: ValidationCode;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import type { Page } from '@/domain/page';
 import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
+import { useUnreadProductNotifications } from '@/hooks/notifications/useProductNotifications';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useProductCounts } from '@/hooks/products/useProductCounts';
 
@@ -15,6 +16,7 @@ export function CreatorOverview({ page }: { page: Page }) {
   const { translate } = useTranslation();
   const productCounts = useProductCounts();
   const newOrderCount = useUnreadOrderNotifications().length;
+  const newResultCount = useUnreadProductNotifications().length;
   const hasSubmittedProducts =
     productCounts && productCounts.approvedCount + productCounts.inReviewCount > 0;
   const registerDevice = usePushRegistration();
@@ -38,6 +40,12 @@ export function CreatorOverview({ page }: { page: Page }) {
               ? translate('sell.productCounts', productCounts)
               : translate('sell.productsDetail')
           }
+          note={
+            newResultCount > 0
+              ? translate('sell.newReviewResults', { count: newResultCount })
+              : undefined
+          }
+          badgeCount={newResultCount}
         />
         <OverviewTile
           href="/orders"

@@ -15,6 +15,8 @@ interface OverviewTileProps {
   tone: Tone;
   title: string;
   detail: string;
+  /** What `badgeCount` counts, unless `detail` says it. */
+  note?: string;
   badgeCount?: number;
 }
 
@@ -24,6 +26,7 @@ export function OverviewTile({
   tone,
   title,
   detail,
+  note,
   badgeCount = 0,
 }: OverviewTileProps) {
   return (
@@ -37,6 +40,7 @@ export function OverviewTile({
         <AppText variant="caption" color="secondary">
           {detail}
         </AppText>
+        {note !== undefined && <AppText variant="caption">{note}</AppText>}
       </View>
     </Card>
   );

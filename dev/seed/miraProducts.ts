@@ -78,7 +78,7 @@ export const miraProducts = {
     priceKrw: 12_000,
     coverSvg: covers.metronome,
     assets: [createScoreFile('Exercises.pdf', 'Practice in 20 Minutes', 5)],
-    createdDaysAgo: 4,
+    createdDaysAgo: 1.5,
     outcome: { status: 'rejected', reason: 'Missing file: the practice log is not attached.' },
   },
   autumnWalk: {

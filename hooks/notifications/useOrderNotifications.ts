@@ -1,7 +1,9 @@
-import { useMarkNotificationsRead, useUnreadNotifications } from './useUnreadNotifications';
+import { useMarkNotificationsRead, useUnreadNotificationsOfCategory } from './useNotificationState';
 
 export function useUnreadOrderNotifications() {
-  return useUnreadNotifications('orders').filter((notification) => 'orderId' in notification);
+  return useUnreadNotificationsOfCategory('orders').filter(
+    (notification) => 'orderId' in notification,
+  );
 }
 
 /** Marks the notification of `orderId` as read, or without it those of all orders. */

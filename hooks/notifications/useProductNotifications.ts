@@ -1,8 +1,10 @@
-import { useMarkNotificationsRead, useUnreadNotifications } from './useUnreadNotifications';
+import { useMarkNotificationsRead, useUnreadNotificationsOfCategory } from './useNotificationState';
 
 /** The review decisions that the creator has not seen. */
 export function useUnreadProductNotifications() {
-  return useUnreadNotifications('products').filter((notification) => 'productId' in notification);
+  return useUnreadNotificationsOfCategory('products').filter(
+    (notification) => 'productId' in notification,
+  );
 }
 
 /** Marks the notifications of `productId` as read, or without it those of all products. */

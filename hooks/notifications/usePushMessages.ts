@@ -7,8 +7,8 @@ import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { PushMessage } from '@/domain/notification';
 
+import { useUnreadNotificationsOfCategory } from './useNotificationState';
 import { usePushRegistration } from './usePushRegistration';
-import { useUnreadNotifications } from './useUnreadNotifications';
 
 function openNotification(data: PushMessage['data']): void {
   toast.dismiss(data.notificationId);
@@ -25,7 +25,7 @@ export function usePushMessages(): void {
   const { userId } = useSession();
   const isOnline = useIsOnline();
   const registerDevice = usePushRegistration();
-  const unreadCount = useUnreadNotifications('orders').length;
+  const unreadCount = useUnreadNotificationsOfCategory('orders').length;
 
   useEffect(() => {
     if (isOnline) registerDevice({ shouldPrompt: false });
@@ -40,8 +40,8 @@ export function usePushMessages(): void {
     () =>
       pushService.onMessage(({ title, body, data }) => {
         if (data.recipientId !== userId) return;
-        const showToast = data.kind === 'product-rejected' ? toast.warning : toast.success;
-        showToast(title, {
+        const showPushToast = data.kind === 'product-rejected' ? toast.warning : toast.success;
+        showPushToast(title, {
           id: data.notificationId,
           description: body,
           onPress: () => openNotification(data),

@@ -42,3 +42,13 @@ test('a tap on a review notification opens the product', async () => {
 
   expect(await screen.findByDisplayValue('Etudes')).toBeOnTheScreen();
 });
+
+test('the overview counts a review result apart from orders', async () => {
+  const seller = await server.createSeller();
+  await server.createProduct(seller);
+
+  await createTestPhone().launchApp({ user: seller, url: '/sell' });
+
+  expect(await screen.findByText('1 new result')).toBeOnTheScreen();
+  expect(screen.queryByText('1 new order')).not.toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ const MEASURES_PER_SYSTEM = 4;
 const MEASURE_WIDTH = (RIGHT - LEFT - CLEF_WIDTH) / MEASURES_PER_SYSTEM;
 
 /** The standard PDF fonts have no Hangul, so both strings must be in Latin script. */
-export interface Score {
+interface Score {
   title: string;
   composer: string;
   pageCount: number;

@@ -24,7 +24,7 @@ function getPushTexts(notification: UserNotification): Record<Language, Omit<Pus
     case 'product-approved':
       return {
         en: { title: 'Product approved', body: `${productTitle} passed review` },
-        ko: { title: '상품이 승인됐어요', body: `${productTitle} 상품이 검토를 통과했어요` },
+        ko: { title: '상품이 승인됐어요', body: `${productTitle} 상품이 심사를 통과했어요` },
       };
     case 'product-rejected': {
       const body = `${productTitle}: ${notification.reason}`;

@@ -5,6 +5,9 @@ const FORMATTING_TAG_NAMES = ['STRONG', 'EM', 'S', 'U'];
 /** Invisible. It separates a delimiter from a neighbor that would change its meaning. */
 const WORD_JOINER = '\u2060';
 
+/** The functions compile without the DOM types that turndown's declarations use. */
+type ElementNeighbors = Record<'nextSibling' | 'parentNode', { nodeName: string } | null>;
+
 /** CommonMark ignores a delimiter with punctuation inside and a letter outside: `**"중요"**합니다`. */
 function wrapLine(line: string, delimiter: string): string {
   const prefix = /^[\p{L}\p{N}]/u.test(line) ? '' : WORD_JOINER;
@@ -18,7 +21,7 @@ function createDelimiterRule(
 ): TurndownService.Rule {
   return {
     filter: tagName,
-    replacement(content, node) {
+    replacement(content, node: ElementNeighbors) {
       // A delimiter next to white space is text, so it encloses each trimmed line.
       const markdown = content.replace(/\S(.*\S)?/g, (line) => wrapLine(line, delimiter));
       // Adjacent delimiters would merge into one, as in `*a**b*`.

@@ -22,7 +22,7 @@ async function listMessages(recipientId: string, language: Language = 'en') {
 
 test.each([
   ['product-approved', 'en', undefined, 'Product approved', 'Club passed review'],
-  ['product-approved', 'ko', undefined, '상품이 승인됐어요', 'Club 상품이 검토를 통과했어요'],
+  ['product-approved', 'ko', undefined, '상품이 승인됐어요', 'Club 상품이 심사를 통과했어요'],
   ['product-rejected', 'en', 'No posts', 'Product rejected', 'Club: No posts'],
   ['product-rejected', 'ko', 'No posts', '상품이 반려됐어요', 'Club: No posts'],
 ] as const)('the creator gets a %s message in %s', async (kind, language, reason, title, body) => {

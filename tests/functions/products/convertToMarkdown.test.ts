@@ -5,7 +5,7 @@ import { convertToMarkdown } from '@/functions/src/products/convertToMarkdown';
 
 /** The parser of react-native-markdown-display. */
 const parser = new MarkdownIt({ typographer: false });
-const { escapeHtml } = parser.utils;
+const escapeHtml = (text: string) => parser.utils.escapeHtml(text);
 
 function renderMarkdownOf(html: string): string {
   return parser.render(convertToMarkdown(html)).replace(/[\n\u2060]/g, '');
@@ -54,7 +54,7 @@ test('underlined text becomes plain text', () => {
 test('any sequence of formatted runs shows exactly its text', () => {
   const run = fc.record({
     text: fc.string({
-      unit: fc.constantFrom(...'a가1 *_~#![]()<&\\".`🎹'),
+      unit: fc.constantFrom(...Array.from('a가1 *_~#![]()<&\\".`🎹')),
       minLength: 1,
       maxLength: 4,
     }),

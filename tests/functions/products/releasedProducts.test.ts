@@ -83,7 +83,8 @@ test.each([
 
   await runAction(context, seller, { action, input: { productId, ...fields } });
 
-  expect((await getProduct(context, productId))?.status).toBe(expectedStatus);
+  const snapshot = await context.firestore.doc(`products/${productId}`).get();
+  expect(snapshot.get('status')).toBe(expectedStatus);
 });
 
 test.each([

@@ -49,8 +49,9 @@ export function createSlotDraft(
   { hoursAhead = 48, ...overrides }: Partial<SlotDraft> & { hoursAhead?: number } = {},
 ): SlotDraft {
   const nextHour = Math.ceil(clock.getCurrentTime().getTime() / MILLISECONDS_PER_HOUR);
-  const startsAt = new Date((nextHour + hoursAhead) * MILLISECONDS_PER_HOUR);
-  return { startsAt, minutes: 60, capacity: 1, ...overrides };
+  // A screen test's `Date` is from another realm, and would fail the schema's `instanceof`.
+  const startsAt = new Date(overrides.startsAt ?? (nextHour + hoursAhead) * MILLISECONDS_PER_HOUR);
+  return { minutes: 60, capacity: 1, ...overrides, startsAt };
 }
 export type SlotOverrides = Parameters<typeof createSlotDraft>[1];
 
@@ -123,7 +124,9 @@ async function uploadAssets(context: ServerContext, seller: Caller, type: Produc
     case 'pdf':
     case 'sheet_music':
       return [await uploadFile(context, seller)];
-    default:
+    case 'membership':
+    case 'booking':
+    case 'commission':
       return [];
   }
 }

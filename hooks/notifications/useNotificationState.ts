@@ -13,7 +13,9 @@ import { applyNotificationWrite } from '@/services/write-queue/applyWrites';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
-export function useUnreadNotifications(category: NotificationCategory): UserNotification[] {
+export function useUnreadNotificationsOfCategory(
+  category: NotificationCategory,
+): UserNotification[] {
   const { notificationsRepository } = useServices().backend;
   const { userId } = useSession();
   const query = useLiveQuery({
