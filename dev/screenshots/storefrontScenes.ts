@@ -5,7 +5,7 @@ import type { Page } from 'playwright-core';
 import type { createStorefrontProducts } from './createStorefrontProducts';
 import { SEED_PASSWORD } from '../seed/accounts';
 
-export interface StorefrontTools extends Awaited<ReturnType<typeof createStorefrontProducts>> {
+interface StorefrontTools extends Awaited<ReturnType<typeof createStorefrontProducts>> {
   page: Page;
   openPath: (urlPath: string) => Promise<unknown>;
   capture: (name: string) => Promise<void>;

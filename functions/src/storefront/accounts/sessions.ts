@@ -15,7 +15,7 @@ const INVALID_SESSION_CODES = new Set([
   'auth/user-not-found',
 ]);
 
-export interface Session {
+interface Session {
   userId: string;
   email: string;
 }
