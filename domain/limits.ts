@@ -41,4 +41,8 @@ export const limits = {
   maxPendingUploadCount: 50,
   maxCheckoutsPerMinute: 20,
   maxWebSignInsPerMinute: 10,
+  reservedWebSignInsPerClientPerMinute: 3,
+  maxWebSignInsPerClientPerMinute: 30,
+  maxPasswordResetsPerMinute: 3,
+  maxPasswordResetsPerClientPerMinute: 10,
 } as const;
