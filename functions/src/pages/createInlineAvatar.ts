@@ -1,5 +1,5 @@
 /** What the 14 KB of a page leave after its markup, styles, icons and headers. */
-export const MAX_INLINE_AVATAR_BYTES = 5_500;
+const MAX_INLINE_AVATAR_BYTES = 5_500;
 
 /** Three times the 88 px at which the page draws the avatar. */
 const MAX_SIZE = 264;

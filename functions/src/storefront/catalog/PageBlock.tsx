@@ -37,7 +37,7 @@ function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) 
             {title}
           </p>
         </div>
-        <p class="price">{text.formatPrice(type, priceKrw)}</p>
+        <p class="price">{text.formatProductPrice(type, priceKrw)}</p>
       </div>
     </a>
   );

@@ -23,7 +23,7 @@ export function ProductSummary(props: ProductSummaryProps) {
       <div class="grow">
         <p class="detail">{text.productTypes[type]}</p>
         <p class="strong">{title}</p>
-        <p class="price">{text.formatPrice(type, priceKrw)}</p>
+        <p class="price">{text.formatProductPrice(type, priceKrw)}</p>
       </div>
     </>
   );

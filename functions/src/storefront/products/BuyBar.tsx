@@ -19,7 +19,7 @@ export function BuyBar({ product, label, href, isDisabled }: BuyBarProps) {
   const { text } = useStorefront();
   return (
     <aside class="stack buy-bar">
-      <p>{text.formatPrice(product.type, product.priceKrw)}</p>
+      <p>{text.formatProductPrice(product.type, product.priceKrw)}</p>
       {href ? (
         <a class="button" href={href} rel="nofollow">
           {label}

@@ -46,7 +46,7 @@ export function ProductPage(props: ProductPageProps) {
   const { product, sellerPage, slotPage, videoOrigins } = props;
   const { text, baseUrl } = useStorefront();
   const typeName = text.productTypes[product.type];
-  const price = text.formatPrice(product.type, product.priceKrw);
+  const price = text.formatProductPrice(product.type, product.priceKrw);
   const isCommission = product.type === 'commission';
   const preview = {
     url: getProductUrl(baseUrl, sellerPage.handle, product.id),

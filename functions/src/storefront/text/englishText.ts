@@ -20,7 +20,7 @@ export const englishText = {
     booking: 'Booking',
     commission: 'Commission',
   },
-  formatPrice: (type: ProductType, priceKrw: number) =>
+  formatProductPrice: (type: ProductType, priceKrw: number) =>
     type === 'membership' ? `${formatKrw(priceKrw)} / month` : formatKrw(priceKrw),
   footer: {
     seller: (sellerName: string) => `${sellerName} is the seller of these products.`,

@@ -20,7 +20,7 @@ export const koreanText: typeof englishText = {
     booking: '예약',
     commission: '커미션',
   },
-  formatPrice: (type, priceKrw) =>
+  formatProductPrice: (type, priceKrw) =>
     type === 'membership' ? `월 ${formatKrw(priceKrw)}` : formatKrw(priceKrw),
   footer: {
     seller: (sellerName) => `이 상품의 판매자는 ${sellerName}입니다.`,
