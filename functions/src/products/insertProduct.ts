@@ -19,11 +19,17 @@ export async function insertProduct(
   const { clock, firestore, userId } = context;
   const { products } = getCollections(firestore);
   await getCallerPage(context, transaction);
-  const { count } = (await transaction.get(products.where('ownerId', '==', userId).count())).data();
+
+  // This document serializes the caller's insertions. A count inside the transaction would
+  // instead lock every counted product, against sales and edits too.
+  const lockReference = firestore.doc(`productInsertionLocks/${userId}`);
+  await transaction.get(lockReference);
+  const { count } = (await products.where('ownerId', '==', userId).count().get()).data();
   if (count >= limits.maxProductCount) {
     throw new ActionError('too-many-products', `User ${userId} already has ${count} products.`);
   }
 
+  transaction.set(lockReference, { productId });
   transaction.create(products.doc(productId), {
     ...content,
     ...NEW_PRODUCT_STATE,
