@@ -18,6 +18,7 @@ export const queryKeys = {
   postBody: (postId: string) => ['post-bodies', postId],
   sellerDetails: ['seller-details'],
   privateSellerDetails: (userId: string) => ['private-seller-details', userId],
+  readerTextScale: ['reader-text-scale'],
   reviewQueue: ['products', 'review-queue'],
   orderLists: ['orders', 'list'],
   latestOrders: ['orders', 'list', 'latest'],
