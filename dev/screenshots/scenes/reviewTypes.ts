@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
-import { callAction } from '@/tests/support/server/callAction';
 import { createProduct, editProduct, savePost } from '@/tests/support/server/productFactories';
 import { uploadFile, uploadImage, uploadVideo } from '@/tests/support/server/uploadFactories';
 import { createSeller, type TestSeller } from '@/tests/support/server/userFactories';
@@ -96,9 +95,7 @@ export const reviewTypesScene: Scene = {
       await waitForText('has changed this product');
       await capture('review-changed');
     } finally {
-      for (const { id } of products) {
-        await callAction(context, seller, 'deleteProduct', { productId: id });
-      }
+      await Promise.all(products.map(({ id }) => collection.doc(id).delete()));
     }
   },
 };
