@@ -53,6 +53,8 @@ export function defineDocumentReadTests(): void {
   test.each([
     'publishedPages/mira',
     'checkouts/sale',
+    'productInsertionLocks/seller',
+    'jobs/cleanUpUploads',
     'briefDrafts/portrait',
     'memberships/buyer_club',
     'rateLimits/counter',

@@ -45,6 +45,9 @@ export function defineServerOnlyWriteTests(): void {
     ['adCreditLedger/forged', initialDocuments['adCreditLedger/topup']],
     ['settlements/forged', initialDocuments['settlements/january']],
     ['purchaseReservations/stranger_etudes', { checkoutId: 'forged' }],
+    ['productInsertionLocks/seller', {}],
+    ['jobs/cleanUpUploads', {}],
+    ['briefDrafts/forged', { answers: [] }],
     ['rateLimits/forged', { count: 0 }],
   ])('nobody creates %s', async (path, data) => {
     expect(await listAllowedActors((client) => setDoc(doc(client, path), data))).toEqual([]);
