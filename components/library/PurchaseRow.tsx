@@ -16,7 +16,7 @@ export function PurchaseRow({ entitlement }: { entitlement: Entitlement }) {
   return (
     <Card
       isDense
-      onPress={() => router.push({ pathname: '/purchases/[productId]', params: { productId } })}
+      onPress={() => router.push(`/purchases/${entitlement.id}`)}
       className="flex-row items-center gap-3"
     >
       <ProductCover type={productType} coverKey={coverKey} size={56} />

@@ -12,13 +12,19 @@ import { CardList } from '../ui/CardList';
 import { IconRow } from '../ui/IconRow';
 import { SectionTitle } from '../ui/SectionTitle';
 
-export function PurchasedFileList({ product }: { product: PublishedProduct }) {
+export function PurchasedFileList({
+  entitlementId,
+  product,
+}: {
+  entitlementId: string;
+  product: PublishedProduct;
+}) {
   const { translate } = useTranslation();
 
   function openAsset(assetId: string) {
     router.push({
-      pathname: '/purchases/[productId]/[assetId]',
-      params: { productId: product.id, assetId },
+      pathname: '/purchases/[entitlementId]/files/[assetId]',
+      params: { entitlementId, assetId },
     });
   }
 

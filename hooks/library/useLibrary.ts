@@ -4,25 +4,30 @@ import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import type { PublishedProduct } from '@/domain/product';
 import { queryKeys } from '@/services/account/queryKeys';
+import { applyProgressWrite } from '@/services/write-queue/applyWrites';
 
 import { useLiveQuery } from '../queries/useLiveQuery';
+import { useQueryWithWrites } from '../queries/useQueuedWrites';
+
+const IDLE_SOURCE = () => () => undefined;
 
 /** Newest first. */
 export function useEntitlements() {
   const { libraryRepository } = useServices().backend;
   const { userId } = useSession();
-  return useLiveQuery({
+  const query = useLiveQuery({
     queryKey: queryKeys.entitlements,
     source: libraryRepository.watchEntitlements(userId),
   });
+  return useQueryWithWrites(query, applyProgressWrite);
 }
 
-/** Watches the latest approved version of a purchase. */
-export function usePurchasedProduct(productId: string) {
+/** Watches the latest approved version of a product. Reads nothing for `null`. */
+export function usePurchasedProduct(productId: string | null) {
   const { libraryRepository } = useServices().backend;
   return useLiveQuery({
-    queryKey: queryKeys.publishedProduct(productId),
-    source: libraryRepository.watchPublishedProduct(productId),
+    queryKey: queryKeys.publishedProduct(productId ?? ''),
+    source: productId === null ? IDLE_SOURCE : libraryRepository.watchPublishedProduct(productId),
   });
 }
 

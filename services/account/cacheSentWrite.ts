@@ -12,6 +12,7 @@ import {
   applyBlockWrite,
   applyNotificationWrite,
   applyPageWrite,
+  applyProgressWrite,
   applyUserWrite,
 } from '../write-queue/applyWrites';
 import type { QueuedWrite } from '../write-queue/queuedWrites';
@@ -30,6 +31,7 @@ export function cacheSentWrite(queryClient: QueryClient, userId: string, write: 
   updateQuery(queryKeys.page, applyPageWrite);
   updateQuery(queryKeys.blocks, applyBlockWrite);
   updateQuery(queryKeys.unreadNotifications, applyNotificationWrite);
+  if (write.type === 'saveProgress') updateQuery(queryKeys.entitlements, applyProgressWrite);
   if (write.type === 'saveProduct') cacheProductWrite(queryClient, userId, write);
   if (write.type === 'changeSlots') {
     updateQuery<Slot[]>(queryKeys.slots(write.productId), (slots) =>

@@ -13,10 +13,10 @@ import { useEntitlements, usePurchasedProduct } from '@/hooks/library/useLibrary
 
 export default function PurchaseScreen() {
   const { translate } = useTranslation();
-  const { productId } = useLocalSearchParams<{ productId: string }>();
+  const { entitlementId } = useLocalSearchParams<{ entitlementId: string }>();
   const isOnline = useIsOnline();
-  const productQuery = usePurchasedProduct(productId);
-  const entitlement = useEntitlements().data?.find((item) => item.productId === productId);
+  const entitlement = useEntitlements().data?.find((item) => item.id === entitlementId);
+  const productQuery = usePurchasedProduct(entitlement?.productId ?? null);
 
   return (
     <Screen>
@@ -34,7 +34,7 @@ export default function PurchaseScreen() {
             return onlyAsset ? (
               <PdfDocument file={onlyAsset} />
             ) : (
-              <PurchasedFileList product={product} />
+              <PurchasedFileList entitlementId={entitlementId} product={product} />
             );
           }}
         </QueryContent>

@@ -7,22 +7,22 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { PdfDocument } from '@/components/viewer/PdfDocument';
 import { PdfSkeleton } from '@/components/viewer/PdfSkeleton';
 import { useTranslation } from '@/contexts/language';
-import { usePurchasedProduct } from '@/hooks/library/useLibrary';
+import { usePurchase } from '@/hooks/library/usePurchase';
 
 export default function PurchasedFileScreen() {
   const { translate } = useTranslation();
-  const { productId, assetId } = useLocalSearchParams<{ productId: string; assetId: string }>();
-  const productQuery = usePurchasedProduct(productId);
-  const asset = productQuery.data?.assets.find(({ id }) => id === assetId);
+  const { entitlementId, assetId } = useLocalSearchParams<{ entitlementId: string; assetId: string }>();
+  const purchaseQuery = usePurchase(entitlementId);
+  const asset = purchaseQuery.data?.product?.assets.find(({ id }) => id === assetId);
 
   return (
     <Screen>
       <ScreenHeader
         title={asset?.fileName ?? translate('library.title')}
-        subtitle={productQuery.data?.title}
+        subtitle={purchaseQuery.data?.product?.title}
         offlineMessage={translate('library.offlineMessage')}
       />
-      <QueryContent query={productQuery} skeleton={<PdfSkeleton />}>
+      <QueryContent query={purchaseQuery} skeleton={<PdfSkeleton />}>
         {() => (asset ? <PdfDocument file={asset} /> : <NotFoundState />)}
       </QueryContent>
     </Screen>
