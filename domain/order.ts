@@ -44,14 +44,36 @@ export const orderSchema = purchasedItemSchema.extend({
 });
 export type Order = z.infer<typeof orderSchema>;
 
+const positionSchema = z.number().nonnegative();
+
+/** Drops invalid values: the buyer's client writes this map, and the rules do not check them. */
+const progressSchema = z
+  .record(z.string(), positionSchema.nullable().catch(null))
+  .catch({})
+  .transform((positions) =>
+    Object.fromEntries(
+      Object.entries(positions).filter((entry): entry is [string, number] => entry[1] !== null),
+    ),
+  );
+
+const renewalSchema = z.object({
+  nextChargeAt: timestampSchema,
+  priceKrw: z.int(),
+  /** Whether the charge that was due at `nextChargeAt` has been declined. */
+  hasFailed: z.boolean(),
+});
+
 /** `entitlements/{id}`: the buyer's access, and her view of the order. */
 export const entitlementSchema = purchasedItemSchema.extend({
   id: z.string(),
+  /** For a membership, the order with which the buyer joined. */
   orderId: z.string(),
   sellerName: z.string(),
   activeUntil: timestampSchema.nullable(),
+  /** `null` unless this is a membership that still renews. */
+  renewal: renewalSchema.nullable().default(null),
   meetingDetails: z.string().default(''),
-  progress: z.record(z.string(), z.number()),
+  progress: progressSchema,
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

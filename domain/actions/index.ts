@@ -2,13 +2,20 @@ import type * as z from 'zod';
 
 import { accountActions } from './accountActions';
 import { mediaActions } from './mediaActions';
+import { membershipActions } from './membershipActions';
 import { pageActions } from './pageActions';
 import { productActions } from './productActions';
 
 export const FUNCTIONS_REGION = 'asia-northeast3';
 
 /** The contract of the `dispatchAction` callable, which takes `{ action, input }`. */
-export const actions = { ...accountActions, ...mediaActions, ...pageActions, ...productActions };
+export const actions = {
+  ...accountActions,
+  ...mediaActions,
+  ...membershipActions,
+  ...pageActions,
+  ...productActions,
+};
 
 export type ActionName = keyof typeof actions;
 export type ActionInput<Name extends ActionName> = z.output<(typeof actions)[Name]['input']>;

@@ -12,6 +12,14 @@ const ITEM_WITHOUT_SELECTION = {
   createdAt: new Date('2027-01-10T03:00:00Z'),
 };
 
+const ENTITLEMENT_WITHOUT_SELECTION = {
+  ...ITEM_WITHOUT_SELECTION,
+  orderId: 'order-1',
+  sellerName: 'Mira Kim',
+  activeUntil: null,
+  progress: {},
+};
+
 test('an order stored without a selection parses', () => {
   const order = {
     ...ITEM_WITHOUT_SELECTION,
@@ -26,20 +34,25 @@ test('an order stored without a selection parses', () => {
   expect(orderSchema.parse(order)).toEqual({ ...order, slotId: null, slotTime: null, answers: [] });
 });
 
-test('an entitlement stored without a selection or meeting details parses', () => {
-  const entitlement = {
-    ...ITEM_WITHOUT_SELECTION,
-    orderId: 'order-1',
-    sellerName: 'Mira Kim',
-    activeUntil: null,
-    progress: {},
-  };
-
-  expect(entitlementSchema.parse(entitlement)).toEqual({
-    ...entitlement,
+test('an entitlement stored without a selection, meeting details or a renewal parses', () => {
+  expect(entitlementSchema.parse(ENTITLEMENT_WITHOUT_SELECTION)).toEqual({
+    ...ENTITLEMENT_WITHOUT_SELECTION,
     slotId: null,
     slotTime: null,
     answers: [],
     meetingDetails: '',
+    renewal: null,
   });
+});
+
+test.each([
+  [{ lesson: 12.5, text: '3', list: [1], map: {}, empty: null }, { lesson: 12.5 }],
+  [{ lesson: 0, negative: -1, infinite: Infinity, undefinedNumber: NaN }, { lesson: 0 }],
+  [{ lesson: 3, constructor: 'text' }, { lesson: 3 }],
+  ['text', {}],
+  [undefined, {}],
+])('the progress %j parses as %j', (progress, expectedProgress) => {
+  const entitlement = { ...ENTITLEMENT_WITHOUT_SELECTION, progress };
+
+  expect(entitlementSchema.parse(entitlement).progress).toEqual(expectedProgress);
 });

@@ -3,6 +3,7 @@ import type { ActionInput, ActionName, ActionOutput } from '@/domain/actions';
 import { createUserProfile } from '../accounts/createUserProfile';
 import type { UserContext } from '../context';
 import { mediaHandlers } from '../media/mediaHandlers';
+import { cancelMembership } from '../memberships/cancelMembership';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
 import { pageHandlers } from '../pages/pageHandlers';
 import { productHandlers } from '../products/productHandlers';
@@ -13,6 +14,7 @@ type ActionHandler<Name extends ActionName> = (
 ) => ActionOutput<Name> extends null ? Promise<void> : Promise<ActionOutput<Name>>;
 
 export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
+  cancelMembership,
   createUserProfile,
   registerPushToken,
   unregisterPushToken,

@@ -22,19 +22,6 @@ const settlementEntrySchema = z.object({
   createdAt: timestampSchema,
 });
 
-/** `memberships/{buyerId}_{productId}`: what a renewal charges, and when. No client reads it. */
-const membershipSchema = z.object({
-  id: z.string(),
-  buyerId: z.string(),
-  sellerId: z.string(),
-  productId: z.string(),
-  /** The price at `joinedAt`, which the member keeps. */
-  priceKrw: z.int(),
-  billingKey: z.string(),
-  joinedAt: timestampSchema,
-  nextChargeAt: timestampSchema,
-});
-
 const reservationSchema = z.object({ checkoutId: z.string() });
 
 export function getCheckoutCollection(firestore: Firestore) {
@@ -43,10 +30,6 @@ export function getCheckoutCollection(firestore: Firestore) {
 
 export function getSettlementEntryCollection(firestore: Firestore) {
   return getParsedCollection(firestore, 'settlementEntries', settlementEntrySchema);
-}
-
-export function getMembershipCollection(firestore: Firestore) {
-  return getParsedCollection(firestore, 'memberships', membershipSchema);
 }
 
 /** A checkout holds the id of its future entitlement from `reserved` until `paid` or `failed`. */

@@ -1,20 +1,21 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
-import { getGracePeriodEnd, getNextRenewalDate } from '@/domain/membership';
-import { getOrderEntitlementId, purchasedItemSchema } from '@/domain/order';
+import { getNextRenewalDate } from '@/domain/membership';
+import { type Entitlement, getOrderEntitlementId, purchasedItemSchema } from '@/domain/order';
 
 import type { Checkout } from './Checkout';
-import { getMembershipCollection } from './collections';
 import { getCollections } from '../firestore/collections';
+import { getMembershipCollection, type Membership } from '../memberships/collections';
+import { getMembershipAccess, queueBillingKeyDeletion } from '../memberships/membershipWrites';
 
-interface AccessDetails {
+interface Sale {
+  checkout: Checkout;
   createdAt: Date;
-  meetingDetails: string;
   billingKey: string | null;
 }
 
 /** Returns the meeting details of a booking as they are now, and `''` for any other type. */
-export async function readMeetingDetails(
+async function readMeetingDetails(
   firestore: Firestore,
   transaction: Transaction,
   { productId, productType }: Checkout,
@@ -24,35 +25,55 @@ export async function readMeetingDetails(
   return product.data()?.meetingDetails ?? '';
 }
 
-/** Writes the entitlement of a sale, and with a `billingKey` its membership. Both replace expired ones. */
-export function grantAccess(
+/** Replaces an expired membership that `renewMemberships` has not ended yet. */
+async function startMembership(
   firestore: Firestore,
   transaction: Transaction,
-  checkout: Checkout,
-  { createdAt, meetingDetails, billingKey }: AccessDetails,
-): void {
-  const id = getOrderEntitlementId(checkout);
-  const nextChargeAt = getNextRenewalDate(createdAt, createdAt);
+  { checkout, createdAt, billingKey }: Sale,
+): Promise<Pick<Entitlement, 'activeUntil' | 'renewal'>> {
+  if (billingKey === null) return { activeUntil: null, renewal: null };
 
-  transaction.set(getCollections(firestore).entitlements.doc(id), {
-    ...purchasedItemSchema.parse({ ...checkout, createdAt }),
-    id,
-    orderId: checkout.id,
-    sellerName: checkout.sellerName,
-    activeUntil: billingKey === null ? null : getGracePeriodEnd(nextChargeAt),
-    meetingDetails,
-    progress: {},
-  });
-  if (billingKey === null) return;
+  const reference = getMembershipCollection(firestore).doc(getOrderEntitlementId(checkout));
+  const expiredMembership = (await transaction.get(reference)).data();
+  if (expiredMembership) queueBillingKeyDeletion(firestore, transaction, expiredMembership);
 
-  transaction.set(getMembershipCollection(firestore).doc(id), {
-    id,
+  const membership: Membership = {
+    id: reference.id,
     buyerId: checkout.buyerId,
     sellerId: checkout.sellerId,
     productId: checkout.productId,
     priceKrw: checkout.amountKrw,
     billingKey,
     joinedAt: createdAt,
-    nextChargeAt,
+    nextChargeAt: getNextRenewalDate(createdAt, createdAt),
+    failureCount: 0,
+    retryAt: null,
+  };
+  transaction.set(reference, membership);
+  return getMembershipAccess(membership);
+}
+
+/**
+ * Writes the entitlement of a sale, and with a `billingKey` its membership. It also reads, so it
+ * must precede the other writes of `transaction`.
+ */
+export async function grantAccess(
+  firestore: Firestore,
+  transaction: Transaction,
+  sale: Sale,
+): Promise<void> {
+  const { checkout, createdAt } = sale;
+  const id = getOrderEntitlementId(checkout);
+  const meetingDetails = await readMeetingDetails(firestore, transaction, checkout);
+  const access = await startMembership(firestore, transaction, sale);
+
+  transaction.set(getCollections(firestore).entitlements.doc(id), {
+    ...purchasedItemSchema.parse({ ...checkout, createdAt }),
+    ...access,
+    id,
+    orderId: checkout.id,
+    sellerName: checkout.sellerName,
+    meetingDetails,
+    progress: {},
   });
 }

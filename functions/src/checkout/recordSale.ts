@@ -7,7 +7,7 @@ import { getActiveTier } from '@/domain/plan';
 
 import type { Checkout } from './Checkout';
 import { getReservationReference, getSettlementEntryCollection } from './collections';
-import { grantAccess, readMeetingDetails } from './grantAccess';
+import { grantAccess } from './grantAccess';
 import { transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
@@ -24,9 +24,10 @@ export function recordSale(
 
   return transitionCheckout(context, checkout, async (transaction) => {
     const plan = (await transaction.get(plans.doc(sellerId))).data() ?? null;
-    const meetingDetails = await readMeetingDetails(firestore, transaction, checkout);
     const createdAt = clock.getCurrentTime();
     const split = calculateCommission(amountKrw, getActiveTier(plan, createdAt));
+
+    await grantAccess(firestore, transaction, { checkout, createdAt, billingKey });
 
     transaction.create(orders.doc(orderId), {
       ...purchasedItemSchema.parse({ ...checkout, createdAt }),
@@ -36,7 +37,6 @@ export function recordSale(
       status: 'paid',
       settlementId: null,
     });
-    grantAccess(firestore, transaction, checkout, { createdAt, meetingDetails, billingKey });
 
     const entryId = `${orderId}_sale`;
     transaction.create(getSettlementEntryCollection(firestore).doc(entryId), {

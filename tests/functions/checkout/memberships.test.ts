@@ -1,9 +1,9 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
-import { getMembershipCollection } from '@/functions/src/checkout/collections';
 import { completeCheckout } from '@/functions/src/checkout/completeCheckout';
 import { createCheckout } from '@/functions/src/checkout/createCheckout';
 import { reconcileCheckouts } from '@/functions/src/checkout/reconcileCheckouts';
 import { getCollections } from '@/functions/src/firestore/collections';
+import { getMembershipCollection } from '@/functions/src/memberships/collections';
 
 import { createSale, ONE_SALE } from './createSale';
 

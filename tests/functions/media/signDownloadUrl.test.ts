@@ -49,6 +49,7 @@ async function createBuyer({ productId = product.id, activeUntil = null as Date 
       buyerId: buyer.userId,
       amountKrw: 20_000,
       activeUntil,
+      renewal: null,
       progress: {},
       createdAt: new Date(),
     });
