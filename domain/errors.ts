@@ -47,6 +47,8 @@ export const errorCodeSchema = z.enum([
   'post-empty',
   'upload-cancelled',
   'too-many-uploads',
+  'product-deleted',
+  'product-submitted',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

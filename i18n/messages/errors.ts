@@ -54,6 +54,8 @@ export const errors = defineMessages<ErrorCode>(
     'upload-cancelled':
       'This upload was cancelled. Remove the file, and add it again if you need it.',
     'too-many-uploads': `You can have up to ${limits.maxPendingUploadCount} unfinished uploads. Finish or cancel some first.`,
+    'product-deleted': 'This product was deleted on another device.',
+    'product-submitted': 'This product was submitted before these edits were sent.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -103,5 +105,7 @@ export const errors = defineMessages<ErrorCode>(
     'post-empty': '내용을 쓰거나 파일을 첨부해 주세요.',
     'upload-cancelled': '업로드를 취소한 파일이에요. 삭제한 뒤 필요하면 다시 추가해 주세요.',
     'too-many-uploads': `끝나지 않은 업로드는 ${limits.maxPendingUploadCount}개까지 둘 수 있어요. 먼저 끝내거나 취소해 주세요.`,
+    'product-deleted': '다른 기기에서 삭제한 상품이에요.',
+    'product-submitted': '수정한 내용을 보내기 전에 심사를 요청한 상품이에요.',
   },
 );
