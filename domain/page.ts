@@ -24,6 +24,16 @@ export const pageSchema = pageProfileSchema.extend({
 });
 export type Page = z.infer<typeof pageSchema>;
 
+/** Applies `changes` to a profile or to earlier changes. Social links are merged by platform. */
+export function applyProfileChanges<Profile extends Partial<PageProfile>>(
+  profile: Profile,
+  changes: Partial<PageProfile>,
+): Profile {
+  if (!changes.socialLinks) return { ...profile, ...changes };
+  const socialLinks = { ...profile.socialLinks, ...changes.socialLinks };
+  return { ...profile, ...changes, socialLinks };
+}
+
 /** A page with an empty title is shown under its handle. */
 export function getPageTitle({ title, handle }: Pick<Page, 'title' | 'handle'>): string {
   return title.trim() || `@${handle}`;

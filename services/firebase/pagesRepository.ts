@@ -23,7 +23,9 @@ export function createPagesRepository(firestore: Firestore) {
 
   /** Each write sets `updatedAt`, which triggers the rebuild of the public page. */
   function touchPage(transaction: Transaction, pageId: string, changes?: Partial<PageProfile>) {
-    transaction.update(getPageReference(pageId), { ...changes, updatedAt: serverTimestamp() });
+    const fields = { ...changes, updatedAt: serverTimestamp() };
+    // Unlike `update`, a merge keeps the social links that `changes` does not name.
+    transaction.set(getPageReference(pageId), fields, { merge: true });
   }
 
   return {

@@ -4,7 +4,7 @@ import type { Block } from '@/domain/block';
 import { compareBlocks } from '@/domain/blockOrder';
 import type { UserNotification } from '@/domain/notification';
 import type { Entitlement } from '@/domain/order';
-import type { Page } from '@/domain/page';
+import { applyProfileChanges, type Page } from '@/domain/page';
 
 import type { QueuedWrite } from './queuedWrites';
 
@@ -13,7 +13,7 @@ export function applyUserWrite(user: User | null, write: QueuedWrite): User | nu
 }
 
 export function applyPageWrite(page: Page | null, write: QueuedWrite): Page | null {
-  return page && write.type === 'updatePage' ? { ...page, ...write.changes } : page;
+  return page && write.type === 'updatePage' ? applyProfileChanges(page, write.changes) : page;
 }
 
 export function applyBlockWrite(blocks: Block[], write: QueuedWrite): Block[] {

@@ -1,3 +1,5 @@
+import { applyProfileChanges } from '@/domain/page';
+
 import type { QueuedWrite } from './queuedWrites';
 
 /** Returns one write with the effect of `earlier` followed by `later`, both to one resource. */
@@ -6,7 +8,7 @@ export function mergeWrites(earlier: QueuedWrite, later: QueuedWrite): QueuedWri
     return { ...later, changes: { ...earlier.changes, ...later.changes } };
   }
   if (earlier.type === 'updatePage' && later.type === 'updatePage') {
-    return { ...later, changes: { ...earlier.changes, ...later.changes } };
+    return { ...later, changes: applyProfileChanges(earlier.changes, later.changes) };
   }
   if (earlier.type === 'updateBlock' && later.type === 'updateBlock') {
     return { ...later, changes: { ...earlier.changes, ...later.changes } };

@@ -28,6 +28,17 @@ test('edits of different fields of a block are one edit', () => {
   });
 });
 
+test('edits of different social links are merged by platform', () => {
+  const write = { type: 'updatePage' } as const;
+
+  expect(
+    mergeWrites(
+      { ...write, changes: { socialLinks: { instagram: 'mira', x: 'mi' } } },
+      { ...write, changes: { socialLinks: { x: 'mira' } } },
+    ),
+  ).toEqual({ ...write, changes: { socialLinks: { instagram: 'mira', x: 'mira' } } });
+});
+
 test('an edit does not cancel the deletion of its block', () => {
   expect(mergeWrites({ type: 'deleteBlock', blockId: 'shop' }, labelEdit).type).toBe('deleteBlock');
 });

@@ -20,8 +20,7 @@ export function SocialLinksSheet({ links, editor }: { links: SocialLinks; editor
 
   function renderField(platform: SocialPlatform) {
     const savedText = links[platform] ?? '';
-    const saveText = (text: string) =>
-      updateProfile({ socialLinks: { ...links, [platform]: text } });
+    const saveText = (text: string) => updateProfile({ socialLinks: { [platform]: text } });
     const errorCode =
       savedText.trim() &&
       getValidationCode(getSocialUrlSchema(platform).safeParse(savedText).error?.issues);
