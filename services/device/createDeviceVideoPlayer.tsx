@@ -5,6 +5,7 @@ import {
   VideoView,
 } from 'expo-video';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { CreateVideoPlayer, VideoPlayerEvent } from '../VideoPlayer';
 
@@ -60,7 +61,8 @@ export const createDeviceVideoPlayer: CreateVideoPlayer = (onEvent) => {
         contentFit="contain"
         fullscreenOptions={{ enable: true, orientation: 'landscape', autoExitOnRotate: true }}
         allowsPictureInPicture
-        startsPictureInPictureAutomatically
+        // Android would also start it for a video that is paused or not loaded.
+        startsPictureInPictureAutomatically={Platform.OS === 'ios'}
         onFullscreenEnter={() => updatePresentation({ isFullscreen: true })}
         onFullscreenExit={() => updatePresentation({ isFullscreen: false })}
         onPictureInPictureStart={() => updatePresentation({ isPictureInPicture: true })}
