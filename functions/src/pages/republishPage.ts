@@ -53,6 +53,11 @@ export async function republishPage(context: ServerContext, pageId: string): Pro
     const page = (await transaction.get(pages.doc(pageId))).data();
     if (!page) return null;
     const { ownerId, handle, title, bio, theme, updatedAt } = page;
+    // Every change to a block or an approved copy updates the page, so the page's lock covers them.
+    const blocks = await firestore.runTransaction(
+      (readOnlyTransaction) => listPublicBlocks(firestore, readOnlyTransaction, page),
+      { readOnly: true },
+    );
 
     const publishedPage: PublishedPage = {
       ownerId,
@@ -64,7 +69,7 @@ export async function republishPage(context: ServerContext, pageId: string): Pro
       socialLinks: Object.fromEntries(
         listSocialUrls(page.socialLinks).map(({ platform, url }) => [platform, url]),
       ),
-      blocks: await listPublicBlocks(firestore, transaction, page),
+      blocks,
       ...(await getPublicAvatar(firestore, transaction, page)),
     };
     transaction.set(publishedPages.doc(handle), publishedPage);
