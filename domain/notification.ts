@@ -14,6 +14,11 @@ const reviewNotificationSchema = notificationBaseSchema.extend({
   productTitle: z.string(),
 });
 
+const membershipNotificationSchema = notificationBaseSchema.extend({
+  entitlementId: z.string(),
+  productTitle: z.string(),
+});
+
 /** `notifications/{id}`. Creating one sends a push message to the recipient's device. */
 export const notificationSchema = z.discriminatedUnion('kind', [
   notificationBaseSchema.extend({
@@ -25,6 +30,12 @@ export const notificationSchema = z.discriminatedUnion('kind', [
   }),
   reviewNotificationSchema.extend({ kind: z.literal('product-approved') }),
   reviewNotificationSchema.extend({ kind: z.literal('product-rejected'), reason: z.string() }),
+  membershipNotificationSchema.extend({
+    kind: z.literal('renewal-failed'),
+    amountKrw: z.int(),
+    activeUntil: timestampSchema,
+  }),
+  membershipNotificationSchema.extend({ kind: z.literal('membership-ended') }),
 ]);
 export type UserNotification = z.infer<typeof notificationSchema>;
 
@@ -37,6 +48,10 @@ export const pushDataSchema = z.discriminatedUnion('kind', [
     kind: z.literal(['product-approved', 'product-rejected']),
     productId: z.string(),
   }),
+  pushDataBaseSchema.extend({
+    kind: z.literal(['renewal-failed', 'membership-ended']),
+    entitlementId: z.string(),
+  }),
 ]);
 
 export const pushMessageSchema = z.object({
@@ -47,11 +62,13 @@ export const pushMessageSchema = z.object({
 export type PushMessage = z.infer<typeof pushMessageSchema>;
 
 /** Each is an Android notification channel, which the app creates and an FCM message names. */
-export const NOTIFICATION_CATEGORIES = ['orders', 'products'] as const;
+export const NOTIFICATION_CATEGORIES = ['orders', 'products', 'library'] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
 export const categoriesByKind: Record<UserNotification['kind'], NotificationCategory> = {
   'order-paid': 'orders',
   'product-approved': 'products',
   'product-rejected': 'products',
+  'renewal-failed': 'library',
+  'membership-ended': 'library',
 };

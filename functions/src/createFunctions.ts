@@ -11,6 +11,7 @@ import { handleActionCall } from './actions/handleActionCall';
 import { reconcileCheckouts } from './checkout/reconcileCheckouts';
 import type { ServerContext } from './context';
 import { cleanUpUploads } from './media/cleanUpUploads';
+import { renewMemberships } from './memberships/renewMemberships';
 import { sendPushNotification } from './notifications/sendPushNotification';
 import { republishPage } from './pages/republishPage';
 import { createStorefrontListener } from './storefront/createStorefrontListener';
@@ -52,6 +53,10 @@ export function createFunctions(
     reconcileCheckouts: onSchedule({ ...options, schedule: 'every 5 minutes' }, async () => {
       await reconcileCheckouts(getContext());
     }),
+    renewMemberships: onSchedule(
+      { ...options, schedule: 'every 15 minutes', timeoutSeconds: 1_800 },
+      () => renewMemberships(getContext()),
+    ),
     cleanUpUploads: onSchedule(
       { ...options, schedule: 'every day 04:00', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },
       () => cleanUpUploads(getContext()),

@@ -10,10 +10,21 @@ import type { PushMessage } from '@/domain/notification';
 import { useUnreadNotificationsOfCategory } from './useNotificationState';
 import { usePushRegistration } from './usePushRegistration';
 
+const TOAST_VARIANTS: Record<PushMessage['data']['kind'], 'success' | 'warning'> = {
+  'order-paid': 'success',
+  'product-approved': 'success',
+  'product-rejected': 'warning',
+  'renewal-failed': 'warning',
+  'membership-ended': 'warning',
+};
+
 function openNotification(data: PushMessage['data']): void {
   toast.dismiss(data.notificationId);
   if (data.kind === 'order-paid') {
     router.push({ pathname: '/orders/[orderId]', params: { orderId: data.orderId } });
+  } else if ('entitlementId' in data) {
+    const { entitlementId } = data;
+    router.push({ pathname: '/purchases/[entitlementId]', params: { entitlementId } });
   } else {
     router.push({ pathname: '/products/[productId]', params: { productId: data.productId } });
   }
@@ -40,8 +51,7 @@ export function usePushMessages(): void {
     () =>
       pushService.onMessage(({ title, body, data }) => {
         if (data.recipientId !== userId) return;
-        const showPushToast = data.kind === 'product-rejected' ? toast.warning : toast.success;
-        showPushToast(title, {
+        toast[TOAST_VARIANTS[data.kind]](title, {
           id: data.notificationId,
           description: body,
           onPress: () => openNotification(data),

@@ -11,6 +11,7 @@ import { LOOPBACK_HOST } from '@/dev/addresses';
 import { createFakePaymentGateway } from '@/dev/fakes/payment/createFakePaymentGateway';
 import { createPaymentRoutes } from '@/dev/fakes/payment/createPaymentRoutes';
 import { decidePayment } from '@/dev/fakes/payment/decidePayment';
+import { setBillingKeyStatus } from '@/dev/fakes/payment/setBillingKeyStatus';
 import { unavailablePaymentGateway } from '@/functions/src/adapters/unavailablePaymentGateway';
 
 import { testPaymentGatewayContract } from './paymentGatewayContract';
@@ -42,6 +43,7 @@ describe('the fake gateway', () => {
     gateway: createFakePaymentGateway(serverUrl),
     webhookUrl: `${serverUrl}/webhook`,
     decidePayment,
+    declineBillingKey: (billingKey) => setBillingKeyStatus(serverUrl, billingKey, 'declining'),
     async receiveWebhook(paymentUrl) {
       const webhook = new Promise<Parameters<typeof handleWebhook>[0]>((resolve) => {
         handleWebhook = resolve;

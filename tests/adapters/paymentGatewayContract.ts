@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { PaymentGateway } from '@/functions/src/adapters/PaymentGateway';
 
+import { type BillingKeySubject, testBillingKeyContract } from './billingKeyContract';
+
 type Decision = 'approve' | 'decline' | 'cancel';
 
-interface GatewayUnderTest {
-  gateway: PaymentGateway;
+interface GatewayUnderTest extends BillingKeySubject {
   /** Acts as the buyer on the hosted page. */
   decidePayment: (paymentUrl: string, decision: Decision) => Promise<void>;
   /** Approves the payment and returns the webhook request that the gateway then sends. */
@@ -39,6 +40,14 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
     if (decision) await subject.decidePayment(paymentUrl, decision);
     return { checkoutId, paymentUrl };
   }
+
+  describe('a billing key', () => {
+    testBillingKeyContract(getSubject, async () => {
+      const { checkoutId } = await createPayment('approve', { isRecurring: true });
+      await gateway.capturePayment(checkoutId, 20_000);
+      return gateway.getBillingKey(checkoutId);
+    });
+  });
 
   test('the hosted page is on a declared origin', async () => {
     const { paymentUrl } = await createPayment();

@@ -4,6 +4,7 @@ import type { PaymentGateway, PaymentStatus } from '@/functions/src/adapters/Pay
 
 import { fetchOrThrow } from '../fetchOrThrow';
 import { paymentStateSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
+import { setBillingKeyStatus } from './setBillingKeyStatus';
 
 const webhookSchema = z.object({ checkoutId: z.string() });
 
@@ -31,6 +32,10 @@ export function createFakePaymentGateway(fakesUrl: string): PaymentGateway {
     async getBillingKey(checkoutId) {
       return (await fetchOrThrow(`${fakesUrl}/payment/api/${checkoutId}/billing-key`)).text();
     },
+    async authorizeWithBillingKey({ billingKey, ...request }) {
+      await callApi(`billing-keys/${billingKey}/authorize`, request);
+    },
+    deleteBillingKey: (billingKey) => setBillingKeyStatus(fakesUrl, billingKey, 'deleted'),
     async voidPayment(checkoutId) {
       await callApi(`${checkoutId}/void`, {});
     },

@@ -1,8 +1,15 @@
 import { Hono } from 'hono';
 import * as z from 'zod';
 
+import { createBillingKeyRoutes } from './createBillingKeyRoutes';
 import { createPaymentStore } from './createPaymentStore';
-import { decisionSchema, paymentRequestSchema, SIGNATURE_HEADER, signWebhook } from './protocol';
+import {
+  BILLING_KEY_PREFIX,
+  decisionSchema,
+  paymentRequestSchema,
+  SIGNATURE_HEADER,
+  signWebhook,
+} from './protocol';
 import { renderPaymentPage } from './renderPaymentPage';
 
 const captureSchema = z.object({ amountKrw: z.int() });
@@ -36,6 +43,7 @@ export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }
   }
 
   return new Hono()
+    .route('/api/billing-keys', createBillingKeyRoutes(store))
     .get('/api/:id', (c) => c.json(store.readPayment(c.req.param('id'))))
     .post('/api/:id/create', async (c) => {
       const request = paymentRequestSchema.parse(await c.req.json());
@@ -45,22 +53,24 @@ export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }
     })
     .post('/api/:id/capture', async (c) => {
       const { amountKrw } = captureSchema.parse(await c.req.json());
-      const { status, request } = store.readPayment(c.req.param('id'));
+      const payment = store.readPayment(c.req.param('id'));
+      const { status, request } = payment;
       if (status !== 'authorized' || request?.amountKrw !== amountKrw) return c.json({ status });
-      store.writePayment(c.req.param('id'), { status: 'captured', request });
+      store.writePayment(c.req.param('id'), { ...payment, status: 'captured' });
       return c.json({ status: 'captured' });
     })
     .get('/api/:id/billing-key', (c) => {
       const { status, request } = store.readPayment(c.req.param('id'));
       return status === 'captured' && request?.isRecurring
-        ? c.text(`billing-key-${request.checkoutId}`)
+        ? c.text(`${BILLING_KEY_PREFIX}${request.checkoutId}`)
         : c.text('Only a captured, recurring payment has a billing key.', 409);
     })
     .post('/api/:id/void', (c) => {
-      const { status, request } = store.readPayment(c.req.param('id'));
+      const payment = store.readPayment(c.req.param('id'));
+      const { status } = payment;
       if (status === 'captured') return c.text('A captured payment cannot be voided.', 409);
       if (status === 'declined' || status === 'cancelled') return c.json({ status });
-      store.writePayment(c.req.param('id'), { status: 'voided', request });
+      store.writePayment(c.req.param('id'), { ...payment, status: 'voided' });
       return c.json({ status: 'voided' });
     })
     .post('/pay/:id/decision', async (c) => {

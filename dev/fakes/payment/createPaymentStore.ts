@@ -5,11 +5,16 @@ import type * as z from 'zod';
 
 import { documentIdSchema } from '@/domain/documents';
 
-import { paymentRequestSchema, paymentStateSchema } from './protocol';
+import { billingKeyStatusSchema, paymentRequestSchema, paymentStateSchema } from './protocol';
 
 /** `request` is `null` until the payment is created, which a void can precede. */
-const paymentSchema = paymentStateSchema.extend({ request: paymentRequestSchema.nullable() });
+const paymentSchema = paymentStateSchema.extend({
+  request: paymentRequestSchema.nullable(),
+  billingKeyStatus: billingKeyStatusSchema.default('active'),
+});
 type Payment = z.infer<typeof paymentSchema>;
+
+export type PaymentStore = ReturnType<typeof createPaymentStore>;
 
 /** One file per payment. The I/O is synchronous, so that a read and its write are atomic. */
 export function createPaymentStore(directory: string) {
@@ -22,7 +27,7 @@ export function createPaymentStore(directory: string) {
   return {
     readPayment(checkoutId: string): Payment {
       const path = getPath(checkoutId);
-      if (!existsSync(path)) return { status: 'pending', request: null };
+      if (!existsSync(path)) return paymentSchema.parse({ status: 'pending', request: null });
       return paymentSchema.parse(JSON.parse(readFileSync(path, 'utf8')));
     },
     writePayment(checkoutId: string, payment: Payment): void {

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { languageSchema } from '@/domain/language';
 
 export const SIGNATURE_HEADER = 'x-payment-signature';
+export const BILLING_KEY_PREFIX = 'billing-key-';
 const WEBHOOK_SECRET = 'fake-payment-webhook-secret';
 
 export const paymentRequestSchema = z.object({
@@ -20,6 +21,10 @@ export const paymentRequestSchema = z.object({
 export const paymentStateSchema = z.object({
   status: z.enum(['pending', 'authorized', 'declined', 'cancelled', 'captured', 'voided']),
 });
+
+/** `deleted` is final. */
+export const billingKeyStatusSchema = z.enum(['active', 'declining', 'deleted']);
+export type BillingKeyStatus = z.infer<typeof billingKeyStatusSchema>;
 
 /** What the buyer chooses on the hosted page. `timeout` leaves the payment without a result. */
 export const decisionSchema = z.enum(['approve', 'decline', 'cancel', 'timeout']);

@@ -19,6 +19,13 @@ export interface PaymentRequest {
   webhookUrl: string;
 }
 
+interface BillingKeyPaymentRequest {
+  checkoutId: string;
+  billingKey: string;
+  amountKrw: number;
+  productTitle: string;
+}
+
 /**
  * A gateway with a hosted payment page that authorizes first and captures later. `checkoutId`
  * identifies a payment and is the idempotency key of each call. A call that rejects, for example
@@ -35,9 +42,16 @@ export interface PaymentGateway {
   capturePayment(checkoutId: string, amountKrw: number): Promise<'captured' | 'refused'>;
   /**
    * Returns the key with which the payment method can be charged again, the same on every call.
-   * Rejects unless the payment is recurring and captured.
+   * Each payment has a key of its own. Rejects unless the payment is recurring and captured.
    */
   getBillingKey(checkoutId: string): Promise<string>;
+  /**
+   * Creates a payment without the buyer, which becomes `authorized` or `declined`. A deleted key is
+   * declined. It changes nothing if `checkoutId` already has a result or has been voided.
+   */
+  authorizeWithBillingKey(request: BillingKeyPaymentRequest): Promise<void>;
+  /** Resolves once `billingKey` can never be charged, also if it was deleted before. */
+  deleteBillingKey(billingKey: string): Promise<void>;
   /** Resolves once the payment can never be captured. Rejects if it has been captured. */
   voidPayment(checkoutId: string): Promise<void>;
   /** Returns the `checkoutId` that a webhook is about, or `null` if its signature is invalid. */

@@ -12,6 +12,8 @@ export const unavailablePaymentGateway: PaymentGateway = {
   getPaymentStatus: rejectCall,
   capturePayment: rejectCall,
   getBillingKey: rejectCall,
+  authorizeWithBillingKey: rejectCall,
+  deleteBillingKey: rejectCall,
   voidPayment: rejectCall,
   verifyWebhook: () => Promise.resolve(null),
 };

@@ -4,6 +4,8 @@ import { timestampSchema } from '@/domain/documents';
 import { selectionSchema } from '@/domain/order';
 import { productTypeSchema } from '@/domain/product';
 
+const CHECKOUT_LIFETIME_MS = 30 * 60_000;
+
 const checkoutFailureSchema = z.enum([
   'not-for-sale',
   'own-product',
@@ -39,6 +41,11 @@ export const checkoutSchema = selectionSchema.extend({
   productTitle: z.string(),
   coverKey: z.string().nullable(),
   amountKrw: z.int(),
+  /** The month of membership that a renewal pays for. `null` for a purchase by the buyer. */
+  renewedPeriod: z
+    .object({ start: timestampSchema, end: timestampSchema })
+    .nullable()
+    .default(null),
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
   paidAt: timestampSchema.nullable(),
@@ -46,3 +53,8 @@ export const checkoutSchema = selectionSchema.extend({
 export type Checkout = z.infer<typeof checkoutSchema>;
 
 export const OPEN_CHECKOUT_STATUSES: Checkout['status'][] = ['pending', 'reserved', 'voiding'];
+
+export function createPendingState(createdAt: Date) {
+  const expiresAt = new Date(createdAt.getTime() + CHECKOUT_LIFETIME_MS);
+  return { status: 'pending', failure: null, createdAt, expiresAt, paidAt: null } as const;
+}

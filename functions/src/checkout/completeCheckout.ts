@@ -4,11 +4,9 @@ import { recordSale } from './recordSale';
 import { releasePurchase, reservePurchase } from './reservations';
 import { abortCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
+import { authorizeRenewal, confirmRenewal } from '../memberships/renewalPayments';
 
 async function applyAuthorization(context: ServerContext, checkout: Checkout): Promise<Checkout> {
-  if (context.clock.getCurrentTime() >= checkout.expiresAt) {
-    return abortCheckout(context, checkout, 'expired');
-  }
   switch (await context.paymentGateway.getPaymentStatus(checkout.id)) {
     case 'pending':
       return checkout;
@@ -28,8 +26,8 @@ async function captureCheckout(context: ServerContext, checkout: Checkout): Prom
   const result = await paymentGateway.capturePayment(checkout.id, checkout.amountKrw);
   if (result === 'refused') return abortCheckout(context, checkout, 'declined');
 
-  const billingKey =
-    checkout.productType === 'membership' ? await paymentGateway.getBillingKey(checkout.id) : null;
+  const isJoining = checkout.productType === 'membership' && !checkout.renewedPeriod;
+  const billingKey = isJoining ? await paymentGateway.getBillingKey(checkout.id) : null;
   return recordSale(context, checkout, billingKey);
 }
 
@@ -49,7 +47,17 @@ export async function completeCheckout(
   let checkout = (await getCheckoutCollection(context.firestore).doc(checkoutId).get()).data();
   if (!checkout) return null;
 
+  const isRenewal = checkout.renewedPeriod !== null;
+  if (checkout.status === 'pending' && context.clock.getCurrentTime() >= checkout.expiresAt) {
+    checkout = await abortCheckout(context, checkout, 'expired');
+  }
+  if (checkout.status === 'pending' && isRenewal) {
+    checkout = await authorizeRenewal(context, checkout);
+  }
   if (checkout.status === 'pending') checkout = await applyAuthorization(context, checkout);
+  if (checkout.status === 'reserved' && isRenewal) {
+    checkout = await confirmRenewal(context, checkout);
+  }
   if (checkout.status === 'reserved') checkout = await captureCheckout(context, checkout);
   if (checkout.status === 'voiding') checkout = await voidCheckout(context, checkout);
   return checkout;

@@ -5,13 +5,12 @@ import type { Language } from '@/domain/language';
 import { EMPTY_SELECTION } from '@/domain/order';
 import { getPageTitle } from '@/domain/page';
 
-import type { CheckoutFailure } from './Checkout';
+import { type CheckoutFailure, createPendingState } from './Checkout';
 import { previewPurchase, type Purchase } from './checkPurchase';
 import { getCheckoutCollection } from './collections';
 import type { ServerContext } from '../context';
 import { createStorefrontUrls } from '../storefront/createStorefrontUrls';
 
-const CHECKOUT_LIFETIME_MS = 30 * 60_000;
 /** Crockford's base 32, which has no letter that can be mistaken for a digit. */
 const ID_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const ID_LENGTH = 16;
@@ -39,7 +38,6 @@ export async function createCheckout(
   if (product.type === 'commission' && !brief.isValid) return { failure: 'brief-invalid' };
 
   const { slotId, slotTime } = purchase;
-  const createdAt = context.clock.getCurrentTime();
   const checkoutId = createCheckoutId();
   await getCheckoutCollection(context.firestore)
     .doc(checkoutId)
@@ -47,9 +45,8 @@ export async function createCheckout(
       ...EMPTY_SELECTION,
       ...(product.type === 'booking' && { slotId, slotTime }),
       ...(product.type === 'commission' && { answers: brief.answers }),
+      ...createPendingState(context.clock.getCurrentTime()),
       id: checkoutId,
-      status: 'pending',
-      failure: null,
       buyerId: buyer.id,
       buyerName: buyer.displayName,
       sellerId: product.ownerId,
@@ -59,9 +56,7 @@ export async function createCheckout(
       productTitle: product.title,
       coverKey: product.coverKey,
       amountKrw: product.priceKrw,
-      createdAt,
-      expiresAt: new Date(createdAt.getTime() + CHECKOUT_LIFETIME_MS),
-      paidAt: null,
+      renewedPeriod: null,
     });
 
   const urls = createStorefrontUrls(context.storefront.baseUrl);

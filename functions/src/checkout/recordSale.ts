@@ -11,8 +11,9 @@ import { grantAccess } from './grantAccess';
 import { transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
+import { extendMembership } from '../memberships/renewalResults';
 
-/** Writes every record of a captured payment in one transaction. A membership has a `billingKey`. */
+/** Writes every record of a captured payment in one transaction. A new member has a `billingKey`. */
 export function recordSale(
   context: ServerContext,
   checkout: Checkout,
@@ -27,7 +28,11 @@ export function recordSale(
     const createdAt = clock.getCurrentTime();
     const split = calculateCommission(amountKrw, getActiveTier(plan, createdAt));
 
-    await grantAccess(firestore, transaction, { checkout, createdAt, billingKey });
+    if (checkout.renewedPeriod) {
+      await extendMembership(firestore, transaction, checkout, checkout.renewedPeriod.end);
+    } else {
+      await grantAccess(firestore, transaction, { checkout, createdAt, billingKey });
+    }
 
     transaction.create(orders.doc(orderId), {
       ...purchasedItemSchema.parse({ ...checkout, createdAt }),

@@ -5,6 +5,8 @@ import { checkPurchase, previewPurchase } from './checkPurchase';
 import { getReservationReference, getSlotReference } from './collections';
 import { abortCheckout, transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
+import { checkRenewal } from '../memberships/checkRenewal';
+import { recordRenewalFailure } from '../memberships/renewalResults';
 
 function changeBookedCount(
   firestore: Firestore,
@@ -33,7 +35,8 @@ export async function reservePurchase(
   const reservationReference = getReservationReference(firestore, checkout);
   return transitionCheckout(context, checkout, async (transaction) => {
     const reservation = await transaction.get(reservationReference);
-    const { failure } = await checkPurchase(context, transaction, checkout);
+    const checkSale = checkout.renewedPeriod ? checkRenewal : checkPurchase;
+    const { failure } = await checkSale(context, transaction, checkout);
     if (failure) return { status: 'voiding', failure };
     if (reservation.exists) return { status: 'voiding', failure: 'duplicate-payment' };
 
@@ -49,6 +52,7 @@ export function releasePurchase(context: ServerContext, checkout: Checkout): Pro
   const reservationReference = getReservationReference(firestore, checkout);
   return transitionCheckout(context, checkout, async (transaction) => {
     const reservation = (await transaction.get(reservationReference)).data();
+    if (checkout.renewedPeriod) await recordRenewalFailure(context, transaction, checkout);
     if (reservation?.checkoutId === checkout.id) {
       transaction.delete(reservationReference);
       changeBookedCount(firestore, transaction, checkout, -1);

@@ -1,3 +1,4 @@
+import { formatSeoulDay } from '@/domain/dates';
 import type { Language } from '@/domain/language';
 import { pushDataSchema, type PushMessage, type UserNotification } from '@/domain/notification';
 import { formatKrw } from '@/domain/price';
@@ -30,6 +31,25 @@ function getPushTexts(notification: UserNotification): Record<Language, Omit<Pus
       const body = `${productTitle}: ${notification.reason}`;
       return { en: { title: 'Product rejected', body }, ko: { title: '상품이 반려됐어요', body } };
     }
+    case 'renewal-failed': {
+      const { activeUntil } = notification;
+      const amount = formatKrw(notification.amountKrw);
+      return {
+        en: {
+          title: `Payment declined · ${amount}`,
+          body: `Check your payment method. Unless a retry succeeds, ${productTitle} ends on ${formatSeoulDay(activeUntil, 'en')}`,
+        },
+        ko: {
+          title: `정기 결제 실패 · ${amount}`,
+          body: `결제 수단을 확인해 주세요. 계속 결제되지 않으면 ${productTitle} 멤버십이 ${formatSeoulDay(activeUntil, 'ko')}에 종료돼요`,
+        },
+      };
+    }
+    case 'membership-ended':
+      return {
+        en: { title: 'Membership ended', body: `${productTitle} couldn’t be renewed` },
+        ko: { title: '멤버십이 종료됐어요', body: `${productTitle} 멤버십을 갱신하지 못했어요` },
+      };
   }
 }
 

@@ -13,13 +13,11 @@ export async function registerPushToken(
   { token, platform }: ActionInput<'registerPushToken'>,
 ): Promise<void> {
   const { users } = getCollections(firestore);
-  await firestore.runTransaction(async (transaction) => {
-    const holders = await transaction.get(users.where('pushToken', '==', token));
-    for (const holder of holders.docs) {
-      if (holder.id !== userId) transaction.update(holder.ref, NO_PUSH_TOKEN);
-    }
-    transaction.update(users.doc(userId), { pushToken: token, pushPlatform: platform });
-  });
+  const { docs: holders } = await users.where('pushToken', '==', token).get();
+  for (const { id } of holders) {
+    if (id !== userId) await unregisterPushToken({ firestore, userId: id }, { token });
+  }
+  await users.doc(userId).update({ pushToken: token, pushPlatform: platform });
 }
 
 /** Does nothing if another device has since replaced `token`. */

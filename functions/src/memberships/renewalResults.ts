@@ -1,0 +1,65 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { getGracePeriodEnd, getRetryDate } from '@/domain/membership';
+import { getOrderEntitlementId } from '@/domain/order';
+
+import { findRenewedMembership } from './checkRenewal';
+import { updateMembership } from './membershipWrites';
+import type { Checkout } from '../checkout/Checkout';
+import type { ServerContext } from '../context';
+import { getCollections } from '../firestore/collections';
+
+/** Adds the month that `checkout` paid for. It also reads, so it must precede other writes. */
+export async function extendMembership(
+  firestore: Firestore,
+  transaction: Transaction,
+  checkout: Checkout,
+  paidUntil: Date,
+): Promise<void> {
+  const membership = await findRenewedMembership(firestore, transaction, checkout);
+  if (membership) {
+    const changes = { nextChargeAt: paidUntil, failureCount: 0, retryAt: null };
+    updateMembership(firestore, transaction, { ...membership, ...changes });
+  } else {
+    // The member cancelled during the capture, and keeps the month that it paid for.
+    const reference = getCollections(firestore).entitlements.doc(getOrderEntitlementId(checkout));
+    transaction.update(reference, { activeUntil: paidUntil });
+  }
+}
+
+/**
+ * Counts a failed renewal, so that the next attempt has another id. After a decline that attempt
+ * waits a day, and otherwise only for the next run. It also reads, so it must precede other writes.
+ */
+export async function recordRenewalFailure(
+  { firestore, clock }: ServerContext,
+  transaction: Transaction,
+  checkout: Checkout,
+): Promise<void> {
+  const membership = await findRenewedMembership(firestore, transaction, checkout);
+  if (!membership) return;
+
+  const isDeclined = checkout.failure === 'declined';
+  updateMembership(firestore, transaction, {
+    ...membership,
+    failureCount: membership.failureCount + 1,
+    retryAt: isDeclined
+      ? getRetryDate(membership.nextChargeAt, checkout.createdAt)
+      : membership.retryAt,
+  });
+
+  if (isDeclined && membership.retryAt === null) {
+    const reference = getCollections(firestore).notifications.doc(`${checkout.id}_renewal-failed`);
+    transaction.create(reference, {
+      id: reference.id,
+      kind: 'renewal-failed',
+      recipientId: membership.buyerId,
+      entitlementId: membership.id,
+      productTitle: checkout.productTitle,
+      amountKrw: checkout.amountKrw,
+      activeUntil: getGracePeriodEnd(membership.nextChargeAt),
+      isRead: false,
+      createdAt: clock.getCurrentTime(),
+    });
+  }
+}
