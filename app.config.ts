@@ -32,6 +32,8 @@ export default {
     package: APPLICATION_ID,
     // A backup would contain the session token and purchased files.
     allowBackup: false,
+    // expo-calendar's plugin adds these, and the system's event editor needs neither.
+    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -48,6 +50,16 @@ export default {
           // Gradle resolves the path from android/app.
           extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
         },
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        // Only iOS 16 asks. The other options remove the keys that later versions read.
+        calendarPermission: 'Madang adds the bookings you choose to your calendar.',
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
       },
     ],
     [

@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 
 import type { AppServices } from '@/services/AppServices';
+import { createDeviceVideoPlayer } from '@/services/device/createDeviceVideoPlayer';
 import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
+import { deviceCalendar } from '@/services/device/deviceCalendar';
 import { deviceConnectivity } from '@/services/device/deviceConnectivity';
 import { deviceDateTimePicker } from '@/services/device/deviceDateTimePicker';
 import { deviceFilePicker } from '@/services/device/deviceFilePicker';
@@ -45,9 +47,11 @@ const services: AppServices = {
   imagePicker: deviceImagePicker,
   dateTimePicker: deviceDateTimePicker,
   pushService: devicePushService,
+  calendar: deviceCalendar,
   connectivity: deviceConnectivity,
   crashReporter,
   appleSignIn: deviceAppleSignIn,
+  createVideoPlayer: createDeviceVideoPlayer,
   WebViewHost: DeviceWebViewHost,
 };
 

@@ -1,4 +1,5 @@
 import type { AppleSignIn } from './AppleSignIn';
+import type { Calendar } from './Calendar';
 import type { Connectivity } from './Connectivity';
 import type { CrashReporter } from './CrashReporter';
 import type { DateTimePicker } from './DateTimePicker';
@@ -9,6 +10,7 @@ import type { Backend } from './firebase/createBackend';
 import type { ImagePicker } from './ImagePicker';
 import type { MediaStore } from './MediaStore';
 import type { PushService } from './PushService';
+import type { CreateVideoPlayer } from './VideoPlayer';
 import type { WebViewHost } from './WebViewHost';
 
 /** Everything outside the React tree. Each entry point constructs its own and passes it to `AppRoot`. */
@@ -22,10 +24,12 @@ export interface AppServices {
   fileSharer: FileSharer;
   imagePicker: ImagePicker;
   dateTimePicker: DateTimePicker;
+  calendar: Calendar;
   pushService: PushService;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   /** `null` on a platform without Sign in with Apple. */
   appleSignIn: AppleSignIn | null;
+  createVideoPlayer: CreateVideoPlayer;
   WebViewHost: WebViewHost;
 }

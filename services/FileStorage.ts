@@ -4,8 +4,17 @@ export interface TransferProgress {
 }
 
 export interface DownloadOptions {
-  onProgress: (progress: TransferProgress) => void;
+  /** A response of any other length is a failure. */
+  expectedBytes: number;
+  onProgress: (transferredBytes: number) => void;
   signal: AbortSignal;
+}
+
+export interface ListedFile {
+  /** Relative to the listed directory. */
+  path: string;
+  uri: string;
+  bytes: number;
 }
 
 /**
@@ -21,6 +30,9 @@ export interface FileStorage {
   downloadFile(url: string, path: string, options: DownloadOptions): Promise<void>;
   /** Returns `null` if the file does not exist. */
   getFileUri(path: string): Promise<string | null>;
+  /** Includes subdirectories, and the partial files of interrupted downloads. */
+  listFiles(directoryPath: string): Promise<ListedFile[]>;
+  getFreeBytes(): Promise<number>;
   /** Reads from a `uri` that `getFileUri` or a picker returned. */
   readBytes(uri: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   /** Takes over a file that a picker returned, and returns its new uri. */

@@ -1,9 +1,13 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
+import { DownloadSync } from '@/components/downloads/DownloadSync';
+import { PendingPurchaseOpener } from '@/components/shell/PendingPurchaseOpener';
 import { ProfileGate } from '@/components/shell/ProfileGate';
 import { PushMessageHandler } from '@/components/shell/PushMessageHandler';
+import { SignInRedirect } from '@/components/shell/SignInRedirect';
 import { useStackOptions } from '@/components/shell/useStackOptions';
+import { EntitlementsProvider } from '@/contexts/entitlements';
 import { useOptionalSession } from '@/contexts/session';
 import { useUploadWakeLock } from '@/hooks/media/useUploadWakeLock';
 import { useWriteQueueFlush } from '@/hooks/queries/useWriteQueueFlush';
@@ -16,16 +20,19 @@ function AccountNavigator() {
 
   return (
     <ProfileGate>
-      <Stack screenOptions={useStackOptions()} />
+      <EntitlementsProvider>
+        <Stack screenOptions={useStackOptions()} />
+        <DownloadSync />
+      </EntitlementsProvider>
       <PushMessageHandler />
+      <PendingPurchaseOpener />
     </ProfileGate>
   );
 }
 
 export default function SignedInNavigator() {
   const session = useOptionalSession();
-  // After sign-out this layout renders once more, before the root navigator removes it.
-  if (!session) return null;
+  if (!session) return <SignInRedirect />;
 
   return (
     <QueryClientProvider key={session.userId} client={session.queryClient}>

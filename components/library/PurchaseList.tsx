@@ -1,33 +1,82 @@
-import { useTranslation } from '@/contexts/language';
-import type { Entitlement } from '@/domain/order';
-import { type ProductType, productTypeSchema } from '@/domain/product';
+import { RefreshControl } from 'react-native';
 
+import { useAppearance } from '@/contexts/appearance';
+import { useEntitlementsQuery } from '@/contexts/entitlements';
+import { useTranslation } from '@/contexts/language';
+import { findLastWatchedLecture, type LibrarySection, listLibraryItems } from '@/domain/library';
+import type { Entitlement } from '@/domain/order';
+import { useCurrentTime } from '@/hooks/library/useCurrentTime';
+import { useLibrarySearch } from '@/hooks/library/useLibrarySearch';
+
+import { ContinueWatchingCard } from './ContinueWatchingCard';
 import { PurchaseRow } from './PurchaseRow';
+import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
+import { MessageState } from '../ui/MessageState';
 import { SectionTitle } from '../ui/SectionTitle';
 
-/** Returns each product type that has a purchase, followed by its purchases. */
-function groupByProductType(entitlements: Entitlement[]): (ProductType | Entitlement)[] {
-  return productTypeSchema.options.flatMap((type) => {
-    const group = entitlements.filter(({ productType }) => productType === type);
-    return group.length === 0 ? [] : [type, ...group];
-  });
+interface PurchaseListProps {
+  entitlements: Entitlement[];
+  /** `null` while the search is closed. */
+  query: string | null;
+  onClearSearch: () => void;
 }
 
-export function PurchaseList({ entitlements }: { entitlements: Entitlement[] }) {
+export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseListProps) {
+  const { colors } = useAppearance();
   const { translate } = useTranslation();
+  const { status, refresh } = useEntitlementsQuery();
+  const now = useCurrentTime();
+  const matches = useLibrarySearch(entitlements, query);
+  const lecture = query === null ? findLastWatchedLecture(entitlements) : undefined;
+  const sortedMatches = lecture
+    ? [lecture, ...matches.filter((item) => item !== lecture)]
+    : matches;
 
+  function getItemType(item: LibrarySection | Entitlement) {
+    if (typeof item === 'string') return 'heading';
+    return item === lecture ? 'continue' : item.productType;
+  }
+
+  function renderItem({ item }: { item: LibrarySection | Entitlement }) {
+    if (typeof item === 'string') return <SectionTitle title={translate(`library.${item}`)} />;
+    if (item === lecture) return <ContinueWatchingCard entitlement={item} />;
+    return <PurchaseRow entitlement={item} now={now} />;
+  }
+
+  if (matches.length === 0) {
+    return (
+      <MessageState
+        icon="search-outline"
+        tone="neutral"
+        title={translate('library.noMatchTitle')}
+        message={translate('library.noMatchMessage')}
+      >
+        <Button
+          variant="secondary"
+          label={translate('library.clearSearch')}
+          onPress={onClearSearch}
+        />
+      </MessageState>
+    );
+  }
   return (
     <CardList
-      data={groupByProductType(entitlements)}
+      data={listLibraryItems(sortedMatches, now)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-      getItemType={(item) => (typeof item === 'string' ? 'heading' : 'purchase')}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <SectionTitle title={translate(`library.${item}`)} />
-        ) : (
-          <PurchaseRow entitlement={item} />
-        )
+      getItemType={getItemType}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      // A changed query must not anchor the list to a row of the previous results.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl
+          refreshing={status === 'refreshing'}
+          onRefresh={refresh}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.card}
+        />
       }
     />
   );

@@ -1,34 +1,48 @@
-import { router } from 'expo-router';
-import { View } from 'react-native';
-
+import { useTranslation } from '@/contexts/language';
+import { formatSeoulTime, formatSeoulWeekday } from '@/domain/dates';
+import { isUpcoming } from '@/domain/library';
 import type { Entitlement } from '@/domain/order';
+import { useProductDownloads } from '@/hooks/downloads/useProductDownloads';
 import { useCachedProduct } from '@/hooks/library/useLibrary';
 
-import { DownloadStatus } from './DownloadStatus';
-import { ProductCover } from '../products/ProductCover';
-import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
+import { MembershipRow } from './MembershipRow';
+import { PurchaseCard } from './PurchaseCard';
+import { PurchaseDownloadButton } from './PurchaseDownloadButton';
+import { StatusBadge } from '../ui/StatusBadge';
 
-export function PurchaseRow({ entitlement }: { entitlement: Entitlement }) {
-  const { productId, productType, productTitle, coverKey, sellerName } = entitlement;
-  const product = useCachedProduct(productId);
+function ContentRow({ entitlement }: { entitlement: Entitlement }) {
+  const { translateError } = useTranslation();
+  const { status, error } = useProductDownloads(useCachedProduct(entitlement.productId));
 
   return (
-    <Card
-      isDense
-      onPress={() => router.push(`/purchases/${entitlement.id}`)}
-      className="flex-row items-center gap-3"
-    >
-      <ProductCover type={productType} coverKey={coverKey} size={56} />
-      <View className="flex-1">
-        <AppText variant="row" numberOfLines={2}>
-          {product?.title ?? productTitle}
-        </AppText>
-        <AppText variant="detail" color="secondary" numberOfLines={1}>
-          {sellerName}
-        </AppText>
-      </View>
-      <DownloadStatus storageKeys={product?.assetKeys ?? []} />
-    </Card>
+    <PurchaseCard
+      entitlement={entitlement}
+      detail={status === 'failed' ? translateError(error) : undefined}
+      detailColor="danger"
+      // The list recycles its rows, and the button has the state of a request.
+      trailing={<PurchaseDownloadButton key={entitlement.id} entitlement={entitlement} />}
+    />
+  );
+}
+
+export function PurchaseRow({ entitlement, now }: { entitlement: Entitlement; now: Date }) {
+  const { language, translate } = useTranslation();
+  const { productType, slotTime } = entitlement;
+
+  if (productType === 'membership') return <MembershipRow entitlement={entitlement} />;
+  if (productType === 'commission') {
+    const badge = <StatusBadge tone="info" label={translate('purchase.inProgress')} />;
+    return <PurchaseCard entitlement={entitlement} trailing={badge} />;
+  }
+  if (!slotTime) return <ContentRow entitlement={entitlement} />;
+  return (
+    <PurchaseCard
+      entitlement={entitlement}
+      detail={translate('library.bookingTime', {
+        day: formatSeoulWeekday(slotTime.startsAt, language, now),
+        time: formatSeoulTime(slotTime.startsAt),
+      })}
+      detailColor={isUpcoming(entitlement, now) ? 'accent' : 'secondary'}
+    />
   );
 }

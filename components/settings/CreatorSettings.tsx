@@ -1,23 +1,8 @@
-import { type Href, router } from 'expo-router';
-import type { ComponentProps } from 'react';
-
 import { useTranslation } from '@/contexts/language';
 import { usePage } from '@/hooks/page/usePage';
 
+import { SettingsLink } from './SettingsLink';
 import { Card, CardDivider } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { IconRow } from '../ui/IconRow';
-import { ScalePressable } from '../ui/ScalePressable';
-
-function SettingsLink({ href, ...rowProps }: { href: Href } & ComponentProps<typeof IconRow>) {
-  return (
-    <ScalePressable hitSlop={8} onPress={() => router.push(href)}>
-      <IconRow {...rowProps}>
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      </IconRow>
-    </ScalePressable>
-  );
-}
 
 /** Renders only for an account that has a page. */
 export function CreatorSettings() {

@@ -8,7 +8,7 @@ import { useQueueEntries } from '@/hooks/queries/useQueuedWrites';
 import { Button } from '../ui/Button';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
 
-export function SignOutButton() {
+export function SignOutButton({ label }: { label?: string }) {
   const { translate } = useTranslation();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -28,7 +28,7 @@ export function SignOutButton() {
       <Button
         variant="secondary"
         icon="log-out-outline"
-        label={translate('settings.signOut')}
+        label={label ?? translate('settings.signOut')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

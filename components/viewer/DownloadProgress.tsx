@@ -1,6 +1,6 @@
 import { useTranslation } from '@/contexts/language';
-import type { DownloadState } from '@/hooks/viewer/useFileDownload';
 import { formatTransferProgress } from '@/i18n/formatTransferProgress';
+import type { DownloadState } from '@/services/downloads/Download';
 
 import { AppText } from '../ui/AppText';
 import { MessageState } from '../ui/MessageState';

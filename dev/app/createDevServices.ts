@@ -10,7 +10,9 @@ import { createFakePushService } from '../fakes/push/createFakePushService';
 export type PlatformServices = Pick<
   AppServices,
   | 'appleSignIn'
+  | 'calendar'
   | 'connectivity'
+  | 'createVideoPlayer'
   | 'dateTimePicker'
   | 'filePicker'
   | 'fileSharer'

@@ -1,4 +1,6 @@
+import { createDeviceVideoPlayer } from '@/services/device/createDeviceVideoPlayer';
 import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
+import { deviceCalendar } from '@/services/device/deviceCalendar';
 import { deviceConnectivity } from '@/services/device/deviceConnectivity';
 import { deviceDateTimePicker } from '@/services/device/deviceDateTimePicker';
 import { deviceFilePicker } from '@/services/device/deviceFilePicker';
@@ -11,11 +13,13 @@ import type { PlatformServices } from './createDevServices';
 
 export const phoneServices: PlatformServices = {
   appleSignIn: deviceAppleSignIn,
+  calendar: deviceCalendar,
   connectivity: deviceConnectivity,
   filePicker: deviceFilePicker,
   fileSharer: deviceFileSharer,
   imagePicker: deviceImagePicker,
   dateTimePicker: deviceDateTimePicker,
   fileStorage: deviceFileStorage,
+  createVideoPlayer: createDeviceVideoPlayer,
   WebViewHost: DeviceWebViewHost,
 };

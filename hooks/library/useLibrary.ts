@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useServices } from '@/contexts/services';
-import { useSession } from '@/contexts/session';
 import type { PublishedProduct } from '@/domain/product';
 import { queryKeys } from '@/services/account/queryKeys';
 import { applyProgressWrite } from '@/services/write-queue/applyWrites';
@@ -11,15 +11,10 @@ import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
 const IDLE_SOURCE = () => () => undefined;
 
-/** Newest first. */
+/** Newest first, with the queued progress applied. */
 export function useEntitlements() {
-  const { libraryRepository } = useServices().backend;
-  const { userId } = useSession();
-  const query = useLiveQuery({
-    queryKey: queryKeys.entitlements,
-    source: libraryRepository.watchEntitlements(userId),
-  });
-  return useQueryWithWrites(query, applyProgressWrite);
+  const query = useEntitlementsQuery();
+  return { ...query, ...useQueryWithWrites(query, applyProgressWrite) };
 }
 
 /** Watches the latest approved version of a product. Reads nothing for `null`. */

@@ -1,7 +1,9 @@
 import type { Entitlement } from '@/domain/order';
 import { hasAssets, type PublishedProduct } from '@/domain/product';
+import { applyEarlierFiles } from '@/services/downloads/versions';
 
 import { useEntitlements, usePurchasedProduct } from './useLibrary';
+import { useEarlierFiles } from '../downloads/useDownload';
 import type { LiveQuery } from '../queries/useLiveQuery';
 
 export interface Purchase {
@@ -10,16 +12,20 @@ export interface Purchase {
   product: PublishedProduct | null;
 }
 
-/** The data is `null` if the account has no such purchase. */
+/** The data is `null` once the server has confirmed that the account has no such purchase. */
 export function usePurchase(entitlementId: string): LiveQuery<Purchase | null> {
   const listQuery = useEntitlements();
   const entitlement = listQuery.data?.find(({ id }) => id === entitlementId);
   const productId =
     entitlement && hasAssets(entitlement.productType) ? entitlement.productId : null;
   const productQuery = usePurchasedProduct(productId);
+  const earlierFiles = useEarlierFiles();
 
-  if (!entitlement) return { ...listQuery, data: listQuery.data && null };
+  if (!entitlement) {
+    const isAbsent = listQuery.status === 'settled' && listQuery.error === null;
+    return { ...listQuery, data: isAbsent ? null : undefined };
+  }
   if (productId === null) return { ...listQuery, data: { entitlement, product: null } };
-  const product = productQuery.data;
+  const product = productQuery.data && applyEarlierFiles(productQuery.data, earlierFiles);
   return { ...productQuery, data: product && { entitlement, product } };
 }

@@ -9,6 +9,9 @@ import { cacheSentWrite } from './cacheSentWrite';
 import { createQueryClient } from './createQueryClient';
 import { type DraftStore, openDraftStore } from './openDraftStore';
 import { persistQueryCache } from './persistQueryCache';
+import { restoreDownloads } from '../downloads/downloadIndex';
+import { DownloadManager } from '../downloads/DownloadManager';
+import { listPurchasedFiles } from '../downloads/purchasedFiles';
 import { assertWriteReady } from '../media/assertWriteReady';
 import { listStorageKeys } from '../media/listStorageKeys';
 import { UploadQueue } from '../media/UploadQueue';
@@ -17,11 +20,12 @@ import { readQueueFile, writeQueueFile } from '../write-queue/queueFile';
 import { sendWrite } from '../write-queue/sendWrite';
 import { WriteQueue } from '../write-queue/WriteQueue';
 
-/** One account's data on this device: its cached reads, unsent writes and unfinished uploads. */
+/** One account's data on this device: its cached reads, unsent writes, uploads and downloads. */
 export interface AccountStore {
   queryClient: QueryClient;
   writeQueue: WriteQueue;
   uploadQueue: UploadQueue;
+  downloadManager: DownloadManager;
   draftStore: DraftStore;
   /** Stops all sending and storing. The files stay. */
   close: () => Promise<void>;
@@ -72,16 +76,20 @@ export async function openAccountStore(
     reportError: crashReporter.reportError,
   });
   const stopPersisting = await persistQueryCache(queryClient, services, `${directory}/cache.json`);
+  const downloads = await restoreDownloads(services, userId, listPurchasedFiles(queryClient));
+  const downloadManager = new DownloadManager(services, userId, downloads);
 
   return {
     queryClient,
     writeQueue,
     uploadQueue,
+    downloadManager,
     draftStore,
     close: async () => {
       await Promise.all([
         writeQueue.stop(),
         uploadQueue.stop(),
+        downloadManager.stop(),
         draftStore.stop(),
         stopPersisting(),
       ]);

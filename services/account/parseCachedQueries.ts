@@ -35,11 +35,11 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [queryKeys.orderLists, createListSchema(orderSchema)],
   [queryKeys.entitlements, z.array(entitlementSchema)],
   [getKeyPrefix(queryKeys.product), productSchema],
-  [getKeyPrefix(queryKeys.publishedProduct), publishedProductSchema],
+  [queryKeys.publishedProducts, publishedProductSchema],
   [getKeyPrefix(queryKeys.order), orderSchema],
   [getKeyPrefix(queryKeys.slots), z.array(slotSchema)],
   [getKeyPrefix(queryKeys.posts), createListSchema(postSchema)],
-  [getKeyPrefix(queryKeys.postBody), postBodySchema],
+  [queryKeys.postBodies, postBodySchema],
 ];
 
 /**

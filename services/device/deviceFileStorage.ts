@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { ActionError } from '@/domain/errors';
 
-import type { DownloadOptions, FileStorage } from '../FileStorage';
+import type { DownloadOptions, FileStorage, ListedFile } from '../FileStorage';
 import { convertStorageError } from './convertStorageError';
 
 function getFile(path: string): File {
@@ -61,7 +61,19 @@ function removeDirectorySync(path: string): void {
   if (directory.exists) directory.delete();
 }
 
-async function downloadFile(url: string, path: string, { onProgress, signal }: DownloadOptions) {
+function listFilesSync(directory: Directory, prefix = ''): ListedFile[] {
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .flatMap((item) =>
+      item instanceof Directory
+        ? listFilesSync(item, `${prefix}${item.name}/`)
+        : { path: prefix + item.name, uri: item.uri, bytes: item.size },
+    );
+}
+
+async function downloadFile(url: string, path: string, options: DownloadOptions) {
+  const { expectedBytes, onProgress, signal } = options;
   createParentDirectory(path);
   // Android streams the response into the destination, so a failure leaves a truncated file.
   const partialFile = getFile(`${path}.partial`);
@@ -69,11 +81,15 @@ async function downloadFile(url: string, path: string, { onProgress, signal }: D
     await File.downloadFileAsync(url, partialFile, {
       idempotent: true,
       signal,
-      onProgress: ({ bytesWritten, totalBytes }) =>
-        onProgress({ transferredBytes: bytesWritten, totalBytes }),
+      onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
+    if (partialFile.size !== expectedBytes) {
+      throw new Error(`${path} has ${partialFile.size} bytes; expected ${expectedBytes}.`);
+    }
   } catch (error) {
-    const storageError = convertStorageError(error);
+    // iOS has already deleted its temporary file, so the space that it took counts as free.
+    const storedBytes = partialFile.exists ? partialFile.size : 0;
+    const storageError = convertStorageError(error, expectedBytes - storedBytes);
     if (partialFile.exists) partialFile.delete();
     throw storageError;
   }
@@ -116,6 +132,8 @@ export const deviceFileStorage: FileStorage = {
   writeText: (path, text) => runAsPromise(() => writeTextSync(path, text)),
   downloadFile,
   getFileUri: (path) => runAsPromise(() => getFileUriSync(path)),
+  listFiles: (path) => runAsPromise(() => listFilesSync(new Directory(Paths.document, path))),
+  getFreeBytes: () => runAsPromise(() => Paths.availableDiskSpace),
   readBytes: (uri, offset, length) => runAsPromise(() => readBytesSync(uri, offset, length)),
   moveFile,
   removeFile: (uri) => runAsPromise(() => removeFileSync(uri)),

@@ -1,9 +1,18 @@
-import { collection, doc, type Firestore, orderBy, query, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocFromServer,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 
 import { type Entitlement, entitlementSchema } from '@/domain/order';
 import { publishedProductSchema } from '@/domain/product';
 
 import { commitWrites } from './commitWrites';
+import { throwActionError } from './convertFirebaseError';
 import { watchDocument, watchQuery } from './watchSnapshots';
 
 export function createLibraryRepository(firestore: Firestore) {
@@ -24,6 +33,12 @@ export function createLibraryRepository(firestore: Firestore) {
         if (!(await transaction.get(reference)).exists()) return;
         transaction.set(reference, { progress }, { merge: true });
       }),
+
+    async getPublishedProduct(productId: string) {
+      const reference = doc(firestore, 'publishedProducts', productId);
+      const snapshot = await getDocFromServer(reference).catch(throwActionError);
+      return publishedProductSchema.parse(snapshot.data());
+    },
 
     watchPublishedProduct: (productId: string) =>
       watchDocument(doc(firestore, 'publishedProducts', productId), publishedProductSchema),

@@ -1,8 +1,11 @@
 import { router } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
 
+import { LibrarySearchField } from '@/components/library/LibrarySearchField';
 import { PurchaseList } from '@/components/library/PurchaseList';
 import { SettingsButton } from '@/components/settings/SettingsButton';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -13,7 +16,10 @@ import { useEntitlements } from '@/hooks/library/useLibrary';
 export default function LibraryScreen() {
   const { translate } = useTranslation();
   const entitlementsQuery = useEntitlements();
-  const count = entitlementsQuery.data?.length;
+  const [query, setQuery] = useState<string | null>(null);
+  const deferredQuery = useDeferredValue(query);
+  const count = entitlementsQuery.data?.length ?? 0;
+  const isSearching = query !== null;
 
   // The app stores forbid a link to web checkout, so the action does not lead to buying.
   const emptyState = (
@@ -30,18 +36,48 @@ export default function LibraryScreen() {
     </MessageState>
   );
 
+  const purchaseActions = (
+    <>
+      <IconButton
+        icon={isSearching ? 'close' : 'search-outline'}
+        label={translate(isSearching ? 'library.closeSearch' : 'library.search')}
+        onPress={() => setQuery(isSearching ? null : '')}
+      />
+      <IconButton
+        icon="download-outline"
+        label={translate('downloads.title')}
+        onPress={() => router.push('/downloads')}
+      />
+    </>
+  );
+
   return (
     <Screen>
       <ScreenHeader
         isTab
         title={translate('library.title')}
-        subtitle={count ? translate('library.purchaseCount', { count }) : undefined}
-        actions={<SettingsButton />}
+        subtitle={count > 0 ? translate('library.purchaseCount', { count }) : undefined}
+        actions={
+          <>
+            {count > 0 && purchaseActions}
+            <SettingsButton />
+          </>
+        }
         offlineMessage={translate('library.offlineMessage')}
-      />
+      >
+        {isSearching && count > 0 && <LibrarySearchField value={query} onChange={setQuery} />}
+      </ScreenHeader>
       <QueryContent query={entitlementsQuery}>
         {(entitlements) =>
-          entitlements.length === 0 ? emptyState : <PurchaseList entitlements={entitlements} />
+          entitlements.length === 0 ? (
+            emptyState
+          ) : (
+            <PurchaseList
+              entitlements={entitlements}
+              query={deferredQuery}
+              onClearSearch={() => setQuery('')}
+            />
+          )
         }
       </QueryContent>
     </Screen>

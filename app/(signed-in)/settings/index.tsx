@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { PolicyLinks } from '@/components/auth/PolicyLinks';
 import { CreatorSettings } from '@/components/settings/CreatorSettings';
+import { DownloadSettings } from '@/components/settings/DownloadSettings';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SignOutButton } from '@/components/settings/SignOutButton';
 import { AppText } from '@/components/ui/AppText';
@@ -24,6 +25,7 @@ export default function AccountSettingsScreen() {
           <ScrollContent>
             <ProfileCard user={user} />
             <CreatorSettings />
+            <DownloadSettings />
             <SignOutButton />
             <View className="mt-auto">
               <PolicyLinks />

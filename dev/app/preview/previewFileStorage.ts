@@ -1,5 +1,5 @@
 import { ActionError } from '@/domain/errors';
-import type { DownloadOptions, FileStorage } from '@/services/FileStorage';
+import type { DownloadOptions, FileStorage, ListedFile } from '@/services/FileStorage';
 
 // Text is in localStorage, whose writes are synchronous. Other files are in Cache Storage.
 const TEXT_KEY_PREFIX = 'madang-files/';
@@ -12,17 +12,21 @@ function getCacheUrl(path: string): string {
   return `${location.origin}/${path}`;
 }
 
-async function downloadFile(url: string, path: string, { onProgress, signal }: DownloadOptions) {
+async function downloadFile(url: string, path: string, options: DownloadOptions) {
+  const { expectedBytes, onProgress, signal } = options;
   const response = await fetch(url, { signal });
   if (!response.ok || !response.body) throw new Error(`GET ${url} returned ${response.status}.`);
 
-  const totalBytes = Number(response.headers.get('Content-Length'));
   let transferredBytes = 0;
   const progressStream = new TransformStream<Uint8Array, Uint8Array>({
     transform(chunk, controller) {
       transferredBytes += chunk.length;
-      onProgress({ transferredBytes, totalBytes });
+      onProgress(transferredBytes);
       controller.enqueue(chunk);
+    },
+    flush() {
+      if (transferredBytes === expectedBytes) return;
+      throw new Error(`${path} has ${transferredBytes} bytes; expected ${expectedBytes}.`);
     },
   });
   const cache = await caches.open(CACHE_NAME);
@@ -36,6 +40,19 @@ async function getFileUri(path: string): Promise<string | null> {
   const blobUrl = blobUrls.get(cacheUrl) ?? URL.createObjectURL(await response.blob());
   blobUrls.set(cacheUrl, blobUrl);
   return blobUrl;
+}
+
+async function listFiles(directoryPath: string): Promise<ListedFile[]> {
+  const directoryUrl = getCacheUrl(`${directoryPath}/`);
+  const cache = await caches.open(CACHE_NAME);
+  const files: ListedFile[] = [];
+  for (const { url } of await cache.keys()) {
+    if (!url.startsWith(directoryUrl)) continue;
+    const path = url.slice(directoryUrl.length);
+    const uri = await getFileUri(`${directoryPath}/${path}`);
+    if (uri !== null) files.push({ path, uri, bytes: (await (await fetch(uri)).blob()).size });
+  }
+  return files;
 }
 
 async function deleteCachedFile(cacheUrl: string): Promise<void> {
@@ -54,6 +71,13 @@ export const previewFileStorage: FileStorage = {
   downloadFile,
 
   getFileUri,
+
+  listFiles,
+
+  async getFreeBytes() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
 
   async readBytes(uri, offset, length) {
     const response = await fetch(uri, {

@@ -1,8 +1,10 @@
 import type { Connectivity } from '@/services/Connectivity';
+import { createDeviceVideoPlayer } from '@/services/device/createDeviceVideoPlayer';
 
 import type { PlatformServices } from '../createDevServices';
 import { fakeAppleSignIn } from '../fakeAppleSignIn';
 import { previewDateTimePicker } from './date-time-picker/previewDateTimePicker';
+import { previewCalendar } from './previewCalendar';
 import { previewFilePicker } from './previewFilePicker';
 import { previewFileSharer } from './previewFileSharer';
 import { previewFileStorage } from './previewFileStorage';
@@ -22,11 +24,13 @@ const previewConnectivity: Connectivity = {
 
 export const previewServices: PlatformServices = {
   appleSignIn: fakeAppleSignIn,
+  calendar: previewCalendar,
   connectivity: previewConnectivity,
   filePicker: previewFilePicker,
   fileSharer: previewFileSharer,
   imagePicker: previewImagePicker,
   dateTimePicker: previewDateTimePicker,
   fileStorage: previewFileStorage,
+  createVideoPlayer: createDeviceVideoPlayer,
   WebViewHost: PreviewWebViewHost,
 };

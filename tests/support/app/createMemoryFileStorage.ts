@@ -1,6 +1,7 @@
 import type { FileStorage } from '@/services/FileStorage';
 
 const URI_PREFIX = 'memory://';
+const FREE_BYTES = 64 * 1024 ** 3;
 
 export interface MemoryFileStorage extends FileStorage {
   /** Stores a file where a picker would, outside every account's directory. Returns its uri. */
@@ -29,15 +30,31 @@ export function createMemoryFileStorage(): MemoryFileStorage {
       return Promise.resolve();
     },
 
-    async downloadFile(url, path, { onProgress }) {
+    async downloadFile(url, path, { expectedBytes, onProgress }) {
       const response = await fetch(url);
       if (!response.ok) throw new Error(`GET ${url} returned ${response.status}.`);
       const content = Buffer.from(await response.arrayBuffer());
-      onProgress({ transferredBytes: content.length, totalBytes: content.length });
+      onProgress(content.length);
+      if (content.length !== expectedBytes) {
+        throw new Error(`${path} has ${content.length} bytes; expected ${expectedBytes}.`);
+      }
       files.set(path, content);
     },
 
     getFileUri: (path) => Promise.resolve(files.has(path) ? URI_PREFIX + path : null),
+
+    listFiles: (directory) =>
+      Promise.resolve(
+        [...files]
+          .filter(([path]) => path.startsWith(`${directory}/`))
+          .map(([path, { length }]) => ({
+            path: path.slice(directory.length + 1),
+            uri: URI_PREFIX + path,
+            bytes: length,
+          })),
+      ),
+
+    getFreeBytes: () => Promise.resolve(FREE_BYTES),
 
     readBytes(uri, offset, length) {
       const content = files.get(uri.slice(URI_PREFIX.length));

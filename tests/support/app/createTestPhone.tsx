@@ -18,6 +18,7 @@ import { createFakeDateTimePicker } from './createFakeDateTimePicker';
 import { createFakeFilePicker } from './createFakeFilePicker';
 import { createFakeFileSharer } from './createFakeFileSharer';
 import { createFakeImagePicker } from './createFakeImagePicker';
+import { createFakeVideoPlayer } from './createFakeVideoPlayer';
 import { createFakeWebView } from './createFakeWebView';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
 import { network } from './nodeBridge';
@@ -57,8 +58,10 @@ export function createTestPhone() {
   const fileSharer = createFakeFileSharer();
   const imagePicker = createFakeImagePicker(fileStorage);
   const dateTimePicker = createFakeDateTimePicker();
+  const videoPlayer = createFakeVideoPlayer();
   const webView = createFakeWebView();
   const pushService = createFakePushService({ fakesUrl: getFakesUrl(LOOPBACK_HOST) });
+  const calendar = { addEvent: jest.fn(() => Promise.resolve()) };
   const reportError = jest.fn();
   const storedSession = new Map<string, string>();
   const connectivityListeners = new Set<(isOnline: boolean) => void>();
@@ -82,7 +85,9 @@ export function createTestPhone() {
     fileSharer,
     imagePicker,
     dateTimePicker,
+    videoPlayer,
     webView,
+    calendar,
     pushService,
     reportError,
 
@@ -96,12 +101,14 @@ export function createTestPhone() {
       const services: AppServices = {
         ...createDevServices(LOOPBACK_HOST, client, {
           appleSignIn: fakeAppleSignIn,
+          calendar,
           connectivity: { subscribe },
           filePicker,
           fileSharer,
           imagePicker,
           dateTimePicker,
           fileStorage,
+          createVideoPlayer: videoPlayer.createVideoPlayer,
           WebViewHost: webView.WebViewHost,
         }),
         pushService,

@@ -1,42 +1,57 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
-import { PurchasedFileList } from '@/components/library/PurchasedFileList';
+import { MissingPurchase } from '@/components/purchase/MissingPurchase';
+import { PurchaseContent } from '@/components/purchase/PurchaseContent';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { FileScreen } from '@/components/viewer/FileScreen';
 import { NotDownloadedState } from '@/components/viewer/NotDownloadedState';
-import { PdfDocument } from '@/components/viewer/PdfDocument';
-import { PdfSkeleton } from '@/components/viewer/PdfSkeleton';
 import { useIsOnline } from '@/contexts/connectivity';
+import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useTranslation } from '@/contexts/language';
-import { useEntitlements, usePurchasedProduct } from '@/hooks/library/useLibrary';
+import { useProgressSave } from '@/hooks/library/useProgressSave';
+import { usePurchase } from '@/hooks/library/usePurchase';
 
 export default function PurchaseScreen() {
   const { translate } = useTranslation();
   const { entitlementId } = useLocalSearchParams<{ entitlementId: string }>();
   const isOnline = useIsOnline();
-  const entitlement = useEntitlements().data?.find((item) => item.id === entitlementId);
-  const productQuery = usePurchasedProduct(entitlement?.productId ?? null);
+  const purchaseQuery = usePurchase(entitlementId);
+  const saveProgress = useProgressSave(entitlementId);
+  // Known before the product is.
+  const entitlement = useEntitlementsQuery().data?.find(({ id }) => id === entitlementId);
+  const product = purchaseQuery.data?.product;
+  const onlyAsset = product?.assets.length === 1 ? product.assets[0] : undefined;
 
+  if (entitlement?.productType === 'lecture') {
+    return <Redirect href={`/purchases/${entitlementId}/lecture`} />;
+  }
+  if (product && onlyAsset) {
+    return (
+      <FileScreen
+        file={onlyAsset}
+        subtitle={product.title}
+        initialPosition={purchaseQuery.data?.entitlement.progress[onlyAsset.id]}
+        onPositionChange={(position) => saveProgress(onlyAsset.id, position)}
+      />
+    );
+  }
   return (
     <Screen>
       <ScreenHeader
-        title={productQuery.data?.title ?? entitlement?.productTitle ?? translate('library.title')}
+        title={product?.title ?? entitlement?.productTitle ?? translate('library.title')}
         subtitle={entitlement?.sellerName}
         offlineMessage={translate('library.offlineMessage')}
       />
-      {!isOnline && productQuery.data === undefined ? (
-        <NotDownloadedState onRetry={productQuery.retry} />
+      {!isOnline && entitlement && purchaseQuery.data === undefined ? (
+        <NotDownloadedState onRetry={purchaseQuery.retry} />
       ) : (
-        <QueryContent query={productQuery} skeleton={<PdfSkeleton />}>
-          {(product) => {
-            const onlyAsset = product.assets.length === 1 ? product.assets[0] : undefined;
-            return onlyAsset ? (
-              <PdfDocument file={onlyAsset} />
-            ) : (
-              <PurchasedFileList entitlementId={entitlementId} product={product} />
-            );
-          }}
+        <QueryContent
+          query={purchaseQuery}
+          missing={<MissingPurchase entitlementId={entitlementId} />}
+        >
+          {(purchase) => <PurchaseContent {...purchase} />}
         </QueryContent>
       )}
     </Screen>

@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { NotFoundState } from '@/components/ui/NotFoundState';
+import { MessageState } from '@/components/ui/MessageState';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { FileScreen } from '@/components/viewer/FileScreen';
+import { useTranslation } from '@/contexts/language';
+import { getUploadId } from '@/domain/files';
+import { type Entitlement, isEntitlementActive } from '@/domain/order';
+import { useCurrentTime } from '@/hooks/library/useCurrentTime';
+import { usePurchase } from '@/hooks/library/usePurchase';
+import { usePostBody } from '@/hooks/posts/usePosts';
+
+function MemberAttachment({ entitlement }: { entitlement: Entitlement }) {
+  const { postId, uploadId } = useLocalSearchParams<{ postId: string; uploadId: string }>();
+  const bodyQuery = usePostBody(entitlement.productId, postId);
+  const file = bodyQuery.data?.attachments.find(
+    ({ storageKey }) => getUploadId(storageKey) === uploadId,
+  );
+
+  if (file) return <FileScreen file={file} subtitle={entitlement.productTitle} />;
+  return (
+    <Screen>
+      <ScreenHeader title={entitlement.productTitle} />
+      <QueryContent query={bodyQuery}>{() => <NotFoundState />}</QueryContent>
+    </Screen>
+  );
+}
+
+export default function AttachmentScreen() {
+  const { translate } = useTranslation();
+  const purchaseQuery = usePurchase(
+    useLocalSearchParams<{ entitlementId: string }>().entitlementId,
+  );
+  const entitlement = purchaseQuery.data?.entitlement;
+  const now = useCurrentTime(entitlement?.activeUntil);
+
+  if (entitlement && isEntitlementActive(entitlement, now)) {
+    return <MemberAttachment entitlement={entitlement} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={entitlement?.productTitle ?? translate('library.title')} />
+      <QueryContent query={purchaseQuery}>
+        {() => (
+          <MessageState
+            icon="lock-closed"
+            title={translate('purchase.locked')}
+            message={translate('purchase.lockedMessage')}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { useTranslation } from '@/contexts/language';
+import { useServices } from '@/contexts/services';
+import { formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
+import { getSlotEnd, isUpcoming } from '@/domain/library';
+import type { Entitlement, SlotTime } from '@/domain/order';
+import { useCurrentTime } from '@/hooks/library/useCurrentTime';
+
+import { MeetingDetails } from './MeetingDetails';
+import { PurchaseSummary } from './PurchaseSummary';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { HeadlineCard } from '../ui/HeadlineCard';
+import { ScrollContent } from '../ui/ScrollContent';
+
+interface BookingDetailsProps {
+  entitlement: Entitlement;
+  slotTime: SlotTime;
+}
+
+export function BookingDetails({ entitlement, slotTime }: BookingDetailsProps) {
+  const { language, translate } = useTranslation();
+  const { calendar } = useServices();
+  const { productTitle, sellerName, meetingDetails } = entitlement;
+  const now = useCurrentTime();
+  const hasEnded = !isUpcoming(entitlement, now);
+
+  function addToCalendar() {
+    const event = {
+      title: `${productTitle} · ${sellerName}`,
+      startDate: slotTime.startsAt,
+      endDate: getSlotEnd(slotTime),
+      notes: meetingDetails,
+    };
+    calendar.addEvent(event).catch(() => toast.error(translate('purchase.calendarFailed')));
+  }
+
+  return (
+    <ScrollContent>
+      <HeadlineCard>
+        <View>
+          <AppText variant="label" color="on-headline-secondary">
+            {translate(hasEnded ? 'purchase.bookingEnded' : 'purchase.bookingConfirmed')}
+          </AppText>
+          <AppText variant="heading" color="on-headline" className="mt-1">
+            {formatSeoulWeekday(slotTime.startsAt, language, now)}
+          </AppText>
+          <AppText variant="display" color="on-headline">
+            {formatSeoulTimeRange(slotTime.startsAt, slotTime.minutes)}
+          </AppText>
+          <AppText variant="detail" color="on-headline-secondary">
+            {translate('common.koreaTime')}
+          </AppText>
+        </View>
+        {!hasEnded && (
+          <Button
+            variant="on-headline"
+            icon="calendar-outline"
+            label={translate('purchase.addToCalendar')}
+            onPress={addToCalendar}
+          />
+        )}
+      </HeadlineCard>
+      {meetingDetails !== '' && <MeetingDetails text={meetingDetails} />}
+      <PurchaseSummary entitlement={entitlement} />
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Calendar } from '@/services/Calendar';
+
+/** A browser has no event editor, so this shows what the editor would receive. */
+export const previewCalendar: Calendar = {
+  addEvent: (event) => Promise.resolve(alert(JSON.stringify(event, null, 2))),
+};

@@ -1,0 +1,68 @@
+import { fileExtensions, getUploadPurpose, type StoredFile } from '@/domain/files';
+
+import { getAccountDirectory, type TransferProgress } from '../FileStorage';
+
+/** A lesson has a title. */
+export type DownloadFile = StoredFile & { title?: string };
+
+export interface DownloadState extends TransferProgress {
+  secondsLeft: number | null;
+}
+
+/** The part of a download that is stored in the index. */
+export interface DownloadEntry {
+  file: DownloadFile;
+  /** The purchased product that has the file, or `null` if none is known. */
+  productId: string | null;
+  /** A copy that no purchase has, such as a file under review. The next launch deletes it. */
+  isTemporary: boolean;
+  /** The file that has superseded this one. This one is deleted once that is complete. */
+  replacement: DownloadFile | null;
+}
+
+export interface Download extends DownloadEntry {
+  status: 'queued' | 'active' | 'failed' | 'complete';
+  /** Set only while the status is `complete`. */
+  uri: string | null;
+  progress: DownloadState | null;
+  error: Error | null;
+}
+
+/** By storage key, in the order of their requests. */
+export type Downloads = Record<string, Download>;
+
+export interface DownloadsState {
+  downloads: Downloads;
+  /** By product id: the storage keys of the approved version that was last seen. */
+  versions: Record<string, string[]>;
+}
+
+export const QUEUED_STATE = { status: 'queued', uri: null, progress: null, error: null } as const;
+
+export function getDownloadDirectory(userId: string): string {
+  return `${getAccountDirectory(userId)}/downloads`;
+}
+
+/** A storage key never names different content, so a stored file never needs revalidation. */
+export function getDownloadPath(userId: string, { storageKey, contentType }: StoredFile): string {
+  // AVFoundation takes the format of a local video from its extension.
+  const extension = getUploadPurpose(storageKey) === 'video' ? fileExtensions[contentType][0] : '';
+  return `${getDownloadDirectory(userId)}/${storageKey}${extension}`;
+}
+
+export function getDownloadTitle({ title = '', fileName }: DownloadFile): string {
+  return title || fileName;
+}
+
+export function isPending({ status }: Download): boolean {
+  return status === 'queued' || status === 'active';
+}
+
+/** Returns the bytes that are on the device. */
+export function getStoredBytes({ status, file, progress }: Download): number {
+  return status === 'complete' ? file.bytes : (progress?.transferredBytes ?? 0);
+}
+
+export function sumStoredBytes(downloads: Download[]): number {
+  return downloads.reduce((sum, download) => sum + getStoredBytes(download), 0);
+}
