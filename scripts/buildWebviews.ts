@@ -21,7 +21,7 @@ async function bundleFile(entryPath: string): Promise<string> {
     format: 'iife',
     target: ['safari16.4', 'chrome110'],
     loader: { '.ttf': 'dataurl' },
-    // pdf.js reads `import.meta.url` only to locate files, and the documents embed those files.
+    // pdf.js and zip.js read `import.meta.url` only to locate files, which the documents never load.
     logOverride: { 'empty-import-meta': 'silent' },
   });
   return outputFiles.map((file) => file.text).join('');
@@ -52,7 +52,7 @@ function createContentSecurityPolicy(script: string): string {
     `script-src 'sha256-${scriptHash}' 'wasm-unsafe-eval'`,
     "style-src 'unsafe-inline'",
     'worker-src blob:',
-    'font-src data:',
+    'font-src blob: data:',
     'img-src blob: data:',
     "base-uri 'none'",
     "form-action 'none'",
@@ -87,5 +87,6 @@ ${dataBlocks.join('\n')}
 export async function buildWebviews(): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
   await buildDocument('pdf-viewer', await listPdfViewerFiles());
+  await buildDocument('epub-viewer', []);
   await buildDocument('rich-text-editor', []);
 }

@@ -5,6 +5,11 @@ export interface SharedFile {
   content: Uint8Array<ArrayBuffer>;
 }
 
+/** A file on the device, which may be too large for memory. */
+export interface DownloadedFile extends Omit<SharedFile, 'content'> {
+  uri: string;
+}
+
 export interface FileSharer {
   /** Opens the system share sheet, which does not report what the user chose. */
   shareFile: (file: SharedFile) => Promise<void>;
@@ -13,4 +18,7 @@ export interface FileSharer {
    * `null` on a platform whose share sheet has its own save actions.
    */
   saveFile: ((file: SharedFile) => Promise<boolean>) | null;
+  shareDownloadedFile: (file: DownloadedFile) => Promise<void>;
+  /** Opens the system print dialog. Closing it is not a failure. */
+  printPdf: (uri: string) => Promise<void>;
 }

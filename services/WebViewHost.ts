@@ -6,7 +6,7 @@ export interface WebViewHandle {
 
 export interface WebViewHostProps {
   ref: Ref<WebViewHandle>;
-  document: 'pdf-viewer' | 'rich-text-editor';
+  document: 'pdf-viewer' | 'epub-viewer' | 'rich-text-editor';
   accessibilityLabel: string;
   /** On Android, gives drags to the document instead of an enclosing scroll view. */
   capturesScroll?: boolean;

@@ -1,11 +1,8 @@
-import { openURL } from 'expo-linking';
 import { Text } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
-import { toast } from 'sonner-native';
 
 import { useAppearance } from '@/contexts/appearance';
-import { useTranslation } from '@/contexts/language';
-import { linkUrlSchema } from '@/domain/link';
+import { useLinkOpener } from '@/hooks/useLinkOpener';
 import { FONT_FAMILY, type Palette } from '@/theme/tokens';
 
 /** The editor has none of these formats. Without `image`, a post cannot load a remote address. */
@@ -38,14 +35,7 @@ function createStyles(colors: Palette) {
 /** Renders a post's `bodyMarkdown`. Only web, mail and phone links open. */
 export function PostMarkdown({ markdown }: { markdown: string }) {
   const { colors } = useAppearance();
-  const { translate } = useTranslation();
-
-  function openLink(href: unknown) {
-    const { success, data: url } = linkUrlSchema.safeParse(href);
-    const showFailure = () => toast.error(translate('posts.linkFailed'));
-    if (success) openURL(url).catch(showFailure);
-    else showFailure();
-  }
+  const openLink = useLinkOpener();
 
   const rules: RenderRules = {
     link: (node, children, _parents, styles: ReturnType<typeof createStyles>) => (

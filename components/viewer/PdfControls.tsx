@@ -4,58 +4,39 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '@/contexts/appearance';
 import { useTranslation } from '@/contexts/language';
 
-import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
-import { ScalePressable } from '../ui/ScalePressable';
+import { PageIndicator, type PageIndicatorProps } from './PageIndicator';
+import { ToolbarButton } from './ToolbarButton';
 
-interface PdfControlsProps {
-  pageNumber: number;
-  pageCount: number;
+interface PdfControlsProps extends PageIndicatorProps {
   onZoom: (direction: 'in' | 'out') => void;
+  onStartPageTurn: () => void;
 }
 
-function ZoomButton({
-  icon,
-  label,
-  onPress,
-}: {
-  icon: IconName;
-  label: string;
-  onPress: () => void;
-}) {
-  return (
-    <ScalePressable
-      aria-label={label}
-      onPress={onPress}
-      className="h-11 w-12 items-center justify-center"
-    >
-      <Icon name={icon} size={22} />
-    </ScalePressable>
-  );
-}
-
-/** The page indicator and the zoom buttons, floating over the bottom of the document. */
-export function PdfControls({ pageNumber, pageCount, onZoom }: PdfControlsProps) {
+/** Floats over the bottom of a scrolling document. */
+export function PdfControls({ onZoom, onStartPageTurn, ...pageProps }: PdfControlsProps) {
   const { colors } = useAppearance();
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (
     <View
-      className="absolute flex-row items-center self-center rounded-full border border-border bg-card"
+      className="absolute flex-row items-center self-center rounded-full border border-border bg-card pr-1"
       style={{ bottom: insets.bottom + 16, boxShadow: `0 6px 20px ${colors.shadow}` }}
     >
-      <AppText
-        variant="label"
-        aria-label={translate('viewer.pagePosition', { pageNumber, pageCount })}
-        className="px-4"
-        style={{ fontVariant: ['tabular-nums'] }}
-      >
-        {pageNumber} / {pageCount}
-      </AppText>
+      <PageIndicator {...pageProps} />
       <View className="h-5 w-px bg-border" />
-      <ZoomButton icon="remove" label={translate('viewer.zoomOut')} onPress={() => onZoom('out')} />
-      <ZoomButton icon="add" label={translate('viewer.zoomIn')} onPress={() => onZoom('in')} />
+      <ToolbarButton
+        icon="remove"
+        label={translate('viewer.zoomOut')}
+        onPress={() => onZoom('out')}
+      />
+      <ToolbarButton icon="add" label={translate('viewer.zoomIn')} onPress={() => onZoom('in')} />
+      <View className="h-5 w-px bg-border" />
+      <ToolbarButton
+        icon="book-outline"
+        label={translate('viewer.startPageTurn')}
+        onPress={onStartPageTurn}
+      />
     </View>
   );
 }

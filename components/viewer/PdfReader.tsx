@@ -1,54 +1,70 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
-import type { StoredFile } from '@/domain/files';
 import { usePdfViewer } from '@/hooks/webviews/usePdfViewer';
 
+import { PrintButton, ShareFileButton } from './FileActions';
+import { PageTurnControls } from './PageTurnControls';
 import { PdfControls } from './PdfControls';
 import { PdfPasswordForm } from './PdfPasswordForm';
 import { PdfSkeleton } from './PdfSkeleton';
-import { Button } from '../ui/Button';
-import { MessageState } from '../ui/MessageState';
+import { UnreadableFile } from './UnreadableFile';
+import { ViewerHeader } from './ViewerHeader';
+import type { ViewerProps } from './ViewerProps';
 
-/** Shows `file`, whose copy on this device is at `uri`. */
-export function PdfReader({ file, uri }: { file: StoredFile; uri: string }) {
+export function PdfReader(props: ViewerProps) {
+  const { file, subtitle, uri } = props;
   const { WebViewHost } = useServices();
-  const { translate } = useTranslation();
-  const { state, hostProps, stepZoom, submitPassword, reopenDocument } = usePdfViewer(
-    uri,
-    file.bytes,
+  const insets = useSafeAreaInsets();
+  const { state, hostProps, ...viewer } = usePdfViewer(uri, file.bytes, props);
+  if (viewer.hasFailed) return <UnreadableFile {...props} cause="damaged" />;
+
+  const isPageTurn = viewer.mode === 'page-turn' && state.status === 'open';
+  const actions = (
+    <>
+      {state.status === 'open' && (
+        <PrintButton file={file} uri={uri} hasPassword={viewer.hasPassword} />
+      )}
+      <ShareFileButton file={file} uri={uri} />
+    </>
   );
 
-  if (state.status === 'failed') {
-    return (
-      <MessageState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={translate('viewer.damagedTitle')}
-        message={translate('viewer.damagedMessage')}
-      >
-        <Button icon="refresh" label={translate('common.retry')} onPress={reopenDocument} />
-      </MessageState>
+  function renderControls({ pageNumber, pageCount }: { pageNumber: number; pageCount: number }) {
+    const pageProps = { pageNumber, pageCount, onGoToPage: viewer.goToPage };
+    return isPageTurn ? (
+      <PageTurnControls {...pageProps} onClose={() => viewer.changeMode('scroll')} />
+    ) : (
+      <PdfControls
+        {...pageProps}
+        onZoom={viewer.stepZoom}
+        onStartPageTurn={() => viewer.changeMode('page-turn')}
+      />
     );
   }
 
   return (
-    <View className="flex-1 bg-border">
-      <View className="flex-1" aria-hidden={state.status === 'locked'}>
-        <WebViewHost {...hostProps} document="pdf-viewer" accessibilityLabel={file.fileName} />
-      </View>
-      {state.status === 'open' ? (
-        <PdfControls pageNumber={state.pageNumber} pageCount={state.pageCount} onZoom={stepZoom} />
-      ) : (
-        <View className="absolute inset-0 bg-background">
-          {state.status === 'locked' ? (
-            <PdfPasswordForm isPasswordWrong={state.isPasswordWrong} onSubmit={submitPassword} />
-          ) : (
-            <PdfSkeleton />
-          )}
+    <>
+      {!isPageTurn && <ViewerHeader file={file} subtitle={subtitle} actions={actions} />}
+      <View className="flex-1 bg-border" style={{ paddingTop: isPageTurn ? insets.top : 0 }}>
+        <View className="flex-1" aria-hidden={state.status === 'locked'}>
+          <WebViewHost {...hostProps} document="pdf-viewer" accessibilityLabel={file.fileName} />
         </View>
-      )}
-    </View>
+        {state.status === 'open' ? (
+          renderControls(state)
+        ) : (
+          <View className="absolute inset-0 bg-background">
+            {state.status === 'locked' ? (
+              <PdfPasswordForm
+                isPasswordWrong={state.isPasswordWrong}
+                onSubmit={viewer.submitPassword}
+              />
+            ) : (
+              <PdfSkeleton />
+            )}
+          </View>
+        )}
+      </View>
+    </>
   );
 }

@@ -1,88 +1,64 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useServices } from '@/contexts/services';
 import {
   type PdfViewerCommand,
   type PdfViewerEvent,
   pdfViewerEventSchema,
+  type PdfViewMode,
 } from '@/domain/pdfViewerMessages';
-import { encodeBase64 } from '@/services/media/encodeBase64';
 
+import { type ReadingPositionProps, useReadingPosition } from './useReadingPosition';
+import { useViewerDocument } from './useViewerDocument';
 import { useWebViewChannel } from './useWebViewChannel';
 
 type PdfViewerState =
-  | { status: 'opening' | 'failed' }
+  | { status: 'opening' }
   | { status: 'locked'; isPasswordWrong: boolean }
   | { status: 'open'; pageNumber: number; pageCount: number };
 
-const RESTART_WINDOW_MS = 60_000;
-const MAX_OPEN_COUNT = 3;
-
-/** Drives the PDF viewer document, and answers its reads from the file at `uri`. */
-export function usePdfViewer(uri: string, totalBytes: number) {
-  const { crashReporter, fileStorage } = useServices();
+/** Drives the PDF viewer document, which shows the file at `uri`. */
+export function usePdfViewer(uri: string, totalBytes: number, positionProps: ReadingPositionProps) {
   const [state, setState] = useState<PdfViewerState>({ status: 'opening' });
-  const openTimesRef = useRef<number[]>([]);
-
-  function reportFailure(error: unknown) {
-    crashReporter.reportError(error);
-    setState({ status: 'failed' });
-  }
-
-  /** Runs again each time the system terminates the document's process, as it does without memory. */
-  function openDocument(reply: (command: PdfViewerCommand) => void) {
-    const recentTimes = openTimesRef.current.filter(
-      (time) => Date.now() - time < RESTART_WINDOW_MS,
-    );
-    if (recentTimes.length >= MAX_OPEN_COUNT) {
-      reportFailure(new Error(`The PDF viewer was terminated ${recentTimes.length} times.`));
-      return;
-    }
-    openTimesRef.current = [...recentTimes, Date.now()];
-    reply({ type: 'open', totalBytes, pageNumber: state.status === 'open' ? state.pageNumber : 1 });
-  }
-
-  function reopenDocument() {
-    openTimesRef.current = [];
-    setState({ status: 'opening' });
-  }
-
-  const { postCommand, hostProps } = useWebViewChannel<PdfViewerCommand, PdfViewerEvent>(
+  const [mode, setMode] = useState<PdfViewMode>('scroll');
+  const [hasPassword, setHasPassword] = useState(false);
+  const { hasFailed, handleEvent } = useViewerDocument(uri);
+  const { postCommand, createHostProps } = useWebViewChannel<PdfViewerCommand, PdfViewerEvent>(
     pdfViewerEventSchema,
-    (event, reply) => {
-      switch (event.type) {
-        case 'ready':
-          openDocument(reply);
-          break;
-        case 'range-requested':
-          fileStorage
-            .readBytes(uri, event.offset, event.length)
-            .then(
-              (bytes) => reply({ type: 'provide-range', base64: encodeBase64(bytes) }),
-              reportFailure,
-            );
-          break;
-        case 'password-requested':
-          setState({ status: 'locked', isPasswordWrong: event.isRetry });
-          break;
-        case 'page-changed':
-          setState({ status: 'open', pageNumber: event.pageNumber, pageCount: event.pageCount });
-          break;
-        case 'page-failed':
-          crashReporter.reportError(new Error(`A PDF page failed to render: ${event.reason}`));
-          break;
-        case 'failed':
-          reportFailure(new Error(`The PDF viewer failed: ${event.reason}`));
-          break;
-      }
-    },
   );
+  const goToPage = (pageNumber: number) => postCommand({ type: 'go-to-page', pageNumber });
+  const { startRestore, trackPosition } = useReadingPosition(positionProps, goToPage);
+
+  function openDocument() {
+    postCommand({ type: 'open', totalBytes, pageNumber: Math.max(startRestore(), 1), mode });
+  }
+
+  const hostProps = createHostProps((event) => {
+    switch (event.type) {
+      case 'password-requested':
+        setHasPassword(true);
+        setState({ status: 'locked', isPasswordWrong: event.isRetry });
+        break;
+      case 'page-changed':
+        setState({ status: 'open', pageNumber: event.pageNumber, pageCount: event.pageCount });
+        trackPosition(event.pageNumber);
+        break;
+      default:
+        handleEvent(event, postCommand, openDocument);
+    }
+  });
 
   return {
     state,
+    mode,
+    hasFailed,
+    hasPassword,
     hostProps,
+    goToPage,
     stepZoom: (direction: 'in' | 'out') => postCommand({ type: 'zoom', direction }),
     submitPassword: (password: string) => postCommand({ type: 'submit-password', password }),
-    reopenDocument,
+    changeMode: (nextMode: PdfViewMode) => {
+      setMode(nextMode);
+      postCommand({ type: 'set-mode', mode: nextMode });
+    },
   };
 }

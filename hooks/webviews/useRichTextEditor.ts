@@ -36,33 +36,39 @@ export function useRichTextEditor(options: RichTextEditorOptions) {
     fontScale,
   };
 
-  const { postCommand, hostProps } = useWebViewChannel<RichTextCommand, RichTextEvent>(
+  const { postCommand, createHostProps } = useWebViewChannel<RichTextCommand, RichTextEvent>(
     richTextEventSchema,
-    (event, reply) => {
-      switch (event.type) {
-        case 'ready': {
-          // The document is ready again after the system has terminated its process.
-          const html = editedHtmlRef.current ?? initialHtml;
-          reply({ type: 'set-appearance', appearance });
-          reply({ type: 'open', html, label, placeholder, isEditable: onChangeHtml !== undefined });
-          break;
-        }
-        case 'html-changed':
-          editedHtmlRef.current = event.html;
-          onChangeHtml?.(event.html);
-          break;
-        case 'formats-changed':
-          setActiveFormats(event.activeFormats);
-          break;
-        case 'focus-changed':
-          setIsFocused(event.isFocused);
-          break;
-        case 'height-changed':
-          setHeight(event.height);
-          break;
-      }
-    },
   );
+  const hostProps = createHostProps((event) => {
+    switch (event.type) {
+      case 'ready': {
+        // The document is ready again after the system has terminated its process.
+        const html = editedHtmlRef.current ?? initialHtml;
+        postCommand({ type: 'set-appearance', appearance });
+        postCommand({
+          type: 'open',
+          html,
+          label,
+          placeholder,
+          isEditable: onChangeHtml !== undefined,
+        });
+        break;
+      }
+      case 'html-changed':
+        editedHtmlRef.current = event.html;
+        onChangeHtml?.(event.html);
+        break;
+      case 'formats-changed':
+        setActiveFormats(event.activeFormats);
+        break;
+      case 'focus-changed':
+        setIsFocused(event.isFocused);
+        break;
+      case 'height-changed':
+        setHeight(event.height);
+        break;
+    }
+  });
 
   const postAppearance = useEffectEvent(() => postCommand({ type: 'set-appearance', appearance }));
   useEffect(() => postAppearance(), [colors, fontScale]);

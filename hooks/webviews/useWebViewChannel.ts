@@ -3,20 +3,15 @@ import type * as z from 'zod';
 
 import type { WebViewHandle } from '@/services/WebViewHost';
 
-/** Returns typed messaging with a WebView document, and the props that connect `WebViewHost`. */
-export function useWebViewChannel<Command, Event>(
-  eventSchema: z.ZodType<Event>,
-  onEvent: (event: Event, postCommand: (command: Command) => void) => void,
-) {
+/** Returns typed messaging with a WebView document. `createHostProps` connects `WebViewHost`. */
+export function useWebViewChannel<Command, Event>(eventSchema: z.ZodType<Event>) {
   const ref = useRef<WebViewHandle>(null);
 
-  function postCommand(command: Command) {
-    ref.current?.postMessage(JSON.stringify(command));
-  }
-
-  function onMessage(message: string) {
-    onEvent(eventSchema.parse(JSON.parse(message)), postCommand);
-  }
-
-  return { postCommand, hostProps: { ref, onMessage } };
+  return {
+    postCommand: (command: Command) => ref.current?.postMessage(JSON.stringify(command)),
+    createHostProps: (onEvent: (event: Event) => void) => ({
+      ref,
+      onMessage: (message: string) => onEvent(eventSchema.parse(JSON.parse(message))),
+    }),
+  };
 }

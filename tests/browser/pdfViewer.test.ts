@@ -87,10 +87,7 @@ describe('a large file', () => {
 
     await viewer.getCanvas(1).waitFor();
 
-    const readBytes = viewer.events
-      .filter((event) => event.type === 'range-requested')
-      .reduce((sum, { length }) => sum + length, 0);
-    expect(readBytes).toBeLessThan(1024 ** 2);
+    expect(viewer.countReadBytes()).toBeLessThan(1024 ** 2);
   });
 
   test('draws a page whose content needs several messages', async () => {

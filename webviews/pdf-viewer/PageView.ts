@@ -38,6 +38,7 @@ export class PageView {
   #renderTask: RenderTask | null = null;
   /** The element's width at the last call of `render`, or `null` after `release`. */
   #requestedWidth: number | null = null;
+  #isReleased = false;
 
   constructor(pdf: PDFDocumentProxy, pageNumber: number) {
     this.#pdf = pdf;
@@ -47,15 +48,16 @@ export class PageView {
 
   /** Draws the page at the element's current width. The previous canvas stays until it is done. */
   async render(): Promise<void> {
+    this.#isReleased = false;
+    const page = await this.#pdf.getPage(this.pageNumber);
+    this.#page = page;
+    if (this.#isReleased) return;
+
+    const { width, height } = page.getViewport({ scale: 1 });
+    this.element.style.setProperty('--page-aspect-ratio', String(width / height));
     const elementWidth = this.element.clientWidth;
     if (elementWidth === 0 || elementWidth === this.#requestedWidth) return;
     this.#requestedWidth = elementWidth;
-    const page = await this.#pdf.getPage(this.pageNumber);
-    this.#page = page;
-    if (this.#requestedWidth !== elementWidth) return;
-
-    const { width, height } = page.getViewport({ scale: 1 });
-    this.element.style.aspectRatio = `${width} / ${height}`;
     const maxScale = Math.sqrt(MAX_CANVAS_PIXELS / (width * height));
     const scale = Math.min((elementWidth * devicePixelRatio) / width, maxScale);
     const canvas = document.createElement('canvas');
@@ -78,6 +80,7 @@ export class PageView {
   }
 
   release(): void {
+    this.#isReleased = true;
     this.#requestedWidth = null;
     this.#renderTask?.cancel();
     releaseCanvas(this.element.querySelector('canvas'));

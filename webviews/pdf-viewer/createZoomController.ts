@@ -1,3 +1,5 @@
+import { isPageTurnMode } from './pageTurnMode';
+
 const MIN_ZOOM = 1;
 const MAX_ZOOM = 4;
 const ZOOM_STEP = 1.5;
@@ -24,6 +26,7 @@ export function createZoomController(scroller: HTMLElement, pageList: HTMLElemen
 
   /** Keeps the content under `origin`, a point of the viewport, at the same position. */
   function setZoom(requestedZoom: number, origin: Point) {
+    if (isPageTurnMode(scroller)) return;
     const before = pageList.getBoundingClientRect();
     zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, requestedZoom));
     pageList.style.width = `${zoom * 100}%`;

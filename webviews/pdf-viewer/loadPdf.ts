@@ -7,6 +7,9 @@ import {
 
 import { EmbeddedDataFactory, readEmbeddedFile } from './embeddedFiles';
 
+/** pdf.js reads one chunk for each page object before it shows page 1, so the chunks are small. */
+const RANGE_CHUNK_BYTES = 1024;
+
 export function loadPdf(
   range: PDFDataRangeTransport,
   onWorkerError: (message: string) => void,
@@ -20,6 +23,7 @@ export function loadPdf(
 
   return getDocument({
     range,
+    rangeChunkSize: RANGE_CHUNK_BYTES,
     disableAutoFetch: true,
     disableStream: true,
     BinaryDataFactory: EmbeddedDataFactory,

@@ -3,10 +3,10 @@ import type { PdfViewerCommand, PdfViewerEvent } from '@/domain/pdfViewerMessage
 import { AppRangeTransport } from './AppRangeTransport';
 import { createPasswordPrompt } from './createPasswordPrompt';
 import { createZoomController } from './createZoomController';
-import { decodeBase64 } from './embeddedFiles';
 import { loadPdf } from './loadPdf';
-import { showPages } from './showPages';
+import { type PageNavigator, showPages } from './showPages';
 import { createAppBridge } from '../shared/appBridge';
+import { AppFile } from '../shared/AppFile';
 
 const { postEvent, listenForCommands } = createAppBridge<PdfViewerCommand, PdfViewerEvent>();
 
@@ -17,44 +17,50 @@ const passwordPrompt = createPasswordPrompt((isRetry) =>
   postEvent({ type: 'password-requested', isRetry }),
 );
 
-let transport: AppRangeTransport | undefined;
+let file: AppFile | undefined;
+let pageNavigator: PageNavigator | undefined;
 
 function reportFailure(error: unknown): void {
   postEvent({ type: 'failed', reason: String(error) });
 }
 
-async function openPdf(totalBytes: number, initialPageNumber: number): Promise<void> {
-  transport = new AppRangeTransport(totalBytes, (offset, length) =>
-    postEvent({ type: 'range-requested', offset, length }),
-  );
-  const loadingTask = loadPdf(transport, reportFailure);
+async function openPdf(command: Extract<PdfViewerCommand, { type: 'open' }>): Promise<void> {
+  file = new AppFile(command.totalBytes, postEvent);
+  const loadingTask = loadPdf(new AppRangeTransport(file, reportFailure), reportFailure);
   loadingTask.onPassword = passwordPrompt.onPassword;
   const pdf = await loadingTask.promise;
 
-  await showPages({
+  pageNavigator = await showPages({
     pdf,
     scroller,
     pageList,
-    initialPageNumber,
     onPageChange: (pageNumber) =>
       postEvent({ type: 'page-changed', pageNumber, pageCount: pdf.numPages }),
     onPageError: (error) => postEvent({ type: 'page-failed', reason: String(error) }),
   });
+  pageNavigator.setMode(command.mode);
+  pageNavigator.goToPage(command.pageNumber);
 }
 
 listenForCommands((command) => {
   switch (command.type) {
     case 'open':
-      openPdf(command.totalBytes, command.pageNumber).catch(reportFailure);
+      openPdf(command).catch(reportFailure);
       break;
     case 'provide-range':
-      transport?.provideRange(decodeBase64(command.base64));
+      file?.provideRange(command.base64);
       break;
     case 'submit-password':
       passwordPrompt.submitPassword(command.password);
       break;
     case 'zoom':
       zoomController.stepZoom(command.direction);
+      break;
+    case 'go-to-page':
+      pageNavigator?.goToPage(command.pageNumber);
+      break;
+    case 'set-mode':
+      pageNavigator?.setMode(command.mode);
       break;
   }
 });

@@ -1,87 +1,95 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { PageView } from './PageView';
+import type { PdfViewMode } from '@/domain/pdfViewerMessages';
 
-/** During a pinch the canvases stretch. They are redrawn once the width is stable for this long. */
-const RESIZE_DEBOUNCE_MS = 150;
+import { isPageTurnMode, listenForPageTurns } from './pageTurnMode';
+import { PageView } from './PageView';
+import { renderNearPages } from './renderNearPages';
 
 interface ShowPagesOptions {
   pdf: PDFDocumentProxy;
   scroller: HTMLElement;
   pageList: HTMLElement;
-  initialPageNumber: number;
   onPageChange: (pageNumber: number) => void;
-  /** A page that cannot be drawn is marked, and the other pages stay readable. */
   onPageError: (error: unknown) => void;
 }
 
+export interface PageNavigator {
+  /** A number outside the document selects its first or last page. */
+  goToPage(pageNumber: number): void;
+  setMode(mode: PdfViewMode): void;
+}
+
 /** Returns the first page with the largest visible height, or the last page at the end. */
-function findCurrentPageNumber(scroller: HTMLElement, views: PageView[]): number | undefined {
+function findVisiblePageNumber(scroller: HTMLElement, views: PageView[]): number | undefined {
   const { scrollTop, clientHeight, scrollHeight } = scroller;
   const getVisibleHeight = ({ element }: PageView) => {
     const { top, bottom } = element.getBoundingClientRect();
     return Math.round(Math.min(bottom, clientHeight) - Math.max(top, 0));
   };
-  views.sort((left, right) => left.pageNumber - right.pageNumber);
+  const visibleViews = views.filter((view) => getVisibleHeight(view) > 0);
+  visibleViews.sort((left, right) => left.pageNumber - right.pageNumber);
   if (scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1)
-    return views.at(-1)?.pageNumber;
-  views.sort((left, right) => getVisibleHeight(right) - getVisibleHeight(left));
-  return views[0]?.pageNumber;
+    return visibleViews.at(-1)?.pageNumber;
+  visibleViews.sort((left, right) => getVisibleHeight(right) - getVisibleHeight(left));
+  return visibleViews[0]?.pageNumber;
 }
 
-/** Lays out every page, and renders only those within half a viewport of the visible area. */
-export async function showPages(options: ShowPagesOptions): Promise<void> {
-  const { pdf, scroller, pageList, initialPageNumber, onPageChange, onPageError } = options;
+/** Lays out every page, and tracks the current one. */
+export async function showPages(options: ShowPagesOptions): Promise<PageNavigator> {
+  const { pdf, scroller, pageList, onPageChange, onPageError } = options;
   // Reading every page's size would read the whole file, so page 1 gives the initial size of all.
   const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-  pageList.style.setProperty('--page-aspect-ratio', `${width} / ${height}`);
-
+  pageList.style.setProperty('--page-aspect-ratio', String(width / height));
   const views = Array.from({ length: pdf.numPages }, (_, index) => new PageView(pdf, index + 1));
-  const viewsByElement = new Map<Element, PageView>(views.map((view) => [view.element, view]));
-  const nearViews = new Set<PageView>();
-  let reportedPageNumber: number | undefined;
-  let resizeTimer: number | undefined;
+  for (const { element } of views) pageList.append(element);
 
-  function renderNearPages() {
-    for (const view of nearViews) {
-      view.render().catch((error: unknown) => {
-        view.element.classList.add('failed');
-        onPageError(error);
-      });
+  let currentNumber = 1;
+  /** The layout after the last jump, whose page stays current until the user scrolls or zooms. */
+  let jump: Pick<Element, 'scrollTop' | 'scrollWidth' | 'scrollHeight'> | null = null;
+
+  function revealCurrentPage() {
+    for (const { element, pageNumber } of views) {
+      element.classList.toggle('current', pageNumber === currentNumber);
+      element.classList.toggle('adjacent', Math.abs(pageNumber - currentNumber) === 1);
     }
+    if (isPageTurnMode(scroller)) scroller.scrollTo(0, 0);
+    else scroller.scrollTop = currentNumber > 1 ? views[currentNumber - 1]!.element.offsetTop : 0;
+    const { scrollTop, scrollWidth, scrollHeight } = scroller;
+    jump = { scrollTop, scrollWidth, scrollHeight };
   }
 
-  function reportCurrentPage() {
-    const pageNumber = findCurrentPageNumber(scroller, [...nearViews]);
-    if (pageNumber === undefined || pageNumber === reportedPageNumber) return;
-    reportedPageNumber = pageNumber;
+  function goToPage(pageNumber: number) {
+    currentNumber = Math.min(Math.max(Math.round(pageNumber), 1), views.length);
+    revealCurrentPage();
+    onPageChange(currentNumber);
+  }
+
+  function trackScrolledPage() {
+    if (isPageTurnMode(scroller)) return;
+    if (jump?.scrollWidth === scroller.scrollWidth) {
+      // A page near the target has turned out to have another size than page 1.
+      if (jump.scrollHeight !== scroller.scrollHeight) revealCurrentPage();
+      if (jump.scrollTop === scroller.scrollTop) return;
+    }
+    jump = null;
+    const pageNumber = findVisiblePageNumber(scroller, [...nearViews]);
+    if (pageNumber === undefined || pageNumber === currentNumber) return;
+    currentNumber = pageNumber;
     onPageChange(pageNumber);
   }
 
-  function updateNearPages(entries: IntersectionObserverEntry[]) {
-    for (const { target, isIntersecting } of entries) {
-      const view = viewsByElement.get(target);
-      if (view && isIntersecting) nearViews.add(view);
-      else if (view && nearViews.delete(view)) view.release();
-    }
-    renderNearPages();
-    reportCurrentPage();
-  }
+  const onNearPagesChange = trackScrolledPage;
+  const nearViews = renderNearPages({ scroller, views, onNearPagesChange, onPageError });
+  scroller.addEventListener('scroll', trackScrolledPage, { passive: true });
+  listenForPageTurns(scroller, (step) => goToPage(currentNumber + step));
+  new ResizeObserver(trackScrolledPage).observe(pageList);
 
-  const observer = new IntersectionObserver(updateNearPages, {
-    root: scroller,
-    rootMargin: '50% 0px',
-  });
-  for (const { element } of views) {
-    pageList.append(element);
-    observer.observe(element);
-  }
-  if (initialPageNumber > 1)
-    scroller.scrollTop = views[initialPageNumber - 1]?.element.offsetTop ?? 0;
-
-  scroller.addEventListener('scroll', reportCurrentPage, { passive: true });
-  new ResizeObserver(() => {
-    clearTimeout(resizeTimer);
-    resizeTimer = setTimeout(renderNearPages, RESIZE_DEBOUNCE_MS);
-  }).observe(pageList);
+  return {
+    goToPage,
+    setMode(mode) {
+      scroller.dataset.mode = mode;
+      revealCurrentPage();
+    },
+  };
 }

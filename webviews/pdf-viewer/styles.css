@@ -25,6 +25,30 @@ section {
   overflow: hidden;
 }
 
+/* The current page fits the viewport. Its neighbours are hidden below it, so that they are drawn. */
+main[data-mode='page-turn'] {
+  overflow: hidden;
+  touch-action: none;
+}
+
+main[data-mode='page-turn'] section {
+  position: absolute;
+  top: 50%;
+  left: 50%;
+  width: min(100vw, 100vh * var(--page-aspect-ratio));
+  margin: 0;
+  transform: translate(-50%, -50%);
+  border-radius: 0;
+}
+
+main[data-mode='page-turn'] section:not(.current) {
+  visibility: hidden;
+}
+
+main[data-mode='page-turn'] section:not(.current, .adjacent) {
+  display: none;
+}
+
 canvas {
   position: absolute;
   width: 100%;

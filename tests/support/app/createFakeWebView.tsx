@@ -2,17 +2,19 @@ import { act } from '@testing-library/react-native';
 import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
+import type { EpubViewerCommand, EpubViewerEvent } from '@/domain/epubViewerMessages';
 import type { PdfViewerCommand, PdfViewerEvent } from '@/domain/pdfViewerMessages';
 import type { RichTextCommand, RichTextEvent } from '@/domain/richTextMessages';
 import type { WebViewHostProps } from '@/services/WebViewHost';
 
 type DocumentName = WebViewHostProps['document'];
-type Command = PdfViewerCommand | RichTextCommand;
+type Command = PdfViewerCommand | EpubViewerCommand | RichTextCommand;
 
 /** A host whose document only reports `ready`. The test sends the document's other messages. */
 export function createFakeWebView() {
   const postedMessages: Record<DocumentName, Command[]> = {
     'pdf-viewer': [],
+    'epub-viewer': [],
     'rich-text-editor': [],
   };
   const listeners = new Map<DocumentName, (message: string) => void>();
@@ -41,7 +43,7 @@ export function createFakeWebView() {
     getPostedMessages: (document: DocumentName) => [...postedMessages[document]],
 
     /** Sends `event` to the app from the most recently mounted instance of `document`. */
-    sendMessage(document: DocumentName, event: PdfViewerEvent | RichTextEvent) {
+    sendMessage(document: DocumentName, event: PdfViewerEvent | EpubViewerEvent | RichTextEvent) {
       const listener = listeners.get(document);
       if (!listener) throw new Error(`No WebView has mounted the document ${document}.`);
       act(() => listener(JSON.stringify(event)));

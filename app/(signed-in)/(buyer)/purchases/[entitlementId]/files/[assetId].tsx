@@ -1,30 +1,28 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NotFoundState } from '@/components/ui/NotFoundState';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { PdfDocument } from '@/components/viewer/PdfDocument';
-import { PdfSkeleton } from '@/components/viewer/PdfSkeleton';
+import { FileQueryScreen } from '@/components/viewer/FileQueryScreen';
 import { useTranslation } from '@/contexts/language';
+import { useProgressSave } from '@/hooks/library/useProgressSave';
 import { usePurchase } from '@/hooks/library/usePurchase';
 
 export default function PurchasedFileScreen() {
   const { translate } = useTranslation();
-  const { entitlementId, assetId } = useLocalSearchParams<{ entitlementId: string; assetId: string }>();
+  const { entitlementId, assetId } = useLocalSearchParams<{
+    entitlementId: string;
+    assetId: string;
+  }>();
   const purchaseQuery = usePurchase(entitlementId);
-  const asset = purchaseQuery.data?.product?.assets.find(({ id }) => id === assetId);
+  const saveProgress = useProgressSave(entitlementId);
+  const { entitlement, product } = purchaseQuery.data ?? {};
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={asset?.fileName ?? translate('library.title')}
-        subtitle={purchaseQuery.data?.product?.title}
-        offlineMessage={translate('library.offlineMessage')}
-      />
-      <QueryContent query={purchaseQuery} skeleton={<PdfSkeleton />}>
-        {() => (asset ? <PdfDocument file={asset} /> : <NotFoundState />)}
-      </QueryContent>
-    </Screen>
+    <FileQueryScreen
+      query={purchaseQuery}
+      fallbackTitle={translate('library.title')}
+      file={product?.assets.find(({ id }) => id === assetId)}
+      subtitle={product?.title}
+      initialPosition={entitlement?.progress[assetId]}
+      onPositionChange={(position) => saveProgress(assetId, position)}
+    />
   );
 }
