@@ -4,6 +4,10 @@ import { Pressable, Text } from 'react-native';
 import type { AppleButtonProps, AppleSignIn } from '@/services/AppleSignIn';
 import { radii } from '@/theme/tokens';
 
+import { APPLE_TEST_USER } from '../fakes/apple/appleTestUser';
+
+const { sub, email, firstName, lastName } = APPLE_TEST_USER;
+
 const BUTTON_LABEL = 'Sign in with Apple';
 
 function FakeAppleButton({ colorScheme, onPress }: AppleButtonProps) {
@@ -34,8 +38,8 @@ function FakeAppleButton({ colorScheme, onPress }: AppleButtonProps) {
 export const fakeAppleSignIn: AppleSignIn = {
   requestIdentity: (nonce) =>
     Promise.resolve({
-      identityToken: JSON.stringify({ sub: 'apple-test-user', email: 'apple@example.com', nonce }),
-      fullName: 'Apple Tester',
+      identityToken: JSON.stringify({ sub, email, nonce }),
+      fullName: `${firstName} ${lastName}`,
     }),
   Button: FakeAppleButton,
 };

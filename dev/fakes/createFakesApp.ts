@@ -3,6 +3,7 @@ import path from 'node:path';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
+import { appleRoutes } from './apple/appleRoutes';
 import { createObjectStoreRoutes } from './objectStore/createObjectStoreRoutes';
 import { createPaymentRoutes } from './payment/createPaymentRoutes';
 import { createPushRoutes } from './push/createPushRoutes';
@@ -15,6 +16,7 @@ export function createFakesApp(dataDirectory: string) {
   return new Hono()
     .use(cors({ exposeHeaders: EXPOSED_HEADERS }))
     .get('/health', (context) => context.text('ok'))
+    .route('/apple', appleRoutes)
     .route('/object-store', createObjectStoreRoutes(getOptions('object-store')))
     .route('/push', createPushRoutes(getOptions('push')))
     .route('/payment', createPaymentRoutes(getOptions('payment')));

@@ -6,6 +6,7 @@ import { ROOT_DIRECTORY } from '@/scripts/paths';
 import { launchChromium } from '../launchChromium';
 import { captureApp } from './captureApp';
 import { captureCreatorPages } from './captureCreatorPages';
+import { capturePlatformPages } from './capturePlatformPages';
 import { captureStorefront } from './captureStorefront';
 import { buildPreviewBundle, isDevStackRunning, startSeededStack } from '../launcher/previewStack';
 import { supervise, type Supervisor } from '../launcher/supervise';
@@ -29,6 +30,7 @@ async function captureScreenshots(supervisor: Supervisor): Promise<void> {
   await captureApp(browser, OUTPUT_DIRECTORY, NAME_FILTER);
   if ('storefront'.includes(NAME_FILTER)) await captureStorefront(browser, OUTPUT_DIRECTORY);
   if ('creator-page'.includes(NAME_FILTER)) await captureCreatorPages(browser, OUTPUT_DIRECTORY);
+  if ('platform'.includes(NAME_FILTER)) await capturePlatformPages(browser, OUTPUT_DIRECTORY);
   console.log(`The screenshots are in ${OUTPUT_DIRECTORY}.`);
 }
 

@@ -94,16 +94,8 @@ async function captureCommission(tools: StorefrontTools): Promise<void> {
 
 async function capturePublicPages(tools: StorefrontTools): Promise<void> {
   const { seller, productIds, openPath, capture } = tools;
-  const paths = {
-    'seller-details': `/${seller.handle}/seller`,
-    home: '/',
-    terms: '/-/terms',
-    privacy: '/-/privacy',
-  };
-  for (const [name, urlPath] of Object.entries(paths)) {
-    await openPath(urlPath);
-    await capture(name);
-  }
+  await openPath(`/${seller.handle}/seller`);
+  await capture('seller-details');
   for (const [name, productId] of Object.entries(productIds)) {
     await openPath(`/${seller.handle}/p/${productId}`);
     await capture(`product-${name}`);

@@ -14,6 +14,8 @@ export const {
   republishPage,
   sendPushNotification,
   reconcileCheckouts,
+  cleanUpUploads,
+  renewMemberships,
 } = createFunctions(
   () => {
     const config = readReleaseConfig(process.env);

@@ -18,6 +18,27 @@ test('an empty or missing store link is absent', () => {
   expect(config).toMatchObject({ appStoreUrl: null, playStoreUrl: null });
 });
 
+test.each([undefined, '', ' '])('the Services ID %j turns Apple sign-in off', (value) => {
+  expect(readStorefrontConfig({ ...environment, APPLE_SERVICES_ID: value }).apple).toBeNull();
+});
+
+test("a Services ID is used with Apple's endpoint", () => {
+  const config = readStorefrontConfig({ ...environment, APPLE_SERVICES_ID: 'com.example.web' });
+
+  expect(config.apple).toEqual({
+    servicesId: 'com.example.web',
+    authorizeUrl: 'https://appleid.apple.com/auth/authorize',
+  });
+});
+
+test('an empty or missing operator detail is absent', () => {
+  const variables = { OPERATOR_ADDRESS: ' 마당로 1 ', OPERATOR_PHONE: '' };
+
+  const config = readStorefrontConfig({ ...environment, ...variables });
+
+  expect(config.operatorDetails).toEqual({ address: '마당로 1' });
+});
+
 test.each([
   ['STOREFRONT_BASE_URL', 'http://madang.example'],
   ['STOREFRONT_WEB_API_KEY', undefined],

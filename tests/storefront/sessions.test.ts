@@ -48,16 +48,20 @@ test('a malformed cookie must sign in again', async () => {
   expect(location).toContain(SIGN_IN_URL);
 });
 
-test.each(['/-/sign-in', '/-/sign-up', '/-/sign-out', '/-/checkout/product'])(
-  'a form that another site sends to %s is refused',
-  async (path) => {
-    const { client } = await createBuyerStorefront();
+test.each([
+  '/-/sign-in',
+  '/-/sign-up',
+  '/-/sign-out',
+  '/-/apple',
+  '/-/reset-password',
+  '/-/checkout/product',
+])('a form that another site sends to %s is refused', async (path) => {
+  const { client } = await createBuyerStorefront();
 
-    const response = await client.post(path, {}, { origin: 'https://other.example' });
+  const response = await client.post(path, {}, { origin: 'https://other.example' });
 
-    expect(response.status).toBe(403);
-  },
-);
+  expect(response.status).toBe(403);
+});
 
 test('an oversized form is refused', async () => {
   const { client } = await createTestStorefront();

@@ -84,3 +84,54 @@ test.each([
 
   expect((await createClient(context).signIn(seller)).status).toBe(status);
 });
+
+test("another client's ten attempts do not lock the owner out", async () => {
+  const { seller, client } = await createTestStorefront();
+  const wrongForm = { email: seller.email, password: 'wrong' };
+  for (let index = 0; index < 10; index += 1) {
+    await client.post('/-/sign-in', wrongForm, { 'x-forwarded-for': '192.0.2.1' });
+  }
+
+  expect((await client.signIn(seller)).status).toBe(303);
+});
+
+test('after ten attempts on an account, a second client has three', async () => {
+  const { seller, client } = await createTestStorefront();
+  const wrongForm = { email: seller.email, password: 'wrong' };
+  for (let index = 0; index < 10; index += 1) await client.post('/-/sign-in', wrongForm);
+
+  const statuses = [];
+  while (statuses.length < 4) {
+    const response = await client.post('/-/sign-in', wrongForm, { 'x-forwarded-for': '192.0.2.1' });
+    statuses.push(response.status);
+  }
+
+  expect(statuses).toEqual([422, 422, 422, 429]);
+});
+
+test('one client is refused after thirty attempts on different accounts', async () => {
+  const { seller, client } = await createTestStorefront();
+  for (let index = 0; index < 30; index += 1) {
+    await client.signIn({ ...seller, email: `nobody${index}@example.com` });
+  }
+
+  expect((await client.signIn(seller)).status).toBe(429);
+});
+
+test('sign-in returns to the purchases', async () => {
+  const { seller, client } = await createTestStorefront();
+  const { email, password } = seller;
+
+  const { location } = await client.post('/-/sign-in?next=/-/purchases', { email, password });
+
+  expect(location).toBe(`${BASE_URL}/-/purchases`);
+});
+
+test('an unknown notice is not shown', async () => {
+  const { client } = await createTestStorefront();
+
+  const { status, html } = await client.get('/-/sign-in?notice=constructor');
+
+  expect(status).toBe(200);
+  expect(html).not.toContain('class="banner"');
+});

@@ -14,13 +14,14 @@ export function createContentSecurityPolicy(
   embedSources: EmbedSources = {},
 ): string {
   const { origin } = new URL(storefront.baseUrl);
+  const appleOrigins = storefront.apple ? [new URL(storefront.apple.authorizeUrl).origin] : [];
   const directives = {
     'default-src': ["'none'"],
     'style-src': [`'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
     'img-src': [origin, 'data:'],
     ...embedSources,
     // Browsers apply form-action to the redirects that follow a submission.
-    'form-action': [origin, ...paymentGateway.paymentPageOrigins],
+    'form-action': [origin, ...paymentGateway.paymentPageOrigins, ...appleOrigins],
     'base-uri': ["'none'"],
     'frame-ancestors': ["'none'"],
   };

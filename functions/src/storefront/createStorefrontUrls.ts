@@ -1,12 +1,19 @@
 import { EMPTY_SELECTION, type Selection } from '@/domain/order';
 import { getProductUrl } from '@/domain/storefrontUrls';
 
+import type { SignInNotice } from './accounts/signInNotices';
 import { formatSlotParameter } from './purchases/slotParameter';
+
+type AccountRoute = 'sign-in' | 'sign-up' | 'sign-out' | 'reset-password' | 'apple';
 
 /** The platform's own routes. The routes that the app also uses are in `domain/storefrontUrls`. */
 export function createStorefrontUrls(baseUrl: string) {
   return {
     homeUrl: `${baseUrl}/`,
+    contactUrl: `${baseUrl}/-/contact`,
+    purchasesUrl: `${baseUrl}/-/purchases`,
+    logoImageUrl: `${baseUrl}/-/logo.png`,
+    appleCallbackUrl: `${baseUrl}/-/apple/callback`,
     paymentWebhookUrl: `${baseUrl}/-/payments/webhook`,
     getPaymentReturnUrl: (checkoutId: string) => `${baseUrl}/-/payments/return/${checkoutId}`,
     getCheckoutUrl: (productId: string, selection?: Selection) =>
@@ -17,8 +24,8 @@ export function createStorefrontUrls(baseUrl: string) {
       `${getProductUrl(baseUrl, handle, productId)}${isoDate ? `?date=${isoDate}` : ''}#slots`,
     getSampleUrl: (productId: string) => `${baseUrl}/-/samples/${productId}`,
     getReceiptUrl: (checkoutId: string) => `${baseUrl}${getReceiptPath(checkoutId)}`,
-    getAccountUrl: (action: 'sign-in' | 'sign-up' | 'sign-out', returnPath: string) =>
-      `${baseUrl}/-/${action}?next=${encodeURIComponent(returnPath)}`,
+    getAccountUrl: (action: AccountRoute, returnPath: string, notice?: SignInNotice) =>
+      `${baseUrl}/-/${action}?next=${encodeURIComponent(returnPath)}${notice ? `&notice=${notice}` : ''}`,
   };
 }
 

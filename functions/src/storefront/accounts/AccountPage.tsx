@@ -1,13 +1,13 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import type { FormErrors, FormValues } from './accountForm';
+import { AccountLayout } from './AccountLayout';
+import { AppleSignInForm } from './apple/AppleSignInForm';
 import { FormError, TermsField, TextField } from './FormFields';
-import { formStyles } from './formStyles';
 import { isReceiptPath } from './returnPaths';
+import { SignInBanner } from './SignInBanner';
+import type { SignInNotice } from './signInNotices';
 import type { Listing } from '../catalog/createCatalog';
-import { HtmlDocument } from '../components/HtmlDocument';
-import { IdentityLink } from '../components/IdentityLink';
-import { ProductSummary } from '../components/ProductSummary';
 import { useStorefront } from '../StorefrontEnv';
 
 export type AccountAction = 'sign-in' | 'sign-up';
@@ -16,71 +16,66 @@ interface AccountPageProps {
   action: AccountAction;
   returnPath: string;
   listing: Listing | undefined;
+  notice: SignInNotice | undefined;
   values: FormValues;
   errors: FormErrors;
 }
 
-export function AccountPage({ action, returnPath, listing, values, errors }: AccountPageProps) {
-  const { text, urls } = useStorefront();
+export function AccountPage(props: AccountPageProps) {
+  const { action, returnPath, listing, notice, values, errors } = props;
+  const { text, urls, config } = useStorefront();
   const isSignUp = action === 'sign-up';
   const formText = text.account[action];
+  const subtitle = isReceiptPath(returnPath) ? text.account.receiptSubtitle : text.account.subtitle;
   return (
-    <HtmlDocument title={formText.title} sellerPage={listing?.sellerPage} styles={[formStyles]}>
-      <div class="stack">
-        <IdentityLink sellerPage={listing?.sellerPage} />
-        {listing && (
-          <div class="card summary row">
-            <ProductSummary {...listing.product} />
-          </div>
+    <AccountLayout title={formText.title} subtitle={subtitle} listing={listing}>
+      {notice && <SignInBanner notice={notice} />}
+      {errors.form && <FormError code={errors.form} />}
+      {config.apple && (
+        <AppleSignInForm returnPath={returnPath} themeName={listing?.sellerPage.theme} />
+      )}
+      <form class="fields" method="post" action={urls.getAccountUrl(action, returnPath)}>
+        {isSignUp && (
+          <TextField
+            name="displayName"
+            label={text.account.displayName}
+            type="text"
+            autocomplete="nickname"
+            value={values.displayName}
+            error={errors.displayName}
+          />
         )}
-        <header>
-          <h1>{formText.title}</h1>
-          <p class="muted">
-            {isReceiptPath(returnPath) ? text.account.receiptSubtitle : text.account.subtitle}
-          </p>
-        </header>
-        <form class="fields" method="post" action={urls.getAccountUrl(action, returnPath)}>
-          {isSignUp && (
-            <TextField
-              name="displayName"
-              label={text.account.displayName}
-              type="text"
-              autocomplete="nickname"
-              value={values.displayName}
-              error={errors.displayName}
-            />
-          )}
-          <TextField
-            name="email"
-            label={text.account.email}
-            type="email"
-            autocomplete="username"
-            value={values.email}
-            error={errors.email}
-          />
-          <TextField
-            name="password"
-            label={text.account.password}
-            type="password"
-            autocomplete={isSignUp ? 'new-password' : 'current-password'}
-            hint={isSignUp ? text.account.passwordHint : undefined}
-            error={errors.password}
-          />
-          {isSignUp ? (
-            <TermsField isChecked={values.hasAcceptedTerms} error={errors.hasAcceptedTerms} />
-          ) : (
-            <p class="detail">{text.account.passwordReset}</p>
-          )}
-          {errors.form && <FormError code={errors.form} />}
-          <button class="button">{formText.submit}</button>
-          <a
-            class="button secondary"
-            href={urls.getAccountUrl(isSignUp ? 'sign-in' : 'sign-up', returnPath)}
-          >
-            {formText.alternative}
+        <TextField
+          name="email"
+          label={text.account.email}
+          type="email"
+          autocomplete="username"
+          value={values.email}
+          error={errors.email}
+        />
+        <TextField
+          name="password"
+          label={text.account.password}
+          type="password"
+          autocomplete={isSignUp ? 'new-password' : 'current-password'}
+          hint={isSignUp ? text.account.passwordHint : undefined}
+          error={errors.password}
+        />
+        {isSignUp ? (
+          <TermsField isChecked={values.hasAcceptedTerms} error={errors.hasAcceptedTerms} />
+        ) : (
+          <a class="text-button forgot" href={urls.getAccountUrl('reset-password', returnPath)}>
+            {text.account.forgotPassword}
           </a>
-        </form>
-      </div>
-    </HtmlDocument>
+        )}
+        <button class="button">{formText.submit}</button>
+        <a
+          class="button secondary"
+          href={urls.getAccountUrl(isSignUp ? 'sign-in' : 'sign-up', returnPath)}
+        >
+          {formText.alternative}
+        </a>
+      </form>
+    </AccountLayout>
   );
 }

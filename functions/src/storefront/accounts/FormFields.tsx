@@ -35,6 +35,7 @@ export function TextField({ name, label, hint, error, ...inputProps }: TextField
         id={name}
         name={name}
         required
+        autofocus={error !== undefined}
         aria-invalid={error && 'true'}
         aria-describedby={(error ?? hint) && messageId}
       />
@@ -48,24 +49,32 @@ export function TextField({ name, label, hint, error, ...inputProps }: TextField
   );
 }
 
-export function TermsField({ isChecked, error }: { isChecked: boolean; error?: FormErrorCode }) {
+/** A sentence that links to both policies. They open in a new tab, which keeps the form's input. */
+export function PolicyConsent({ prefix, suffix }: { prefix: string; suffix: string }) {
   const { text, baseUrl } = useStorefront();
-  const { prefix, terms, separator, privacy, suffix } = text.account.consent;
+  const { terms, separator, privacy } = text.account.policyLinks;
+  return (
+    <span>
+      {prefix}
+      <a href={getPolicyUrl(baseUrl, 'terms')} target="_blank">
+        {terms}
+      </a>
+      {separator}
+      <a href={getPolicyUrl(baseUrl, 'privacy')} target="_blank">
+        {privacy}
+      </a>
+      {suffix}
+    </span>
+  );
+}
+
+export function TermsField({ isChecked, error }: { isChecked: boolean; error?: FormErrorCode }) {
+  const { text } = useStorefront();
   return (
     <div>
       <label class="consent row">
         <input type="checkbox" name="hasAcceptedTerms" checked={isChecked} required />
-        <span>
-          {prefix}
-          <a href={getPolicyUrl(baseUrl, 'terms')} target="_blank">
-            {terms}
-          </a>
-          {separator}
-          <a href={getPolicyUrl(baseUrl, 'privacy')} target="_blank">
-            {privacy}
-          </a>
-          {suffix}
-        </span>
+        <PolicyConsent {...text.account.consent} />
       </label>
       {error && <FormError code={error} />}
     </div>

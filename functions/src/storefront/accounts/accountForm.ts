@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { type ErrorCode, getErrorCode } from '@/domain/errors';
 import { getValidationCode, type ValidationCode } from '@/domain/validation';
 
-/** The raw values of both forms. A missing field reads as empty. */
+/** The raw values of every account form. A missing field reads as empty. */
 export const formValuesSchema = z.object({
   displayName: z.string().catch(''),
   email: z.string().catch(''),
@@ -14,7 +14,7 @@ export const formValuesSchema = z.object({
 });
 export type FormValues = z.infer<typeof formValuesSchema>;
 
-export type FormErrorCode = ValidationCode | ErrorCode;
+export type FormErrorCode = ValidationCode | ErrorCode | 'reset-unreachable';
 export type FormErrors = Partial<Record<keyof FormValues | 'form', FormErrorCode>>;
 
 export interface FormFailure {
@@ -30,12 +30,16 @@ export function getValidationFailure({ issues }: z.ZodError): FormFailure {
   return { status: 422, errors };
 }
 
-export function getSubmissionFailure(error: unknown): FormFailure {
+/** `outageCode` selects the message for an error that the visitor did not cause. */
+export function getSubmissionFailure(
+  error: unknown,
+  outageCode: FormErrorCode = 'unreachable',
+): FormFailure {
   const code = getErrorCode(error);
   if (code === 'wrong-credentials') return { status: 422, errors: { password: code } };
   if (code === 'email-in-use') return { status: 422, errors: { email: code } };
   if (code === 'rate-limited') return { status: 429, errors: { form: code } };
   if (code === 'account-disabled') return { status: 403, errors: { form: code } };
   logError('Web authentication failed.', error);
-  return { status: 503, errors: { form: 'unreachable' } };
+  return { status: 503, errors: { form: outageCode } };
 }

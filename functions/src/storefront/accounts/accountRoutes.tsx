@@ -13,9 +13,12 @@ import {
   getValidationFailure,
 } from './accountForm';
 import { type AccountAction, AccountPage } from './AccountPage';
+import { appleRoutes } from './apple/appleRoutes';
 import { signInAccount, signUpAccount } from './authentication';
+import { passwordResetRoutes } from './password-reset/passwordResetRoutes';
 import { findReturnListing, getReturnPath } from './returnPaths';
 import { endSession, redirectToSignIn } from './sessions';
+import { signInNoticeSchema } from './signInNotices';
 import { protectForm } from '../middleware';
 import type { RequestContext, StorefrontEnv } from '../StorefrontEnv';
 
@@ -32,6 +35,7 @@ async function renderForm(
       action={action}
       returnPath={getReturnPath(c)}
       listing={listing}
+      notice={signInNoticeSchema.safeParse(c.req.query('notice')).data}
       values={values}
       errors={errors}
     />,
@@ -56,6 +60,8 @@ async function submitForm<Input>(
 }
 
 export const accountRoutes = new Hono<StorefrontEnv>()
+  .route('/apple', appleRoutes)
+  .route('/reset-password', passwordResetRoutes)
   .get('/sign-in', (c) => renderForm(c, 'sign-in'))
   .post('/sign-in', protectForm, (c) => submitForm(c, 'sign-in', signInSchema, signInAccount))
   .get('/sign-up', (c) => renderForm(c, 'sign-up'))

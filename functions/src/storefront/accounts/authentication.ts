@@ -3,32 +3,29 @@ import type * as z from 'zod';
 
 import type { signInSchema, signUpSchema } from '@/domain/account';
 import { ActionError, getErrorCode } from '@/domain/errors';
-import { limits } from '@/domain/limits';
 
+import { countPasswordSignIn, countSignUp } from './attemptLimits';
+import { type SignedInAccount, verifyCredentials } from './authApi';
 import { startSession } from './sessions';
-import { verifyPassword } from './verifyPassword';
 import { createUserProfile } from '../../accounts/createUserProfile';
-import { consumeRateLimit } from '../consumeRateLimit';
-import { getClientAddress } from '../getClientAddress';
 import { getLanguage, type RequestContext } from '../StorefrontEnv';
 
-async function countAttempt(c: RequestContext, key: string): Promise<void> {
-  const maxPerMinute = limits.maxWebSignInsPerMinute;
-  if (!(await consumeRateLimit(c.var.server, key, maxPerMinute))) {
-    throw new ActionError('rate-limited', `More than ${maxPerMinute} attempts in one minute.`);
-  }
+/** Creates a missing profile with `displayName`, which also repairs an interrupted sign-up. */
+export async function completeSignIn(
+  c: RequestContext,
+  { idToken, localId }: SignedInAccount,
+  displayName: string | null = null,
+): Promise<void> {
+  await createUserProfile(
+    { ...c.var.server, userId: localId, isStaff: false },
+    { displayName, language: getLanguage(c) },
+  );
+  await startSession(c, idToken);
 }
 
 export async function signInAccount(c: RequestContext, input: z.infer<typeof signInSchema>) {
-  const { server } = c.var;
-  await countAttempt(c, `sign-in:${input.email}`);
-  const { idToken, userId } = await verifyPassword(server.storefront, input);
-  // Also repairs an account whose sign-up was interrupted before its profile was written.
-  await createUserProfile(
-    { ...server, userId, isStaff: false },
-    { displayName: null, language: getLanguage(c) },
-  );
-  await startSession(c, idToken);
+  await countPasswordSignIn(c, input.email);
+  await completeSignIn(c, await verifyCredentials(c, 'signInWithPassword', input));
 }
 
 /** Returns `false` if the email already has an account. */
@@ -47,7 +44,7 @@ async function createAccount(c: RequestContext, input: z.infer<typeof signUpSche
 
 /** An existing account with the same password signs in, so that a repeated submission succeeds. */
 export async function signUpAccount(c: RequestContext, input: z.infer<typeof signUpSchema>) {
-  await countAttempt(c, `sign-up:${getClientAddress(c)}`);
+  await countSignUp(c);
   const isNewAccount = await createAccount(c, input);
   try {
     await signInAccount(c, { email: input.email, password: input.password });

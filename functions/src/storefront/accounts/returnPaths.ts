@@ -1,13 +1,19 @@
 import type { Listing } from '../catalog/createCatalog';
 import type { RequestContext } from '../StorefrontEnv';
 
-const RETURN_PATH_PATTERN = /^\/-\/(checkout|receipts)\/[\w-]+(\?slot=[\w.-]+)?$/;
+const RETURN_PATH_PATTERNS = [
+  /^\/-\/(checkout|receipts)\/[\w-]+(\?slot=[\w.-]+)?$/,
+  /^\/-\/purchases(\/[\w-]+)*$/,
+];
 const CHECKOUT_PATH_PATTERN = /^\/-\/checkout\/([\w-]+)/;
 
-/** Returns the `next` parameter if it names a page that needs a session, and otherwise `/`. */
+/** Returns `path` if it names a page that needs a session, and otherwise `/`. */
+export function parseReturnPath(path = ''): string {
+  return RETURN_PATH_PATTERNS.some((pattern) => pattern.test(path)) ? path : '/';
+}
+
 export function getReturnPath(c: RequestContext): string {
-  const path = c.req.query('next') ?? '';
-  return RETURN_PATH_PATTERN.test(path) ? path : '/';
+  return parseReturnPath(c.req.query('next'));
 }
 
 /** Returns the product that the visitor is signing in to buy. */

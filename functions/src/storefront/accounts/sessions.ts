@@ -1,6 +1,7 @@
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 
+import type { SignInNotice } from './signInNotices';
 import { createStorefrontUrls } from '../createStorefrontUrls';
 import type { RequestContext } from '../StorefrontEnv';
 
@@ -59,7 +60,7 @@ export async function readSession(c: RequestContext): Promise<Session | null> {
   }
 }
 
-export function redirectToSignIn(c: RequestContext, returnPath: string) {
+export function redirectToSignIn(c: RequestContext, returnPath: string, notice?: SignInNotice) {
   const urls = createStorefrontUrls(c.var.server.storefront.baseUrl);
-  return c.redirect(urls.getAccountUrl('sign-in', returnPath), 303);
+  return c.redirect(urls.getAccountUrl('sign-in', returnPath, notice), 303);
 }

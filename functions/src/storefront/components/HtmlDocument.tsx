@@ -16,6 +16,7 @@ import { createThemeStyles, storefrontThemes } from '../styles/themeStyles';
 interface LinkPreview {
   url: string;
   description: string;
+  /** `null` shows the platform's logo. */
   imageKey: string | null;
 }
 
@@ -32,7 +33,8 @@ interface HtmlDocumentProps extends PageFooterProps {
 }
 
 function PreviewTags({ title, url, description, imageKey }: LinkPreview & { title: string }) {
-  const { baseUrl } = useStorefront();
+  const { baseUrl, urls } = useStorefront();
+  const imageUrl = imageKey ? getImageUrl(baseUrl, imageKey, 1200) : urls.logoImageUrl;
   return (
     <>
       <link rel="canonical" href={url} />
@@ -42,7 +44,7 @@ function PreviewTags({ title, url, description, imageKey }: LinkPreview & { titl
       <meta property="og:url" content={url} />
       <meta property="og:title" content={title} />
       <meta property="og:description" content={description} />
-      {imageKey && <meta property="og:image" content={getImageUrl(baseUrl, imageKey, 1200)} />}
+      <meta property="og:image" content={imageUrl} />
       <meta name="twitter:card" content="summary" />
     </>
   );

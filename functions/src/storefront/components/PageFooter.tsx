@@ -29,6 +29,7 @@ export function PageFooter({ sellerPage, hasProducts = true }: PageFooterProps) 
       )}
       <a href={getPolicyUrl(baseUrl, 'terms')}>{text.footer.terms}</a>
       <a href={getPolicyUrl(baseUrl, 'privacy')}>{text.footer.privacy}</a>
+      <a href={urls.contactUrl}>{text.policies.contact.title}</a>
       <a href={urls.homeUrl}>{text.footer.home}</a>
     </footer>
   );

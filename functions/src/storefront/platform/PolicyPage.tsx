@@ -2,32 +2,42 @@
 /** @jsxImportSource hono/jsx */
 import { getPolicyUrl } from '@/domain/storefrontUrls';
 
+import { OperatorDetails } from './OperatorDetails';
+import { platformStyles } from './platformStyles';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
+import { purchaseStyles } from '../purchases/purchaseStyles';
 import { useStorefront } from '../StorefrontEnv';
 
 export function PolicyPage({ policy }: { policy: 'terms' | 'privacy' }) {
-  const { text, baseUrl, config } = useStorefront();
-  const { title, sections } = text.policies[policy];
-  const preview = { url: getPolicyUrl(baseUrl, policy), description: title, imageKey: null };
+  const { text, baseUrl, urls } = useStorefront();
+  const { title, summary, sections } = text.policies[policy];
+  const preview = { url: getPolicyUrl(baseUrl, policy), description: summary, imageKey: null };
   return (
-    <HtmlDocument title={title} preview={preview}>
+    <HtmlDocument title={title} preview={preview} styles={[purchaseStyles, platformStyles]}>
       <div class="stack">
         <IdentityLink />
-        <h1>{title}</h1>
-        {sections.map(({ heading, body }) => (
-          <section class="group">
+        <header>
+          <h1>{title}</h1>
+          <p class="muted">{summary}</p>
+        </header>
+        <nav class="contents" aria-label={text.policies.contents}>
+          {sections.map(({ heading }, index) => (
+            <a href={`#section-${index + 1}`}>{heading}</a>
+          ))}
+        </nav>
+        {sections.map(({ heading, body }, index) => (
+          <section id={`section-${index + 1}`} class="clause group">
             <h2>{heading}</h2>
             <p class="muted">{body}</p>
           </section>
         ))}
-        <section class="card">
-          <p class="detail">{text.policies.operator}</p>
-          <p class="strong">{config.operatorName}</p>
-          <a class="text-button" href={`mailto:${config.operatorEmail}`}>
-            {config.operatorEmail}
-          </a>
-        </section>
+        <div class="card stacked">
+          <OperatorDetails />
+        </div>
+        <a class="button secondary" href={urls.contactUrl}>
+          {text.policies.contact.title}
+        </a>
       </div>
     </HtmlDocument>
   );

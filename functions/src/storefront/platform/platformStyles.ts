@@ -1,3 +1,9 @@
 export const platformStyles = `
-.hero{padding:32px 0 12px}
-.hero h1{font-size:2.125rem;line-height:1.2;white-space:pre-line}`;
+.contents{display:flex;flex-wrap:wrap;gap:8px}
+.contents a{min-height:44px;padding:0 16px;display:flex;align-items:center;border:1px solid var(--border);border-radius:22px;
+background:var(--card);font-size:.875rem;font-weight:600;text-decoration:none}
+.contents a:active{background:var(--tint)}
+.clause{padding-top:20px;border-top:1px solid var(--border)}
+.clause h2{font-size:1.125rem}
+.clause p{line-height:1.7}
+.button.row{gap:8px}`;

@@ -26,11 +26,15 @@ const placeholderStyles = [
   ),
 ].join('');
 
+export function createThemeVariables(theme: PageTheme): string {
+  return `--top:${theme.background[0]};--bottom:${theme.background[1]};
+--card:${theme.card};--border:${theme.border};--text:${theme.text};--muted:${theme.secondaryText};
+--accent:${theme.accent};--on-accent:${theme.onAccent};--tint:${theme.accentTint}`;
+}
+
 export function createThemeStyles(theme: PageTheme): string {
   return `
-:root{color-scheme:${theme.colorScheme};--top:${theme.background[0]};--bottom:${theme.background[1]};
---card:${theme.card};--border:${theme.border};--text:${theme.text};--muted:${theme.secondaryText};
---accent:${theme.accent};--on-accent:${theme.onAccent};--tint:${theme.accentTint};
+:root{color-scheme:${theme.colorScheme};${createThemeVariables(theme)};
 --danger:${dangerColors[theme.colorScheme]}}
 ${placeholderStyles}`;
 }

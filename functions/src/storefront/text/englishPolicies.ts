@@ -1,49 +1,88 @@
 export const englishPolicies = {
   operator: 'Operated by',
+  contents: 'On this page',
   terms: {
     title: 'Terms of service',
+    summary: 'The rules for buying and selling on Madang.',
     sections: [
       {
         heading: 'What Madang is',
         body: 'Madang hosts creators’ pages and handles orders for their products. The creator is the seller and is responsible for each product. Madang acts only as an intermediary.',
       },
       {
+        heading: 'Your account',
+        body: 'You sign in with an email and password, or with Apple. One account works on this site and in the app, for both buying and selling. Keep its sign-in details to yourself.',
+      },
+      {
         heading: 'Buying',
-        body: 'Prices are in won, and you are charged only the price shown at checkout. A purchase belongs to the account that paid and opens in the Madang app. You keep it even if the creator stops selling it.',
+        body: 'Prices are in won, and you are charged only the price shown at checkout. A purchase belongs to the account that paid and opens in the Madang app. You keep a lecture or file even if the creator stops selling it. It is for your own use, and not to be shared or resold.',
+      },
+      {
+        heading: 'Memberships',
+        body: 'A membership renews every month on the day you joined, at the price you joined at, until you cancel. You can cancel at any time, in the app or under My purchases, and keep access to the end of the month you paid for. If a charge fails, we retry it for three days before the membership ends.',
+      },
+      {
+        heading: 'Bookings',
+        body: 'Your time is booked when the payment completes, and you then see where to meet. Times are in Korea time. If the last place goes to someone else while you pay, you are not charged.',
+      },
+      {
+        heading: 'Commissions',
+        body: 'A commission is custom work. You answer the creator’s questions before you pay, and the finished work is delivered to your Library.',
       },
       {
         heading: 'Refunds',
-        body: 'You can ask for a full refund within seven days for content that you haven’t opened. Write to the address below with your order number.',
+        body: 'You can ask for a full refund within seven days for content that you haven’t opened, and until 24 hours before a booking. For a commission, a refund is at the seller’s discretion. If the seller cancels a booking or declines a commission, you get a full refund. To ask, write to the address below with your order number. A refund ends your access, and these terms do not limit your rights under the law.',
       },
       {
         heading: 'Selling',
-        body: 'Sell only what you have the right to sell. We review each product before it becomes public, and again when its title, price or files change. Madang keeps a commission on each sale, at the rate of your plan when the order is placed.',
+        body: 'Sell only what you have the right to sell. Before your first product, you give us accurate seller details and a payout account. We review each product before it becomes public, and again when its title, price or files change. Madang keeps a commission on each sale, at the rate of your plan when the order is placed.',
       },
     ],
   },
   privacy: {
     title: 'Privacy policy',
+    summary: 'What Madang keeps about you, why, and who sees it.',
     sections: [
       {
         heading: 'What we keep',
-        body: 'Your email, display name and language; the page, products and files that you add; your orders; and your device’s notification token if you allow alerts. The app sends a crash report when it fails.',
+        body: 'To run your account: your email, display name and language, and your device’s notification token if you allow alerts. To deliver what you buy: your orders, booked times, answers to a commission’s questions, and how far you have watched or read. The app sends a crash report when it fails.',
+      },
+      {
+        heading: 'If you sell',
+        body: 'We also keep the page, products and files that you add, your payout account and your seller details. A business’s details are shown on its Seller details page. An individual’s legal name and phone number, and every payout account, stay private.',
+      },
+      {
+        heading: 'Sign in with Apple',
+        body: 'Apple gives us an identifier for your account, your email or a private relay address, and, the first time, the name that you choose to share. We never receive your Apple password.',
+      },
+      {
+        heading: 'Payments',
+        body: 'You enter payment details on the payment provider’s page, and Madang never receives them. For a membership, we keep the provider’s billing key so that it can renew.',
       },
       {
         heading: 'Who sees it',
-        body: 'Your page and approved products are public. A creator sees your display name on your order, but not your email. Our staff see products and orders to review and support them.',
+        body: 'Your page and approved products are public. A creator sees your display name, booked time and answers on your order, but not your email. Our staff see products, seller details and orders to review and support them.',
       },
       {
         heading: 'Who processes it',
-        body: 'Google Firebase runs our accounts and database, a storage provider holds uploaded files, Apple and Google deliver notifications, and Bugsnag receives crash reports. You enter payment details on the payment provider’s page, and Madang never receives them.',
+        body: 'Google Firebase runs our accounts and database and sends password reset emails. A storage provider holds uploaded files, a payment provider takes payments, Apple and Google deliver notifications, and Bugsnag receives crash reports.',
       },
       {
         heading: 'Cookies',
-        body: 'This site sets one cookie, when you sign in, and keeps it for up to 14 days. It has no advertising or tracking scripts.',
+        body: 'One cookie keeps you signed in for up to 14 days, one keeps your answers for a commission for a day, and one protects an Apple sign-in for 30 minutes. There are no advertising or tracking scripts. We use your IP address to limit repeated attempts.',
       },
       {
         heading: 'Your choices',
         body: 'To see, correct or delete your data, write to the address below. We keep order records for accounting.',
       },
     ],
+  },
+  contact: {
+    title: 'Contact',
+    summary: 'Write to us about an order, your account or a page that breaks the rules.',
+    orderHint: 'For an order, include the order number from your receipt.',
+    purchases: 'Find an order or cancel a membership',
+    passwordReset: 'Reset your password',
+    terms: 'Read the refund terms',
   },
 };

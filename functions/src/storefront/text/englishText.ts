@@ -2,6 +2,7 @@ import { formatKrw } from '@/domain/price';
 import type { ProductType } from '@/domain/product';
 
 import { englishAccountText } from './englishAccountText';
+import { englishHomeText } from './englishHomeText';
 import { englishNotices } from './englishNotices';
 import { englishPolicies } from './englishPolicies';
 import { englishPurchaseText } from './englishPurchaseText';
@@ -31,15 +32,7 @@ export const englishText = {
     terms: 'Terms',
     privacy: 'Privacy',
   },
-  home: {
-    title: 'One link for all\nyou make and sell',
-    subtitle: 'Put your profile, links and products on one page, and sell in won.',
-    features: {
-      link: { title: 'Your own page', body: 'Claim a handle and build your page in the app.' },
-      bag: { title: 'Sell from your profile', body: 'We review each product before it is public.' },
-      phone: { title: 'One Library', body: 'Everything you buy is waiting in the Madang app.' },
-    },
-  },
+  home: englishHomeText,
   page: {
     description: (title: string) => `Links and products from ${title}.`,
     empty: 'Nothing here yet. Come back soon.',

@@ -2,6 +2,7 @@ import { formatKrw } from '@/domain/price';
 
 import type { englishText } from './englishText';
 import { koreanAccountText } from './koreanAccountText';
+import { koreanHomeText } from './koreanHomeText';
 import { koreanNotices } from './koreanNotices';
 import { koreanPolicies } from './koreanPolicies';
 import { koreanPurchaseText } from './koreanPurchaseText';
@@ -31,15 +32,7 @@ export const koreanText: typeof englishText = {
     terms: '이용약관',
     privacy: '개인정보 처리방침',
   },
-  home: {
-    title: '만들고 파는 모든 것,\n링크 하나로',
-    subtitle: '프로필, 링크, 상품을 한 페이지에 모아 바로 판매하세요.',
-    features: {
-      link: { title: '나만의 페이지', body: '앱에서 핸들을 정하고 페이지를 꾸며 보세요.' },
-      bag: { title: '프로필에서 바로 판매', body: '모든 상품은 검토를 거친 뒤 공개돼요.' },
-      phone: { title: '하나의 보관함', body: '구매한 콘텐츠는 마당 앱에 모여요.' },
-    },
-  },
+  home: koreanHomeText,
   page: {
     description: (title) => `${title}의 링크와 상품을 만나 보세요.`,
     empty: '아직 준비 중이에요. 곧 다시 들러 주세요.',

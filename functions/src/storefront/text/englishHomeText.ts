@@ -1,0 +1,91 @@
+export const englishHomeText = {
+  documentTitle: 'Madang: one link for all you make and sell',
+  myPurchases: 'My purchases',
+  title: 'One link for all',
+  titleEmphasis: 'you make and sell',
+  subtitle:
+    'Put your links, lectures, scores and bookings on one page. Share it in your profile, and sell in won.',
+  start: 'Start your page',
+  seePlans: 'See the plans',
+  highlights: ['Free to start', 'No coding', 'Made on your phone'],
+  example: {
+    label: 'An example of a creator’s page',
+    themeLabel: 'Try a theme',
+    title: 'Mira’s Piano Room',
+    bio: 'Easy jazz arrangements and lessons.',
+    lecture: 'Jazz piano from zero',
+    link: 'New video every Friday',
+    membership: 'Friday score club',
+    order: 'New order',
+    booking: 'Lesson booked',
+    bookingTime: 'Saturday 10:00',
+  },
+  themes: {
+    paper: 'Paper',
+    snow: 'Snow',
+    mint: 'Mint',
+    blossom: 'Blossom',
+    sky: 'Sky',
+    midnight: 'Midnight',
+    forest: 'Forest',
+    ink: 'Ink',
+  },
+  products: {
+    title: 'Sell what you’re good at',
+    subtitle: 'Seven kinds of product, beside your links, with one checkout.',
+    descriptions: {
+      lecture: 'Video lessons in order, with a free sample. Buyers pick up where they left off.',
+      pdf: 'Guides, templates and worksheets.',
+      sheet_music: 'Scores to preview before buying.',
+      ebook: 'EPUB or PDF, read in the app.',
+      membership: 'Members’ posts, paid monthly.',
+      booking: 'Your open times, never overbooked.',
+      commission: 'Custom work, from a brief you design.',
+    },
+  },
+  steps: {
+    title: 'From idea to first sale',
+    subtitle: 'Do it all in the Madang app. You can edit even without a connection.',
+    items: [
+      { title: 'Claim your handle', body: 'It becomes your page’s address.' },
+      {
+        title: 'Add links and products',
+        body: 'Tap a block to change it, and see the result at once.',
+      },
+      {
+        title: 'Share one link',
+        body: 'Put it in any profile. Your phone tells you of each order.',
+      },
+    ],
+  },
+  plans: {
+    title: 'Start free, and keep more as you grow',
+    subtitle: 'Every plan has every product type and theme. Only the commission differs.',
+    names: { free: 'Free', basic: 'Basic', premium: 'Premium' },
+    commission: 'commission',
+    noFee: 'No subscription',
+    subscription: 'Monthly or yearly subscription',
+    example: (price: string) => `You receive from a ${price} sale`,
+  },
+  promises: {
+    title: 'Buy with confidence',
+    subtitle: 'The creator is the seller. We check each product and keep your purchases.',
+    review: {
+      title: 'Reviewed by a person',
+      body: 'Our staff check every product before it goes on sale, and again when its title, price or files change.',
+    },
+    refund: {
+      title: 'Clear refund terms',
+      body: 'Ask for a full refund within seven days for content you haven’t opened, or until 24 hours before a booking.',
+    },
+    library: {
+      title: 'All in one Library',
+      body: 'Lectures and files stay in the Madang app, even if the creator stops selling them.',
+    },
+  },
+  closing: {
+    title: 'Your page is minutes away',
+    subtitle: 'Open the Madang app, go to Sell and claim your handle.',
+    openApp: 'Open the Madang app',
+  },
+};
