@@ -4,6 +4,7 @@ import { openScene } from './openScene';
 import { accountScenes } from './scenes/account';
 import { editorScenes } from './scenes/editor';
 import { firstSaleScene } from './scenes/firstSale';
+import { lectureScenes } from './scenes/lecture';
 import { libraryScenes } from './scenes/library';
 import { postScenes } from './scenes/posts';
 import { productListScenes } from './scenes/productList';
@@ -12,10 +13,12 @@ import { reviewScenes } from './scenes/review';
 import { reviewTypesScene } from './scenes/reviewTypes';
 import { sellScenes } from './scenes/sell';
 import { sellerDetailsScenes } from './scenes/sellerDetails';
+import { viewerScenes } from './scenes/viewers';
 
 const scenes = [
   ...accountScenes,
   ...editorScenes,
+  ...lectureScenes,
   ...libraryScenes,
   ...postScenes,
   ...productListScenes,
@@ -24,6 +27,7 @@ const scenes = [
   reviewTypesScene,
   ...sellScenes,
   ...sellerDetailsScenes,
+  ...viewerScenes,
   firstSaleScene,
 ];
 
