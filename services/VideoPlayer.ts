@@ -19,7 +19,6 @@ export type VideoPlayerEvent =
 export interface VideoPlayer {
   /** The picture with the platform's controls. Fills its parent. */
   view: ReactElement;
-  supportsPictureInPicture: boolean;
   /** Replaces the source, and reports `ready` or `failed`. */
   load(uri: string): void;
   seek(positionSec: number): void;
@@ -29,7 +28,7 @@ export interface VideoPlayer {
   setRate(rate: number): void;
   /** Does nothing outside full screen. */
   exitFullscreen(): Promise<void>;
-  /** Rejects if the user has turned it off in the system's settings. */
+  /** Rejects if the device does not support it. */
   startPictureInPicture(): Promise<void>;
   /** No method may be called afterwards. */
   release(): void;

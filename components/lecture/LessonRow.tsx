@@ -26,7 +26,7 @@ function LessonMark({ lesson, isCurrent }: { lesson: LessonProgress; isCurrent: 
 
   return (
     <View
-      className={`size-10 items-center justify-center rounded-tile ${isCurrent ? 'bg-accent' : inactiveClass}`}
+      className={`size-9 items-center justify-center rounded-full ${isCurrent ? 'bg-accent' : inactiveClass}`}
     >
       {lesson.isFinished ? (
         <Icon name="checkmark" color={isCurrent ? 'on-accent' : 'accent'} />

@@ -41,7 +41,7 @@ export function PlaybackActions({ playback, extraSettings, children }: PlaybackA
         <Icon name="speedometer-outline" size={17} />
         <AppText variant="label">{formatRate(rate)}</AppText>
       </ScalePressable>
-      {phase === 'ready' && player?.supportsPictureInPicture && (
+      {phase === 'ready' && (
         <IconButton
           icon="browsers-outline"
           label={translate('lecture.pictureInPicture')}

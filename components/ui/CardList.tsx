@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useAppearance } from '@/contexts/appearance';
@@ -7,6 +8,7 @@ import { useTranslation } from '@/contexts/language';
 import { useContentPadding } from './useContentPadding';
 
 interface CardListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   /** Shows a spinner below the last item, while `onEndReached` loads the next page. */
   isLoadingMore?: boolean;
 }

@@ -46,8 +46,8 @@ export function useLecturePlayback(
 
   const { positionSec = 0, savedAt = 0 } = openLesson ?? {};
   useEffect(() => {
-    playback.adoptPosition({ positionSec, savedAt });
-  }, [playback, positionSec, savedAt]);
+    playback.adoptPosition(storageKey, { positionSec, savedAt });
+  }, [playback, storageKey, positionSec, savedAt]);
 
   // A newly approved version can remove the lesson that is open.
   const isOpenLessonRemoved = storageKey !== null && !openLesson;

@@ -1,9 +1,4 @@
-import {
-  createVideoPlayer,
-  isPictureInPictureSupported,
-  type VideoPlayer as ExpoVideoPlayer,
-  VideoView,
-} from 'expo-video';
+import { createVideoPlayer, type VideoPlayer as ExpoVideoPlayer, VideoView } from 'expo-video';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
@@ -69,7 +64,6 @@ export const createDeviceVideoPlayer: CreateVideoPlayer = (onEvent) => {
         onPictureInPictureStop={() => updatePresentation({ isPictureInPicture: false })}
       />
     ),
-    supportsPictureInPicture: isPictureInPictureSupported(),
     load: (uri) => void player.replaceAsync(uri).catch(() => onEvent({ type: 'failed' })),
     seek: (positionSec) => void (player.currentTime = positionSec),
     play: () => player.play(),

@@ -92,11 +92,12 @@ export class VideoPlayback {
   }
 
   /** Moves to a position that another device saved later, unless the user is watching. */
-  adoptPosition(stored: SavedPosition): void {
+  adoptPosition(storageKey: string | null, stored: SavedPosition): void {
     const { phase, shouldPlay } = this.state;
+    if (storageKey !== this.state.storageKey || phase === 'ended') return;
     const fromSec = this.tracker.positionSec;
-    if (phase === 'ended' || !this.tracker.adopt(stored, shouldPlay)) return;
-    if (phase === 'ready') this.seek(fromSec, stored.positionSec);
+    const isAdopted = this.tracker.adopt(stored, shouldPlay);
+    if (isAdopted && phase === 'ready') this.seek(fromSec, stored.positionSec);
   }
 
   /** The platform pauses a playing video itself. One that is not playing must not start later. */

@@ -29,7 +29,6 @@ export function createFakeVideoPlayer() {
     state.isReleased = false;
     return {
       view: createElement(Fragment),
-      supportsPictureInPicture: true,
       load(uri) {
         loadedUris.push(uri);
         onEvent({ type: 'buffering' });

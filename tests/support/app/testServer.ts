@@ -12,6 +12,7 @@ import {
   MP4_CONTENT,
   PDF_CONTENT,
   uploadFile,
+  uploadVideo,
 } from '../server/uploadFactories';
 import { createHandle, createSeller, createStaff, createUser } from '../server/userFactories';
 
@@ -33,6 +34,7 @@ export const server = {
   getProduct: getProduct.bind(null, context),
   savePost: savePost.bind(null, context),
   uploadFile: uploadFile.bind(null, context),
+  uploadVideo: uploadVideo.bind(null, context),
   purchaseProduct: purchaseProduct.bind(null, context),
   addBlocks: addBlocks.bind(null, context),
   listBlocks: listBlocks.bind(null, context),
