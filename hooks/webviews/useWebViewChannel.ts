@@ -8,7 +8,9 @@ export function useWebViewChannel<Command, Event>(eventSchema: z.ZodType<Event>)
   const ref = useRef<WebViewHandle>(null);
 
   return {
-    postCommand: (command: Command) => ref.current?.postMessage(JSON.stringify(command)),
+    postCommand(command: Command): void {
+      ref.current?.postMessage(JSON.stringify(command));
+    },
     createHostProps: (onEvent: (event: Event) => void) => ({
       ref,
       onMessage: (message: string) => onEvent(eventSchema.parse(JSON.parse(message))),
