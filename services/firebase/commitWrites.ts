@@ -1,6 +1,6 @@
 import { type Firestore, runTransaction, type Transaction } from 'firebase/firestore';
 
-import { throwActionError } from './convertFirebaseError';
+import { throwTransactionError } from './convertFirebaseError';
 
 /**
  * Commits the writes atomically, or rejects. Offline, a batch would instead wait in the SDK's
@@ -11,5 +11,5 @@ export async function commitWrites(
   addWrites: (transaction: Transaction) => void | Promise<void>,
 ): Promise<void> {
   const runWrites = async (transaction: Transaction) => addWrites(transaction);
-  await runTransaction(firestore, runWrites, { maxAttempts: 1 }).catch(throwActionError);
+  await runTransaction(firestore, runWrites, { maxAttempts: 1 }).catch(throwTransactionError);
 }

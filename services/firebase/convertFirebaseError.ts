@@ -20,8 +20,6 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   'auth/wrong-password': 'wrong-credentials',
   aborted: 'unreachable',
   'deadline-exceeded': 'unreachable',
-  // A document that a transaction read has changed since, so a retry can succeed.
-  'failed-precondition': 'unreachable',
   'permission-denied': 'forbidden',
   'resource-exhausted': 'unreachable',
   unauthenticated: 'unauthenticated',
@@ -29,6 +27,9 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   // Firestore reports an HTTP request that failed without a response as `unknown`.
   unknown: 'unreachable',
 };
+
+/** In a transaction, these mean that a document has changed or been created since it was read. */
+const CONFLICT_CODES = ['failed-precondition', 'already-exists'];
 
 const actionFailureSchema = z.object({ code: errorCodeSchema.catch('unexpected') });
 
@@ -48,4 +49,12 @@ export function convertFirebaseError(error: unknown): ActionError {
 
 export function throwActionError(error: unknown): never {
   throw convertFirebaseError(error);
+}
+
+/** A conflict becomes `unreachable`, which is the code that the write queue retries. */
+export function throwTransactionError(error: unknown): never {
+  if (error instanceof FirebaseError && CONFLICT_CODES.includes(error.code)) {
+    throw new ActionError('unreachable', String(error), { cause: error });
+  }
+  throwActionError(error);
 }
