@@ -15,6 +15,7 @@ const publishedBlockSchema = z.discriminatedUnion('kind', [
     title: z.string(),
     priceKrw: z.int(),
     coverKey: z.string().nullable(),
+    lessonCount: z.int().default(0),
   }),
   blockBaseSchema.extend({ kind: z.literal('text'), body: z.string() }),
   blockBaseSchema.extend({ kind: z.literal('divider') }),

@@ -53,6 +53,15 @@ describe('a product block', () => {
     expect(await screen.findByText('₩9,900 / month')).toBeOnTheScreen();
   });
 
+  test('of a lecture shows the number of lessons', async () => {
+    const seller = await server.createSeller();
+    await server.createProduct(seller, { type: 'lecture' });
+
+    await launchEditor(seller);
+
+    expect(await screen.findByText('Lecture · 1 lesson')).toBeOnTheScreen();
+  });
+
   test('is saved as a large card', async () => {
     const seller = await launchWithMembership();
     await pressControl('Club');
@@ -143,6 +152,25 @@ describe('a second device', () => {
     );
 
     expect(await listSavedLabels(seller)).toEqual(['Store', 'Diary']);
+  });
+
+  test("keeps its social link when the first device's link of another platform arrives", async () => {
+    async function fillSocialLink(platform: string): Promise<void> {
+      await pressControl('Mira Kim');
+      await pressControl('Social icons');
+      await fillField(platform, '@mira');
+    }
+
+    const seller = await editOnTwoPhones(
+      () => fillSocialLink('Instagram'),
+      () => fillSocialLink('YouTube'),
+    );
+
+    await screen.findByText('Saved');
+    expect((await server.getPage(seller.userId)).socialLinks).toEqual({
+      instagram: '@mira',
+      youtube: '@mira',
+    });
   });
 
   test("keeps its text edit when the first device's move of that block arrives", async () => {

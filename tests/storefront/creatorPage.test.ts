@@ -39,6 +39,21 @@ test.each(['compact', 'large'] as const)(
   },
 );
 
+test.each(['compact', 'large'] as const)(
+  'a %s lecture card shows the number of lessons',
+  async (cardSize) => {
+    const { context, seller, client, publishPage } = await createTestStorefront();
+    const product = await createProduct(context, seller, { type: 'lecture' });
+    await context.firestore.recursiveDelete(
+      context.firestore.collection(`pages/${seller.userId}/blocks`),
+    );
+    await addBlocks(context, seller.userId, [{ productId: product.id, cardSize }]);
+    await publishPage();
+
+    expect((await client.get('/mira')).html).toContain('Lecture · 1 lesson<');
+  },
+);
+
 test('only the covers below the first view load lazily', async () => {
   const { context, seller, client, publishPage } = await createTestStorefront();
   const { storageKey: coverKey } = await uploadImage(context, seller);

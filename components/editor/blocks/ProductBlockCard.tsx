@@ -2,10 +2,11 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { ProductBlock } from '@/domain/block';
+import { countLessons } from '@/domain/countLessons';
 import type { PageTheme } from '@/domain/pageThemes';
 import { isProductPublic } from '@/domain/productStatus';
 import { useProduct } from '@/hooks/products/useProducts';
-import type { MessageKey } from '@/i18n/createTranslator';
+import type { Translate } from '@/i18n/createTranslator';
 
 import { BlockBadges } from './BlockBadges';
 import { BlockCard } from './BlockCard';
@@ -16,9 +17,13 @@ import { StatusBadge } from '../../ui/StatusBadge';
 
 const THUMBNAIL_SIZE = 76;
 
-function getPlaceholderKey({ data, error }: ReturnType<typeof useProduct>): MessageKey {
-  if (data === null) return 'editor.productMissing';
-  return error ? 'editor.productUnavailable' : 'common.loading';
+/** Returns the line above the title, which explains the absence of a product that has no data. */
+function formatDetail(translate: Translate, { data, error }: ReturnType<typeof useProduct>) {
+  if (data === null) return translate('editor.productMissing');
+  if (!data) return translate(error ? 'editor.productUnavailable' : 'common.loading');
+  const typeName = translate(`productTypes.${data.type}`);
+  const count = countLessons(data);
+  return count > 0 ? `${typeName} · ${translate('editor.lessonCount', { count })}` : typeName;
 }
 
 export function ProductBlockCard({ block, theme }: { block: ProductBlock; theme: PageTheme }) {
@@ -46,7 +51,7 @@ export function ProductBlockCard({ block, theme }: { block: ProductBlock; theme:
       <View className="shrink grow basis-32">
         <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
           <AppText variant="detail" className="shrink grow" style={{ color: theme.secondaryText }}>
-            {translate(product ? `productTypes.${product.type}` : getPlaceholderKey(productQuery))}
+            {formatDetail(translate, productQuery)}
           </AppText>
           {product && !isProductPublic(product) && (
             <StatusBadge tone="warning" label={translate('editor.notPublic')} />

@@ -22,6 +22,7 @@ export const ProfileRow = memo(function ProfileRow(props: ProfileRowProps) {
   const { page, isSelected, onOpenSheet } = props;
   const theme = pageThemes[page.theme];
   const title = getPageTitle(page);
+  const bio = page.bio.trim();
 
   return (
     <SelectableRow
@@ -34,9 +35,9 @@ export const ProfileRow = memo(function ProfileRow(props: ProfileRowProps) {
         <AppText variant="title" className="mt-1 text-center" style={{ color: theme.text }}>
           {title}
         </AppText>
-        {page.bio !== '' && (
+        {bio !== '' && (
           <AppText className="text-center" style={{ color: theme.secondaryText }}>
-            {page.bio}
+            {bio}
           </AppText>
         )}
         <SocialIcons links={page.socialLinks} theme={theme} />

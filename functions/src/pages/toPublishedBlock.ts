@@ -1,6 +1,7 @@
 import { domainToUnicode } from 'node:url';
 
 import type { Block, LinkBlock } from '@/domain/block';
+import { countLessons } from '@/domain/countLessons';
 import { getLinkLabel, linkUrlSchema } from '@/domain/link';
 import type { PublishedProduct } from '@/domain/product';
 import type { PublishedBlock } from '@/domain/publishedPage';
@@ -51,6 +52,7 @@ export function toPublishedBlock(
         title,
         priceKrw,
         coverKey,
+        lessonCount: countLessons(product),
       };
     }
   }

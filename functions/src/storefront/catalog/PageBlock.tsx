@@ -18,12 +18,15 @@ interface PageBlockProps<Kind = PublishedBlock['kind']> {
 
 function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) {
   const { text, baseUrl } = useStorefront();
-  const { productType: type, title, priceKrw, coverKey } = block;
+  const { productType: type, title, priceKrw, coverKey, lessonCount } = block;
+  const typeName = text.productTypes[type];
+  const detail =
+    lessonCount > 0 ? `${typeName} · ${text.product.lessonCount(lessonCount)}` : typeName;
   const productUrl = getProductUrl(baseUrl, handle, block.productId);
   if (block.cardSize === 'compact') {
     return (
       <a class="card row block" href={productUrl}>
-        <ProductSummary {...block} type={type} isBelowFold={isBelowFold} />
+        <ProductSummary {...block} type={type} detail={detail} isBelowFold={isBelowFold} />
       </a>
     );
   }
@@ -32,7 +35,7 @@ function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) 
       <ProductImage type={type} coverKey={coverKey} variant="cover" isBelowFold={isBelowFold} />
       <div class="row">
         <div class="grow">
-          <p class="detail">{text.productTypes[type]}</p>
+          <p class="detail">{detail}</p>
           <p class="strong" lang={getTextLanguage(title)}>
             {title}
           </p>

@@ -3,6 +3,7 @@
 import type { ProductType } from '@/domain/product';
 
 import { ProductImage } from './ProductImage';
+import { getTextLanguage } from '../catalog/getTextLanguage';
 import { useStorefront } from '../StorefrontEnv';
 
 interface ProductSummaryProps {
@@ -10,19 +11,23 @@ interface ProductSummaryProps {
   title: string;
   priceKrw: number;
   coverKey: string | null;
+  /** The line above the title. The default is the name of `type`. */
+  detail?: string;
   isBelowFold?: boolean;
 }
 
 /** The contents of a compact product card. The parent is a `row`. */
 export function ProductSummary(props: ProductSummaryProps) {
-  const { type, title, priceKrw, coverKey, isBelowFold } = props;
+  const { type, title, priceKrw, coverKey, detail, isBelowFold } = props;
   const { text } = useStorefront();
   return (
     <>
       <ProductImage type={type} coverKey={coverKey} variant="thumbnail" isBelowFold={isBelowFold} />
       <div class="grow">
-        <p class="detail">{text.productTypes[type]}</p>
-        <p class="strong">{title}</p>
+        <p class="detail">{detail ?? text.productTypes[type]}</p>
+        <p class="strong" lang={getTextLanguage(title)}>
+          {title}
+        </p>
         <p class="price">{text.formatProductPrice(type, priceKrw)}</p>
       </div>
     </>
