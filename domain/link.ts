@@ -11,7 +11,8 @@ const SCHEME_PATTERN = /^[a-z][a-z\d+-]*:(?!\d+(\/|$))/i;
 const EMAIL_ADDRESS_PATTERN = /^[^\s@/:]+@[^\s@/:]+\.[^\s@/:]+$/;
 const PHONE_NUMBER_PATTERN = /^\+?\d[\d -]{6,}\d$/;
 const CREDENTIALS_PATTERN = /^https?:[/\\]*[^/?#]*@/i;
-const PUBLIC_HOST_PATTERN = /^([^.\s%]+\.)+[^.\s%\d][^.\s%]+$/;
+/** Expo's `URL` does not convert a host to Punycode, so a label can be outside ASCII. */
+const PUBLIC_HOST_PATTERN = /^([\w\u00a1-\uffff-]+\.)+[a-z\u00a1-\uffff][\w\u00a1-\uffff-]+$/;
 
 function addMissingScheme(link: string): string {
   if (SCHEME_PATTERN.test(link)) return link;
@@ -19,9 +20,14 @@ function addMissingScheme(link: string): string {
   return EMAIL_ADDRESS_PATTERN.test(link) ? `mailto:${link}` : `https://${link}`;
 }
 
+/** Omits a leading `www.`, so that a half-typed `www.youtube` has no top-level domain. */
+function getSiteHost(url: string): string {
+  return new URL(url).hostname.replace(/^www\./, '');
+}
+
 function isPublicWebUrl(link: string): boolean {
   // Credentials can disguise the host, as in https://bank.example@attacker.example.
-  return PUBLIC_HOST_PATTERN.test(new URL(link).hostname) && !CREDENTIALS_PATTERN.test(link);
+  return PUBLIC_HOST_PATTERN.test(getSiteHost(link)) && !CREDENTIALS_PATTERN.test(link);
 }
 
 /** Converts a link as typed or pasted to the URL that the public page uses. */
@@ -48,8 +54,7 @@ export const linkUrlSchema = z
 
 /** Returns `label`, or for an empty label the host or address of the normalized `url`. */
 export function getLinkLabel(label: string, url: string): string {
-  const { hostname, pathname } = new URL(url);
-  const fallbackLabel = hostname.replace(/^www\./, '') || pathname;
+  const fallbackLabel = getSiteHost(url) || new URL(url).pathname;
   return label.trim() || fallbackLabel.slice(0, limits.maxTitleLength);
 }
 
