@@ -20,7 +20,9 @@ export async function changeHandle(
     const page = (await transaction.get(pages.doc(userId))).data();
     if (!page) throw new ActionError('page-required', `User ${userId} has no page.`);
     if (page.handle === handle) return;
-    const publishedPage = (await transaction.get(publishedPages.doc(page.handle))).data();
+    // Until a new page is first published, its address can hold the previous owner's redirect.
+    const address = (await transaction.get(publishedAddresses.doc(page.handle))).data();
+    const publishedPage = address && 'ownerId' in address ? address : undefined;
     const claims = await transaction.get(handles.where('ownerId', '==', userId));
 
     const now = clock.getCurrentTime();

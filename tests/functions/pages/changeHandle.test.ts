@@ -152,6 +152,17 @@ describe('with five former handles', () => {
   });
 });
 
+test('a released handle can be claimed and changed before its page is published', async () => {
+  await changeHandle(seller);
+  context.clock.setCurrentTime(RELEASE_TIME);
+  const newcomer = await createUser(context);
+  await callAction(context, newcomer, 'claimHandle', { handle: seller.handle });
+
+  const handle = await changeHandle(newcomer);
+
+  expect(await getCurrentHandle(newcomer)).toBe(handle);
+});
+
 test('one of two sellers who change to one handle concurrently succeeds', async () => {
   const [otherSeller, handle] = [await createSeller(context), createHandle()];
 
