@@ -1,4 +1,4 @@
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { CENTERED_CROP, type Crop } from '@/services/media/cropGeometry';
 import { ASPECT_RATIOS, type CroppedUsage } from '@/services/media/getImageTransform';
 
 import { CropCanvas } from './CropCanvas';
+import { CropOverlay } from './CropOverlay';
 import { ZoomControls } from './ZoomControls';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -27,13 +28,8 @@ export function CropDialog({ image, usage, onClose }: CropDialogProps) {
   const crop = useSharedValue(CENTERED_CROP);
 
   return (
-    <Modal
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onClose(null)}
-    >
-      {/* On Android, a modal is outside the app's own gesture root. */}
+    <CropOverlay onRequestClose={() => onClose(null)}>
+      {/* The overlay is outside the app's own gesture root. */}
       <GestureHandlerRootView>
         <ThemeScope>
           <View
@@ -69,6 +65,6 @@ export function CropDialog({ image, usage, onClose }: CropDialogProps) {
           </View>
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </CropOverlay>
   );
 }

@@ -23,7 +23,7 @@ interface CropRequest {
 
 /**
  * `pickImage` returns a JPEG to upload, or `null` if the user cancels. An avatar or a cover is
- * first framed in `cropDialog`. A caller inside a modal renders it inside that modal, as iOS requires.
+ * first framed in `cropDialog`, which the caller renders.
  */
 export function useImagePicker() {
   const { imagePicker } = useServices();

@@ -1,27 +1,19 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import { ActionError } from '@/domain/errors';
 
 import type { ImagePicker } from '../ImagePicker';
 
 const JPEG_QUALITY = 0.85;
-/**
- * iOS returns the photo while the picker is still closing, and drops a modal that opens meanwhile.
- * No event marks the end of that animation.
- */
-const PICKER_DISMISSAL_MS = Platform.OS === 'ios' ? 600 : 0;
 
 export const deviceImagePicker: ImagePicker = {
   // The system picker runs outside the app, so it needs no photo library permission.
   async pickImage() {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', quality: 1 });
     const uri = assets?.[0]?.uri;
-    if (!uri) return null;
-    await new Promise((resolve) => setTimeout(resolve, PICKER_DISMISSAL_MS));
-    return { uri, bytes: new File(uri).size };
+    return uri ? { uri, bytes: new File(uri).size } : null;
   },
 
   // Decoding applies the EXIF orientation, and encoding writes none of the source's metadata.
