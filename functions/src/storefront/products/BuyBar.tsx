@@ -10,7 +10,7 @@ export const BUY_FORM_ID = 'buy-form';
 interface BuyBarProps {
   product: PublishedProduct;
   label: string;
-  /** Makes the action a link, for a product that asks the buyer for nothing. */
+  /** Makes the action a link, for a page that has no form to submit. */
   href?: string;
   isDisabled?: boolean;
 }

@@ -7,12 +7,13 @@ import { hasAssets } from '@/domain/product';
 import { getProductUrl } from '@/domain/storefrontUrls';
 
 import { AssetList } from './AssetList';
+import { BookingBuyBar } from './BookingBuyBar';
 import { BuyBar } from './BuyBar';
 import { listProductFacts } from './listProductFacts';
 import { MembershipTerms } from './MembershipTerms';
 import { ProductMedia } from './ProductMedia';
 import { buyBarStyles, productStyles } from './productStyles';
-import { hasOpenSlot, type SlotPage } from './slotPage';
+import type { SlotPage } from './slotPage';
 import { SlotPicker } from './SlotPicker';
 import { slotStyles } from './slotStyles';
 import type { Listing } from '../catalog/createCatalog';
@@ -30,12 +31,10 @@ interface ProductPageProps extends Listing {
   videoOrigins: string[] | undefined;
 }
 
-function ProductBuyBar({ product, slotPage }: ProductPageProps) {
+function ProductBuyBar({ product, sellerPage, slotPage }: ProductPageProps) {
   const { text, urls } = useStorefront();
   if (slotPage) {
-    const isOpen = hasOpenSlot(slotPage, product);
-    const label = isOpen ? text.slots.book : text.slots.noneOpen;
-    return <BuyBar product={product} label={label} isDisabled={!isOpen} />;
+    return <BookingBuyBar product={product} sellerPage={sellerPage} slotPage={slotPage} />;
   }
   if (product.type === 'commission') return <BuyBar product={product} label={text.brief.submit} />;
   const label = product.type === 'membership' ? text.membership.join : text.product.buy;
