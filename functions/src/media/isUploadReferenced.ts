@@ -1,6 +1,8 @@
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 import type { Upload } from './uploads';
+import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
+import { getCheckoutCollection } from '../checkout/collections';
 import { getCollections } from '../firestore/collections';
 
 function listReferenceQueries(firestore: Firestore, { ownerId, purpose, storageKey }: Upload) {
@@ -16,8 +18,11 @@ function listReferenceQueries(firestore: Firestore, { ownerId, purpose, storageK
       collection.where('coverKey', '==', storageKey),
       collection.where('previewKeys', 'array-contains', storageKey),
     ]),
-    // An order and its entitlement keep the cover that the product had at the purchase.
+    // An order and its entitlement keep the cover that the product had when the checkout started.
     orders.where('coverKey', '==', storageKey),
+    getCheckoutCollection(firestore)
+      .where('coverKey', '==', storageKey)
+      .where('status', 'in', OPEN_CHECKOUT_STATUSES),
     pages.where('ownerId', '==', ownerId).where('avatarKey', '==', storageKey),
   ];
 }

@@ -113,6 +113,10 @@ test.each<[string, (storageKey: string) => Promise<unknown>]>([
   ],
   ["an order's cover", (coverKey) => context.firestore.collection('orders').add({ coverKey })],
   [
+    "an open checkout's cover",
+    (coverKey) => context.firestore.collection('checkouts').add({ coverKey, status: 'pending' }),
+  ],
+  [
     'an avatar',
     (avatarKey) => context.firestore.doc(`pages/${seller.userId}`).update({ avatarKey }),
   ],
