@@ -11,7 +11,7 @@ import {
 } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
-import { assertProductComplete } from './productChecks';
+import { assertProductComplete, getCallerPage } from './productChecks';
 import { pickLiveFields } from './productFields';
 import { getCollections } from '../firestore/collections';
 import { markPageChanged } from '../pages/markPageChanged';
@@ -36,11 +36,12 @@ function assertEditAllowed(
 
 /** Applies `content` to the working copy, and its live fields to the approved copy. */
 export async function updateProduct(
-  { clock, firestore }: UserContext,
+  context: UserContext,
   transaction: Transaction,
   product: Product,
   content: ProductContent,
 ): Promise<void> {
+  const { clock, firestore } = context;
   const { products, publishedProducts } = getCollections(firestore);
   const publishedProduct = (await transaction.get(publishedProducts.doc(product.id))).data();
   assertEditAllowed(product, publishedProduct, content);
@@ -54,7 +55,10 @@ export async function updateProduct(
     const isRestored = publishedProduct && !isProductRevised(publishedProduct, content);
     const state = transitionProduct(product, { type: isRestored ? 'discard' : 'revise' });
     Object.assign(changes, state, { revision });
-    if (product.reviewState === 'approved') changes.submittedAt = clock.getCurrentTime();
+    if (product.reviewState === 'approved') {
+      changes.sellerHandle = (await getCallerPage(context, transaction)).handle;
+      changes.submittedAt = clock.getCurrentTime();
+    }
   } else if (hasLiveChanges && isProductUnderReview(product)) {
     changes.revision = revision;
   }

@@ -12,7 +12,12 @@ import {
 } from '@/tests/support/server/productFactories';
 import { getPublishedProduct } from '@/tests/support/server/storedDocuments';
 import { uploadImage, uploadVideo } from '@/tests/support/server/uploadFactories';
-import { createSeller, createStaff, type TestSeller } from '@/tests/support/server/userFactories';
+import {
+  createHandle,
+  createSeller,
+  createStaff,
+  type TestSeller,
+} from '@/tests/support/server/userFactories';
 
 const context = createTestContext();
 let seller: TestSeller;
@@ -45,6 +50,16 @@ test.each<[string, (assets: Product['assets']) => Product['assets']]>([
 
   expect(status).toBe('in_review');
   expect((await getPublishedProduct(context, product.id))?.assets).toEqual(product.assets);
+});
+
+test("a revision is in review under the seller's current handle", async () => {
+  const product = await createProduct(context, seller);
+  const handle = createHandle();
+  await callAction(context, seller, 'changeHandle', { handle });
+
+  const { sellerHandle } = await editProduct(context, product, { priceKrw: 30_000 });
+
+  expect(sellerHandle).toBe(handle);
 });
 
 async function uploadImageKey() {
