@@ -1,23 +1,38 @@
+import { createHash } from 'node:crypto';
+
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { ActionInput } from '@/domain/actions';
 
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
+import { findDocuments } from '../firestore/findDocuments';
 
 const NO_PUSH_TOKEN = { pushToken: null, pushPlatform: null };
 
 /** Takes the token from any other account, so that a shared phone alerts only its current user. */
 export async function registerPushToken(
-  { firestore, userId }: UserContext,
+  { clock, firestore, userId }: UserContext,
   { token, platform }: ActionInput<'registerPushToken'>,
 ): Promise<void> {
   const { users } = getCollections(firestore);
-  const { docs: holders } = await users.where('pushToken', '==', token).get();
-  for (const { id } of holders) {
-    if (id !== userId) await unregisterPushToken({ firestore, userId: id }, { token });
-  }
-  await users.doc(userId).update({ pushToken: token, pushPlatform: platform });
+  // This document serializes the registrations of `token`, so that the query needs no lock.
+  const lockReference = firestore.doc(
+    `pushTokenLocks/${createHash('sha256').update(token).digest('hex')}`,
+  );
+  await firestore.runTransaction(async (transaction) => {
+    await transaction.get(lockReference);
+    const { docs } = await users.where('pushToken', '==', token).get();
+    const holders = await findDocuments(
+      transaction,
+      docs.map(({ ref }) => ref),
+    );
+    for (const { id, pushToken } of holders) {
+      if (id !== userId && pushToken === token) transaction.update(users.doc(id), NO_PUSH_TOKEN);
+    }
+    transaction.update(users.doc(userId), { pushToken: token, pushPlatform: platform });
+    transaction.set(lockReference, { lockedAt: clock.getCurrentTime() });
+  });
 }
 
 /** Does nothing if another device has since replaced `token`. */

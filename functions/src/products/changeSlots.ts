@@ -6,6 +6,7 @@ import { limits } from '@/domain/limits';
 
 import type { UserContext } from '../context';
 import { getProductSubcollections } from './collections';
+import { countBeforeInsertion, recordInsertion } from './insertionLock';
 import { invalidateReview } from './invalidateReview';
 import { planSlotChanges } from './planSlotChanges';
 import { assertProductType, getCallerProduct } from './productChecks';
@@ -28,7 +29,8 @@ async function applySlotChanges(
   const { writes, refusedSlotIds, futureCountChange } = planSlotChanges(storedSlots, changes, now);
 
   if (futureCountChange > 0) {
-    const { count } = (await transaction.get(slots.where('startsAt', '>', now).count())).data();
+    const futureSlots = slots.where('startsAt', '>', now);
+    const count = await countBeforeInsertion(context, transaction, futureSlots);
     if (count + futureCountChange > limits.maxFutureSlotCount) {
       throw new ActionError(
         'too-many-slots',
@@ -50,7 +52,10 @@ async function applySlotChanges(
         booked: 0,
       });
   }
-  if (writes.length > 0) invalidateReview(firestore, transaction, product);
+  if (writes.length > 0) {
+    recordInsertion(context, transaction);
+    invalidateReview(firestore, transaction, product);
+  }
   return refusedSlotIds;
 }
 

@@ -6,7 +6,8 @@ import { NEW_PRODUCT_STATE } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
 import { getProductSubcollections } from './collections';
-import { findCallerProduct } from './productChecks';
+import { lockInsertions } from './insertionLock';
+import { findCallerProduct, getCallerPage } from './productChecks';
 import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
 import { getCheckoutCollection } from '../checkout/collections';
 import { getBlockCollection, getCollections } from '../firestore/collections';
@@ -16,25 +17,26 @@ const PAGE_SIZE = 500;
 /** Deleted documents count toward a transaction's 10 MiB, and a post body can have 700 KB. */
 const POST_BODY_PAGE_SIZE = 10;
 
-async function readPage(transaction: Transaction, query: Query, pageSize: number) {
-  const { docs } = await transaction.get(query.select().limit(pageSize));
+async function readPage(query: Query, pageSize: number) {
+  const { docs } = await query.select().limit(pageSize).get();
   return { references: docs.map(({ ref }) => ref), isFull: docs.length === pageSize };
 }
 
+/** `transaction` must have read the product. Every sale updates it, so that locks its orders. */
 async function assertUnsold(
   { firestore }: UserContext,
   transaction: Transaction,
   productId: string,
 ): Promise<void> {
-  const hasMatch = async (query: Query) =>
-    (await readPage(transaction, query.where('productId', '==', productId), 1)).isFull;
-
   // A refund lowers `salesCount`, but its order stays.
-  if (await hasMatch(getCollections(firestore).orders)) {
+  const orders = getCollections(firestore).orders.where('productId', '==', productId);
+  if (!(await orders.limit(1).get()).empty) {
     throw new ActionError('product-sold', `Product ${productId} has an order.`);
   }
-  const checkouts = getCheckoutCollection(firestore);
-  if (await hasMatch(checkouts.where('status', 'in', OPEN_CHECKOUT_STATUSES))) {
+  const openCheckouts = getCheckoutCollection(firestore)
+    .where('productId', '==', productId)
+    .where('status', 'in', OPEN_CHECKOUT_STATUSES);
+  if (!(await transaction.get(openCheckouts.limit(1))).empty) {
     throw new ActionError('payment-in-progress', `Product ${productId} has an open checkout.`);
   }
 }
@@ -51,15 +53,18 @@ async function deleteNextPage(
 ): Promise<boolean> {
   const { firestore, userId } = context;
   if (!(await findCallerProduct(context, transaction, productId))) return true;
+  // Every block write updates the page, so reading it locks the blocks.
+  await getCallerPage(context, transaction);
+  await lockInsertions(context, transaction);
   await assertUnsold(context, transaction, productId);
 
   const { slots, posts, postBodies } = getProductSubcollections(firestore, productId);
   const blocks = getBlockCollection(firestore, userId).where('productId', '==', productId);
   const pages = await Promise.all([
-    readPage(transaction, blocks, PAGE_SIZE),
-    readPage(transaction, slots, PAGE_SIZE),
-    readPage(transaction, posts, PAGE_SIZE),
-    readPage(transaction, postBodies, POST_BODY_PAGE_SIZE),
+    readPage(blocks, PAGE_SIZE),
+    readPage(slots, PAGE_SIZE),
+    readPage(posts, PAGE_SIZE),
+    readPage(postBodies, POST_BODY_PAGE_SIZE),
   ]);
   for (const reference of pages.flatMap(({ references }) => references)) {
     transaction.delete(reference);

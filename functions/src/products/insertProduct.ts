@@ -6,6 +6,7 @@ import type { ProductContent } from '@/domain/productDraft';
 import { NEW_PRODUCT_STATE } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
+import { countBeforeInsertion, recordInsertion } from './insertionLock';
 import { getCallerPage } from './productChecks';
 import { getCollections } from '../firestore/collections';
 
@@ -20,16 +21,13 @@ export async function insertProduct(
   const { products } = getCollections(firestore);
   await getCallerPage(context, transaction);
 
-  // This document serializes the caller's insertions. A count inside the transaction would
-  // instead lock every counted product, against sales and edits too.
-  const lockReference = firestore.doc(`productInsertionLocks/${userId}`);
-  await transaction.get(lockReference);
-  const { count } = (await products.where('ownerId', '==', userId).count().get()).data();
+  const ownProducts = products.where('ownerId', '==', userId);
+  const count = await countBeforeInsertion(context, transaction, ownProducts);
   if (count >= limits.maxProductCount) {
     throw new ActionError('too-many-products', `User ${userId} already has ${count} products.`);
   }
 
-  transaction.set(lockReference, { productId });
+  recordInsertion(context, transaction);
   transaction.create(products.doc(productId), {
     ...content,
     ...NEW_PRODUCT_STATE,

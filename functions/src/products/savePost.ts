@@ -6,6 +6,7 @@ import { isPostEmpty, type PostDraft } from '@/domain/post';
 import type { UserContext } from '../context';
 import { getProductSubcollections } from './collections';
 import { convertToMarkdown } from './convertToMarkdown';
+import { recordInsertion } from './insertionLock';
 import { invalidateReview } from './invalidateReview';
 import { assertProductType, getCallerProduct } from './productChecks';
 import { sanitizeDescription } from './sanitizeDescription';
@@ -62,6 +63,7 @@ export async function savePost(
       attachments,
       assetKeys: attachments.map(({ storageKey }) => storageKey),
     });
+    recordInsertion(context, transaction);
     invalidateReview(firestore, transaction, product);
   });
 }

@@ -23,24 +23,24 @@ async function assertSellerDetails({ firestore, userId }: UserContext, transacti
 
 async function assertOpenSlot(
   { clock, firestore }: UserContext,
-  transaction: Transaction,
   { id, noticeMinutes }: Product,
 ): Promise<void> {
   const now = clock.getCurrentTime();
   const { slots } = getProductSubcollections(firestore, id);
-  const { docs } = await transaction.get(slots.where('startsAt', '>', now));
+  const { docs } = await slots.where('startsAt', '>', now).get();
   if (!docs.some((slot) => getSlotAvailability(slot.data(), noticeMinutes, now) === 'open')) {
     throw new ActionError('slot-required', `Product ${id} has no open slot.`);
   }
 }
 
+/** `transaction` must have read the page. Every block write updates it, so that locks the blocks. */
 async function appendProductBlock(
   { firestore, userId }: UserContext,
   transaction: Transaction,
   productId: string,
 ): Promise<void> {
   const blockCollection = getBlockCollection(firestore, userId);
-  const snapshots = await transaction.get(blockCollection.limit(limits.maxBlockCount));
+  const snapshots = await blockCollection.limit(limits.maxBlockCount).get();
   const blocks = snapshots.docs.map((snapshot) => snapshot.data());
   if (blocks.length >= limits.maxBlockCount) return;
   if (blocks.some((block) => block.kind === 'product' && block.productId === productId)) return;
@@ -70,7 +70,7 @@ export async function submitProduct(
     // A client that lost the response repeats the call, possibly after staff have approved it.
     if (isProductSubmitted(product)) return;
     assertProductComplete(product);
-    if (product.type === 'booking') await assertOpenSlot(context, transaction, product);
+    if (product.type === 'booking') await assertOpenSlot(context, product);
     await assertSellerDetails(context, transaction);
 
     const page = await getCallerPage(context, transaction);

@@ -136,6 +136,17 @@ describe('with 1,000 future slots', () => {
     });
   });
 
+  test('one of two concurrent calls adds slot 1,000, and the other is refused', async () => {
+    await changeSlots({ [slot.id]: null });
+
+    const results = await Promise.allSettled([
+      addSlots(context, product, [{}]),
+      addSlots(context, product, [{}]),
+    ]);
+
+    expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+
   test('a slot can be replaced', async () => {
     await expect(changeSlots({ [slot.id]: null, added: slot })).resolves.toBeNull();
   });
