@@ -38,6 +38,7 @@ export class PageView {
   #renderTask: RenderTask | null = null;
   /** The element's width at the last call of `render`, or `null` after `release`. */
   #requestedWidth: number | null = null;
+  #drawing = Promise.resolve();
   #isReleased = false;
 
   constructor(pdf: PDFDocumentProxy, pageNumber: number) {
@@ -56,8 +57,23 @@ export class PageView {
     const { width, height } = page.getViewport({ scale: 1 });
     this.element.style.setProperty('--page-aspect-ratio', String(width / height));
     const elementWidth = this.element.clientWidth;
-    if (elementWidth === 0 || elementWidth === this.#requestedWidth) return;
-    this.#requestedWidth = elementWidth;
+    if (elementWidth !== 0 && elementWidth !== this.#requestedWidth) {
+      this.#requestedWidth = elementWidth;
+      this.#drawing = this.#drawPage(page, elementWidth);
+    }
+    await this.#drawing;
+  }
+
+  release(): void {
+    this.#isReleased = true;
+    this.#requestedWidth = null;
+    this.#renderTask?.cancel();
+    releaseCanvas(this.element.querySelector('canvas'));
+    this.#page?.cleanup();
+  }
+
+  async #drawPage(page: PDFPageProxy, elementWidth: number): Promise<void> {
+    const { width, height } = page.getViewport({ scale: 1 });
     const maxScale = Math.sqrt(MAX_CANVAS_PIXELS / (width * height));
     const scale = Math.min((elementWidth * devicePixelRatio) / width, maxScale);
     const canvas = document.createElement('canvas');
@@ -77,13 +93,5 @@ export class PageView {
     this.element.append(canvas);
     // Screen readers announce the fallback content of a canvas.
     canvas.textContent = await getPageText(page);
-  }
-
-  release(): void {
-    this.#isReleased = true;
-    this.#requestedWidth = null;
-    this.#renderTask?.cancel();
-    releaseCanvas(this.element.querySelector('canvas'));
-    this.#page?.cleanup();
   }
 }

@@ -11,6 +11,20 @@ interface RenderOptions {
   onPageError: (error: unknown) => void;
 }
 
+/** Returns the pages in the viewport, by descending visible height and then by page number. */
+export function listVisibleViews(views: Iterable<PageView>): PageView[] {
+  const getVisibleHeight = ({ element }: PageView) => {
+    const { top, bottom } = element.getBoundingClientRect();
+    return Math.round(Math.min(bottom, innerHeight) - Math.max(top, 0));
+  };
+  return [...views]
+    .filter((view) => getVisibleHeight(view) > 0)
+    .sort(
+      (left, right) =>
+        getVisibleHeight(right) - getVisibleHeight(left) || left.pageNumber - right.pageNumber,
+    );
+}
+
 /** Keeps only the pages within half a viewport of the visible area drawn, and returns their live set. */
 export function renderNearPages(options: RenderOptions): ReadonlySet<PageView> {
   const { scroller, views, onNearPagesChange, onPageError } = options;
@@ -18,19 +32,25 @@ export function renderNearPages(options: RenderOptions): ReadonlySet<PageView> {
   const nearViews = new Set<PageView>();
   let resizeTimer: number | undefined;
 
-  function renderViews() {
-    for (const view of nearViews) {
-      view.render().catch((error: unknown) => {
-        if (view.element.classList.contains('failed')) return;
-        view.element.classList.add('failed');
-        onPageError(error);
-      });
+  async function renderView(view: PageView) {
+    try {
+      await view.render();
+    } catch (error) {
+      if (!view.element.classList.contains('failed')) onPageError(error);
+      view.element.classList.add('failed');
     }
+  }
+
+  /** The most visible page comes first, so that the others' reads do not delay it. */
+  async function renderViews() {
+    const [firstView] = listVisibleViews(nearViews);
+    if (firstView) await renderView(firstView);
+    await Promise.all([...nearViews].map(renderView));
   }
 
   const resizeObserver = new ResizeObserver(() => {
     clearTimeout(resizeTimer);
-    resizeTimer = setTimeout(renderViews, RESIZE_DEBOUNCE_MS);
+    resizeTimer = setTimeout(() => void renderViews(), RESIZE_DEBOUNCE_MS);
   });
 
   function updateNearViews(entries: IntersectionObserverEntry[]) {
@@ -44,7 +64,7 @@ export function renderNearPages(options: RenderOptions): ReadonlySet<PageView> {
         view.release();
       }
     }
-    renderViews();
+    void renderViews();
     onNearPagesChange();
   }
 

@@ -4,7 +4,7 @@ import type { PdfViewMode } from '@/domain/pdfViewerMessages';
 
 import { isPageTurnMode, listenForPageTurns } from './pageTurnMode';
 import { PageView } from './PageView';
-import { renderNearPages } from './renderNearPages';
+import { listVisibleViews, renderNearPages } from './renderNearPages';
 
 interface ShowPagesOptions {
   pdf: PDFDocumentProxy;
@@ -21,18 +21,14 @@ export interface PageNavigator {
 }
 
 /** Returns the first page with the largest visible height, or the last page at the end. */
-function findVisiblePageNumber(scroller: HTMLElement, views: PageView[]): number | undefined {
+function findVisiblePageNumber(
+  scroller: HTMLElement,
+  views: Iterable<PageView>,
+): number | undefined {
   const { scrollTop, clientHeight, scrollHeight } = scroller;
-  const getVisibleHeight = ({ element }: PageView) => {
-    const { top, bottom } = element.getBoundingClientRect();
-    return Math.round(Math.min(bottom, clientHeight) - Math.max(top, 0));
-  };
-  const visibleViews = views.filter((view) => getVisibleHeight(view) > 0);
-  visibleViews.sort((left, right) => left.pageNumber - right.pageNumber);
-  if (scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1)
-    return visibleViews.at(-1)?.pageNumber;
-  visibleViews.sort((left, right) => getVisibleHeight(right) - getVisibleHeight(left));
-  return visibleViews[0]?.pageNumber;
+  const pageNumbers = listVisibleViews(views).map(({ pageNumber }) => pageNumber);
+  const isAtEnd = scrollTop > 0 && scrollTop + clientHeight >= scrollHeight - 1;
+  return isAtEnd && pageNumbers.length > 0 ? Math.max(...pageNumbers) : pageNumbers[0];
 }
 
 /** Lays out every page, and tracks the current one. */
@@ -73,7 +69,7 @@ export async function showPages(options: ShowPagesOptions): Promise<PageNavigato
       if (jump.scrollTop === scroller.scrollTop) return;
     }
     jump = null;
-    const pageNumber = findVisiblePageNumber(scroller, [...nearViews]);
+    const pageNumber = findVisiblePageNumber(scroller, nearViews);
     if (pageNumber === undefined || pageNumber === currentNumber) return;
     currentNumber = pageNumber;
     onPageChange(pageNumber);

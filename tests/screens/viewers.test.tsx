@@ -1,0 +1,213 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { createEpub } from '@/dev/seed/files/createEpub';
+import { getEntitlementId } from '@/domain/order';
+import { useReadingPosition } from '@/hooks/webviews/useReadingPosition';
+
+import { createTestPhone, type TestPhone } from '../support/app/createTestPhone';
+import { fillField, pressControl } from '../support/app/interactions';
+import { server } from '../support/app/nodeBridge';
+
+const PDF = { fileName: '악보.pdf', content: server.PDF_CONTENT };
+const EPUB = {
+  fileName: 'book.epub',
+  content: createEpub({ title: 'Book', author: 'Mira', language: 'en', chapters: [] }),
+};
+
+type DocumentName = 'pdf-viewer' | 'epub-viewer';
+
+/** Launches the app at a purchased file, whose saved position is `position`. */
+async function launchViewer(file: { fileName: string; content: Uint8Array }, position: number) {
+  const [seller, buyer] = await Promise.all([server.createSeller(), server.createUser()]);
+  const product = await server.createProduct(seller, {
+    type: 'ebook',
+    assets: [await server.uploadFile(seller, file)],
+  });
+  await server.purchaseProduct({ buyerId: buyer.userId, productId: product.id });
+  const ref = server.collections.entitlements.doc(getEntitlementId(buyer.userId, product.id));
+  const assetId = product.assets[0]!.id;
+
+  await ref.update({ progress: { [assetId]: position } });
+
+  const phone = createTestPhone();
+  const url = `/purchases/${ref.id}/files/${assetId}`;
+  await phone.launchApp({ user: buyer, url });
+  const getSavedPosition = async () => (await ref.get()).data()?.progress[assetId];
+  return { phone, url, getSavedPosition };
+}
+
+function waitForCommand({ webView }: TestPhone, document: DocumentName, command: object) {
+  return waitFor(() => expect(webView.getPostedMessages(document).at(-1)).toMatchObject(command));
+}
+
+function reportPage({ webView }: TestPhone, pageNumber: number) {
+  webView.sendMessage('pdf-viewer', { type: 'page-changed', pageNumber, pageCount: 8 });
+}
+
+/** Waits until the app asks for `pageNumber`, and answers as the document does. */
+async function launchPdf(pageNumber: number) {
+  const viewer = await launchViewer(PDF, pageNumber);
+  await waitForCommand(viewer.phone, 'pdf-viewer', { type: 'open', pageNumber });
+  reportPage(viewer.phone, pageNumber);
+  return viewer;
+}
+
+async function launchBook() {
+  const viewer = await launchViewer(EPUB, 0.25);
+  const { webView } = viewer.phone;
+  await waitForCommand(viewer.phone, 'epub-viewer', { type: 'open', position: 0.25 });
+  const entries = ['Scales', 'Chords'].map((title) => ({ title, depth: 0 }));
+  const location = { position: 0.25, chapterIndex: 0, chapterCount: 2, entryIndex: 0 };
+  webView.sendMessage('epub-viewer', { type: 'contents-loaded', entries });
+  webView.sendMessage('epub-viewer', { type: 'location-changed', location });
+  return viewer;
+}
+
+describe('a PDF', () => {
+  test('saves the page that the buyer moves to', async () => {
+    const { phone, getSavedPosition } = await launchPdf(3);
+
+    reportPage(phone, 5);
+
+    await waitFor(async () => expect(await getSavedPosition()).toBe(5));
+  });
+
+  test('jumps to a typed page after refusing one past the end', async () => {
+    const { phone } = await launchPdf(3);
+    await pressControl('Page 3 of 8');
+    await fillField('Page number', '9');
+    await pressControl('Go');
+    await screen.findByText('Enter a number from 1 to 8.');
+
+    await fillField('Page number', ' 7 ');
+    await pressControl('Go');
+
+    await waitForCommand(phone, 'pdf-viewer', { type: 'go-to-page', pageNumber: 7 });
+  });
+
+  test('hides its header in page-turn mode', async () => {
+    const { phone } = await launchPdf(3);
+
+    await pressControl('Page-turn mode');
+
+    await waitForCommand(phone, 'pdf-viewer', { type: 'set-mode', mode: 'page-turn' });
+    expect(screen.queryByRole('heading', { name: PDF.fileName })).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Share', 'shareDownloadedFile', expect.objectContaining({ fileName: PDF.fileName })],
+    ['Print', 'printPdf', expect.stringContaining('downloads/')],
+  ] as const)(
+    '%s passes the downloaded file to the system',
+    async (label, method, expectedArgument) => {
+      const { phone } = await launchPdf(3);
+
+      await pressControl(label);
+
+      await waitFor(() => expect(phone.fileSharer[method]).toHaveBeenCalledWith(expectedArgument));
+    },
+  );
+});
+
+describe('an EPUB', () => {
+  test('goes to the entry that is chosen in the contents', async () => {
+    const { phone } = await launchBook();
+    await pressControl('Contents');
+
+    await pressControl('Chords');
+
+    await waitForCommand(phone, 'epub-viewer', { type: 'go-to-entry', entryIndex: 1 });
+  });
+
+  test('keeps its text size after a restart', async () => {
+    const { phone, url } = await launchBook();
+    await pressControl('Text size');
+    await pressControl('Larger text');
+    await phone.waitUntilCached('1.15');
+
+    await phone.launchApp({ url });
+
+    await pressControl('Text size');
+    expect(await screen.findByText('115%')).toBeOnTheScreen();
+  });
+
+  test('with DRM says so', async () => {
+    const { phone } = await launchBook();
+
+    phone.webView.sendMessage('epub-viewer', { type: 'refused', cause: 'protected' });
+
+    expect(screen.getByText('This book is copy-protected')).toBeOnTheScreen();
+  });
+});
+
+test("staff open a post's image, and a double tap enlarges it", async () => {
+  const [seller, staff] = await Promise.all([server.createSeller(), server.createStaff()]);
+  const club = await server.createProduct(seller, { type: 'membership', status: 'in_review' });
+  const content = await server.createImageContent('png');
+  const attachments = [await server.uploadFile(seller, { fileName: 'chart.png', content })];
+  await server.savePost(club, { attachments });
+  await createTestPhone().launchApp({ user: staff, url: `/review/${club.id}` });
+  await pressControl(/chart\.png/);
+  const canvas = await screen.findByRole('img', { name: 'chart.png' });
+  fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 400, height: 400 } } });
+  const getScale = () => {
+    const { transform } = getAnimatedStyle(screen.getByTestId('zoomed-image')) as {
+      transform: { scale: number }[];
+    };
+    return transform.at(-1)!.scale;
+  };
+  // The image's view is 2,048 points wide.
+  await waitFor(() => expect(getScale()).toBe(400 / 2_048));
+
+  fireGestureHandler(getByGestureTestId('image-double-tap'), [
+    { state: State.ACTIVE, x: 200, y: 200 },
+  ]);
+
+  await waitFor(() => expect(getScale()).toBe(1_000 / 2_048));
+});
+
+describe('the reading position', () => {
+  function renderPosition(initialPosition: number) {
+    const [onPositionChange, goToPosition] = [jest.fn(), jest.fn()];
+    const { result, rerender } = renderHook(
+      (position: number) =>
+        useReadingPosition({ initialPosition: position, onPositionChange }, goToPosition),
+      { initialProps: initialPosition },
+    );
+    const trackPosition = (position: number) => act(() => result.current.trackPosition(position));
+    result.current.startRestore();
+    return { trackPosition, rerender, onPositionChange, goToPosition };
+  }
+
+  test('is not saved by a restore, even one that ends elsewhere', () => {
+    const { trackPosition, onPositionChange } = renderPosition(754);
+
+    trackPosition(700);
+
+    expect(onPositionChange).not.toHaveBeenCalled();
+  });
+
+  test("follows another device's, which arrives during the restore", () => {
+    const { trackPosition, rerender, goToPosition } = renderPosition(3);
+
+    rerender(6);
+    trackPosition(3);
+
+    expect(goToPosition.mock.calls).toEqual([[6]]);
+  });
+
+  test("ignores another device's once the user has moved", () => {
+    const { trackPosition, rerender, goToPosition } = renderPosition(3);
+    trackPosition(3);
+    trackPosition(4);
+
+    rerender(6);
+
+    expect(goToPosition).not.toHaveBeenCalled();
+  });
+});
