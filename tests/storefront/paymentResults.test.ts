@@ -1,16 +1,17 @@
 import { SIGNATURE_HEADER, signWebhook } from '@/dev/fakes/payment/protocol';
 import { createStorefrontApp } from '@/functions/src/storefront/createStorefrontApp';
 
+import { createBrowserClient } from './createBrowserClient';
 import { createBuyerStorefront } from './createBuyerStorefront';
-import { createClient } from './createTestStorefront';
 
-test('the receipt shows the account, the order number and the link to the library', async () => {
-  const { buyer, makePayment, returnFromPayment } = await createBuyerStorefront();
+test('the receipt shows the account, the order number and the link to the app', async () => {
+  const { buyer, product, makePayment, returnFromPayment } = await createBuyerStorefront();
   const checkoutId = await makePayment('approve');
 
   const { html } = await returnFromPayment(checkoutId);
 
-  expect(html).toMatch(new RegExp(`${buyer.email}.*${checkoutId}.*href="madang://library"`));
+  const appUrl = `madang://purchases/${buyer.userId}_${product.id}`;
+  expect(html).toMatch(new RegExp(`${buyer.email}.*${checkoutId}.*href="${appUrl}"`));
 });
 
 test('the receipt has the theme of the page', async () => {
@@ -74,7 +75,7 @@ test('a return in a browser without the session completes the order', async () =
   const { context, makePayment } = await createBuyerStorefront();
   const checkoutId = await makePayment('approve');
 
-  await createClient(context).get(`/-/payments/return/${checkoutId}`);
+  await createBrowserClient(context).get(`/-/payments/return/${checkoutId}`);
 
   expect((await context.firestore.doc(`orders/${checkoutId}`).get()).exists).toBe(true);
 });

@@ -3,13 +3,14 @@ import sharp from 'sharp';
 import type { StorefrontConfig } from '@/functions/src/storefront/StorefrontConfig';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 
-import { BASE_URL, createClient } from './createTestStorefront';
+import { createBrowserClient } from './createBrowserClient';
+import { BASE_URL } from './createTestStorefront';
 import { findLinkUrl, readText } from './readHtml';
 
 function createPlatformClient(overrides: Partial<StorefrontConfig> = {}) {
   const context = createTestContext();
   Object.assign(context.storefront, { baseUrl: BASE_URL }, overrides);
-  return createClient(context);
+  return createBrowserClient(context);
 }
 
 test.each(['en', 'ko'])('the %s home page fits in 14 KB with gzip', async (language) => {

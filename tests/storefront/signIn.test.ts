@@ -1,6 +1,7 @@
 import { createAccount, createUser } from '@/tests/support/server/userFactories';
 
-import { BASE_URL, createClient, createTestStorefront } from './createTestStorefront';
+import { createBrowserClient } from './createBrowserClient';
+import { BASE_URL, createTestStorefront } from './createTestStorefront';
 
 test('sign-in returns to the checkout', async () => {
   const { context, client, checkoutPath } = await createTestStorefront();
@@ -82,7 +83,7 @@ test.each([
 
   context.clock.setCurrentTime(new Date(`2027-01-10T${time}Z`));
 
-  expect((await createClient(context).signIn(seller)).status).toBe(status);
+  expect((await createBrowserClient(context).signIn(seller)).status).toBe(status);
 });
 
 test("another client's ten attempts do not lock the owner out", async () => {

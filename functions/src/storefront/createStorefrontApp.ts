@@ -19,6 +19,7 @@ import { renderNotice } from './notices/renderNotice';
 import { platformRoutes } from './platform/platformRoutes';
 import { productRoutes } from './products/productRoutes';
 import { checkoutRoutes } from './purchases/checkoutRoutes';
+import { purchaseRoutes } from './purchases/library/purchaseRoutes';
 import { paymentRoutes } from './purchases/paymentRoutes';
 import { receiptRoutes } from './purchases/receiptRoutes';
 import type { StorefrontEnv } from './StorefrontEnv';
@@ -58,6 +59,7 @@ export function createStorefrontApp(
   app.route('/-', accountRoutes);
   app.route('/-/checkout', checkoutRoutes);
   app.route('/-/receipts', receiptRoutes);
+  app.route('/-/purchases', purchaseRoutes);
   app.route('/-/payments', paymentRoutes);
   app.route('/', catalogRoutes);
   app.route('/', productRoutes);

@@ -46,13 +46,13 @@ export async function createMember() {
       setBillingKeyStatus(getFakesUrl(LOOPBACK_HOST), billingKey, status),
     cancelMembership: () =>
       callAction(context, buyer, 'cancelMembership', { productId: product.id }),
-    async runJobOn(...isoDates: string[]) {
+    runJobOn: async (...isoDates: string[]) => {
       for (const isoDate of isoDates) {
         clock.setCurrentTime(createTime(isoDate));
         await renewMemberships(context);
       }
     },
-    async listBuyerNotifications() {
+    listBuyerNotifications: async () => {
       const query = notifications.where('recipientId', '==', buyer.userId).orderBy('createdAt');
       return (await query.get()).docs.map((snapshot) => snapshot.data());
     },

@@ -13,9 +13,10 @@ function runInterruptedJob(
   method: GatewayMethod,
   interrupt: () => Promise<unknown>,
 ) {
+  const callMethod = context.paymentGateway[method].bind(context.paymentGateway);
   async function callGateway(...parameters: unknown[]) {
     if (moment === 'before') await interrupt();
-    const result = await Reflect.apply(context.paymentGateway[method], undefined, parameters);
+    const result = await Reflect.apply(callMethod, undefined, parameters);
     if (moment === 'after') await interrupt();
     return result;
   }

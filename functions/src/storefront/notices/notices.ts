@@ -8,6 +8,7 @@ interface Notice {
   /** The main action, which leads to the library or to the `retryUrl` of the page. */
   action?:
     | 'openLibrary'
+    | 'viewPurchases'
     | 'tryAgain'
     | 'checkAgain'
     | 'reviewPrice'
@@ -20,6 +21,8 @@ const noticeTable = {
   'not-found': { status: 404, icon: 'search-outline' },
   'request-refused': { status: 403, icon: 'alert-circle-outline' },
   'other-account': { status: 403, icon: 'alert-circle-outline' },
+  'purchase-not-found': { status: 404, icon: 'search-outline' },
+  'download-refused': { status: 403, icon: 'lock-closed-outline', action: 'viewPurchases' },
   'server-error': { status: 500, icon: 'alert-circle-outline', action: 'tryAgain' },
   'too-many-attempts': { status: 429, icon: 'time-outline', action: 'tryAgain' },
   'payment-unavailable': { status: 503, icon: 'card-outline', action: 'tryAgain' },

@@ -35,7 +35,13 @@ function NoticePage({ name, sellerPage, retryUrl, details }: NoticeOptions & { n
         <StatusMessage icon={icon} title={title} body={body} />
         {details}
         <div class="list">
-          {action === 'openLibrary' && <LibraryLinks />}
+          {action === 'openLibrary' && (
+            <LibraryLinks>
+              <a class="button secondary" href={urls.purchasesUrl}>
+                {text.actions.viewPurchases}
+              </a>
+            </LibraryLinks>
+          )}
           {action && action !== 'openLibrary' && retryUrl && (
             <a class="button" href={retryUrl}>
               {text.actions[action]}

@@ -8,7 +8,7 @@ export function AccountCard({ email, returnPath }: { email: string; returnPath: 
     <form class="card row" method="post" action={urls.getAccountUrl('sign-out', returnPath)}>
       <div class="grow">
         <p class="detail">{text.checkout.account}</p>
-        <p class="strong">{email}</p>
+        <p class="strong email">{email}</p>
       </div>
       <button class="text-button" aria-label={text.checkout.changeAccount}>
         {text.checkout.change}

@@ -1,5 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import { getNextRenewalDate } from '@/domain/membership';
 import type { Selection } from '@/domain/order';
 import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
@@ -54,11 +55,12 @@ interface CheckoutPageProps extends Listing {
 export function CheckoutPage({ product, sellerPage, selection, email, now }: CheckoutPageProps) {
   const { text, urls, language } = useStorefront();
   const price = formatKrw(product.priceKrw);
+  const firstRenewal = { nextChargeAt: getNextRenewalDate(now, now), priceKrw: product.priceKrw };
   const facts: Fact[] =
     product.type === 'membership'
       ? [
           [text.checkout.dueToday, price],
-          [text.checkout.nextCharge, formatNextCharge(product.priceKrw, now, language)],
+          [text.checkout.nextCharge, formatNextCharge(firstRenewal, language)],
         ]
       : [[text.checkout.total, price]];
   const changeUrl =

@@ -1,17 +1,18 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { formatSeoulDateTime } from '@/domain/dates';
-import type { ProductType } from '@/domain/product';
+import { formatSeoulDateTime, formatSeoulDay } from '@/domain/dates';
+import type { Entitlement } from '@/domain/order';
 import type { PublishedPage } from '@/domain/publishedPage';
 
 import { type Fact, FactList } from './FactList';
 import { formatNextCharge } from './formatNextCharge';
+import { MeetingDetails } from './MeetingDetails';
 import { purchaseStyles } from './purchaseStyles';
+import { ReceiptLinks } from './ReceiptLinks';
 import { SelectionDetails } from './SelectionDetails';
 import type { Checkout } from '../../checkout/Checkout';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
-import { LibraryLinks } from '../components/LibraryLinks';
 import { ProductSummary } from '../components/ProductSummary';
 import { StatusMessage } from '../components/StatusMessage';
 import { useStorefront } from '../StorefrontEnv';
@@ -21,17 +22,18 @@ interface ReceiptPageProps {
   checkout: Checkout;
   paidAt: Date;
   email: string;
-  meetingDetails: string | undefined;
+  entitlement: Entitlement | undefined;
   sellerPage: PublishedPage | undefined;
 }
 
-function getBodyName(type: ProductType) {
-  if (type === 'booking') return 'bookingBody';
-  return type === 'commission' ? 'commissionBody' : 'body';
+function getBodyName({ productType, renewedPeriod }: Checkout) {
+  if (renewedPeriod) return 'renewalBody';
+  if (productType === 'booking') return 'bookingBody';
+  return productType === 'commission' ? 'commissionBody' : 'body';
 }
 
 export function ReceiptPage(props: ReceiptPageProps) {
-  const { checkout, paidAt, email, meetingDetails, sellerPage } = props;
+  const { checkout, paidAt, email, entitlement, sellerPage } = props;
   const { text, language } = useStorefront();
   const facts: Fact[] = [
     [text.checkout.account, email],
@@ -39,8 +41,13 @@ export function ReceiptPage(props: ReceiptPageProps) {
     [text.receipt.paidAt, `${formatSeoulDateTime(paidAt, language)} KST`],
     [text.receipt.orderNumber, checkout.id],
   ];
-  if (checkout.productType === 'membership') {
-    facts.push([text.checkout.nextCharge, formatNextCharge(checkout.amountKrw, paidAt, language)]);
+  if (checkout.renewedPeriod) {
+    const { start, end } = checkout.renewedPeriod;
+    const period = `${formatSeoulDay(start, language)} – ${formatSeoulDay(end, language)}`;
+    facts.push([text.receipt.period, period]);
+  }
+  if (entitlement?.renewal && !entitlement.renewal.hasFailed) {
+    facts.push([text.checkout.nextCharge, formatNextCharge(entitlement.renewal, language)]);
   }
   return (
     <HtmlDocument
@@ -53,7 +60,7 @@ export function ReceiptPage(props: ReceiptPageProps) {
         <StatusMessage
           icon="checkmark"
           title={text.receipt.title}
-          body={text.receipt[getBodyName(checkout.productType)]}
+          body={text.receipt[getBodyName(checkout)]}
         />
         <div class="list">
           <section class="card">
@@ -68,16 +75,9 @@ export function ReceiptPage(props: ReceiptPageProps) {
             <FactList facts={facts} />
           </section>
           <SelectionDetails selection={checkout} />
-          {meetingDetails && (
-            <section class="card">
-              <h2 class="detail">{text.receipt.meetingDetails}</h2>
-              <p class="verbatim">{meetingDetails}</p>
-            </section>
-          )}
+          <MeetingDetails details={entitlement?.meetingDetails} />
         </div>
-        <div class="list">
-          <LibraryLinks />
-        </div>
+        <ReceiptLinks checkout={checkout} />
       </div>
     </HtmlDocument>
   );

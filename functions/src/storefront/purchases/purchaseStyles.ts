@@ -11,4 +11,5 @@ export const purchaseStyles = `
 .nowrap{white-space:nowrap}
 .verbatim{white-space:pre-wrap}
 .card .text-button{min-width:44px;justify-content:flex-end}
-.inset{margin:-10px 0}`;
+.inset{margin:-10px 0}
+@media (max-width:374px){.email{font-size:.875rem}}`;

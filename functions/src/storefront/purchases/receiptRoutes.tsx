@@ -7,6 +7,7 @@ import { getOrderEntitlementId } from '@/domain/order';
 
 import { AccountCard } from './AccountCard';
 import { syncBriefDraft } from './briefs/briefDrafts';
+import { getPurchasePath } from './library/purchasePaths';
 import { ReceiptPage } from './ReceiptPage';
 import { refusePurchase } from './refusePurchase';
 import { getCheckoutCollection } from '../../checkout/collections';
@@ -41,10 +42,14 @@ export const receiptRoutes = new Hono<StorefrontEnv>().get('/:checkoutId', async
         checkout={checkout}
         paidAt={checkout.paidAt}
         email={session.email}
-        meetingDetails={entitlement?.meetingDetails}
+        entitlement={entitlement}
         sellerPage={sellerPage}
       />,
     );
+  }
+  if (checkout.renewedPeriod) {
+    const purchasePath = getPurchasePath(getOrderEntitlementId(checkout));
+    return c.redirect(`${server.storefront.baseUrl}${purchasePath}`, 303);
   }
   if (checkout.failure) {
     return refusePurchase(c, checkout.failure, {

@@ -13,6 +13,14 @@ export const englishNotices: Record<NoticeName, { title: string; body: string }>
     title: 'This order is in another account',
     body: 'Change to the account that you paid with. There’s no need to pay again.',
   },
+  'purchase-not-found': {
+    title: 'This purchase isn’t in this account',
+    body: 'Change to the account that you paid with. There’s no need to pay again.',
+  },
+  'download-refused': {
+    title: 'You can’t download this file',
+    body: 'The creator may have replaced it, or it belongs to another account. Your purchases have the latest files.',
+  },
   'server-error': {
     title: 'Something went wrong',
     body: 'The problem is on our side. Try again in a moment.',

@@ -1,9 +1,13 @@
+import { englishLibraryText } from './englishLibraryText';
 import { englishProductText } from './englishProductText';
 
 export const englishPurchaseText = {
   ...englishProductText,
+  ...englishLibraryText,
   actions: {
     openLibrary: 'Open my Library in the app',
+    openPurchase: 'Open in the app',
+    viewPurchases: 'See all my purchases',
     appStore: 'Get Madang on the App Store',
     playStore: 'Get Madang on Google Play',
     tryAgain: 'Try again',
@@ -45,8 +49,13 @@ export const englishPurchaseText = {
     commissionBody:
       'The creator has your request. The finished work will appear in your Library in the Madang app.',
     meetingDetails: 'Where to meet',
+    openLink: (host: string) => `Open ${host}`,
     seller: 'Seller',
     paidAt: 'Paid',
     orderNumber: 'Order number',
+    period: 'Period',
+    renewalBody: 'Your membership was renewed for a month.',
+    downloadFiles: 'Download the files',
+    manageMembership: 'Manage membership',
   },
 };

@@ -13,6 +13,14 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
     title: '다른 계정의 주문이에요',
     body: '결제한 계정으로 변경해 주세요. 다시 결제하지 않아도 돼요.',
   },
+  'purchase-not-found': {
+    title: '이 계정에 없는 구매 내역이에요',
+    body: '결제한 계정으로 변경해 주세요. 다시 결제하지 않아도 돼요.',
+  },
+  'download-refused': {
+    title: '다운로드할 수 없는 파일이에요',
+    body: '크리에이터가 파일을 교체했거나 다른 계정으로 구매한 파일일 수 있어요. 최신 파일은 구매 내역에 있어요.',
+  },
   'server-error': {
     title: '문제가 생겼어요',
     body: '일시적인 오류예요. 잠시 후 다시 시도해 주세요.',

@@ -1,10 +1,14 @@
 import type { englishPurchaseText } from './englishPurchaseText';
+import { koreanLibraryText } from './koreanLibraryText';
 import { koreanProductText } from './koreanProductText';
 
 export const koreanPurchaseText: typeof englishPurchaseText = {
   ...koreanProductText,
+  ...koreanLibraryText,
   actions: {
     openLibrary: '앱에서 보관함 열기',
+    openPurchase: '앱에서 열기',
+    viewPurchases: '구매 내역 보기',
     appStore: 'App Store에서 마당 받기',
     playStore: 'Google Play에서 마당 받기',
     tryAgain: '다시 시도',
@@ -45,8 +49,13 @@ export const koreanPurchaseText: typeof englishPurchaseText = {
     commissionBody:
       '크리에이터에게 요청서를 전달했어요. 완성된 작업물은 마당 앱의 보관함에 담겨요.',
     meetingDetails: '참여 방법',
+    openLink: (host) => `${host} 열기`,
     seller: '판매자',
     paidAt: '결제 일시',
     orderNumber: '주문 번호',
+    period: '이용 기간',
+    renewalBody: '멤버십이 한 달 연장됐어요.',
+    downloadFiles: '파일 다운로드',
+    manageMembership: '멤버십 관리',
   },
 };

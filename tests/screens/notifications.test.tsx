@@ -52,3 +52,23 @@ test('the overview counts a review result apart from orders', async () => {
   expect(await screen.findByText('1 new result')).toBeOnTheScreen();
   expect(screen.queryByText('1 new order')).not.toBeOnTheScreen();
 });
+
+test('a tap on a declined renewal opens the membership', async () => {
+  const [seller, buyer] = await Promise.all([server.createSeller(), server.createUser()]);
+  const product = await server.createProduct(seller, { type: 'membership' });
+  await server.purchaseProduct({ buyerId: buyer.userId, productId: product.id });
+  const phone = createTestPhone();
+  await phone.launchApp({ user: buyer });
+  await screen.findByRole('tab', { name: 'Library' });
+
+  act(() => {
+    phone.pushService.pressNotification({
+      kind: 'renewal-failed',
+      notificationId: 'notification',
+      recipientId: buyer.userId,
+      entitlementId: `${buyer.userId}_${product.id}`,
+    });
+  });
+
+  expect(await screen.findByRole('button', { name: 'Cancel membership' })).toBeOnTheScreen();
+});

@@ -1,0 +1,41 @@
+export const englishLibraryText = {
+  purchases: {
+    title: 'My purchases',
+    signOut: 'Sign out',
+    emptyTitle: 'No purchases yet',
+    emptyBody: 'What you buy appears here. If you paid with another email, change the account.',
+    older: 'Older',
+    newest: 'Back to newest',
+    files: 'Files',
+    download: 'Download',
+    receipts: 'Receipts',
+    lectureNote: 'Watch the lessons in the Madang app, which remembers where you stopped.',
+    monthlyPrice: 'Monthly price',
+    joinedAt: 'Joined',
+    activeUntil: 'Access until',
+    endedAt: 'Ended',
+    cancel: 'Cancel membership',
+    rejoin: 'Join again',
+    statuses: {
+      renewing: 'Active',
+      retrying: 'Payment declined',
+      cancelled: 'Cancelled',
+      ended: 'Ended',
+    },
+    statusNotes: {
+      renewing: 'Renews monthly. Your price stays the same.',
+      retrying:
+        'We’ll try again once a day, so check your card’s balance or limit. To use another card, cancel and join again at the current price.',
+      cancelled: 'You won’t be charged again. You keep access for the month you paid for.',
+      ended: 'You won’t be charged again, and the members’ posts are locked.',
+    },
+  },
+  cancellation: {
+    title: 'Cancel this membership?',
+    noCharge: 'You won’t be charged again, and your saved payment method is removed.',
+    accessUntil: (time: string) => `You can read the members’ posts until ${time} KST.`,
+    accessEndsNow: 'The month you paid for is over, so your access ends now.',
+    rejoin: 'Once it has ended, you can join again at the price of that day.',
+    keep: 'Keep membership',
+  },
+};
