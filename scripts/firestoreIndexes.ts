@@ -7,7 +7,16 @@ import indexConfig from '@/firestore.indexes.json';
  * Fields that queries only ever compare for equality. Firestore serves a query on these by merging
  * single-field indexes, but the emulator reports it like a query with an ascending order.
  */
-const EQUALITY_FIELDS = ['avatarKey', 'isRead', 'ownerId', 'recipientId', 'sellerId', 'status'];
+const EQUALITY_FIELDS = [
+  'avatarKey',
+  'coverKey',
+  'isRead',
+  'ownerId',
+  'productId',
+  'recipientId',
+  'sellerId',
+  'status',
+];
 
 const indexFieldSchema = z.object({
   fieldPath: z.string(),
@@ -54,12 +63,24 @@ function formatIndex(index: Index): string {
   return JSON.stringify(indexSchema.parse(index));
 }
 
+function listDeclaredIndexes(): Index[] {
+  const singleFieldIndexes = indexConfig.fieldOverrides.flatMap(
+    ({ collectionGroup, fieldPath, indexes }) =>
+      indexes.map(({ queryScope, ...mode }) => ({
+        collectionGroup,
+        queryScope,
+        fields: [{ fieldPath, ...mode }],
+      })),
+  );
+  return [...indexConfig.indexes, ...singleFieldIndexes];
+}
+
 /** Lists the indexes that the queries executed in `projectIds` need and that are not declared. */
 export async function listMissingIndexes(projectIds: string[]): Promise<string[]> {
   const usedIndexes: Index[] = [];
   for (const projectId of projectIds) usedIndexes.push(...(await fetchUsedIndexes(projectId)));
 
-  const declaredIndexes = indexConfig.indexes.map(formatIndex);
+  const declaredIndexes = listDeclaredIndexes().map(formatIndex);
   const neededIndexes = new Set(
     usedIndexes.filter((index) => !isEqualityOnly(index)).map(formatIndex),
   );

@@ -53,6 +53,7 @@ export function defineDocumentReadTests(): void {
   test.each([
     'publishedPages/mira',
     'checkouts/sale',
+    'pushTokenLocks/token',
     'billingKeyDeletions/sale',
     'productInsertionLocks/seller',
     'jobs/cleanUpUploads',

@@ -48,6 +48,8 @@ export function defineServerOnlyWriteTests(): void {
     ['productInsertionLocks/seller', {}],
     ['jobs/cleanUpUploads', {}],
     ['briefDrafts/forged', { answers: [] }],
+    ['pushTokenLocks/token', {}],
+    ['billingKeyDeletions/forged', { billingKey: 'key' }],
     ['rateLimits/forged', { count: 0 }],
   ])('nobody creates %s', async (path, data) => {
     expect(await listAllowedActors((client) => setDoc(doc(client, path), data))).toEqual([]);
