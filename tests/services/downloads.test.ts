@@ -1,76 +1,175 @@
 import { ActionError } from '@/domain/errors';
 import { encodeBase64 } from '@/services/media/encodeBase64';
 import { estimateSecondsLeft } from '@/services/media/estimateSecondsLeft';
-import { getDownloadedFile } from '@/services/media/getDownloadedFile';
-import type { MediaStore } from '@/services/MediaStore';
 
-import { createMemoryFileStorage } from '../support/app/createMemoryFileStorage';
+import {
+  CONTENT,
+  createAsset,
+  createDownloadingDevice,
+  DOWNLOAD_DIRECTORY,
+  downloadAssets,
+  EXPIRED_URL,
+  waitUntilIdle,
+} from '../support/media/createDownloadingDevice';
+import { waitUntil } from '../support/media/waitUntil';
 
-const VALID_URL = 'data:,score';
-/** `fetch` rejects this URL without a request, as the native module does for a 403 response. */
-const EXPIRED_URL = 'data:expired';
+const score = createAsset('score');
 
-function createDownloader(signedUrls: string[]) {
-  const fileStorage = createMemoryFileStorage();
-  const getDownloadUrl = jest.fn(() => Promise.resolve(signedUrls.shift()!));
-  const mediaStore: MediaStore = {
-    getDownloadUrl,
-    upload: jest.fn(),
-    resume: jest.fn(),
-    remove: jest.fn(),
-  };
-  const download = (userId = 'buyer') =>
-    getDownloadedFile(
-      { fileStorage, mediaStore },
-      {
-        userId,
-        storageKey: 'file/mira/score',
-        onProgress: jest.fn(),
-        signal: new AbortController().signal,
-      },
-    );
-  return { download, fileStorage, getDownloadUrl };
+async function launchDevice() {
+  const device = createDownloadingDevice();
+  return { ...device, manager: await device.launch() };
 }
 
-test('downloads a file only once', async () => {
-  const { download, getDownloadUrl } = createDownloader([VALID_URL]);
-  await download();
+describe('a transfer', () => {
+  test('downloads a file only once', async () => {
+    const { manager, getDownloadUrl } = await launchDevice();
+    await downloadAssets(manager, [score]);
 
-  await download();
+    await downloadAssets(manager, [score]);
 
-  expect(getDownloadUrl).toHaveBeenCalledTimes(1);
+    expect(getDownloadUrl).toHaveBeenCalledTimes(1);
+  });
+
+  test('is invisible to another account', async () => {
+    const { manager, launch } = await launchDevice();
+
+    await downloadAssets(manager, [score]);
+
+    expect((await launch([], 'emma')).list()).toEqual([]);
+  });
+
+  test('requests an expired URL again', async () => {
+    const { manager, getDownloadUrl, fileStorage } = await launchDevice();
+    getDownloadUrl.mockResolvedValueOnce(EXPIRED_URL);
+
+    await downloadAssets(manager, [score]);
+
+    expect(await fileStorage.readText(`${DOWNLOAD_DIRECTORY}/file/mira/score`)).toBe(CONTENT);
+  });
+
+  test.each([
+    ['two failures', EXPIRED_URL],
+    ['a truncated response', 'data:,sc'],
+  ])('fails as unreachable after %s', async (_cause, url) => {
+    const { manager, getDownloadUrl } = await launchDevice();
+    getDownloadUrl.mockResolvedValue(url);
+
+    await downloadAssets(manager, [score]);
+
+    expect(manager.list()).toMatchObject([{ uri: null, error: { code: 'unreachable' } }]);
+  });
+
+  test('that does not fit is refused without a request', async () => {
+    const { manager, fileStorage, getDownloadUrl } = await launchDevice();
+    fileStorage.getFreeBytes = () => Promise.resolve(score.bytes - 1);
+
+    await downloadAssets(manager, [score]);
+
+    expect(manager.list()).toMatchObject([{ error: { code: 'storage-full' } }]);
+    expect(getDownloadUrl).not.toHaveBeenCalled();
+  });
+
+  test('that fills the disk is not reported as a connection failure', async () => {
+    const { manager, fileStorage } = await launchDevice();
+    fileStorage.downloadFile = () => Promise.reject(new ActionError('storage-full', 'No space.'));
+
+    await downloadAssets(manager, [score]);
+
+    expect(manager.list()).toMatchObject([{ error: { code: 'storage-full' } }]);
+  });
+
+  test('resumes when the connection returns', async () => {
+    const { manager, getDownloadUrl } = await launchDevice();
+    getDownloadUrl.mockRejectedValueOnce(new ActionError('unreachable', 'Offline.'));
+    await downloadAssets(manager, [score]);
+
+    manager.resume();
+    await waitUntilIdle(manager);
+
+    expect(manager.list()).toMatchObject([{ status: 'complete' }]);
+  });
+
+  test('waits while two others run', async () => {
+    const { manager } = await launchDevice();
+
+    manager.add([createAsset('first'), createAsset('second'), score], 'etudes');
+
+    expect(manager.list().map(({ status }) => status)).toEqual(['active', 'active', 'queued']);
+  });
+
+  test('that completes despite its cancellation leaves no file', async () => {
+    const { manager, fileStorage, listStoredNames } = await launchDevice();
+    const { downloadFile } = fileStorage;
+    const removeFile = jest.spyOn(fileStorage, 'removeFile');
+    fileStorage.downloadFile = (...request) => {
+      manager.remove([score.storageKey]);
+      return downloadFile(...request);
+    };
+
+    manager.add([score], 'etudes');
+    await waitUntil(() => removeFile.mock.calls.length > 0);
+
+    expect(await listStoredNames()).toEqual([]);
+  });
+
+  test('can be requested again right after its cancellation', async () => {
+    const { manager, listStoredNames } = await launchDevice();
+    manager.add([score], 'etudes');
+    manager.remove([score.storageKey]);
+
+    await downloadAssets(manager, [score]);
+
+    expect(await listStoredNames()).toEqual(['score']);
+  });
 });
 
-test('keeps a separate copy for each account', async () => {
-  const { download, fileStorage } = createDownloader([VALID_URL, VALID_URL]);
+describe('a launch', () => {
+  test('finds a downloaded lesson, under the extension that the player needs', async () => {
+    const { manager, launch } = await launchDevice();
+    const lesson = createAsset('lesson', {
+      storageKey: 'video/mira/lesson',
+      contentType: 'video/quicktime',
+    });
+    await downloadAssets(manager, [lesson]);
 
-  await Promise.all([download('jun'), download('emma')]);
+    const downloads = (await launch()).list();
 
-  expect(fileStorage.listPaths().sort()).toEqual([
-    'accounts/emma/downloads/file/mira/score',
-    'accounts/jun/downloads/file/mira/score',
-  ]);
-});
+    expect(downloads).toMatchObject([{ uri: expect.stringMatching(/lesson\.mov$/) }]);
+  });
 
-test('requests an expired URL again', async () => {
-  const { download, fileStorage } = createDownloader([EXPIRED_URL, VALID_URL]);
+  test('deletes a partial file, and queues its download again', async () => {
+    const { manager, launch, fileStorage, listStoredNames } = await launchDevice();
+    manager.add([score], 'etudes');
+    await manager.stop();
+    await fileStorage.writeText(`${DOWNLOAD_DIRECTORY}/file/mira/score.partial`, 'sc');
 
-  const uri = await download();
+    const downloads = (await launch()).list();
 
-  expect(Buffer.from(await fileStorage.readBytes(uri, 0, 5)).toString()).toBe('score');
-});
+    expect(downloads).toMatchObject([{ status: 'queued', uri: null }]);
+    expect(await listStoredNames()).toEqual([]);
+  });
 
-test('rejects as unreachable after the second failure', async () => {
-  const { download } = createDownloader([EXPIRED_URL, EXPIRED_URL]);
+  test('deletes a copy that belongs to no purchase', async () => {
+    const { manager, launch, listStoredNames } = await launchDevice();
+    manager.add([score], null);
+    await waitUntilIdle(manager);
 
-  await expect(download()).rejects.toMatchObject({ code: 'unreachable' });
-});
+    await launch();
 
-test('a full disk is not reported as a connection failure', async () => {
-  const { download, fileStorage } = createDownloader([VALID_URL, VALID_URL]);
-  fileStorage.downloadFile = () => Promise.reject(new ActionError('storage-full', 'No space.'));
+    expect(await listStoredNames()).toEqual([]);
+  });
 
-  await expect(download()).rejects.toMatchObject({ code: 'storage-full' });
+  test.each([
+    ['its cached purchase', [{ file: score, productId: 'etudes' }], 'etudes'],
+    ['no purchase, if none is cached', [], null],
+  ])('lists a file of version 0.1 under %s', async (_owner, purchasedFiles, productId) => {
+    const { launch, fileStorage } = createDownloadingDevice();
+    await fileStorage.writeText(`${DOWNLOAD_DIRECTORY}/file/mira/score`, CONTENT);
+
+    const downloads = (await launch(purchasedFiles)).list();
+
+    expect(downloads).toMatchObject([{ status: 'complete', productId, isTemporary: false }]);
+  });
 });
 
 test.each([

@@ -100,7 +100,7 @@ export const firstSaleScene: Scene = {
     await creator.capture('first-sale-order');
 
     const buyer = await creator.openOtherPhone(buyerLogin);
-    await buyer.press(new RegExp(TITLE));
+    await buyer.press(new RegExp(`^${TITLE}`));
     await buyer.page.frameLocator('iframe').locator('canvas').first().waitFor();
     await buyer.capture('first-sale-reading');
     await buyer.page.context().close();

@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NotFoundState } from '@/components/ui/NotFoundState';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { FileScreen } from '@/components/viewer/FileScreen';
+import { FileQueryScreen } from '@/components/viewer/FileQueryScreen';
 import { useTranslation } from '@/contexts/language';
 import { getUploadId } from '@/domain/files';
 import { type Entitlement, isEntitlementActive } from '@/domain/order';
@@ -20,13 +19,9 @@ function MemberAttachment({ entitlement }: { entitlement: Entitlement }) {
     ({ storageKey }) => getUploadId(storageKey) === uploadId,
   );
 
-  if (file) return <FileScreen file={file} subtitle={entitlement.productTitle} />;
-  return (
-    <Screen>
-      <ScreenHeader title={entitlement.productTitle} />
-      <QueryContent query={bodyQuery}>{() => <NotFoundState />}</QueryContent>
-    </Screen>
-  );
+  const title = entitlement.productTitle;
+
+  return <FileQueryScreen query={bodyQuery} file={file} subtitle={title} fallbackTitle={title} />;
 }
 
 export default function AttachmentScreen() {
