@@ -1,15 +1,14 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { useTranslation } from '@/contexts/language';
 import type { VideoPlayback } from '@/services/playback/VideoPlayback';
 
+import { PictureInPictureButton } from './PictureInPictureButton';
 import { formatRate, PlaybackSettingsSheet } from './PlaybackSettingsSheet';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { ScalePressable } from '../ui/ScalePressable';
 
 interface PlaybackActionsProps extends PropsWithChildren {
@@ -24,12 +23,6 @@ export function PlaybackActions({ playback, extraSettings, children }: PlaybackA
   const { player, phase, rate } = useStore(playback.store);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function startPictureInPicture() {
-    player
-      ?.startPictureInPicture()
-      .catch(() => toast.error(translate('lecture.pictureInPictureFailed')));
-  }
-
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <ScalePressable
@@ -41,13 +34,7 @@ export function PlaybackActions({ playback, extraSettings, children }: PlaybackA
         <Icon name="speedometer-outline" size={17} />
         <AppText variant="label">{formatRate(rate)}</AppText>
       </ScalePressable>
-      {phase === 'ready' && (
-        <IconButton
-          icon="browsers-outline"
-          label={translate('lecture.pictureInPicture')}
-          onPress={startPictureInPicture}
-        />
-      )}
+      {phase === 'ready' && player && <PictureInPictureButton player={player} />}
       {children}
       {isSheetOpen && (
         <PlaybackSettingsSheet

@@ -69,7 +69,8 @@ export const lectureScenes: Scene[] = [
       const pausedSec = Math.floor((await getVideoState(page)).positionSec);
       await page.waitForResponse(/:commit/);
       await page.reload();
-      await press(/^Resume at/);
+      // The player reports its position twice a second.
+      await press(new RegExp(`^Resume at 0:(${pausedSec - 1}|${pausedSec})$`));
       const resumed = await waitForPlayback(page, 1);
       assert.ok(
         Math.abs(resumed.positionSec - pausedSec) < 3,
@@ -104,7 +105,6 @@ export const lectureScenes: Scene[] = [
       expireUrl();
       const renewed = await waitForPlayback(page, 1, first.url);
       assert.ok(renewed.positionSec >= 7, `Renewed at ${renewed.positionSec}.`);
-      console.log('RENEW', first.positionSec, renewed.positionSec);
 
       await page.route(VIDEO_URL, (route) => route.fulfill({ status: 403 }));
       await press('Next lesson');

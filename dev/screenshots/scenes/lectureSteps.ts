@@ -67,8 +67,9 @@ export async function openLecture({ page, fill, press }: SceneTools, options: Le
     event.stopImmediatePropagation();
     event.preventDefault();
   })`);
+  // Fast Refresh reruns effects, which would close the video whenever a source file is saved.
+  await page.routeWebSocket(/\/hot$/, () => undefined);
   await page.goto(url);
-  return { buyer, url };
 }
 
 export function getVideoState(page: Page) {

@@ -19,6 +19,11 @@ export function createFakeVideoPlayer() {
     onEvent({ type: 'position-changed', positionSec });
   }
 
+  function setDetached(isDetached: boolean) {
+    onEvent({ type: 'detached-changed', isDetached });
+    return Promise.resolve();
+  }
+
   function stopWith(event: VideoPlayerEvent) {
     onEvent(event);
     setPlaying(false);
@@ -38,10 +43,8 @@ export function createFakeVideoPlayer() {
       play: () => setPlaying(true),
       pause: () => setPlaying(false),
       setRate: (rate) => void (state.rate = rate),
-      exitFullscreen: () =>
-        Promise.resolve(onEvent({ type: 'detached-changed', isDetached: false })),
-      startPictureInPicture: () =>
-        Promise.resolve(onEvent({ type: 'detached-changed', isDetached: true })),
+      exitFullscreen: () => setDetached(false),
+      startPictureInPicture: () => setDetached(true),
       release: () => void Object.assign(state, { isPlaying: false, isReleased: true }),
     };
   };
