@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { StoredFile } from '@/domain/files';
-import { useAttachmentPicker } from '@/hooks/posts/useAttachmentPicker';
+import type { FileImport } from '@/hooks/media/useFileImport';
 import type { LocalFile } from '@/services/FilePicker';
 
 import { useImagePicker } from '../image-crop/useImagePicker';
@@ -13,15 +13,14 @@ import { FieldMessage } from '../ui/FieldMessage';
 import { useFormField } from '../ui/useAppForm';
 import { FileRow } from '../uploads/FileRow';
 
-export function AttachmentsField() {
+export function AttachmentsField({ fileImport }: { fileImport: FileImport }) {
   const { translate, translateError } = useTranslation();
   const { filePicker } = useServices();
   const { pickImage } = useImagePicker();
   const { value: attachments, setValue, error } = useFormField<StoredFile[]>();
-  const picker = useAttachmentPicker(attachments.length, (file) =>
-    setValue((files) => [...files, file]),
-  );
-  const pickerError = picker.error ? translateError(picker.error) : picker.data?.join('\n');
+  const importError = fileImport.error
+    ? translateError(fileImport.error)
+    : fileImport.data?.join('\n');
 
   async function pickPicture(): Promise<LocalFile[]> {
     const image = await pickImage('preview');
@@ -59,13 +58,13 @@ export function AttachmentsField() {
             variant="secondary"
             icon={icon}
             label={translate(label)}
-            isDisabled={picker.isPending}
-            onPress={() => picker.mutate(pickFiles)}
+            isDisabled={fileImport.isPending}
+            onPress={() => fileImport.mutate(pickFiles)}
             className="grow"
           />
         ))}
       </View>
-      <FieldMessage error={pickerError || error} hint={translate('posts.attachmentsHint')} />
+      <FieldMessage error={importError || error} hint={translate('posts.attachmentsHint')} />
     </View>
   );
 }

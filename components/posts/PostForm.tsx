@@ -9,13 +9,14 @@ import { type PostFormTarget, usePostForm } from './usePostForm';
 import { FormRichTextField } from '../rich-text/FormRichTextField';
 import { Button } from '../ui/Button';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
+import { LeaveConfirmation } from '../ui/LeaveConfirmation';
 import { Notice } from '../ui/Notice';
 import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
 import { ScrollContent } from '../ui/ScrollContent';
 
 export function PostForm({ productId, post }: PostFormTarget) {
   const { translate } = useTranslation();
-  const { form, hasEdits, discardPost } = usePostForm({ productId, post });
+  const { form, fileImport, hasEdits, discardPost } = usePostForm({ productId, post });
   const isValid = useSelector(form.store, (state) => state.isValid);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
@@ -27,12 +28,13 @@ export function PostForm({ productId, post }: PostFormTarget) {
           <Button
             variant="secondary"
             label={translate('common.discard')}
+            isDisabled={fileImport.isPending}
             onPress={() => setIsConfirmingDiscard(true)}
           />
         )}
         <Button
           label={translate(post ? 'posts.saveChanges' : 'posts.publish')}
-          isDisabled={post !== undefined && !hasEdits}
+          isDisabled={(post !== undefined && !hasEdits) || fileImport.isPending}
           onPress={() => void form.handleSubmit()}
           className="flex-1"
         />
@@ -60,8 +62,14 @@ export function PostForm({ productId, post }: PostFormTarget) {
             />
           )}
         </form.AppField>
-        <form.AppField name="attachments">{() => <AttachmentsField />}</form.AppField>
+        <form.AppField name="attachments">
+          {() => <AttachmentsField fileImport={fileImport} />}
+        </form.AppField>
       </ScrollContent>
+      <LeaveConfirmation
+        isRequired={fileImport.isPending}
+        message={translate('uploads.leaveMessage')}
+      />
       {isConfirmingDiscard && (
         <ConfirmationDialog
           title={translate('posts.discardTitle')}

@@ -8,8 +8,10 @@ import * as z from 'zod';
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
+import { limits } from '@/domain/limits';
 import { isPostEmpty, type PostDraft, postDraftSchema } from '@/domain/post';
 import { failWith } from '@/domain/validation';
+import { useFileImport } from '@/hooks/media/useFileImport';
 import { postValuesSchema } from '@/hooks/posts/usePostEdits';
 import { useFormDraft } from '@/hooks/queries/useFormDraft';
 import { cancelUploads } from '@/services/account/cancelUploads';
@@ -55,6 +57,11 @@ export function usePostForm({ productId, post }: PostFormTarget) {
     schema: postValuesSchema,
     savedValues,
   });
+  const fileImport = useFileImport({
+    availableCount: limits.maxAttachmentCount - values.attachments.length,
+    limitCode: 'too-many-attachments',
+    onAdded: (file) => form.setFieldValue('attachments', (files) => [...files, file]),
+  });
 
   function hasUnfinishedUploads({ attachments }: PostDraft): boolean {
     const { uploads } = uploadQueue.store.getState();
@@ -82,5 +89,5 @@ export function usePostForm({ productId, post }: PostFormTarget) {
     navigateBack();
   }
 
-  return { form, hasEdits: unsavedFields.length > 0, discardPost };
+  return { form, fileImport, hasEdits: unsavedFields.length > 0, discardPost };
 }

@@ -1,9 +1,10 @@
+import { useTranslation } from '@/contexts/language';
 import type { Product, ProductType } from '@/domain/product';
 
 import type { FormStep } from './formSteps';
 import { NewProductHeader } from './NewProductHeader';
 import { ProblemSheet } from './ProblemSheet';
-import { ProductFormContext } from './productFormContext';
+import { FormActionsContext, ProductFormContext } from './productFormContext';
 import { AssetsStep } from './steps/AssetsStep';
 import { BookingStep } from './steps/BookingStep';
 import { DetailsStep } from './steps/DetailsStep';
@@ -11,9 +12,11 @@ import { MembershipStep } from './steps/MembershipStep';
 import { QuestionsStep } from './steps/QuestionsStep';
 import { TypeStep } from './steps/TypeStep';
 import { StepTabs } from './StepTabs';
+import { useAssetImport } from './useAssetImport';
 import { useFormNavigation } from './useFormNavigation';
 import { useProductForm } from './useProductForm';
 import { useProductSubmission } from './useProductSubmission';
+import { LeaveConfirmation } from '../ui/LeaveConfirmation';
 
 function StepContent({ step, type }: { step: FormStep; type: ProductType }) {
   if (step === 'type') return <TypeStep />;
@@ -32,15 +35,24 @@ interface ProductFormProps {
 }
 
 export function ProductForm({ productId, product, isNew = false }: ProductFormProps) {
+  const { translate } = useTranslation();
   const formState = useProductForm(productId, product);
-  const navigation = useFormNavigation({ isNew });
+  const { form, showUndoToast } = formState;
+  const assetImport = useAssetImport(formState);
+  const navigation = useFormNavigation({ isNew, isImporting: assetImport.isPending });
   const submission = useProductSubmission(formState, navigation.closeForm);
 
   return (
-    <ProductFormContext value={{ ...formState, isNew, navigation, submission }}>
+    <ProductFormContext value={{ ...formState, isNew, assetImport, navigation, submission }}>
       {isNew ? <NewProductHeader /> : <StepTabs />}
-      <StepContent step={navigation.position.step} type={formState.values.type} />
+      <FormActionsContext value={{ form, showUndoToast }}>
+        <StepContent step={navigation.position.step} type={formState.values.type} />
+      </FormActionsContext>
       {submission.isProblemListOpen && <ProblemSheet />}
+      <LeaveConfirmation
+        isRequired={assetImport.isPending}
+        message={translate('uploads.leaveMessage')}
+      />
     </ProductFormContext>
   );
 }

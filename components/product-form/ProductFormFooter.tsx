@@ -11,7 +11,8 @@ import { Button } from '../ui/Button';
 
 function DraftButtons() {
   const { translate } = useTranslation();
-  const { product, isNew, isUntouched, navigation, submission } = useProductFormContext();
+  const { product, isNew, isUntouched, assetImport, navigation, submission } =
+    useProductFormContext();
   const { submit, saveProduct } = submission;
   const isOnline = useIsOnline();
   const hasNextStep = isNew && navigation.position.step === 'details';
@@ -24,7 +25,7 @@ function DraftButtons() {
         <Button
           variant="secondary"
           label={translate('productForm.saveDraft')}
-          isDisabled={isUntouched || submit.isPending}
+          isDisabled={isUntouched || submit.isPending || assetImport.isPending}
           onPress={() => saveProduct('draft')}
         />
         {hasNextStep ? (
@@ -37,7 +38,7 @@ function DraftButtons() {
           <Button
             label={translate(submitKey)}
             isBusy={submit.isPending}
-            isDisabled={!isOnline && !submit.isPending}
+            isDisabled={(!isOnline && !submit.isPending) || assetImport.isPending}
             onPress={() => saveProduct('submit')}
             className="flex-1"
           />
@@ -49,7 +50,7 @@ function DraftButtons() {
 
 export function ProductFormFooter() {
   const { translate } = useTranslation();
-  const { product, hasUnsavedEdits, submission } = useProductFormContext();
+  const { product, hasUnsavedEdits, assetImport, submission } = useProductFormContext();
 
   return (
     <>
@@ -57,7 +58,7 @@ export function ProductFormFooter() {
       {product && isProductSubmitted(product) ? (
         <Button
           label={translate('productForm.saveChanges')}
-          isDisabled={!hasUnsavedEdits}
+          isDisabled={!hasUnsavedEdits || assetImport.isPending}
           onPress={() => submission.saveProduct('update')}
         />
       ) : (

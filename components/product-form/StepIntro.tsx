@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { useProductFormContext } from './productFormContext';
 import { ProductStatusSection } from './ProductStatusSection';
+import { RefusedSaveNotice } from '../products/RefusedSaveNotice';
 import { AppText } from '../ui/AppText';
-import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
 
 /** The top of every step: what needs the creator's attention, then the step's heading. */
 export function StepIntro({ title, hint }: { title: string; hint: string }) {
@@ -11,7 +11,7 @@ export function StepIntro({ title, hint }: { title: string; hint: string }) {
 
   return (
     <View className="gap-3">
-      <RefusedWriteNotice resource={`product/${productId}`} />
+      <RefusedSaveNotice productId={productId} />
       {product && <ProductStatusSection product={product} />}
       <View className="gap-0.5 pb-1">
         <AppText role="heading" variant="total">

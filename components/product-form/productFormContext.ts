@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import { useRequiredContext } from '@/contexts/useRequiredContext';
+import type { FileImport } from '@/hooks/media/useFileImport';
 
 import type { FormNavigation } from './useFormNavigation';
 import type { ProductFormState } from './useProductForm';
@@ -9,6 +10,7 @@ import type { ProductSubmission } from './useProductSubmission';
 interface ProductFormContextValue extends ProductFormState {
   /** A new product is a sequence of steps. An existing one has a tab for each. */
   isNew: boolean;
+  assetImport: FileImport;
   navigation: FormNavigation;
   submission: ProductSubmission;
 }
@@ -17,4 +19,13 @@ export const ProductFormContext = createContext<ProductFormContextValue | null>(
 
 export function useProductFormContext(): ProductFormContextValue {
   return useRequiredContext(ProductFormContext, 'ProductFormContext');
+}
+
+type FormActions = Pick<ProductFormState, 'form' | 'showUndoToast'>;
+
+/** Does not change with the values, so a keystroke re-renders only the row that it edits. */
+export const FormActionsContext = createContext<FormActions | null>(null);
+
+export function useFormActions(): FormActions {
+  return useRequiredContext(FormActionsContext, 'FormActionsContext');
 }

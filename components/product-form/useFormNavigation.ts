@@ -17,7 +17,13 @@ interface FormPosition {
 }
 
 /** For a new product, the back tile, Android's back button and the back swipe go one step back. */
-export function useFormNavigation({ isNew }: { isNew: boolean }) {
+export function useFormNavigation({
+  isNew,
+  isImporting,
+}: {
+  isNew: boolean;
+  isImporting: boolean;
+}) {
   const navigation = useNavigation();
   const [position, setPosition] = useState<FormPosition>({ step: isNew ? 'type' : 'details' });
   const isClosingRef = useRef(false);
@@ -28,7 +34,8 @@ export function useFormNavigation({ isNew }: { isNew: boolean }) {
     setPosition({ step });
   }
 
-  usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
+  // During an import, the form's `LeaveConfirmation` handles the action.
+  usePreventRemove(previousStep !== undefined && !isImporting, ({ data: { action } }) => {
     const isStepBack = BACK_ACTION_TYPES.includes(action.type) && !isClosingRef.current;
     if (isStepBack && previousStep) openStep(previousStep);
     else navigation.dispatch(action);

@@ -1,12 +1,13 @@
 import { evaluate } from '@tanstack/react-form';
-import { hashKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useSession } from '@/contexts/session';
+import { getExpectedState } from '@/domain/expectedProductState';
 import type { Product, ProductType } from '@/domain/product';
 import {
   convertValues,
   getFormValues,
+  listInvalidFields,
   listUploadKeys,
   normalizeValues,
   type ProductValues,
@@ -15,6 +16,7 @@ import {
 } from '@/hooks/products/productFormValues';
 import { useFormDraft } from '@/hooks/queries/useFormDraft';
 
+import { useFormUndoToasts } from './useFormUndoToasts';
 import { useAppForm } from '../ui/useAppForm';
 
 const AUTOSAVE_DELAY_MS = 1_000;
@@ -31,7 +33,7 @@ export function useProductForm(productId: string, product: Product | null) {
     savedValues,
     normalizeValues,
   });
-  const valuesHash = hashKey([normalizeValues(values)]);
+  const { showUndoToast, dismissUndoToasts } = useFormUndoToasts();
   // A save of any other product can start a review or change the public page.
   const isAutosaved = product === null || product.reviewState === 'draft';
   const isUntouched = product === null && unsavedFields.every((field) => field === 'type');
@@ -39,18 +41,20 @@ export function useProductForm(productId: string, product: Product | null) {
   function enqueueValues(delayMs = 0) {
     const draft = toProductDraft(values, savedValues);
     if (product && evaluate(getFormValues(draft), savedValues)) return;
-    writeQueue.enqueue({ type: 'saveProduct', productId, draft }, delayMs);
+    const expectedState = getExpectedState(product);
+    writeQueue.enqueue({ type: 'saveProduct', productId, draft, expectedState }, delayMs);
   }
 
   const autosaveValues = useEffectEvent(() => {
     if (isAutosaved && !isUntouched) enqueueValues(AUTOSAVE_DELAY_MS);
   });
-  useEffect(() => autosaveValues(), [valuesHash]);
+  useEffect(() => autosaveValues(), [values]);
 
-  const removeUntouchedDraft = useEffectEvent(() => {
-    if (isUntouched) removeDraft();
+  // The server rewrites the description's HTML, so an edit that was saved can still differ from it.
+  const removeAutosavedDraft = useEffectEvent(() => {
+    if (isAutosaved && listInvalidFields(values).length === 0) removeDraft();
   });
-  useEffect(() => () => removeUntouchedDraft(), []);
+  useEffect(() => () => removeAutosavedDraft(), []);
 
   /** Cancels the unfinished uploads that `nextValues` does not refer to. */
   function cancelRemovedUploads(nextValues: ProductValues) {
@@ -65,20 +69,21 @@ export function useProductForm(productId: string, product: Product | null) {
     form,
     values,
     savedValues,
-    /** Changes with each edit that a save would store. */
-    valuesHash,
     isUntouched,
     /** Whether there are edits that only an explicit save sends. */
     hasUnsavedEdits: !isAutosaved && unsavedFields.length > 0,
     enqueueValues,
     removeDraft,
+    showUndoToast,
     changeType: (type: ProductType) => {
       const nextValues = convertValues(values, type);
+      dismissUndoToasts();
       cancelRemovedUploads(nextValues);
       if (type !== 'booking') writeQueue.discard(`slots/${productId}`);
       form.reset(nextValues, { keepDefaultValues: true });
     },
     discardEdits: () => {
+      dismissUndoToasts();
       cancelRemovedUploads(savedValues);
       discardEdits();
     },

@@ -20,12 +20,12 @@ import type { ProductFormState } from './useProductForm';
 
 /** Validates the form for the button that was pressed, saves it, and calls `closeForm`. */
 export function useProductSubmission(formState: ProductFormState, closeForm: () => void) {
-  const { productId, values, valuesHash } = formState;
+  const { productId, values } = formState;
   const { translate } = useTranslation();
   const { writeQueue } = useSession();
   const isOnline = useIsOnline();
   const slots = useSlots(productId, values.type).data;
-  const submit = useProductSubmit(productId, valuesHash, closeForm);
+  const submit = useProductSubmit(productId, values, closeForm);
   const sellerDetails = useSellerDetailsGate(() => saveProduct('submit'));
   const [intent, setIntent] = useState<SaveIntent | null>(null);
   const [isProblemListOpen, setIsProblemListOpen] = useState(false);

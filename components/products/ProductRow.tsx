@@ -9,11 +9,11 @@ import { ProductCover } from './ProductCover';
 import { ProductMenu } from './ProductMenu';
 import { ProductPrice } from './ProductPrice';
 import { ProductStatusBadge } from './ProductStatusBadge';
+import { RefusedSaveNotice } from './RefusedSaveNotice';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
-import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
 import { ScalePressable } from '../ui/ScalePressable';
 import { UnsavedEditsBadge } from '../ui/UnsavedEditsBadge';
 import { UnsentBadge } from '../ui/UnsentBadge';
@@ -70,7 +70,7 @@ export function ProductRow({ product }: { product: Product }) {
           message={translate(isHidden ? 'products.earlierHidden' : 'products.earlierOnSale')}
         />
       )}
-      <RefusedWriteNotice resource={`product/${productId}`} />
+      <RefusedSaveNotice productId={productId} />
     </Card>
   );
 }

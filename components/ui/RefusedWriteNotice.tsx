@@ -12,10 +12,15 @@ interface RefusedWriteNoticeProps {
   resource: Resource;
   /** Replaces "Discard" where that word would be ambiguous. */
   discardLabel?: string;
+  /** Called after the write is discarded. */
+  onDiscarded?: () => void;
+  /** Replaces Retry where the same write would be refused again. */
+  retryAction?: { label: string; onPress: () => void };
 }
 
 /** Shows why the server refused the queued write of `resource`, with Retry and Discard. */
-export function RefusedWriteNotice({ resource, discardLabel }: RefusedWriteNoticeProps) {
+export function RefusedWriteNotice(props: RefusedWriteNoticeProps) {
+  const { resource, discardLabel, onDiscarded, retryAction } = props;
   const { translate } = useTranslation();
   const { writeQueue } = useSession();
   const { status, errorCode } = useWriteStatus(resource);
@@ -26,18 +31,21 @@ export function RefusedWriteNotice({ resource, discardLabel }: RefusedWriteNotic
       tone="danger"
       message={translate('common.notSaved', { reason: translate(`errors.${errorCode}`) })}
     >
-      <View className="w-full flex-row justify-end gap-2">
+      <View className="w-full flex-row flex-wrap justify-end gap-2">
         <Button
           isCompact
           variant="on-tint"
           label={discardLabel ?? translate('common.discard')}
-          onPress={() => writeQueue.discard(resource)}
+          onPress={() => {
+            writeQueue.discard(resource);
+            onDiscarded?.();
+          }}
         />
         <Button
           isCompact
           variant="on-tint"
-          label={translate('common.retry')}
-          onPress={() => writeQueue.retry(resource)}
+          label={retryAction?.label ?? translate('common.retry')}
+          onPress={retryAction?.onPress ?? (() => writeQueue.retry(resource))}
         />
       </View>
     </Notice>

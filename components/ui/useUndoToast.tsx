@@ -14,8 +14,8 @@ const SINGLE_ROW_STYLES = {
   buttons: { marginTop: 0 },
 } as const;
 
-/** Returns the function that confirms a removal with haptics and a toast that offers Undo. */
-export function useUndoToast(): (message: string, onUndo: () => void) => void {
+/** The returned function confirms a removal with haptics and an Undo toast, and returns its id. */
+export function useUndoToast(): (message: string, onUndo: () => void) => string | number {
   const { translate } = useTranslation();
 
   return (message, onUndo) => {
@@ -30,5 +30,6 @@ export function useUndoToast(): (message: string, onUndo: () => void) => void {
       action: <Button isCompact label={translate('common.undo')} onPress={undoRemoval} />,
       styles: SINGLE_ROW_STYLES,
     });
+    return toastId;
   };
 }

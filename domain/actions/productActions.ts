@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { type ActionTable, noOutput } from './actionContract';
 import { documentIdSchema } from '../documents';
+import { expectedProductStateSchema } from '../expectedProductState';
 import { limits } from '../limits';
 import { postDraftSchema } from '../post';
 import { rejectReasonSchema } from '../product';
@@ -20,7 +21,10 @@ export const productActions = {
   /** Creates or updates a product. The client generates `productId`, so a replay is harmless. */
   saveProduct: {
     access: 'user',
-    input: productInput.extend({ draft: productDraftSchema }),
+    input: productInput.extend({
+      draft: productDraftSchema,
+      expectedState: expectedProductStateSchema.optional(),
+    }),
     output: noOutput,
   },
   /** The first submission also adds a block for the product, unless the page has one. */

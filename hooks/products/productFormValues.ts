@@ -4,7 +4,7 @@ import { storedFileSchema } from '@/domain/files';
 import { formatKrw, priceInputSchema } from '@/domain/price';
 import { DEFAULT_NOTICE_MINUTES, type ProductType, productTypeSchema } from '@/domain/product';
 import { isAssetAllowed } from '@/domain/productAssets';
-import { type ProductDraft, productDraftSchema } from '@/domain/productDraft';
+import { type AssetDraft, type ProductDraft, productDraftSchema } from '@/domain/productDraft';
 import { getValidationCode } from '@/domain/validation';
 
 const assetValuesSchema = storedFileSchema.extend({
@@ -32,13 +32,21 @@ export type ProductField = keyof ProductValues;
 
 const optionalTextSchema = z.string().transform((input) => input.trim() || null);
 
-const draftFromValuesSchema = productDraftSchema
-  .omit({ priceKrw: true })
-  .extend({
-    price: optionalTextSchema.pipe(priceInputSchema.nullable()),
-    videoUrl: optionalTextSchema.pipe(productDraftSchema.shape.videoUrl.unwrap()),
-  })
-  .transform(({ price, ...fields }) => ({ ...fields, priceKrw: price }));
+const validValuesSchema = productDraftSchema.omit({ priceKrw: true }).extend({
+  price: optionalTextSchema.pipe(priceInputSchema.nullable()),
+  videoUrl: optionalTextSchema.pipe(productDraftSchema.shape.videoUrl.unwrap()),
+});
+
+const draftFromValuesSchema = validValuesSchema.transform(({ price, ...fields }) => ({
+  ...fields,
+  priceKrw: price,
+}));
+
+/** Leaves out the fields that the server adds to an asset. */
+function getAssetValues(asset: AssetDraft): AssetDraft {
+  const { storageKey, fileName, bytes, contentType, title, durationSec, isSample } = asset;
+  return { storageKey, fileName, bytes, contentType, title, durationSec, isSample };
+}
 
 export function getFormValues(draft: Partial<ProductDraft>): ProductValues {
   return {
@@ -49,18 +57,21 @@ export function getFormValues(draft: Partial<ProductDraft>): ProductValues {
     coverKey: draft.coverKey ?? null,
     previewKeys: draft.previewKeys ?? [],
     videoUrl: draft.videoUrl ?? '',
-    assets: z.array(assetValuesSchema).parse(draft.assets ?? []),
+    assets: draft.assets?.map(getAssetValues) ?? [],
     questions: draft.questions ?? [],
     noticeMinutes: draft.noticeMinutes ?? DEFAULT_NOTICE_MINUTES,
     meetingDetails: draft.meetingDetails ?? '',
   };
 }
 
-/** Lists each field that cannot be saved, with the code of its first issue. */
+/** Returns the code of the field's first issue, or `undefined` if it can be saved. */
+export function validateField(values: ProductValues, field: ProductField) {
+  return getValidationCode(validValuesSchema.shape[field].safeParse(values[field]).error?.issues);
+}
+
 export function listInvalidFields(values: ProductValues) {
-  const issues = draftFromValuesSchema.safeParse(values).error?.issues ?? [];
   return productValuesSchema.keyof().options.flatMap((field) => {
-    const code = getValidationCode(issues.filter(({ path }) => path[0] === field));
+    const code = validateField(values, field);
     return code ? [{ field, code }] : [];
   });
 }
@@ -74,12 +85,16 @@ function pickInvalidFields(values: ProductValues, source: ProductValues): Partia
  * the price, which becomes empty: its last valid value is only a prefix of what was typed.
  */
 export function toProductDraft(values: ProductValues, savedValues: ProductValues): ProductDraft {
+  const { data: draft } = draftFromValuesSchema.safeParse(values);
+  if (draft) return draft;
   const fallbackValues = pickInvalidFields(values, { ...savedValues, price: '' });
   return draftFromValuesSchema.parse({ ...values, ...fallbackValues });
 }
 
 /** Removes the differences that saving would remove, such as that of `15000` and `15,000`. */
 export function normalizeValues(values: ProductValues): ProductValues {
+  const { data: draft } = draftFromValuesSchema.safeParse(values);
+  if (draft) return getFormValues(draft);
   const validValues = getFormValues(toProductDraft(values, getFormValues({})));
   return { ...validValues, ...pickInvalidFields(values, values) };
 }

@@ -10,40 +10,53 @@ import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { ActionError } from '@/domain/errors';
 
+import type { ProductValues } from './productFormValues';
 import { usePushRegistration } from '../notifications/usePushRegistration';
 
 interface SubmitRequest {
   storageKeys: string[];
-  valuesHash: string;
   controller: AbortController;
 }
 
 /**
  * Submits a product once its uploads and queued writes have reached the server. The request
- * outlives its screen, and a form that reopens shows it. A change of `valuesHash` stops its wait.
+ * outlives its screen, and a form that reopens shows it. An edit stops its wait.
  */
-export function useProductSubmit(productId: string, valuesHash: string, onSubmitted: () => void) {
+export function useProductSubmit(
+  productId: string,
+  values: ProductValues,
+  onSubmitted: () => void,
+) {
   const { translate, translateError } = useTranslation();
   const { dispatchAction } = useServices().backend;
-  const { writeQueue, uploadQueue } = useSession();
+  const { writeQueue, uploadQueue, draftStore } = useSession();
   const navigation = useNavigation();
   const registerPushToken = usePushRegistration();
   const mutationKey = ['submit-product', productId];
 
-  /** Returns `false` if the request was aborted before the uploads were complete. */
-  async function sendRequest({ storageKeys, controller: { signal } }: SubmitRequest) {
+  /** Returns `false` if `signal` was aborted before the product's writes had been sent. */
+  async function submitWhenSaved(storageKeys: string[], signal: AbortSignal) {
     const aborted = new Promise((resolve) => signal.addEventListener('abort', resolve));
     await Promise.race([uploadQueue.waitForUploads(storageKeys), aborted]).catch(
       (cause: unknown) => {
         throw new ActionError('upload-incomplete', `An upload of ${productId} failed.`, { cause });
       },
     );
+    for (const resource of [`product/${productId}`, `slots/${productId}`] as const) {
+      if (!signal.aborted) await writeQueue.sendNow(resource);
+    }
     if (signal.aborted) return false;
 
-    await writeQueue.sendNow(`product/${productId}`);
-    await writeQueue.sendNow(`slots/${productId}`);
     await dispatchAction('submitProduct', { productId });
     return true;
+  }
+
+  function sendRequest({ storageKeys, controller }: SubmitRequest) {
+    // Each edit is stored as a draft. The request would otherwise send half-typed text to review.
+    const unsubscribe = draftStore.store.subscribe(({ drafts }) => {
+      if (`product/${productId}` in drafts) controller.abort();
+    });
+    return submitWhenSaved(storageKeys, controller.signal).finally(unsubscribe);
   }
 
   const mutation = useMutation({
@@ -69,16 +82,14 @@ export function useProductSubmit(productId: string, valuesHash: string, onSubmit
     uploads.some(({ file }) => request?.storageKeys.includes(file.storageKey)),
   );
 
-  // The request would otherwise send half-typed text to review.
-  const abortStaleRequest = useEffectEvent(() => {
-    if (request && request.valuesHash !== valuesHash) request.controller.abort();
+  const clearError = useEffectEvent(() => {
     if (mutation.isError) mutation.reset();
   });
-  useEffect(() => abortStaleRequest(), [valuesHash]);
+  useEffect(() => clearError(), [values]);
 
   return {
     submitProduct: (storageKeys: string[]) =>
-      mutation.mutate({ storageKeys, valuesHash, controller: new AbortController() }),
+      mutation.mutate({ storageKeys, controller: new AbortController() }),
     isPending: request !== undefined,
     isWaitingForUploads,
     error: mutation.error,

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -29,10 +30,12 @@ export function useSlots(productId: string, type: ProductType): LiveQuery<Slot[]
     ),
   );
 
+  // Firestore shares one download between equal queries, such as the form's and the list's.
+  const since = dayjs(openedAt).startOf('day').toDate();
   const isBooking = type === 'booking';
   const query = useLiveQuery({
     queryKey: queryKeys.slots(productId),
-    source: isBooking ? slotsRepository.watchSlots(productId, openedAt) : watchNothing,
+    source: isBooking ? slotsRepository.watchSlots(productId, since) : watchNothing,
     sourceVersion: Number(isBooking),
   });
   // A product that has not reached the server has only the slots that are queued.

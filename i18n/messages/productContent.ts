@@ -25,10 +25,10 @@ export const productContent = defineMessages(
     lessonTitle: 'Lesson title',
     untitledLesson: 'Untitled lesson',
     sample: 'Free sample',
-    sampleDetail: 'Open to everyone. One per product.',
+    sampleDetail:
+      'Public. Anyone can open and save all of it from your page, without paying. One per product.',
     lessonRemoved: 'Lesson removed',
     fileRemoved: 'File removed',
-    notAdded: '%{fileName}: %{reason}',
     moreNotAdded: {
       one: "1 more file wasn't added.",
       other: "%{count} more files weren't added.",
@@ -82,10 +82,10 @@ export const productContent = defineMessages(
     lessonTitle: '강의 제목',
     untitledLesson: '제목 없는 강의',
     sample: '무료 샘플',
-    sampleDetail: '결제하지 않아도 누구나 볼 수 있어요. 하나만 정할 수 있어요.',
+    sampleDetail:
+      '전체가 공개돼요. 누구나 결제 없이 내 페이지에서 보고 저장할 수 있어요. 하나만 정할 수 있어요.',
     lessonRemoved: '영상을 삭제했어요',
     fileRemoved: '파일을 삭제했어요',
-    notAdded: '%{fileName}: %{reason}',
     moreNotAdded: '그 밖에 %{count}개를 추가하지 못했어요.',
     moveUp: '위로',
     moveDown: '아래로',

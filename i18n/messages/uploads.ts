@@ -11,6 +11,8 @@ export const uploads = defineMessages(
     stopped: 'Stopped at %{percent}. Nothing is lost.',
     cancel: 'Cancel the upload of %{fileName}',
     remove: 'Remove %{fileName}',
+    leaveMessage:
+      "Files are still being added. If you leave now, you'll have to pick the rest again.",
     hoursLeft: 'about %{hours} h %{minutes} min left',
     photoLibrary: 'Photo Library',
     chooseFiles: 'Choose Files',
@@ -29,6 +31,7 @@ export const uploads = defineMessages(
     stopped: '%{percent}에서 멈췄어요. 이어서 올릴 수 있어요.',
     cancel: '%{fileName} 업로드 취소',
     remove: '%{fileName} 삭제',
+    leaveMessage: '파일을 추가하고 있어요. 지금 나가면 남은 파일은 다시 골라야 해요.',
     hoursLeft: '약 %{hours}시간 %{minutes}분 남음',
     photoLibrary: '사진 보관함',
     chooseFiles: '파일 선택',

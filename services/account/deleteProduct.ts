@@ -20,20 +20,38 @@ function isDraftOfProduct(resource: string, productId: string): resource is Reso
   );
 }
 
+/** Removes the product's writes from the queue, and returns them. */
+function discardWrites({ writeQueue }: ProductStores, productId: string): QueuedWrite[] {
+  const queuedWrites = writeQueue.store.getState().entries.map(({ write }) => write);
+  const writes = queuedWrites.filter((write) => isWriteOfProduct(write, productId));
+  writes.forEach((write) => writeQueue.discard(getResource(write)));
+  return writes;
+}
+
+/** Removes the product's writes, drafts, uploads and cached copies from the phone. */
+export function removeLocalProduct(stores: ProductStores, productId: string): void {
+  const { queryClient, draftStore, uploadQueue } = stores;
+  cancelUploads(uploadQueue, discardWrites(stores, productId));
+  for (const [resource, draft] of Object.entries(draftStore.store.getState().drafts)) {
+    if (!isDraftOfProduct(resource, productId)) continue;
+    cancelUploads(uploadQueue, draft);
+    draftStore.removeDraft(resource);
+  }
+  cacheProductDeletion(queryClient, productId);
+}
+
 /**
  * Deletes a product on the server and everything of it on the phone, so that no replay recreates
  * it. One that exists only in the queue needs no connection. After a failure, nothing is lost.
  */
 export async function deleteProduct(
-  { queryClient, writeQueue, draftStore, uploadQueue }: ProductStores,
+  stores: ProductStores,
   dispatchAction: DispatchAction,
   productId: string,
 ): Promise<void> {
-  const queuedWrites = writeQueue.store.getState().entries.map(({ write }) => write);
-  const writes = queuedWrites.filter((write) => isWriteOfProduct(write, productId));
-  const resources = writes.map(getResource);
-  resources.forEach((resource) => writeQueue.discard(resource));
-  await Promise.all(resources.map((resource) => writeQueue.waitUntilIdle(resource)));
+  const { queryClient, writeQueue, uploadQueue } = stores;
+  const writes = discardWrites(stores, productId);
+  await Promise.all(writes.map((write) => writeQueue.waitUntilIdle(getResource(write))));
 
   try {
     if (isProductCached(queryClient, productId))
@@ -44,10 +62,5 @@ export async function deleteProduct(
   }
 
   cancelUploads(uploadQueue, writes);
-  for (const [resource, draft] of Object.entries(draftStore.store.getState().drafts)) {
-    if (!isDraftOfProduct(resource, productId)) continue;
-    cancelUploads(uploadQueue, draft);
-    draftStore.removeDraft(resource);
-  }
-  cacheProductDeletion(queryClient, productId);
+  removeLocalProduct(stores, productId);
 }

@@ -17,6 +17,9 @@ export function mergeWrites(earlier: QueuedWrite, later: QueuedWrite): QueuedWri
     return { ...earlier, block: { ...earlier.block, ...later.changes } };
   }
   if (earlier.type === 'deleteBlock' && later.type === 'updateBlock') return earlier;
+  if (earlier.type === 'saveProduct' && later.type === 'saveProduct') {
+    return { ...earlier, draft: later.draft };
+  }
   if (earlier.type === 'changeSlots' && later.type === 'changeSlots') {
     return { ...later, changes: { ...earlier.changes, ...later.changes } };
   }

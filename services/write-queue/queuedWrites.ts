@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { userSchema } from '@/domain/account';
 import { blockChangesSchema, blockSchema } from '@/domain/block';
+import { expectedProductStateSchema } from '@/domain/expectedProductState';
 import { pageProfileSchema } from '@/domain/page';
 import { postDraftSchema } from '@/domain/post';
 import { productDraftSchema } from '@/domain/productDraft';
@@ -26,7 +27,12 @@ export const queuedWriteSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('saveBlock'), block: blockSchema }),
   z.object({ type: z.literal('updateBlock'), blockId: z.string(), changes: blockChangesSchema }),
   z.object({ type: z.literal('deleteBlock'), blockId: z.string() }),
-  z.object({ type: z.literal('saveProduct'), productId: z.string(), draft: productDraftSchema }),
+  z.object({
+    type: z.literal('saveProduct'),
+    productId: z.string(),
+    draft: productDraftSchema,
+    expectedState: expectedProductStateSchema.optional(),
+  }),
   z.object({ type: z.literal('changeSlots'), productId: z.string(), changes: slotChangesSchema }),
   z.object({
     type: z.literal('savePost'),

@@ -43,6 +43,19 @@ describe('a new product', () => {
     expect(screen.getByText('Add a price.')).toBeOnTheScreen();
   });
 
+  test('can be saved as an incomplete draft after a refused submission', async () => {
+    const { seller } = await launchNewProductForm();
+    await fillField('Title', 'Night Pieces');
+    await pressControl('Next');
+    await pressControl('Submit for review');
+    await pressControl(/Add a price/);
+
+    await pressControl('Save draft');
+
+    await screen.findByText('Draft saved');
+    await expectStoredProduct(seller, { status: 'draft', title: 'Night Pieces', priceKrw: null });
+  });
+
   test('leaves nothing behind if only its type was chosen', async () => {
     const { seller, phone } = await launchNewProductForm();
 

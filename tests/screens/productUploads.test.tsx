@@ -23,6 +23,16 @@ async function launchWithLessons() {
   return seller;
 }
 
+async function launchWithStoppedUpload() {
+  const { seller, phone } = await launchNewProductForm();
+  await fillField('Title', 'Night Pieces');
+  await pressControl('Next');
+  phone.setServerReachable(false);
+  await pickPdf(phone);
+  await screen.findByText('Stopped at 0%. Nothing is lost.');
+  return { seller, phone };
+}
+
 async function submitDuringUpload() {
   const { seller, phone } = await launchProductForm({ status: 'draft' });
   await pressControl('Files', 'tab');
@@ -93,17 +103,49 @@ test('a cover and a preview image are saved with the draft', async () => {
   await expectStoredProduct(seller, { coverKey: imageKey, previewKeys: [imageKey] });
 });
 
-test('Retry finishes an upload that has stopped', async () => {
-  const { seller, phone } = await launchNewProductForm();
+describe('an upload that has stopped', () => {
+  test('finishes with Retry', async () => {
+    const { seller, phone } = await launchWithStoppedUpload();
+
+    phone.setServerReachable(true);
+    await pressControl('Retry');
+
+    await expectStoredProduct(seller, { assets: [{ fileName: 'score.pdf' }] });
+  });
+
+  test('resumes when the connection returns', async () => {
+    const { phone } = await launchWithStoppedUpload();
+    phone.setOnline(false);
+
+    phone.setOnline(true);
+
+    expect(await screen.findByText('1 KB')).toBeOnTheScreen();
+  });
+
+  test('is kept with the text by Save draft', async () => {
+    const { seller, phone } = await launchWithStoppedUpload();
+
+    await pressControl('Save draft');
+    await screen.findByText('Draft saved');
+    phone.setOnline(true);
+
+    await expectStoredProduct(seller, {
+      title: 'Night Pieces',
+      assets: [{ fileName: 'score.pdf' }],
+    });
+  });
+});
+
+test('leaving asks first while picked files are being copied', async () => {
+  const { phone } = await launchNewProductForm();
   await pressControl('Next');
-  phone.setServerReachable(false);
+  jest.spyOn(phone.fileStorage, 'moveFile').mockReturnValue(new Promise(() => {}));
   await pickPdf(phone);
-  await screen.findByText('Stopped at 0%. Nothing is lost.');
+  await screen.findByRole('button', { name: 'Submit for review', disabled: true });
 
-  phone.setServerReachable(true);
-  await pressControl('Retry');
+  await pressControl('Back');
 
-  await expectStoredProduct(seller, { assets: [{ fileName: 'score.pdf' }] });
+  expect(await screen.findByText(/Files are still being added/)).toBeOnTheScreen();
 });
 
 describe('a submission that waits for an upload', () => {
@@ -118,6 +160,16 @@ describe('a submission that waits for an upload', () => {
       status: 'in_review',
       assets: [{ fileName: 'score.pdf' }, { fileName: 'extra.pdf' }],
     });
+  });
+
+  test('is stopped by cancelling that upload', async () => {
+    const { seller, resumeRequests } = await submitDuringUpload();
+
+    await pressControl('Cancel the upload of extra.pdf');
+    resumeRequests();
+
+    await screen.findByRole('button', { name: 'Submit for review', busy: false });
+    await expectStoredProduct(seller, { status: 'draft', assets: [{ fileName: 'score.pdf' }] });
   });
 
   test('is stopped by typing, in a reopened form too', async () => {

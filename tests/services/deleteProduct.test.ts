@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { ActionError } from '@/domain/errors';
 import { productDraftSchema } from '@/domain/productDraft';
 import { cacheProductWrite } from '@/services/account/cachedProducts';
-import { deleteProduct } from '@/services/account/deleteProduct';
+import { deleteProduct, removeLocalProduct } from '@/services/account/deleteProduct';
 import { openDraftStore } from '@/services/account/openDraftStore';
 import { queryKeys } from '@/services/account/queryKeys';
 import type { FileStorage } from '@/services/FileStorage';
@@ -93,6 +93,15 @@ test('the uploads of its writes and drafts are cancelled', async () => {
   await deleteProduct(account, jest.fn(), 'club');
 
   expect(account.uploadQueue.cancel.mock.calls).toEqual([['image/mira/cover'], ['video/mira/a']]);
+});
+
+test("removeLocalProduct discards the writes of the product's posts", async () => {
+  const account = await createAccount();
+  account.queueWrite({ type: 'deletePost', productId: 'club', postId: 'welcome' });
+
+  removeLocalProduct(account, 'club');
+
+  expect(account.listWrites()).toEqual([]);
 });
 
 test('a deleted product leaves the cached list', async () => {

@@ -1,4 +1,5 @@
 import type { LinkBlock } from '@/domain/block';
+import { productDraftSchema } from '@/domain/productDraft';
 import { mergeWrites } from '@/services/write-queue/mergeWrites';
 
 const block: LinkBlock = {
@@ -50,4 +51,17 @@ test("changes to a product's slots are merged by slot", () => {
   expect(
     mergeWrites({ ...write, changes: { a: slot, b: slot } }, { ...write, changes: { b: null } }),
   ).toEqual({ ...write, changes: { a: slot, b: null } });
+});
+
+test("a product's later save keeps the expected state of the earlier one", () => {
+  const content = { type: 'pdf', descriptionHtml: '', priceKrw: null, coverKey: null, assets: [] };
+  const createDraft = (title: string) => productDraftSchema.parse({ ...content, title });
+  const write = { type: 'saveProduct', productId: 'etudes' } as const;
+
+  expect(
+    mergeWrites(
+      { ...write, draft: createDraft('Etu'), expectedState: 'draft' },
+      { ...write, draft: createDraft('Etudes'), expectedState: 'new' },
+    ),
+  ).toMatchObject({ draft: { title: 'Etudes' }, expectedState: 'draft' });
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useTranslation } from '@/contexts/language';
-import { listInvalidFields, type ProductField } from '@/hooks/products/productFormValues';
+import { type ProductField, validateField } from '@/hooks/products/productFormValues';
 
 import { useProductFormContext } from '../productFormContext';
 
@@ -10,7 +10,7 @@ export function useBlurValidation(field: ProductField) {
   const { translate } = useTranslation();
   const { values, submission } = useProductFormContext();
   const [isFocused, setIsFocused] = useState(false);
-  const code = listInvalidFields(values).find((invalid) => invalid.field === field)?.code;
+  const code = validateField(values, field);
 
   return {
     error: code && !isFocused ? translate(`validation.${code}`) : submission.getError(field),

@@ -4,14 +4,14 @@ import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 
 import { useImagePicker } from '../../image-crop/useImagePicker';
-import { useUndoToast } from '../../ui/useUndoToast';
+import { useProductFormContext } from '../productFormContext';
 
 /** Picks an image, queues its upload, and passes its key to `onAdded`. */
 export function useImageUpload(usage: 'cover' | 'preview', onAdded: (storageKey: string) => void) {
   const { translate, translateError } = useTranslation();
   const { uploadQueue } = useSession();
   const { pickImage, cropDialog } = useImagePicker();
-  const showUndoToast = useUndoToast();
+  const { showUndoToast } = useProductFormContext();
   const picker = useMutation({
     mutationFn: async () => {
       const file = await pickImage(usage);

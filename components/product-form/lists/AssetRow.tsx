@@ -4,23 +4,21 @@ import { formatDuration } from '@/domain/formatDuration';
 import type { AssetDraft } from '@/domain/productDraft';
 
 import { useReorderProps } from './reordering';
-import { useUndoToast } from '../../ui/useUndoToast';
 import { FileRow } from '../../uploads/FileRow';
 import { insertItem } from '../insertItem';
-import { useProductFormContext } from '../productFormContext';
+import { useFormActions } from '../productFormContext';
 
 interface AssetRowProps {
   asset: AssetDraft;
   index: number;
-  onPress: () => void;
+  isLesson: boolean;
+  onEdit: (storageKey: string) => void;
 }
 
-export function AssetRow({ asset, index, onPress }: AssetRowProps) {
+export function AssetRow({ asset, index, isLesson, onEdit }: AssetRowProps) {
   const { translate } = useTranslation();
-  const { form, values } = useProductFormContext();
-  const showUndoToast = useUndoToast();
+  const { form, showUndoToast } = useFormActions();
   const reorderProps = useReorderProps('assets', index);
-  const isLesson = values.type === 'lecture';
   const lessonTitle = asset.title.trim() || translate('productContent.untitledLesson');
   const details = [
     asset.durationSec !== null && formatDuration(asset.durationSec),
@@ -49,7 +47,7 @@ export function AssetRow({ asset, index, onPress }: AssetRowProps) {
       title={isLesson ? `${index + 1}. ${lessonTitle}` : asset.fileName}
       detail={details.filter(Boolean).join(' · ')}
       pressableProps={reorderProps}
-      onPress={onPress}
+      onPress={() => onEdit(asset.storageKey)}
       onRemove={removeAsset}
     />
   );

@@ -12,6 +12,9 @@ import { EarningsCard } from '../EarningsCard';
 import { ProductFormFooter } from '../ProductFormFooter';
 import { StepIntro } from '../StepIntro';
 
+/** The default of 21 would render all 200 lessons. */
+const RENDERED_SCREEN_COUNT = 5;
+
 /** A pan that starts at once would block scrolling and the back swipe. */
 function createListGesture() {
   return Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20);
@@ -42,6 +45,7 @@ export function ListStep<Item>(props: ListStepProps<Item>) {
         renderItem={({ item, index }) => <View className="pt-3">{renderRow(item, index)}</View>}
         onReorder={({ from, to }) => moveItem(from, to)}
         panGesture={panGesture}
+        windowSize={RENDERED_SCREEN_COUNT}
         keyboardShouldPersistTaps="handled"
         style={{ flex: 1 }}
         contentContainerStyle={useContentPadding()}

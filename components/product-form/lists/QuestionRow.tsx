@@ -6,20 +6,18 @@ import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { IconRow } from '../../ui/IconRow';
 import { ScalePressable } from '../../ui/ScalePressable';
-import { useUndoToast } from '../../ui/useUndoToast';
 import { insertItem } from '../insertItem';
-import { useProductFormContext } from '../productFormContext';
+import { useFormActions } from '../productFormContext';
 
 interface QuestionRowProps {
   question: Question;
   index: number;
-  onPress: () => void;
+  onEdit: (questionId: string) => void;
 }
 
-export function QuestionRow({ question, index, onPress }: QuestionRowProps) {
+export function QuestionRow({ question, index, onEdit }: QuestionRowProps) {
   const { translate } = useTranslation();
-  const { form } = useProductFormContext();
-  const showUndoToast = useUndoToast();
+  const { form, showUndoToast } = useFormActions();
   const reorderProps = useReorderProps('questions', index);
   const prompt = question.prompt.trim() || translate('productContent.emptyQuestion');
 
@@ -36,7 +34,7 @@ export function QuestionRow({ question, index, onPress }: QuestionRowProps) {
     <Card isDense className="flex-row items-center gap-2">
       <ScalePressable
         {...reorderProps}
-        onPress={onPress}
+        onPress={() => onEdit(question.id)}
         className="min-h-11 flex-1 justify-center"
       >
         <IconRow

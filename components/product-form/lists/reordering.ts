@@ -1,17 +1,18 @@
+import { useSelector } from '@tanstack/react-form';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import type { AccessibilityActionEvent } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { useTranslation } from '@/contexts/language';
 
-import { useProductFormContext } from '../productFormContext';
+import { useFormActions } from '../productFormContext';
 
 export const DRAG_DELAY_MS = 300;
 
 export type ListField = 'assets' | 'questions';
 
 export function useMoveItem(field: ListField) {
-  const { form } = useProductFormContext();
+  const { form } = useFormActions();
 
   return (fromIndex: number, toIndex: number) => {
     void impactAsync(ImpactFeedbackStyle.Light);
@@ -22,7 +23,8 @@ export function useMoveItem(field: ListField) {
 /** The moves of one item, for its buttons and its accessibility actions. */
 export function useItemMoves(field: ListField, index: number) {
   const { translate } = useTranslation();
-  const itemCount = useProductFormContext().values[field].length;
+  const { form } = useFormActions();
+  const itemCount = useSelector(form.store, ({ values }) => values[field].length);
   const moveItem = useMoveItem(field);
   const moves = [
     { name: 'moveUp', icon: 'arrow-up', toIndex: index - 1 },

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useTranslation } from '@/contexts/language';
+import { useServices } from '@/contexts/services';
 import { formatFileSize } from '@/domain/files';
 import { limits } from '@/domain/limits';
-import { useAssetPicker } from '@/hooks/products/useAssetPicker';
 
 import { AddButton } from '../../ui/AddButton';
 import { FieldMessage } from '../../ui/FieldMessage';
@@ -18,18 +18,17 @@ const LISTED_REFUSAL_COUNT = 5;
 /** The lessons of a lecture, or the files of another type. */
 export function AssetsStep({ type }: { type: 'lecture' | 'pdf' | 'sheet_music' | 'ebook' }) {
   const { translate, translateError } = useTranslation();
-  const { form, values, submission } = useProductFormContext();
+  const { filePicker } = useServices();
+  const { values, assetImport, submission } = useProductFormContext();
   const [editedKey, setEditedKey] = useState<string | null>(null);
-  const picker = useAssetPicker({
-    type,
-    assetCount: values.assets.length,
-    onAdded: (asset) => form.setFieldValue('assets', (assets) => [...assets, asset]),
-  });
   const isLecture = type === 'lecture';
   const maxSize = formatFileSize(isLecture ? limits.maxVideoBytes : limits.maxFileBytes);
-  const error = picker.error ? translateError(picker.error) : submission.getError('assets');
+  const error = assetImport.error
+    ? translateError(assetImport.error)
+    : submission.getError('assets');
   const tip = translate(isLecture ? 'productContent.lessonTip' : 'productContent.fileTip');
-  const refusals = picker.data ?? [];
+  const pickFiles = () => filePicker.pickFiles(isLecture ? 'video' : 'file');
+  const refusals = assetImport.data ?? [];
   const unlistedCount = refusals.length - LISTED_REFUSAL_COUNT;
 
   return (
@@ -41,15 +40,11 @@ export function AssetsStep({ type }: { type: 'lecture' | 'pdf' | 'sheet_music' |
         items={values.assets}
         getKey={(asset) => asset.storageKey}
         renderRow={(asset, index) => (
-          <AssetRow asset={asset} index={index} onPress={() => setEditedKey(asset.storageKey)} />
+          <AssetRow asset={asset} index={index} isLesson={isLecture} onEdit={setEditedKey} />
         )}
       >
         {refusals.slice(0, LISTED_REFUSAL_COUNT).map((refusal, index) => (
-          <Notice
-            key={index}
-            tone="danger"
-            message={translate('productContent.notAdded', refusal)}
-          />
+          <Notice key={index} tone="danger" message={refusal} />
         ))}
         {unlistedCount > 0 && (
           <FieldMessage
@@ -58,9 +53,9 @@ export function AssetsStep({ type }: { type: 'lecture' | 'pdf' | 'sheet_music' |
         )}
         <AddButton
           label={translate(isLecture ? 'productContent.addLesson' : 'productContent.addFile')}
-          isBusy={picker.isPending}
+          isBusy={assetImport.isPending}
           hasError={error !== undefined}
-          onPress={picker.mutate}
+          onPress={() => assetImport.mutate(pickFiles)}
         />
         <FieldMessage error={error} hint={values.assets.length > 1 ? tip : undefined} />
       </ListStep>

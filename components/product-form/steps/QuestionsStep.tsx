@@ -33,7 +33,7 @@ export function QuestionsStep() {
         items={values.questions}
         getKey={(question) => question.id}
         renderRow={(question, index) => (
-          <QuestionRow question={question} index={index} onPress={() => setEditedId(question.id)} />
+          <QuestionRow question={question} index={index} onEdit={setEditedId} />
         )}
       >
         {!isFull && (

@@ -1,3 +1,4 @@
+import { callAction } from '@/tests/support/server/callAction';
 import { createProduct, editProduct } from '@/tests/support/server/productFactories';
 import { createSeller } from '@/tests/support/server/userFactories';
 
@@ -79,6 +80,26 @@ export const productListScenes: Scene[] = [
       // Also removes the revision from the Review Queue.
       await press('Delete product');
       await waitForText('Product deleted');
+    },
+  },
+  {
+    name: 'catalog-list-deleted-elsewhere',
+    width: 320,
+    async run(tools) {
+      const { page, capture, fill, press, waitForText } = tools;
+      const context = createSceneContext();
+      const seller = await createSeller(context);
+      const { id: productId } = await createProduct(context, seller, { status: 'draft' });
+      await signInToSell(tools, seller);
+      await press(/Products/);
+      await press(/Spring Etudes/);
+      await page.context().setOffline(true);
+      await fill('Title', 'Spring Etudes, revised');
+      await press('Back');
+      await callAction(context, seller, 'deleteProduct', { productId });
+      await page.context().setOffline(false);
+      await waitForText('deleted on another device');
+      await capture('products-deleted-elsewhere-320');
     },
   },
   {
