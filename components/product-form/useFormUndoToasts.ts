@@ -5,11 +5,11 @@ import { useUndoToast } from '../ui/useUndoToast';
 
 /** Undo edits the open form, so its toasts are dismissed when the form closes. */
 export function useFormUndoToasts() {
-  const showToast = useUndoToast();
+  const showRemovalToast = useUndoToast();
   const toastIdsRef = useRef<(string | number)[]>([]);
 
   function showUndoToast(message: string, onUndo: () => void) {
-    toastIdsRef.current.push(showToast(message, onUndo));
+    toastIdsRef.current.push(showRemovalToast(message, onUndo));
   }
 
   function dismissUndoToasts() {
