@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -80,7 +80,10 @@ ${dataBlocks.join('\n')}
 </body>
 </html>
 `;
-  await writeFile(path.join(outputDirectory, `${name}.html`), html);
+  // A running test or bundler must not read a partly written file.
+  const outputPath = path.join(outputDirectory, `${name}.html`);
+  await writeFile(`${outputPath}.${process.pid}`, html);
+  await rename(`${outputPath}.${process.pid}`, outputPath);
 }
 
 /** Builds each document of `webviews/` into one self-contained file in `webviews/dist/`. */
