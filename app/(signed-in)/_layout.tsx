@@ -2,12 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
 import { DownloadSync } from '@/components/downloads/DownloadSync';
+import { EntitlementsProvider } from '@/components/library/EntitlementsProvider';
 import { PendingPurchaseOpener } from '@/components/shell/PendingPurchaseOpener';
 import { ProfileGate } from '@/components/shell/ProfileGate';
 import { PushMessageHandler } from '@/components/shell/PushMessageHandler';
 import { SignInRedirect } from '@/components/shell/SignInRedirect';
 import { useStackOptions } from '@/components/shell/useStackOptions';
-import { EntitlementsProvider } from '@/contexts/entitlements';
 import { useOptionalSession } from '@/contexts/session';
 import { useUploadWakeLock } from '@/hooks/media/useUploadWakeLock';
 import { useWriteQueueFlush } from '@/hooks/queries/useWriteQueueFlush';

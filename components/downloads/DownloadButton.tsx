@@ -4,7 +4,12 @@ import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { useLatestDownload } from '@/hooks/downloads/useDownload';
-import { type DownloadFile, getDownloadTitle, getStoredBytes } from '@/services/downloads/Download';
+import {
+  type DownloadFile,
+  getDownloadTitle,
+  getStoredBytes,
+  needsRetry,
+} from '@/services/downloads/Download';
 
 import { CancelRing } from './CancelRing';
 import { RemoveDownloadsDialog } from './RemoveDownloadsDialog';
@@ -21,7 +26,7 @@ export function DownloadButton({ file, productId }: { file: DownloadFile; produc
   const [isConfirming, setIsConfirming] = useState(false);
   const title = getDownloadTitle(file);
 
-  if (!download || (download.status === 'failed' && isOnline)) {
+  if (!download || needsRetry(download, isOnline)) {
     return (
       <IconButton
         icon={download ? 'refresh' : 'cloud-download-outline'}

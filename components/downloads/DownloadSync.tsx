@@ -4,10 +4,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useIsOnline } from '@/contexts/connectivity';
-import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { hasAssets, type PublishedProduct } from '@/domain/product';
+import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { queryKeys } from '@/services/account/queryKeys';
 
@@ -42,7 +42,7 @@ export function DownloadSync() {
   useEffect(() => {
     if (!isOnline) return;
     downloadManager.resume();
-    // The system cuts the transfers of a suspended app.
+    // Android can cut the transfers of an app in the background.
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') downloadManager.resume();
     });

@@ -4,14 +4,20 @@ import { toast } from 'sonner-native';
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
+import { formatFileSize } from '@/domain/files';
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import type { Entitlement } from '@/domain/order';
 import { useProductDownloads } from '@/hooks/downloads/useProductDownloads';
 import { useCachedProduct } from '@/hooks/library/useLibrary';
 import { queryKeys } from '@/services/account/queryKeys';
+import { sumFileBytes } from '@/services/downloads/Download';
 
 import { CancelRing } from '../downloads/CancelRing';
 import { OfflineBadge } from '../downloads/OfflineBadge';
 import { IconButton } from '../ui/IconButton';
+
+/** The row shows no size, so a larger download is announced. */
+const LARGE_DOWNLOAD_BYTES = 100 * BYTES_PER_MEGABYTE;
 
 /** Downloads every file of a purchase, and shows how far that is. */
 export function PurchaseDownloadButton({ entitlement }: { entitlement: Entitlement }) {
@@ -28,6 +34,9 @@ export function PurchaseDownloadButton({ entitlement }: { entitlement: Entitleme
       const product = await libraryRepository.getPublishedProduct(productId);
       queryClient.setQueryData(queryKeys.publishedProduct(productId), product);
       downloadManager.add(product.assets, productId);
+      const bytes = sumFileBytes(product.assets);
+      if (bytes > LARGE_DOWNLOAD_BYTES)
+        toast(translate('downloads.started', { size: formatFileSize(bytes) }));
     },
     onError: (error) => toast.error(translateError(error)),
   });

@@ -1,11 +1,13 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useAppearance } from '@/contexts/appearance';
-import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useTranslation } from '@/contexts/language';
 import { findLastWatchedLecture, type LibrarySection, listLibraryItems } from '@/domain/library';
 import type { Entitlement } from '@/domain/order';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
+import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
 import { useLibrarySearch } from '@/hooks/library/useLibrarySearch';
 
 import { ContinueWatchingCard } from './ContinueWatchingCard';
@@ -32,6 +34,12 @@ export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseLis
   const sortedMatches = lecture
     ? [lecture, ...matches.filter((item) => item !== lecture)]
     : matches;
+
+  const listRef = useRef<FlashListRef<LibrarySection | Entitlement>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function getItemType(item: LibrarySection | Entitlement) {
     if (typeof item === 'string') return 'heading';
@@ -62,6 +70,7 @@ export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseLis
   }
   return (
     <CardList
+      ref={listRef}
       data={listLibraryItems(sortedMatches, now)}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={getItemType}

@@ -76,16 +76,16 @@ export function PostCard({ entitlementId, post, isNew, isLocked }: PostCardProps
 
   return (
     <Card className="gap-2">
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
-          <AppText variant="caption" color="secondary">
+      <View className="gap-0.5">
+        <View className="flex-row items-center gap-3">
+          <AppText variant="caption" color="secondary" className="flex-1">
             {details.join(' · ')}
           </AppText>
-          <AppText role="heading" variant="total">
-            {post.title}
-          </AppText>
+          {isNew && <StatusBadge tone="info" label={translate('purchase.newPost')} />}
         </View>
-        {isNew && <StatusBadge tone="info" label={translate('purchase.newPost')} />}
+        <AppText role="heading" variant="total">
+          {post.title}
+        </AppText>
       </View>
       {isLocked ? <LockedBody /> : <PostContent entitlementId={entitlementId} post={post} />}
     </Card>

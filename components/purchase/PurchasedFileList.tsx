@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import { formatFileSize } from '@/domain/files';
 import type { PublishedProduct } from '@/domain/product';
+import { sumFileBytes } from '@/services/downloads/Download';
 
 import { DownloadAllButton } from '../downloads/DownloadAllButton';
 import { DownloadRow } from '../downloads/DownloadRow';
@@ -34,7 +35,7 @@ export function PurchasedFileList({ entitlementId, product }: PurchasedFileListP
                 {translate('library.fileCount', { count: assets.length })}
               </AppText>
               <AppText variant="detail" color="secondary">
-                {formatFileSize(assets.reduce((sum, { bytes }) => sum + bytes, 0))}
+                {formatFileSize(sumFileBytes(assets))}
               </AppText>
             </View>
             <DownloadAllButton product={product} />

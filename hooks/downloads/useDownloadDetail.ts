@@ -2,6 +2,7 @@ import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { formatFileSize, type StoredFile } from '@/domain/files';
 import { formatTransferProgress } from '@/i18n/formatTransferProgress';
+import { needsRetry } from '@/services/downloads/Download';
 
 import { useLatestDownload } from './useDownload';
 
@@ -11,17 +12,18 @@ export function useDownloadDetail(file: StoredFile): { text: string; isFailure: 
   const isOnline = useIsOnline();
   const { download, isUpdate } = useLatestDownload(file);
   const size = formatFileSize(file.bytes);
+  const isFailure = download !== undefined && needsRetry(download, isOnline);
 
   function getText() {
     if (!download) return isUpdate ? translate('downloads.updateAvailable') : size;
     if (download.status === 'complete') return translate('downloads.downloaded', { size });
+    if (isFailure) return translateError(download.error);
     if (!isOnline) return translate('downloads.waitingForConnection');
-    if (download.error) return translateError(download.error);
     const status = download.progress
       ? formatTransferProgress(translate, download.progress)
       : translate('downloads.waiting');
     return isUpdate ? translate('downloads.updating', { status }) : status;
   }
 
-  return { text: getText(), isFailure: isOnline && download?.status === 'failed' };
+  return { text: getText(), isFailure };
 }

@@ -1,7 +1,7 @@
 import { useIsOnline } from '@/contexts/connectivity';
 import { useSession } from '@/contexts/session';
 import type { PublishedProduct } from '@/domain/product';
-import { isPending, sumStoredBytes } from '@/services/downloads/Download';
+import { needsRetry, sumFileBytes, sumStoredBytes } from '@/services/downloads/Download';
 
 import { useDownloadsOf } from './useDownload';
 
@@ -12,10 +12,10 @@ export function useProductDownloads(product: PublishedProduct | null) {
   const assets = product?.assets ?? [];
   const downloads = useDownloadsOf(assets).filter((download) => download !== undefined);
   const unfinished = downloads.filter(({ status }) => status !== 'complete');
-  const totalBytes = downloads.reduce((sum, { file }) => sum + file.bytes, 0);
+  const totalBytes = sumFileBytes(downloads.map(({ file }) => file));
 
   function getStatus() {
-    if (unfinished.some((download) => isPending(download) || !isOnline)) return 'pending';
+    if (unfinished.some((download) => !needsRetry(download, isOnline))) return 'pending';
     if (unfinished.length > 0) return 'failed';
     return assets.length > 0 && downloads.length === assets.length ? 'complete' : 'incomplete';
   }

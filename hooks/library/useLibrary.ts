@@ -1,11 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useServices } from '@/contexts/services';
 import type { PublishedProduct } from '@/domain/product';
 import { queryKeys } from '@/services/account/queryKeys';
 import { applyProgressWrite } from '@/services/write-queue/applyWrites';
 
+import { useEntitlementsQuery } from './useEntitlementsQuery';
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 

@@ -55,7 +55,7 @@ export const purchase = defineMessages(
     missingMessage:
       '방금 결제했다면 잠시 후 여기에서 열려요. 아니라면 환불되었거나 다른 계정으로 구매한 상품이에요. 현재 계정: %{email}',
     switchAccount: '계정 바꾸기',
-    paid: '%{date} · %{amount} 결제',
+    paid: '%{date} · %{amount}',
     inProgress: '작업 중',
     inProgressDetail: '%{seller} 님에게 요청이 전달됐어요.',
     bookingConfirmed: '예약이 확정됐어요',

@@ -72,17 +72,25 @@ function listFilesSync(directory: Directory, prefix = ''): ListedFile[] {
     );
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The download was cancelled.')));
+  });
+}
+
 async function downloadFile(url: string, path: string, options: DownloadOptions) {
   const { expectedBytes, onProgress, signal } = options;
   createParentDirectory(path);
   // Android streams the response into the destination, so a failure leaves a truncated file.
   const partialFile = getFile(`${path}.partial`);
   try {
-    await File.downloadFileAsync(url, partialFile, {
-      idempotent: true,
+    // Unlike `downloadFileAsync`, a task continues while iOS suspends the app.
+    const task = File.createDownloadTask(url, partialFile, {
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
     });
+    // On Android, a task that is cancelled between two reads never settles.
+    await Promise.race([task.downloadAsync(), rejectOnAbort(signal)]);
     if (partialFile.size !== expectedBytes) {
       throw new Error(`${path} has ${partialFile.size} bytes; expected ${expectedBytes}.`);
     }

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/domain/errors';
 import { fileExtensions, getUploadPurpose, type StoredFile } from '@/domain/files';
 
 import { getAccountDirectory, type TransferProgress } from '../FileStorage';
@@ -54,8 +55,9 @@ export function getDownloadTitle({ title = '', fileName }: DownloadFile): string
   return title || fileName;
 }
 
-export function isPending({ status }: Download): boolean {
-  return status === 'queued' || status === 'active';
+/** Offline, a transfer that lacked a connection counts as waiting, because it restarts by itself. */
+export function needsRetry({ error }: Download, isOnline: boolean): boolean {
+  return error !== null && (isOnline || getErrorCode(error) !== 'unreachable');
 }
 
 /** Returns the bytes that are on the device. */
@@ -65,4 +67,8 @@ export function getStoredBytes({ status, file, progress }: Download): number {
 
 export function sumStoredBytes(downloads: Download[]): number {
   return downloads.reduce((sum, download) => sum + getStoredBytes(download), 0);
+}
+
+export function sumFileBytes(files: StoredFile[]): number {
+  return files.reduce((sum, { bytes }) => sum + bytes, 0);
 }

@@ -83,6 +83,7 @@ describe('the viewer', () => {
   test('returns to the current page after the WebView restarts', async () => {
     const { phone } = await launchLibrary();
     await openPurchase(phone);
+    phone.webView.sendMessage('pdf-viewer', { type: 'page-changed', pageNumber: 1, pageCount: 8 });
     phone.webView.sendMessage('pdf-viewer', { type: 'page-changed', pageNumber: 3, pageCount: 8 });
     await screen.findByText('3 / 8');
 

@@ -55,16 +55,18 @@ describe("the receipt's link", () => {
     expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   });
 
-  test('says that it is of another account when it arrives at the sign-in screen', async () => {
-    const user = await server.createUser();
+  test('says after a sign-up that it is of another account', async () => {
     await createTestPhone().launchApp();
     await screen.findByLabelText('Email');
 
     act(() => router.navigate('/purchases/emma_etudes'));
     await screen.findByText('Sign in with the account you paid with.');
-    await fillField('Email', user.email);
-    await fillField('Password', user.password);
-    await pressControl('Sign in');
+    await pressControl('Create an account', 'link');
+    await fillField('Display name', 'Yuri');
+    await fillField('Email', `${server.createHandle()}@example.com`);
+    await fillField('Password', 'correct horse battery');
+    await pressControl('I accept the Terms and the Privacy Policy', 'checkbox');
+    await pressControl('Create account');
 
     expect(await screen.findByText('Bought with another account')).toBeOnTheScreen();
   });

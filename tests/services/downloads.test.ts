@@ -99,7 +99,7 @@ describe('a transfer', () => {
 
   test('that completes despite its cancellation leaves no file', async () => {
     const { manager, fileStorage, listStoredNames } = await launchDevice();
-    const { downloadFile } = fileStorage;
+    const downloadFile = fileStorage.downloadFile.bind(fileStorage);
     const removeFile = jest.spyOn(fileStorage, 'removeFile');
     fileStorage.downloadFile = (...request) => {
       manager.remove([score.storageKey]);

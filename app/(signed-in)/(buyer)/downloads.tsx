@@ -10,9 +10,9 @@ import { CardList } from '@/components/ui/CardList';
 import { MessageState } from '@/components/ui/MessageState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useTranslation } from '@/contexts/language';
 import { useAllDownloads } from '@/hooks/downloads/useDownload';
+import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
 import type { Download } from '@/services/downloads/Download';
 
 export default function DownloadsScreen() {

@@ -2,8 +2,8 @@ import type { Page } from 'playwright-core';
 
 import { getEntitlementId } from '@/domain/order';
 import { getCollections } from '@/functions/src/firestore/collections';
-import { createUser } from '@/tests/support/server/userFactories';
 import { createTranslator } from '@/i18n/createTranslator';
+import { createUser } from '@/tests/support/server/userFactories';
 
 import { METRO_URL } from '../../addresses';
 import { accounts } from '../../seed/accounts';
@@ -29,7 +29,7 @@ export async function signInAsNewBuyer(
   const { entitlements, users, publishedProducts } = getCollections(context.firestore);
   const buyer = await createUser(context);
   const [seededBuyer] = (await users.where('email', '==', accounts.buyer.email).get()).docs;
-  const purchases = await entitlements.where('buyerId', '==', seededBuyer!.id).get();
+  const purchases = await entitlements.where('buyerId', '==', seededBuyer?.id ?? '').get();
   const getReference = (productId: string) =>
     entitlements.doc(getEntitlementId(buyer.userId, productId));
 
@@ -38,8 +38,11 @@ export async function signInAsNewBuyer(
     await reference.set({ ...purchase, id: reference.id, buyerId: buyer.userId, progress: {} });
   }
   const { productId } = miraProducts.voicings;
-  const [first, second] = (await publishedProducts.doc(productId).get()).data()!.assets;
-  await getReference(productId).update({ progress: { [first!.id]: 32, [second!.id]: 21 } });
+  const lessons = (await publishedProducts.doc(productId).get()).data()?.assets ?? [];
+  const positions = lessons
+    .slice(0, 2)
+    .map(({ id }, index) => [id, index === 0 ? 32 : 21] as const);
+  await getReference(productId).update({ progress: Object.fromEntries(positions) });
 
   const translate = createTranslator(language);
   await fill(translate('auth.email'), buyer.email);

@@ -1,5 +1,4 @@
 import type { Asset, PublishedProduct } from '@/domain/product';
-import { isPending } from '@/services/downloads/Download';
 import { restoreDownloads } from '@/services/downloads/downloadIndex';
 import { DownloadManager } from '@/services/downloads/DownloadManager';
 import type { PurchasedFile } from '@/services/downloads/purchasedFiles';
@@ -48,13 +47,13 @@ export function createDownloadingDevice() {
     fileStorage,
     getDownloadUrl,
 
-    async launch(purchasedFiles: PurchasedFile[] = [], userId = 'buyer') {
+    launch: async (purchasedFiles: PurchasedFile[] = [], userId = 'buyer') => {
       const state = await restoreDownloads(services, userId, purchasedFiles);
       return new DownloadManager(services, userId, state);
     },
 
     /** Returns the last segment of each path. */
-    async listStoredNames() {
+    listStoredNames: async () => {
       const files = await fileStorage.listFiles(`${DOWNLOAD_DIRECTORY}/file/mira`);
       return files.map(({ path }) => path).sort();
     },
@@ -62,7 +61,9 @@ export function createDownloadingDevice() {
 }
 
 export function waitUntilIdle(manager: DownloadManager): Promise<void> {
-  return waitUntil(() => !manager.list().some(isPending));
+  return waitUntil(() =>
+    manager.list().every(({ status }) => ['complete', 'failed'].includes(status)),
+  );
 }
 
 export async function downloadAssets(manager: DownloadManager, assets: Asset[]): Promise<void> {

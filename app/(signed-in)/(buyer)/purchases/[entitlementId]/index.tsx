@@ -8,8 +8,8 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { FileScreen } from '@/components/viewer/FileScreen';
 import { NotDownloadedState } from '@/components/viewer/NotDownloadedState';
 import { useIsOnline } from '@/contexts/connectivity';
-import { useEntitlementsQuery } from '@/contexts/entitlements';
 import { useTranslation } from '@/contexts/language';
+import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
 import { useProgressSave } from '@/hooks/library/useProgressSave';
 import { usePurchase } from '@/hooks/library/usePurchase';
 

@@ -1,21 +1,12 @@
-import { createContext, type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 
+import { useServices } from '@/contexts/services';
+import { useSession } from '@/contexts/session';
 import type { Entitlement } from '@/domain/order';
-import { type LiveQuery, useLiveQuery } from '@/hooks/queries/useLiveQuery';
+import { EntitlementsContext, type EntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { queryKeys } from '@/services/account/queryKeys';
 import { removeRevokedContent } from '@/services/downloads/removeRevokedContent';
-
-import { useServices } from './services';
-import { useSession } from './session';
-import { useRequiredContext } from './useRequiredContext';
-
-interface EntitlementsQuery extends LiveQuery<Entitlement[]> {
-  /** `settled` once the listener has reported the server's list or a failure. */
-  status: 'starting' | 'refreshing' | 'settled';
-  refresh: () => void;
-}
-
-const EntitlementsContext = createContext<EntitlementsQuery | null>(null);
 
 /** Holds the account's one listener to its purchases, whichever screen is open. */
 export function EntitlementsProvider({ children }: PropsWithChildren) {
@@ -47,9 +38,4 @@ export function EntitlementsProvider({ children }: PropsWithChildren) {
   return (
     <EntitlementsContext value={{ ...query, status, refresh }}>{children}</EntitlementsContext>
   );
-}
-
-/** The server's list, newest first, without the queued progress. */
-export function useEntitlementsQuery(): EntitlementsQuery {
-  return useRequiredContext(EntitlementsContext, 'EntitlementsContext');
 }
