@@ -1,10 +1,11 @@
 import type { Checkout } from './Checkout';
 import { getCheckoutCollection } from './collections';
+import { confirmReservation } from './confirmReservation';
 import { recordSale } from './recordSale';
 import { releasePurchase, reservePurchase } from './reservations';
 import { abortCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
-import { authorizeRenewal, confirmRenewal } from '../memberships/renewalPayments';
+import { authorizeRenewal } from '../memberships/authorizeRenewal';
 
 async function applyAuthorization(context: ServerContext, checkout: Checkout): Promise<Checkout> {
   switch (await context.paymentGateway.getPaymentStatus(checkout.id)) {
@@ -47,17 +48,14 @@ export async function completeCheckout(
   let checkout = (await getCheckoutCollection(context.firestore).doc(checkoutId).get()).data();
   if (!checkout) return null;
 
-  const isRenewal = checkout.renewedPeriod !== null;
   if (checkout.status === 'pending' && context.clock.getCurrentTime() >= checkout.expiresAt) {
     checkout = await abortCheckout(context, checkout, 'expired');
   }
-  if (checkout.status === 'pending' && isRenewal) {
+  if (checkout.status === 'pending' && checkout.renewedPeriod) {
     checkout = await authorizeRenewal(context, checkout);
   }
   if (checkout.status === 'pending') checkout = await applyAuthorization(context, checkout);
-  if (checkout.status === 'reserved' && isRenewal) {
-    checkout = await confirmRenewal(context, checkout);
-  }
+  if (checkout.status === 'reserved') checkout = await confirmReservation(context, checkout);
   if (checkout.status === 'reserved') checkout = await captureCheckout(context, checkout);
   if (checkout.status === 'voiding') checkout = await voidCheckout(context, checkout);
   return checkout;

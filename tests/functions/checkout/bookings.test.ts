@@ -111,6 +111,19 @@ test('a capture that is repeated after a timeout books once', async () => {
   expect(await getBookedCount()).toBe(1);
 });
 
+test('a capture that is delayed until the slot has started charges nothing', async () => {
+  const { context, startCheckout, countRecords } = await createBookingSale();
+  const checkoutId = await startCheckout('approve');
+  jest.spyOn(context.paymentGateway, 'capturePayment').mockRejectedValueOnce(new Error('Timeout'));
+  await expect(completeCheckout(context, checkoutId)).rejects.toThrow('Timeout');
+  context.clock.setCurrentTime(SLOT.startsAt);
+
+  const checkout = await completeCheckout(context, checkoutId);
+
+  expect(checkout?.failure).toBe('slot-closed');
+  expect(await countRecords()).toEqual(NO_SALE);
+});
+
 test('50 concurrent buyers of a slot with capacity 1 make one order and one charge', async () => {
   const { context, startCheckout, countRecords, getBookedCount } = await createBookingSale();
   const checkoutIds = await Promise.all(

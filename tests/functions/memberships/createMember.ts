@@ -53,8 +53,10 @@ export async function createMember() {
       }
     },
     listBuyerNotifications: async () => {
-      const query = notifications.where('recipientId', '==', buyer.userId).orderBy('createdAt');
-      return (await query.get()).docs.map((snapshot) => snapshot.data());
+      const { docs } = await notifications.where('recipientId', '==', buyer.userId).get();
+      return docs
+        .map((snapshot) => snapshot.data())
+        .sort((first, second) => first.createdAt.getTime() - second.createdAt.getTime());
     },
   };
 }

@@ -19,18 +19,3 @@ export async function authorizeRenewal(
   });
   return checkout;
 }
-
-/** Aborts a `reserved` renewal whose membership has ended since, unless it is already captured. */
-export async function confirmRenewal(
-  context: ServerContext,
-  checkout: Checkout,
-): Promise<Checkout> {
-  const { paymentGateway } = context;
-  const { failure } = await previewRenewal(context, checkout);
-  if (!failure) return checkout;
-  if ((await paymentGateway.getPaymentStatus(checkout.id)) === 'captured') return checkout;
-
-  // If another worker captures first, this rejects and the checkout stays `reserved` for its order.
-  await paymentGateway.voidPayment(checkout.id);
-  return abortCheckout(context, checkout, failure);
-}
