@@ -48,6 +48,16 @@ test('a change of account keeps the answers', async () => {
   expect(readText(html)).toContain(`${BRIEF_TEXT} Account ${email}`);
 });
 
+test.each(['Sign out', 'Change'])('"%s" on the purchase list clears the answers', async (label) => {
+  const { client, checkoutPath, openCheckout } = await createCommissionStorefront();
+  await openCheckout();
+
+  await client.post(findFormUrl((await client.get('/-/purchases')).html, label));
+
+  const { html } = await client.get(`${checkoutPath}/brief`);
+  expect(readText(html)).toContain('Which song? Anything else?');
+});
+
 test('a price change keeps the answers', async () => {
   const { context, product, client, openCheckout, submitCheckout } =
     await createCommissionStorefront();

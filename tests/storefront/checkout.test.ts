@@ -2,13 +2,14 @@ import { unavailablePaymentGateway } from '@/functions/src/adapters/unavailableP
 
 import { createBuyerStorefront } from './createBuyerStorefront';
 import { createTestStorefront } from './createTestStorefront';
+import { readText } from './readHtml';
 
 test('checkout shows the account, the refund terms and the seller', async () => {
   const { buyer, client, checkoutPath } = await createBuyerStorefront();
 
   const { html } = await client.get(checkoutPath);
 
-  expect(html).toContain(buyer.email);
+  expect(readText(html)).toContain(buyer.email);
   expect(html).toContain('refund within seven days');
   expect(html).toContain('You are buying from Piano Room.');
 });

@@ -2,6 +2,7 @@
 export function readText(html: string): string {
   return html
     .replace(/.*<body>/s, '')
+    .replaceAll('<wbr/>', '')
     .replace(/<[^>]+>/g, ' ')
     .replace(/ +/g, ' ');
 }

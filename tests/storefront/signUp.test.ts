@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createTestStorefront } from './createTestStorefront';
+import { readText } from './readHtml';
 
 function createForm(overrides: Record<string, string> = {}) {
   return {
@@ -18,7 +19,7 @@ test('sign-up starts a session', async () => {
 
   await client.post('/-/sign-up', form);
 
-  expect((await client.get(checkoutPath)).html).toContain(form.email);
+  expect(readText((await client.get(checkoutPath)).html)).toContain(form.email);
 });
 
 test('the profile has the display name and the language of the browser', async () => {

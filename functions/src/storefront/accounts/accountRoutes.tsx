@@ -16,10 +16,11 @@ import { type AccountAction, AccountPage } from './AccountPage';
 import { appleRoutes } from './apple/appleRoutes';
 import { signInAccount, signUpAccount } from './authentication';
 import { passwordResetRoutes } from './password-reset/passwordResetRoutes';
-import { findReturnListing, getReturnPath } from './returnPaths';
+import { findReturnListing, getReturnPath, isCheckoutPath } from './returnPaths';
 import { endSession, redirectToSignIn } from './sessions';
 import { signInNoticeSchema } from './signInNotices';
 import { protectForm } from '../middleware';
+import { discardBriefDrafts } from '../purchases/briefs/briefDrafts';
 import type { RequestContext, StorefrontEnv } from '../StorefrontEnv';
 
 async function renderForm(
@@ -67,6 +68,9 @@ export const accountRoutes = new Hono<StorefrontEnv>()
   .get('/sign-up', (c) => renderForm(c, 'sign-up'))
   .post('/sign-up', protectForm, (c) => submitForm(c, 'sign-up', signUpSchema, signUpAccount))
   .post('/sign-out', protectForm, (c) => {
+    const returnPath = getReturnPath(c);
     endSession(c);
-    return redirectToSignIn(c, getReturnPath(c));
+    // A buyer who changes account at checkout still needs her answers.
+    if (!isCheckoutPath(returnPath)) discardBriefDrafts(c);
+    return redirectToSignIn(c, returnPath);
   });

@@ -4,7 +4,7 @@ import { ActionError, type ErrorCode } from '@/domain/errors';
 
 import { getLanguage, type RequestContext } from '../StorefrontEnv';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const AUTH_API_TIMEOUT_MS = 10_000;
 
 const REFUSAL_CODES: Record<string, ErrorCode> = {
   EMAIL_NOT_FOUND: 'wrong-credentials',
@@ -29,7 +29,7 @@ export async function callAuthApi(c: RequestContext, method: string, body: objec
     method: 'POST',
     headers: { 'Content-Type': 'application/json', 'X-Firebase-Locale': getLanguage(c) },
     body: JSON.stringify(body),
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal: AbortSignal.timeout(AUTH_API_TIMEOUT_MS),
   });
   const result = await response.json();
   if (response.ok) return result;

@@ -22,6 +22,10 @@ export async function findReturnListing(c: RequestContext): Promise<Listing | un
   return productId === undefined ? undefined : c.var.catalog.findListing(productId);
 }
 
+export function isCheckoutPath(returnPath: string): boolean {
+  return CHECKOUT_PATH_PATTERN.test(returnPath);
+}
+
 export function isReceiptPath(returnPath: string): boolean {
   return returnPath.startsWith('/-/receipts/');
 }

@@ -20,12 +20,16 @@ export function PageFooter({ sellerPage, hasProducts = true }: PageFooterProps) 
     <footer>
       {sellerPage && (
         <>
-          <p>{describeSeller(getPageTitle(sellerPage))}</p>
+          <p>
+            {describeSeller(getPageTitle(sellerPage))}{' '}
+            {hasProducts && (
+              <a href={getSellerDetailsUrl(baseUrl, sellerPage.handle)}>
+                {text.footer.sellerDetails}
+              </a>
+            )}
+          </p>
           <p>{text.footer.intermediary}</p>
         </>
-      )}
-      {sellerPage && hasProducts && (
-        <a href={getSellerDetailsUrl(baseUrl, sellerPage.handle)}>{text.footer.sellerDetails}</a>
       )}
       <a href={getPolicyUrl(baseUrl, 'terms')}>{text.footer.terms}</a>
       <a href={getPolicyUrl(baseUrl, 'privacy')}>{text.footer.privacy}</a>

@@ -9,6 +9,7 @@ import { formatNextCharge } from './formatNextCharge';
 import { MeetingDetails } from './MeetingDetails';
 import { purchaseStyles } from './purchaseStyles';
 import { ReceiptLinks } from './ReceiptLinks';
+import { RefundLink } from './RefundLink';
 import { SelectionDetails } from './SelectionDetails';
 import type { Checkout } from '../../checkout/Checkout';
 import { HtmlDocument } from '../components/HtmlDocument';
@@ -78,6 +79,7 @@ export function ReceiptPage(props: ReceiptPageProps) {
           <MeetingDetails details={entitlement?.meetingDetails} />
         </div>
         <ReceiptLinks checkout={checkout} />
+        <RefundLink />
       </div>
     </HtmlDocument>
   );

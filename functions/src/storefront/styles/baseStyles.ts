@@ -46,7 +46,8 @@ color:var(--accent);font:inherit;font-weight:600;text-decoration:none;cursor:poi
 .cover{width:100%;aspect-ratio:16/9}
 img.avatar,img.thumbnail,img.cover{background:var(--tint);box-shadow:0 0 0 1px var(--border)}
 footer{padding:16px 12px 12px;font-size:.75rem;color:var(--muted);text-align:center;text-wrap:balance}
-footer a{display:inline-block;min-width:44px;padding:13px 7px}
+footer>a{display:inline-block;min-width:44px;padding:13px 7px}
+footer p a{padding:14px 0;white-space:nowrap}
 @media (hover:hover){.button:hover{filter:brightness(.96)}}
 @media (prefers-reduced-motion:no-preference){.button{transition:transform .12s}}
 @media (min-width:720px){

@@ -79,8 +79,8 @@ export const englishPolicies = {
   },
   contact: {
     title: 'Contact',
-    summary: 'Write to us about an order, your account or a page that breaks the rules.',
-    orderHint: 'For an order, include the order number from your receipt.',
+    summary: 'Write to us about an order, a refund, your account or a page that breaks the rules.',
+    orderHint: 'For an order or a refund, include the order number from your receipt.',
     purchases: 'Find an order or cancel a membership',
     passwordReset: 'Reset your password',
     terms: 'Read the refund terms',

@@ -8,6 +8,7 @@ export const englishPurchaseText = {
     openLibrary: 'Open my Library in the app',
     openPurchase: 'Open in the app',
     viewPurchases: 'See all my purchases',
+    requestRefund: 'Ask for a refund or help',
     appStore: 'Get Madang on the App Store',
     playStore: 'Get Madang on Google Play',
     tryAgain: 'Try again',

@@ -79,8 +79,8 @@ export const koreanPolicies = {
   },
   contact: {
     title: '고객센터',
-    summary: '주문과 계정에 관한 문의, 규정을 어긴 페이지의 신고를 받고 있어요.',
-    orderHint: '주문 문의에는 영수증의 주문 번호를 함께 적어 주세요.',
+    summary: '주문·환불·계정에 관한 문의와 규정을 어긴 페이지의 신고를 받고 있어요.',
+    orderHint: '주문·환불 문의에는 영수증의 주문 번호를 함께 적어 주세요.',
     purchases: '주문 확인, 멤버십 해지',
     passwordReset: '비밀번호 재설정',
     terms: '환불 기준 보기',

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { getCookie, setCookie } from 'hono/cookie';
+import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import * as z from 'zod';
 
 import { type Answer, answerSchema } from '@/domain/brief';
@@ -16,7 +16,7 @@ const DRAFT_LIFETIME_SECONDS = 24 * 60 * 60;
 
 /**
  * `briefDrafts/{id}`: the answers of one browser for one product, until they are paid for. A draft
- * belongs to a cookie and not to an account, so it outlasts a sign-in and a change of account.
+ * belongs to a cookie, not an account, so it outlasts a sign-in and checkout's "Change account".
  */
 const briefDraftSchema = z.object({
   answers: z.array(answerSchema),
@@ -48,6 +48,11 @@ export async function saveBriefDraft(c: RequestContext, productId: string, answe
     ...getCookieOptions(c),
     maxAge: DRAFT_LIFETIME_SECONDS,
   });
+}
+
+/** Makes every draft of this browser unreachable. The TTL policy deletes the documents. */
+export function discardBriefDrafts(c: RequestContext): void {
+  deleteCookie(c, TOKEN_COOKIE_NAME, getCookieOptions(c));
 }
 
 /**

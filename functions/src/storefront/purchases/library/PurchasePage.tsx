@@ -11,6 +11,7 @@ import { ReceiptList } from './ReceiptList';
 import { LibraryLinks } from '../../components/LibraryLinks';
 import { useStorefront } from '../../StorefrontEnv';
 import { MeetingDetails } from '../MeetingDetails';
+import { RefundLink } from '../RefundLink';
 import { SelectionDetails } from '../SelectionDetails';
 
 interface PurchasePageProps extends PurchaseProps {
@@ -36,6 +37,7 @@ export function PurchasePage({ product, orders, ...purchase }: PurchasePageProps
         <LibraryLinks entitlementId={entitlement.id} />
       </div>
       <ReceiptList entitlement={entitlement} orders={orders} />
+      <RefundLink />
     </PurchaseLayout>
   );
 }
