@@ -31,7 +31,7 @@ export function useEpubViewer(
   const [location, setLocation] = useState<BookLocation | null>(null);
   const [refusal, setRefusal] = useState<'protected' | 'too-large' | null>(null);
   const { hasFailed, handleEvent } = useViewerDocument(uri);
-  const { postCommand, createHostProps } = useWebViewChannel<EpubViewerCommand, EpubViewerEvent>(
+  const { ref, postCommand, parseEvent } = useWebViewChannel<EpubViewerCommand, EpubViewerEvent>(
     epubViewerEventSchema,
   );
   const { startRestore, trackPosition } = useReadingPosition(positionProps, (position) =>
@@ -54,7 +54,8 @@ export function useEpubViewer(
     postCommand({ type: 'open', totalBytes, position: startRestore(), labels });
   }
 
-  const hostProps = createHostProps((event) => {
+  function onMessage(message: string) {
+    const event = parseEvent(message);
     switch (event.type) {
       case 'contents-loaded':
         setEntries(event.entries);
@@ -69,10 +70,13 @@ export function useEpubViewer(
       case 'refused':
         setRefusal(event.cause);
         break;
-      default:
+      case 'ready':
+      case 'range-requested':
+      case 'page-failed':
+      case 'failed':
         handleEvent(event, postCommand, openDocument);
     }
-  });
+  }
 
   const updateAppearance = useEffectEvent(postAppearance);
   useEffect(() => updateAppearance(), [colorScheme, textScale]);
@@ -81,7 +85,7 @@ export function useEpubViewer(
     entries,
     location,
     failure: refusal ?? (hasFailed ? ('damaged' as const) : null),
-    hostProps,
+    hostProps: { ref, onMessage },
     goToChapter: (chapterIndex: number) => postCommand({ type: 'go-to-chapter', chapterIndex }),
     goToEntry: (entryIndex: number) => postCommand({ type: 'go-to-entry', entryIndex }),
   };

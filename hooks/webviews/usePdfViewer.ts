@@ -22,7 +22,7 @@ export function usePdfViewer(uri: string, totalBytes: number, positionProps: Rea
   const [mode, setMode] = useState<PdfViewMode>('scroll');
   const [hasPassword, setHasPassword] = useState(false);
   const { hasFailed, handleEvent } = useViewerDocument(uri);
-  const { postCommand, createHostProps } = useWebViewChannel<PdfViewerCommand, PdfViewerEvent>(
+  const { ref, postCommand, parseEvent } = useWebViewChannel<PdfViewerCommand, PdfViewerEvent>(
     pdfViewerEventSchema,
   );
   const goToPage = (pageNumber: number) => postCommand({ type: 'go-to-page', pageNumber });
@@ -32,7 +32,8 @@ export function usePdfViewer(uri: string, totalBytes: number, positionProps: Rea
     postCommand({ type: 'open', totalBytes, pageNumber: Math.max(startRestore(), 1), mode });
   }
 
-  const hostProps = createHostProps((event) => {
+  function onMessage(message: string) {
+    const event = parseEvent(message);
     switch (event.type) {
       case 'password-requested':
         setHasPassword(true);
@@ -42,17 +43,20 @@ export function usePdfViewer(uri: string, totalBytes: number, positionProps: Rea
         setState({ status: 'open', pageNumber: event.pageNumber, pageCount: event.pageCount });
         trackPosition(event.pageNumber);
         break;
-      default:
+      case 'ready':
+      case 'range-requested':
+      case 'page-failed':
+      case 'failed':
         handleEvent(event, postCommand, openDocument);
     }
-  });
+  }
 
   return {
     state,
     mode,
     hasFailed,
     hasPassword,
-    hostProps,
+    hostProps: { ref, onMessage },
     goToPage,
     stepZoom: (direction: 'in' | 'out') => postCommand({ type: 'zoom', direction }),
     submitPassword: (password: string) => postCommand({ type: 'submit-password', password }),

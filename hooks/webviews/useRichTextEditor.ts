@@ -36,10 +36,12 @@ export function useRichTextEditor(options: RichTextEditorOptions) {
     fontScale,
   };
 
-  const { postCommand, createHostProps } = useWebViewChannel<RichTextCommand, RichTextEvent>(
+  const { ref, postCommand, parseEvent } = useWebViewChannel<RichTextCommand, RichTextEvent>(
     richTextEventSchema,
   );
-  const hostProps = createHostProps((event) => {
+
+  function onMessage(message: string) {
+    const event = parseEvent(message);
     switch (event.type) {
       case 'ready': {
         // The document is ready again after the system has terminated its process.
@@ -68,13 +70,13 @@ export function useRichTextEditor(options: RichTextEditorOptions) {
         setHeight(event.height);
         break;
     }
-  });
+  }
 
   const postAppearance = useEffectEvent(() => postCommand({ type: 'set-appearance', appearance }));
   useEffect(() => postAppearance(), [colors, fontScale]);
 
   return {
-    hostProps,
+    hostProps: { ref, onMessage },
     height,
     isFocused,
     activeFormats,

@@ -41,6 +41,8 @@ export function DeviceWebViewHost({
       allowsLinkPreview={false}
       // The documents scroll and zoom their own content.
       bounces={false}
+      // The normal rate of iOS, without which a book's scrolling has no momentum.
+      decelerationRate={0.998}
       nestedScrollEnabled={capturesScroll}
       overScrollMode="never"
       setBuiltInZoomControls={false}

@@ -66,13 +66,17 @@ test('the first page of a 20 MB book needs less than 1 MB of it', async () => {
 });
 
 test.each([
-  ['that is truncated', createBook(['']).subarray(0, 500)],
-  ['without a package', createBook([''], { 'book/package.opf': null })],
-  ['without a chapter', createBook([''], { 'book/chapter-0.xhtml': null })],
-])('a book %s is reported as damaged', async (_name, book) => {
+  ['that is truncated', createBook(['']).subarray(0, 500), 'End of central directory not found'],
+  [
+    'without a package',
+    createBook([''], { 'book/package.opf': null }),
+    'no entry book/package.opf',
+  ],
+  ['without a chapter', createBook([''], { 'book/chapter-0.xhtml': null }), 'names no entry'],
+])('a book %s is reported as damaged', async (_name, book, expectedReason) => {
   const viewer = await openEpubViewer(getBrowser(), book);
 
-  expect((await viewer.waitForEvent('failed')).reason).toMatch(/Error/);
+  expect((await viewer.waitForEvent('failed')).reason).toContain(expectedReason);
 });
 
 test('a book with DRM is refused', async () => {
@@ -80,6 +84,13 @@ test('a book with DRM is refused', async () => {
   const viewer = await openEpubViewer(getBrowser(), book);
 
   expect((await viewer.waitForEvent('refused')).cause).toBe('protected');
+});
+
+test('a book whose contents inflate to 9 MB is refused', async () => {
+  const book = createBook([''], { 'book/contents.xhtml': Buffer.alloc(9 * MEGABYTE, ' ') });
+  const viewer = await openEpubViewer(getBrowser(), book);
+
+  expect((await viewer.waitForEvent('refused')).cause).toBe('too-large');
 });
 
 test('a book with only an obfuscated font opens', async () => {

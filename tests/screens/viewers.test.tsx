@@ -5,68 +5,18 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
-import { createEpub } from '@/dev/seed/files/createEpub';
-import { getEntitlementId } from '@/domain/order';
 import { useReadingPosition } from '@/hooks/webviews/useReadingPosition';
 
-import { createTestPhone, type TestPhone } from '../support/app/createTestPhone';
+import { createTestPhone } from '../support/app/createTestPhone';
 import { fillField, pressControl } from '../support/app/interactions';
+import {
+  launchBook,
+  launchPdf,
+  PDF,
+  reportPage,
+  waitForCommand,
+} from '../support/app/launchViewer';
 import { server } from '../support/app/nodeBridge';
-
-const PDF = { fileName: '악보.pdf', content: server.PDF_CONTENT };
-const EPUB = {
-  fileName: 'book.epub',
-  content: createEpub({ title: 'Book', author: 'Mira', language: 'en', chapters: [] }),
-};
-
-type DocumentName = 'pdf-viewer' | 'epub-viewer';
-
-/** Launches the app at a purchased file, whose saved position is `position`. */
-async function launchViewer(file: { fileName: string; content: Uint8Array }, position: number) {
-  const [seller, buyer] = await Promise.all([server.createSeller(), server.createUser()]);
-  const product = await server.createProduct(seller, {
-    type: 'ebook',
-    assets: [await server.uploadFile(seller, file)],
-  });
-  await server.purchaseProduct({ buyerId: buyer.userId, productId: product.id });
-  const ref = server.collections.entitlements.doc(getEntitlementId(buyer.userId, product.id));
-  const assetId = product.assets[0]!.id;
-
-  await ref.update({ progress: { [assetId]: position } });
-
-  const phone = createTestPhone();
-  const url = `/purchases/${ref.id}/files/${assetId}`;
-  await phone.launchApp({ user: buyer, url });
-  const getSavedPosition = async () => (await ref.get()).data()?.progress[assetId];
-  return { phone, url, getSavedPosition };
-}
-
-function waitForCommand({ webView }: TestPhone, document: DocumentName, command: object) {
-  return waitFor(() => expect(webView.getPostedMessages(document).at(-1)).toMatchObject(command));
-}
-
-function reportPage({ webView }: TestPhone, pageNumber: number) {
-  webView.sendMessage('pdf-viewer', { type: 'page-changed', pageNumber, pageCount: 8 });
-}
-
-/** Waits until the app asks for `pageNumber`, and answers as the document does. */
-async function launchPdf(pageNumber: number) {
-  const viewer = await launchViewer(PDF, pageNumber);
-  await waitForCommand(viewer.phone, 'pdf-viewer', { type: 'open', pageNumber });
-  reportPage(viewer.phone, pageNumber);
-  return viewer;
-}
-
-async function launchBook() {
-  const viewer = await launchViewer(EPUB, 0.25);
-  const { webView } = viewer.phone;
-  await waitForCommand(viewer.phone, 'epub-viewer', { type: 'open', position: 0.25 });
-  const entries = ['Scales', 'Chords'].map((title) => ({ title, depth: 0 }));
-  const location = { position: 0.25, chapterIndex: 0, chapterCount: 2, entryIndex: 0 };
-  webView.sendMessage('epub-viewer', { type: 'contents-loaded', entries });
-  webView.sendMessage('epub-viewer', { type: 'location-changed', location });
-  return viewer;
-}
 
 describe('a PDF', () => {
   test('saves the page that the buyer moves to', async () => {

@@ -5,7 +5,7 @@ import { ChapterResources } from './ChapterResources';
 import { createChapterFooter } from './createChapterFooter';
 import { getBookLocation } from './getBookLocation';
 import { loadChapter } from './loadChapter';
-import type { Book } from './openBook';
+import type { Book, Chapter } from './openBook';
 import { ScrollAnchor } from './ScrollAnchor';
 import { showChapter } from './showChapter';
 
@@ -16,7 +16,7 @@ export class BookView {
   readonly #book: Book;
   readonly #postEvent: (event: EpubViewerEvent) => void;
   readonly #footer: ReturnType<typeof createChapterFooter>;
-  #chapterIndex = -1;
+  #chapter: Chapter | undefined;
   #anchor = new ScrollAnchor();
   #releaseChapter: (() => void) | undefined;
   #navigationCount = 0;
@@ -25,7 +25,10 @@ export class BookView {
   constructor(book: Book, labels: ReaderLabels, postEvent: (event: EpubViewerEvent) => void) {
     this.#book = book;
     this.#postEvent = postEvent;
-    this.#footer = createChapterFooter(labels, () => void this.goTo(this.#chapterIndex + 1));
+    this.#footer = createChapterFooter(
+      labels,
+      () => void this.goTo((this.#chapter?.index ?? 0) + 1),
+    );
     document.documentElement.lang = book.language;
     addEventListener('scroll', () => this.#trackScroll(), { passive: true });
     new ResizeObserver(() => this.#trackScroll()).observe(document.documentElement);
@@ -34,15 +37,18 @@ export class BookView {
 
   /** Shows the element `fragment` of a chapter, or otherwise the line at `fraction` of it. */
   async goTo(chapterIndex: number, { fragment = '', fraction = 0 } = {}): Promise<void> {
-    const path = this.#book.chapters[chapterIndex]?.path;
-    if (path === undefined) return;
+    const chapter = this.#book.chapters[chapterIndex];
+    if (!chapter) return;
     const navigationCount = ++this.#navigationCount;
-    if (chapterIndex !== this.#chapterIndex) {
-      const { chapter, hasFailed } = await this.#loadChapter(path);
-      if (navigationCount !== this.#navigationCount) return chapter.resources.release();
+    if (chapter !== this.#chapter) {
+      const { content, hasFailed } = await this.#loadChapter(chapter.path);
+      if (navigationCount !== this.#navigationCount) {
+        content.resources.release();
+        return;
+      }
       this.#releaseChapter?.();
-      this.#releaseChapter = showChapter(chapter, path);
-      this.#chapterIndex = chapterIndex;
+      this.#releaseChapter = showChapter(content, chapter.path);
+      this.#chapter = chapter;
       const hasNextChapter = chapterIndex < this.#book.chapters.length - 1;
       this.#footer.setState({ hasFailed, hasNextChapter });
       this.#anchor = new ScrollAnchor();
@@ -53,14 +59,11 @@ export class BookView {
     this.#reportLocation();
   }
 
-  goToPosition(position: number): Promise<void> {
-    const { chapters } = this.#book;
-    const chapterIndex = Math.max(
-      chapters.findLastIndex(({ start }) => start <= position),
-      0,
-    );
-    const { start, end } = chapters[chapterIndex]!;
-    return this.goTo(chapterIndex, { fraction: (position - start) / (end - start) });
+  async goToPosition(position: number): Promise<void> {
+    const chapter = this.#book.chapters.findLast(({ start }) => start <= Math.max(position, 0));
+    if (!chapter) return;
+    const { index, start, end } = chapter;
+    await this.goTo(index, { fraction: (position - start) / (end - start) });
   }
 
   async goToEntry(entryIndex: number): Promise<void> {
@@ -76,21 +79,21 @@ export class BookView {
   /** A chapter that cannot be read is shown empty, so that the others stay reachable. */
   async #loadChapter(path: string) {
     try {
-      return { chapter: await loadChapter(this.#book, path), hasFailed: false };
+      return { content: await loadChapter(this.#book, path), hasFailed: false };
     } catch (error) {
       this.#postEvent({ type: 'page-failed', reason: String(error) });
       const body = document.createElement('body');
       const resources = new ChapterResources(this.#book.archive);
-      return { chapter: { body, stylesheets: [], fixedWidth: null, resources }, hasFailed: true };
+      return { content: { body, stylesheets: [], fixedWidth: null, resources }, hasFailed: true };
     }
   }
 
   #followLink(event: MouseEvent): void {
     const href = (event.target as Element).closest('a')?.dataset.href;
-    if (href === undefined) return;
+    if (href === undefined || !this.#chapter) return;
     event.preventDefault();
     const { chapters } = this.#book;
-    const target = resolveReference(href, chapters[this.#chapterIndex]!.path);
+    const target = resolveReference(href, this.#chapter.path);
     if (target)
       void this.goTo(
         chapters.findIndex(({ path }) => path === target.path),
@@ -107,7 +110,8 @@ export class BookView {
   #reportLocation(): void {
     clearTimeout(this.#reportTimer);
     this.#reportTimer = undefined;
-    const location = getBookLocation(this.#book, this.#chapterIndex, this.#anchor.fraction);
+    if (!this.#chapter) return;
+    const location = getBookLocation(this.#book, this.#chapter, this.#anchor.fraction);
     this.#postEvent({ type: 'location-changed', location });
   }
 }

@@ -3,7 +3,7 @@ import { normalizePath } from './openArchive';
 /** Only parses references. Nothing is requested from it. */
 const BOOK_ORIGIN = 'https://book.invalid';
 
-export interface BookTarget {
+interface BookTarget {
   path: string;
   /** The id of an element, or `''`. */
   fragment: string;

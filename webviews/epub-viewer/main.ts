@@ -27,7 +27,6 @@ function setAppearance(appearance: ReaderAppearance): void {
   style.setProperty('--reader-text-color', appearance.textColor);
   style.setProperty('--reader-accent-color', appearance.accentColor);
   style.setProperty('--reader-control-color', appearance.controlColor);
-  style.setProperty('--reader-viewport-width', String(document.documentElement.clientWidth));
   view?.restorePosition();
 }
 
@@ -43,18 +42,30 @@ async function openEpub(command: Extract<EpubViewerCommand, { type: 'open' }>): 
 async function runCommand(command: EpubViewerCommand): Promise<void> {
   switch (command.type) {
     case 'open':
-      return openEpub(command);
+      await openEpub(command);
+      break;
     case 'provide-range':
-      return file?.provideRange(command.base64);
+      file?.provideRange(command.base64);
+      break;
     case 'set-appearance':
-      return setAppearance(command.appearance);
+      setAppearance(command.appearance);
+      break;
     case 'go-to-position':
-      return view?.goToPosition(command.position);
+      await view?.goToPosition(command.position);
+      break;
     case 'go-to-chapter':
-      return view?.goTo(command.chapterIndex);
+      await view?.goTo(command.chapterIndex);
+      break;
     case 'go-to-entry':
-      return view?.goToEntry(command.entryIndex);
+      await view?.goToEntry(command.entryIndex);
+      break;
   }
 }
+
+// CSS cannot divide by a length, so a fixed layout needs the viewport's width as a number.
+new ResizeObserver(() => {
+  const { style, clientWidth } = document.documentElement;
+  style.setProperty('--reader-viewport-width', String(clientWidth));
+}).observe(document.documentElement);
 
 listenForCommands((command) => void runCommand(command).catch(reportFailure));

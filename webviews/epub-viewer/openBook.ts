@@ -9,6 +9,7 @@ const FONT_OBFUSCATION_ALGORITHMS = [
 ];
 
 export interface Chapter {
+  index: number;
   path: string;
   /** The chapter's range of positions, in proportion to its size. */
   start: number;
@@ -37,10 +38,10 @@ async function refuseProtectedBook(archive: Archive): Promise<void> {
 function listChapters(archive: Archive, paths: string[]): Chapter[] {
   const totalBytes = paths.reduce((sum, path) => sum + archive.getSize(path), 0);
   let bytes = 0;
-  return paths.map((path) => {
+  return paths.map((path, index) => {
     const start = bytes / totalBytes;
     bytes += archive.getSize(path);
-    return { path, start, end: bytes / totalBytes };
+    return { index, path, start, end: bytes / totalBytes };
   });
 }
 

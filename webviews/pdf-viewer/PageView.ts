@@ -39,7 +39,7 @@ export class PageView {
   /** The element's width at the last call of `render`, or `null` after `release`. */
   #requestedWidth: number | null = null;
   #drawing = Promise.resolve();
-  #isReleased = false;
+  #releaseCount = 0;
 
   constructor(pdf: PDFDocumentProxy, pageNumber: number) {
     this.#pdf = pdf;
@@ -49,10 +49,10 @@ export class PageView {
 
   /** Draws the page at the element's current width. The previous canvas stays until it is done. */
   async render(): Promise<void> {
-    this.#isReleased = false;
+    const releaseCount = this.#releaseCount;
     const page = await this.#pdf.getPage(this.pageNumber);
     this.#page = page;
-    if (this.#isReleased) return;
+    if (releaseCount !== this.#releaseCount) return;
 
     const { width, height } = page.getViewport({ scale: 1 });
     this.element.style.setProperty('--page-aspect-ratio', String(width / height));
@@ -65,7 +65,7 @@ export class PageView {
   }
 
   release(): void {
-    this.#isReleased = true;
+    this.#releaseCount += 1;
     this.#requestedWidth = null;
     this.#renderTask?.cancel();
     releaseCanvas(this.element.querySelector('canvas'));

@@ -50,7 +50,9 @@ export async function showPages(options: ShowPagesOptions): Promise<PageNavigato
       element.classList.toggle('adjacent', Math.abs(pageNumber - currentNumber) === 1);
     }
     if (isPageTurnMode(scroller)) scroller.scrollTo(0, 0);
-    else scroller.scrollTop = currentNumber > 1 ? views[currentNumber - 1]!.element.offsetTop : 0;
+    else
+      scroller.scrollTop =
+        currentNumber > 1 ? (views[currentNumber - 1]?.element.offsetTop ?? 0) : 0;
     const { scrollTop, scrollWidth, scrollHeight } = scroller;
     jump = { scrollTop, scrollWidth, scrollHeight };
   }

@@ -4,7 +4,7 @@ import { createProduct } from '@/tests/support/server/productFactories';
 import { uploadFile } from '@/tests/support/server/uploadFactories';
 import { createSeller, createUser } from '@/tests/support/server/userFactories';
 import { createPdf } from '@/tests/support/webviews/createPdf';
-import { createEncryptedBook } from '@/tests/support/webviews/sampleEpubs';
+import { createBook, createEncryptedBook } from '@/tests/support/webviews/sampleEpubs';
 import { BLUE_PAGE } from '@/tests/support/webviews/samplePdfs';
 
 import { METRO_URL } from '../../addresses';
@@ -17,6 +17,8 @@ import type { Scene, SceneTools } from '../Scene';
 import { createSceneContext, signInToSell } from '../sceneAccounts';
 
 type Variant = Omit<Scene, 'run'>;
+
+const OVERSIZED_TEXT = ' '.repeat(9 * 1024 ** 2);
 
 const KOREAN_BOOK = {
   ...practiceBook,
@@ -49,6 +51,8 @@ async function createFileContents(
     'Damaged.pdf': Buffer.from('%PDF-1.7\nno objects'),
     'The Late Beginner.epub': createEpub(language === 'ko' ? KOREAN_BOOK : practiceBook),
     'Protected.epub': createEncryptedBook('http://www.w3.org/2001/04/xmlenc#aes128-cbc'),
+    'Large.epub': createBook([''], { 'book/contents.xhtml': OVERSIZED_TEXT }),
+    'Large chapter.epub': createBook(['', ''], { 'book/chapter-0.xhtml': OVERSIZED_TEXT }),
     'Lead sheet.png': await createScoreImage('Autumn waltz', 0, 5),
   };
 }
@@ -116,6 +120,12 @@ async function captureViewers(tools: SceneTools, { name, language = 'en' }: Vari
   await openFile('Protected.epub');
   await waitForText(translate('reader.protectedTitle'));
   await capture('epub-protected');
+  await openFile('Large.epub');
+  await waitForText(translate('reader.tooLargeTitle'));
+  await capture('epub-too-large');
+  await openFile('Large chapter.epub');
+  await page.frameLocator('iframe').getByText(translate('reader.chapterFailed')).waitFor();
+  await capture('epub-chapter-failed');
 
   await openFile('Lead sheet.png');
   const image = page.getByRole('img', { name: 'Lead sheet.png' });

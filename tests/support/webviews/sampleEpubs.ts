@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strToU8, unzipSync, type Zippable, zipSync } from 'fflate';
 import sharp from 'sharp';
 
 import { createEpub } from '@/dev/seed/files/createEpub';
@@ -14,16 +14,14 @@ export function createBook(chapterBodies: string[], files: Files = {}, level: 0 
     title: `Chapter ${index + 1}`,
     bodyHtml,
   }));
-  const entries = unzipSync(
-    createEpub({ title: 'Book', author: 'Mira', language: 'ko', chapters }),
-  );
-  for (const [path, content] of Object.entries(files)) {
-    if (content === null) delete entries[path];
-    else entries[path] = typeof content === 'string' ? strToU8(content) : content;
+  const epub = createEpub({ title: 'Book', author: 'Mira', language: 'ko', chapters });
+  const zippable: Zippable = {};
+  for (const [path, content] of Object.entries({ ...unzipSync(epub), ...files })) {
+    if (content === null) continue;
+    const bytes = typeof content === 'string' ? strToU8(content) : content;
+    zippable[path] = [bytes, { level: path === 'mimetype' ? 0 : level }];
   }
-  return Buffer.from(
-    zipSync({ ...entries, mimetype: [entries.mimetype!, { level: 0 }] }, { level }),
-  );
+  return Buffer.from(zipSync(zippable));
 }
 
 /** Returns a book whose only chapter has this `head` and `body`. */
