@@ -15,8 +15,7 @@ import { ScalePressable } from '../ui/ScalePressable';
 function formatLessonDetail(lesson: LessonProgress, translate: Translate): string {
   const { asset, isFinished, positionSec } = lesson;
   const duration = asset.durationSec === null ? '' : formatDuration(asset.durationSec);
-  if (isFinished) return [duration, translate('lecture.finished')].filter(Boolean).join(' · ');
-  if (positionSec === 0) return duration;
+  if (isFinished || positionSec === 0) return duration;
   const position = formatDuration(positionSec);
   return translate(duration ? 'lecture.watchedTime' : 'lecture.stoppedAt', { position, duration });
 }
@@ -32,7 +31,7 @@ function LessonMark({ lesson, isCurrent }: { lesson: LessonProgress; isCurrent: 
         <Icon name="checkmark" color={isCurrent ? 'on-accent' : 'accent'} />
       ) : (
         <AppText
-          variant="strong"
+          variant="label"
           color={isCurrent ? 'on-accent' : 'secondary'}
           maxFontSizeMultiplier={1.2}
         >
@@ -54,14 +53,17 @@ export function LessonRow({ productId, lesson, isCurrent, onPress }: LessonRowPr
   const { translate } = useTranslation();
   const title = getAssetName(lesson.asset);
   const detail = formatLessonDetail(lesson, translate);
-  const label = translate('lecture.lessonLabel', { number: lesson.index + 1, title });
+  const number = translate('lecture.lessonNumber', { number: lesson.index + 1 });
+  const status = lesson.isFinished && translate('lecture.finished');
+  // A finished lesson has a check mark instead of its number.
+  const caption = [lesson.isFinished && number, detail].filter(Boolean).join(' · ');
 
   return (
     <View
       className={`flex-row items-center rounded-card border bg-card pr-3 ${isCurrent ? 'border-highlight' : 'border-border'}`}
     >
       <ScalePressable
-        aria-label={detail ? `${label}, ${detail}` : label}
+        aria-label={[number, title, detail, status].filter(Boolean).join(', ')}
         aria-selected={isCurrent}
         onPress={() => onPress()}
         className="flex-1 flex-row items-center gap-3 p-3"
@@ -71,9 +73,9 @@ export function LessonRow({ productId, lesson, isCurrent, onPress }: LessonRowPr
           <AppText variant="row" numberOfLines={2}>
             {title}
           </AppText>
-          {detail !== '' && (
+          {caption !== '' && (
             <AppText variant="detail" color="secondary">
-              {detail}
+              {caption}
             </AppText>
           )}
           {lesson.fraction > 0 && !lesson.isFinished && (

@@ -9,6 +9,7 @@ import {
   LESSON_DURATION_SEC,
   openLecture,
   pauseVideo,
+  prependLessons,
   seekVideo,
   waitForPlayback,
 } from './lectureSteps';
@@ -129,6 +130,24 @@ export const lectureScenes: Scene[] = [
       await capture('lecture-offline');
       await page.context().setOffline(false);
       await waitForPlayback(page, 1, downloaded.url);
+    },
+  },
+  {
+    name: 'lecture-long',
+    width: 320,
+    async run(tools) {
+      const { page, capture, waitForText } = tools;
+      const { product, purchaseUrl } = await openLecture(tools, englishLecture);
+      await prependLessons(product, 200);
+      await waitForText('Lesson 198 of 200');
+      await page.getByRole('button', { name: /^Lesson 198/ }).waitFor();
+      await capture('lecture-200-lessons-320');
+      const rowCount = await page.getByRole('button', { name: /^Lesson \d/ }).count();
+      assert.ok(rowCount < 40, `${rowCount} of 200 rows are rendered.`);
+
+      await page.goto(`${purchaseUrl}/files/${product.assets[0]?.id ?? ''}`);
+      await waitForPlayback(page, 1);
+      await capture('lecture-single-video-320');
     },
   },
   {

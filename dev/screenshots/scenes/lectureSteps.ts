@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 
 import type { Language } from '@/domain/language';
 import { getEntitlementId } from '@/domain/order';
+import type { Product } from '@/domain/product';
 import { getCollections } from '@/functions/src/firestore/collections';
 import { createTranslator } from '@/i18n/createTranslator';
 import { createProduct } from '@/tests/support/server/productFactories';
@@ -36,7 +37,7 @@ async function createLecturePurchase({ title, lessons }: LectureOptions) {
   for (const { title: lessonTitle, content = video } of lessons) {
     const file = await uploadFile(context, seller, {
       purpose: 'video',
-      fileName: 'a.mp4',
+      fileName: `${lessonTitle}.mp4`,
       content,
     });
     assets.push({ ...file, title: lessonTitle, durationSec: LESSON_DURATION_SEC });
@@ -50,13 +51,13 @@ async function createLecturePurchase({ title, lessons }: LectureOptions) {
   await getCollections(context.firestore)
     .entitlements.doc(entitlementId)
     .update({ progress: Object.fromEntries(positions) as Record<string, number> });
-  return { buyer, url: `${METRO_URL}/purchases/${entitlementId}/lecture` };
+  return { buyer, product, entitlementId };
 }
 
 /** For a scene without a `login`. Signs in as a new buyer of a new lecture, and opens it. */
 export async function openLecture({ page, fill, press }: SceneTools, options: LectureOptions) {
   const translate = createTranslator(options.language ?? 'en');
-  const { buyer, url } = await createLecturePurchase(options);
+  const { buyer, product, entitlementId } = await createLecturePurchase(options);
   await fill(translate('auth.email'), buyer.email);
   await fill(translate('auth.password'), buyer.password);
   await press(translate('auth.signIn'));
@@ -69,7 +70,22 @@ export async function openLecture({ page, fill, press }: SceneTools, options: Le
   })`);
   // Fast Refresh reruns effects, which would close the video whenever a source file is saved.
   await page.routeWebSocket(/\/hot$/, () => undefined);
-  await page.goto(url);
+  const purchaseUrl = `${METRO_URL}/purchases/${entitlementId}`;
+  await page.goto(`${purchaseUrl}/lecture`);
+  return { product, purchaseUrl };
+}
+
+/** Approves a version with `lessonCount` lessons, whose last ones are the product's own. */
+export async function prependLessons({ id, assets }: Product, lessonCount: number) {
+  const copies = assets.flatMap((asset) =>
+    Array.from({ length: lessonCount }, (_, index) => ({
+      ...asset,
+      id: `${asset.id}-${index}`,
+      storageKey: `${asset.storageKey}-${index}`,
+    })),
+  );
+  const { publishedProducts } = getCollections(createSceneContext().firestore);
+  await publishedProducts.doc(id).update({ assets: [...copies, ...assets].slice(-lessonCount) });
 }
 
 export function getVideoState(page: Page) {
