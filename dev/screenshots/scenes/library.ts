@@ -33,7 +33,7 @@ function createListScene(suffix: string, appearance: Partial<Scene> = {}): Scene
       await search.fill('violin');
       await capture('library-no-match');
       await search.fill('jazz');
-      await press(/^Jazz piano from zero/);
+      await press(/^Jazz piano from zero Mira/);
       await press(translate('downloads.downloadFile', { title: 'Daily warm-up.pdf' }));
       await waitForText(translate('downloads.downloaded', { size: '' }));
       await capture('library-files');
