@@ -53,6 +53,18 @@ export function getProgressChanges(
   return { ...changes, [assetId]: 0, [`${assetId}:finished`]: 1 };
 }
 
+/**
+ * Returns `changes` without the positions that `stored` has a later value for, as it does when they
+ * were queued offline while another device played on. A finished mark is always kept.
+ */
+export function omitStalePositions(changes: Progress, stored: Progress): Progress {
+  const currentEntries = Object.entries(changes).filter(([key]) => {
+    const savedAtKey = key.endsWith(':savedAt') ? key : `${key}:savedAt`;
+    return (changes[savedAtKey] ?? Infinity) >= (stored[savedAtKey] ?? 0);
+  });
+  return Object.fromEntries(currentEntries);
+}
+
 function getLessonProgress(asset: Asset, index: number, progress: Progress): LessonProgress {
   const storedSec = Math.max(progress[asset.id] ?? 0, 0);
   const isAtEnd = isInOutro(storedSec, asset.durationSec);

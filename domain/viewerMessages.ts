@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** Answers a `range-requested` event. */
+/** Answers a `range-requested` event. The answers must be in the order of the events. */
 export interface ProvideRangeCommand {
   type: 'provide-range';
   base64: string;

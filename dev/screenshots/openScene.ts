@@ -75,6 +75,8 @@ export async function openScene(
   page.on('pageerror', (error) => console.error(`${scene.name}: ${error.message}`));
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  // Fast Refresh would interrupt the scene whenever a source file is saved.
+  await page.routeWebSocket(/\/hot$/, () => undefined);
   await page.goto(METRO_URL);
 
   const tools = createTools(browser, page, outputDirectory);

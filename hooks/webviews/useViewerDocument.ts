@@ -12,6 +12,7 @@ export function useViewerDocument(uri: string) {
   const { crashReporter, fileStorage } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
   const openTimesRef = useRef<number[]>([]);
+  const replyQueueRef = useRef(Promise.resolve());
 
   function reportFailure(error: unknown) {
     crashReporter.reportError(error);
@@ -38,12 +39,10 @@ export function useViewerDocument(uri: string) {
         limitRestarts(openDocument);
         break;
       case 'range-requested':
-        fileStorage
-          .readBytes(uri, event.offset, event.length)
-          .then(
-            (bytes) => reply({ type: 'provide-range', base64: encodeBase64(bytes) }),
-            reportFailure,
-          );
+        replyQueueRef.current = replyQueueRef.current
+          .then(() => fileStorage.readBytes(uri, event.offset, event.length))
+          .then((bytes) => reply({ type: 'provide-range', base64: encodeBase64(bytes) }))
+          .catch(reportFailure);
         break;
       case 'page-failed':
         crashReporter.reportError(new Error(`A page failed to render: ${event.reason}`));

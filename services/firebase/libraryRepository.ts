@@ -8,6 +8,7 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { omitStalePositions } from '@/domain/lectureProgress';
 import { type Entitlement, entitlementSchema } from '@/domain/order';
 import { publishedProductSchema } from '@/domain/product';
 
@@ -27,10 +28,15 @@ export function createLibraryRepository(firestore: Firestore) {
     },
 
     /** Keeps the positions of other assets. Does nothing if a refund has removed the entitlement. */
-    saveProgress: (entitlementId: string, progress: Entitlement['progress']) =>
+    saveProgress: (entitlementId: string, changes: Entitlement['progress']) =>
       commitWrites(firestore, async (transaction) => {
         const reference = doc(firestore, 'entitlements', entitlementId);
-        if (!(await transaction.get(reference)).exists()) return;
+        const snapshot = await transaction.get(reference);
+        if (!snapshot.exists()) return;
+        const stored = entitlementSchema.pick({ progress: true }).parse(snapshot.data());
+        const progress = omitStalePositions(changes, stored.progress);
+        // Merging an empty map would erase the stored one.
+        if (Object.keys(progress).length === 0) return;
         transaction.set(reference, { progress }, { merge: true });
       }),
 

@@ -39,7 +39,12 @@ export class PositionTracker {
 
   /** Returns whether `stored` was taken. It is not if it is older, or would interrupt playback. */
   adopt(stored: SavedPosition, isPlaying: boolean): boolean {
-    if (stored.savedAt <= this.saved.savedAt || (isPlaying && this.hasMoved)) return false;
+    if (stored.savedAt <= this.saved.savedAt) return false;
+    if (isPlaying && this.hasMoved) {
+      // The next save must be later than `stored`, or it would be omitted as stale.
+      this.saved = { ...this.saved, savedAt: stored.savedAt };
+      return false;
+    }
     this.saved = stored;
     this.hasMoved = false;
     this.positionSec = stored.positionSec;

@@ -4,6 +4,8 @@ import type { PlaybackFailure } from './playbackState';
 
 /** AVPlayer can wait without end, and without an error, for a URL that has expired. */
 const STALL_TIMEOUT_MS = 20_000;
+/** Longer, because the index of a long video can have several megabytes. */
+const LOAD_TIMEOUT_MS = 60_000;
 /** A renewed URL that fails within this distance of the same position is not renewed again. */
 const MIN_RENEWAL_DISTANCE_SEC = 5;
 
@@ -52,16 +54,19 @@ export class SourceLoader {
 
   setBuffering(isBuffering: boolean): void {
     clearTimeout(this.stallTimer);
-    if (!isBuffering) return;
-    this.stallTimer = setTimeout(() => {
-      if (!this.renewOnce()) this.options.onFailure('unreachable');
-    }, STALL_TIMEOUT_MS);
+    if (isBuffering) this.startStallTimer(STALL_TIMEOUT_MS);
   }
 
   /** Discards the result of the attempt in progress. */
   cancel(): void {
     this.attemptId += 1;
     clearTimeout(this.stallTimer);
+  }
+
+  private startStallTimer(timeoutMs: number): void {
+    this.stallTimer = setTimeout(() => {
+      if (!this.renewOnce()) this.options.onFailure('unreachable');
+    }, timeoutMs);
   }
 
   private beginAttempt(): number {
@@ -86,6 +91,7 @@ export class SourceLoader {
       const uri = await sources.getUri(storageKey);
       if (attemptId !== this.attemptId) return;
       this.uri = uri;
+      this.startStallTimer(LOAD_TIMEOUT_MS);
       onLocated(uri);
     } catch (error) {
       if (getErrorCode(error) === 'unexpected') reportError(error);

@@ -121,6 +121,11 @@ export class VideoPlayback {
     this.state.player?.seek(toSec);
   }
 
+  private setBuffering(isBuffering: boolean): void {
+    this.store.setState({ isBuffering });
+    this.loader?.setBuffering(isBuffering);
+  }
+
   private applyPlayState(): void {
     const { player, rate, shouldPlay } = this.state;
     player?.setRate(rate);
@@ -155,19 +160,20 @@ export class VideoPlayback {
 
   private resume(durationSec: number | null): void {
     this.tracker.durationSec = durationSec;
+    this.setBuffering(false);
     this.seek(0, this.tracker.positionSec);
-    this.store.setState({ phase: 'ready', isBuffering: false });
+    this.store.setState({ phase: 'ready' });
     this.applyPlayState();
   }
 
   private handlePlaybackEvent(event: VideoPlayerEvent): void {
     if (event.type === 'position-changed') this.tracker.update(event.positionSec);
     if (event.type === 'rate-changed') this.store.setState({ rate: event.rate });
-    if (event.type === 'buffering' || event.type === 'ready') {
-      this.store.setState({ isBuffering: event.type === 'buffering' });
-      this.loader?.setBuffering(this.state.isBuffering);
-    }
+    if (event.type === 'buffering') this.setBuffering(true);
+    if (event.type === 'ready') this.setBuffering(false);
     if (event.type === 'playing-changed') {
+      // iOS reports no `ready` if playback restarts while AVPlayer still flags its buffer as empty.
+      if (event.isPlaying) this.setBuffering(false);
       if (event.isPlaying || !this.state.isBuffering) {
         this.store.setState({ shouldPlay: event.isPlaying });
       }

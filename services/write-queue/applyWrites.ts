@@ -2,6 +2,7 @@
 import type { User } from '@/domain/account';
 import type { Block } from '@/domain/block';
 import { compareBlocks } from '@/domain/blockOrder';
+import { omitStalePositions } from '@/domain/lectureProgress';
 import type { UserNotification } from '@/domain/notification';
 import type { Entitlement } from '@/domain/order';
 import { applyProfileChanges, type Page } from '@/domain/page';
@@ -34,9 +35,9 @@ export function applyNotificationWrite(unread: UserNotification[], write: Queued
 
 export function applyProgressWrite(entitlements: Entitlement[], write: QueuedWrite): Entitlement[] {
   if (write.type !== 'saveProgress') return entitlements;
-  return entitlements.map((entitlement) =>
-    entitlement.id === write.entitlementId
-      ? { ...entitlement, progress: { ...entitlement.progress, ...write.changes } }
-      : entitlement,
-  );
+  return entitlements.map((entitlement) => {
+    if (entitlement.id !== write.entitlementId) return entitlement;
+    const changes = omitStalePositions(write.changes, entitlement.progress);
+    return { ...entitlement, progress: { ...entitlement.progress, ...changes } };
+  });
 }

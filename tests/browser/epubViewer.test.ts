@@ -52,6 +52,22 @@ describe('rendering', () => {
     expect(await measureDominantColor(page.locator('div'))).toEqual([255, 0, 0]);
   });
 
+  test('applies the rule after an import whose URL has a semicolon', async () => {
+    const css = '@import url("fonts?weights=400;700"); div { height: 99px; background: red }';
+    const book = createPageBook(`<style>${css}</style>`, '<div/>');
+    const { page } = await openEpubViewer(getBrowser(), book);
+
+    expect(await measureDominantColor(page.locator('div'))).toEqual([255, 0, 0]);
+  });
+
+  test('draws an SVG glyph that is placed by reference', async () => {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" viewBox="0 0 3 2">
+      <defs><rect id="note" width="3" height="2" fill="red"/></defs><use xlink:href="#note"/></svg>`;
+    const { page } = await openEpubViewer(getBrowser(), createBook([svg]));
+
+    expect(await measureDominantColor(page.locator('svg'))).toEqual([255, 0, 0]);
+  });
+
   test('fits a fixed-layout page to the screen', async () => {
     const { page } = await openEpubViewer(getBrowser(), createFixedLayoutBook());
 

@@ -43,6 +43,34 @@ test('a book that names remote content makes no request', async () => {
   expect(requestedUrls).toEqual([]);
 });
 
+test('MathML and SVG elements keep no address outside the chapter', async () => {
+  const body = `<math xmlns="http://www.w3.org/1998/Math/MathML"><mi href="/other.html">x</mi></math>
+    <svg xmlns="http://www.w3.org/2000/svg"><use href="other.svg#a"/></svg>`;
+  const { page } = await openEpubViewer(getBrowser(), createBook([body]));
+
+  const addresses = [page.locator('mi'), page.locator('use')].map((element) =>
+    element.getAttribute('href'),
+  );
+
+  expect(await Promise.all(addresses)).toEqual([null, null]);
+});
+
+test('a chapter with 10,000 unterminated imports opens', async () => {
+  const book = createPageBook(`<style>${'@import a '.repeat(10_000)}</style>`, '<p>Text</p>');
+  const { page } = await openEpubViewer(getBrowser(), book);
+
+  expect(await page.locator('body p').textContent()).toBe('Text');
+});
+
+test('a chapter whose stylesheets inflate to 10 MB together is not shown', async () => {
+  const stylesheet = Buffer.alloc(5 * MEGABYTE, ' ');
+  const files = { 'book/a.css': stylesheet, 'book/b.css': stylesheet };
+  const book = createPageBook('<style>@import "a.css"; @import "b.css";</style>', '', files);
+  const viewer = await openEpubViewer(getBrowser(), book);
+
+  expect((await viewer.waitForEvent('page-failed')).reason).toContain('the maximum is 8388608');
+});
+
 test('a tap on an external link passes it to the app instead of opening it', async () => {
   const viewer = await openEpubViewer(
     getBrowser(),

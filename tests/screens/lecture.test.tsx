@@ -64,6 +64,22 @@ test('a position that another device saves during loading is where playback star
   await waitFor(() => expect(player.state).toMatchObject({ positionSec: 900, isPlaying: true }));
 });
 
+test("progress that was queued offline keeps another device's later position", async () => {
+  const { phone, player, entitlement, assetId } = await playLecture();
+  phone.setOnline(false);
+  act(() => player.playToEnd());
+  await pressControl('Stay here');
+  const laterProgress = { [assetId]: 900, [`${assetId}:savedAt`]: Date.now() + 1 };
+  await entitlement.update({ progress: laterProgress });
+
+  phone.setOnline(true);
+
+  const expectedProgress = { ...laterProgress, [`${assetId}:finished`]: 1 };
+  await waitFor(async () =>
+    expect((await entitlement.get()).data()?.progress).toEqual(expectedProgress),
+  );
+});
+
 test('a lesson that ends is marked as finished, and can be stayed on', async () => {
   const { player } = await playLecture();
   act(() => player.playToEnd());

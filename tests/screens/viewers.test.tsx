@@ -62,6 +62,17 @@ describe('a PDF', () => {
       await waitFor(() => expect(phone.fileSharer[method]).toHaveBeenCalledWith(expectedArgument));
     },
   );
+
+  test('with a password is not printed', async () => {
+    const { phone } = await launchPdf(3);
+    phone.webView.sendMessage('pdf-viewer', { type: 'password-requested', isRetry: false });
+    reportPage(phone, 3);
+
+    await pressControl('Print');
+
+    expect(await screen.findByText(/A PDF with a password can't be printed/)).toBeOnTheScreen();
+    expect(phone.fileSharer.printPdf).not.toHaveBeenCalled();
+  });
 });
 
 describe('an EPUB', () => {
@@ -119,6 +130,22 @@ test("staff open a post's image, and a double tap enlarges it", async () => {
   ]);
 
   await waitFor(() => expect(getScale()).toBe(1_000 / 2_048));
+});
+
+test('staff play a lesson that is in review', async () => {
+  const [seller, staff] = await Promise.all([server.createSeller(), server.createStaff()]);
+  const assets = [{ ...(await server.uploadVideo(seller)), title: 'Shapes' }];
+  const lecture = await server.createProduct(seller, {
+    type: 'lecture',
+    status: 'in_review',
+    assets,
+  });
+  const phone = createTestPhone();
+  await phone.launchApp({ user: staff, url: `/review/${lecture.id}` });
+
+  await pressControl(/Shapes/);
+
+  await waitFor(() => expect(phone.videoPlayer.loadedUris[0]).toContain(lecture.assets[0]!.id));
 });
 
 describe('the reading position', () => {

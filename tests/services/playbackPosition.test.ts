@@ -122,6 +122,20 @@ describe('a position from another device', () => {
     expect(player.state.positionSec).toBe(103);
   });
 
+  test('is superseded by playback that continues, even if its clock is ahead', async () => {
+    const { playback, player } = await openVideo();
+    const savePosition = jest.fn();
+    playback.open('lesson', undefined, savePosition);
+    await flushPromises();
+    player.finishLoading();
+    player.reportPosition(3);
+
+    playback.adoptPosition('lesson', NEWER_POSITION);
+    playback.pause();
+
+    expect(savePosition).toHaveBeenCalledWith({ positionSec: 3, savedAt: 2_001 }, 1_200);
+  });
+
   test('is ignored when it is older than the last save', async () => {
     const { playback, player } = await playVideo();
     player.setPlaying(false);

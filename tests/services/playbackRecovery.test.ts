@@ -59,6 +59,16 @@ describe('an expired URL', () => {
     expect(player.loadedUris).toHaveLength(1);
   });
 
+  test('is not assumed when playback restarts without a ready event', async () => {
+    const { player } = await playVideo();
+
+    player.stall();
+    player.setPlaying(true);
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(player.loadedUris).toHaveLength(1);
+  });
+
   test('is renewed only once when the new one fails too', async () => {
     const fixture = await playVideo();
 
@@ -136,6 +146,14 @@ describe('a failure', () => {
 });
 
 describe('loading', () => {
+  test('fails after two attempts of 60 s without a report from the player', async () => {
+    const { playback } = await openVideo();
+
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(playback.store.getState()).toMatchObject({ phase: 'failed', failure: 'unreachable' });
+  });
+
   test('does not start playback after the app went to the background', async () => {
     const { playback, player } = await openVideo();
 

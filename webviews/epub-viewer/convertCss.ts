@@ -2,9 +2,12 @@ import { resolveReference } from './bookMarkup';
 import type { ChapterResources } from './ChapterResources';
 import type { Archive } from './openArchive';
 
+/** For all stylesheets of one chapter. */
+const MAX_TOTAL_BYTES = 8 * 1024 ** 2;
+
 const COMMENT_PATTERN = /\/\*.*?(\*\/|$)/gs;
-const IMPORT_PATTERN = /@import\s*(?:url\(\s*)?["']?([^"');]*)[^;]*;/gi;
-const URL_PATTERN = /(@namespace[^;]*)|url\(\s*(?:"([^"]*)"|'([^']*)'|([^\s"'()]*))\s*\)/gi;
+const IMPORT_PATTERN = /@import\s*(?:url\(\s*)?(?:"([^"]*)"|'([^']*)'|([^\s"');]*))[^;]*;?/gi;
+const URL_PATTERN = /(@namespace[^;]*)|url\(\s*(?:"([^"]*)"|'([^']*)'|([^\s"'()]+))\s*\)/gi;
 const FONT_DECLARATION_PATTERN = /\b(font|font-size|line-height)\s*:[^;{}]*/gi;
 const ABSOLUTE_SIZE_PATTERN =
   /(?<![\w.-])(?:([\d.]+)(px|pt)|((?:x+-)?(?:small|large)|medium))(?![\w-])/gi;
@@ -38,6 +41,7 @@ function convertFontSizes(css: string): string {
 /** Returns the functions that turn the CSS of one chapter into stylesheets without requests. */
 export function createCssLoader(archive: Archive, resources: ChapterResources) {
   const loadedPaths = new Set<string>();
+  let totalBytes = 0;
 
   /** Converts the font sizes and URLs of a stylesheet or a `style` attribute. */
   async function convertRules(css: string, basePath: string): Promise<string> {
@@ -56,8 +60,8 @@ export function createCssLoader(archive: Archive, resources: ChapterResources) {
   async function convertStylesheet(css: string, basePath: string): Promise<string[]> {
     const rules = css.replace(COMMENT_PATTERN, '');
     const stylesheets: string[] = [];
-    for (const [, href = ''] of rules.matchAll(IMPORT_PATTERN))
-      stylesheets.push(...(await loadStylesheet(href, basePath)));
+    for (const [, ...hrefs] of rules.matchAll(IMPORT_PATTERN))
+      stylesheets.push(...(await loadStylesheet(hrefs.join(''), basePath)));
     return [...stylesheets, await convertRules(rules.replace(IMPORT_PATTERN, ''), basePath)];
   }
 
@@ -66,6 +70,12 @@ export function createCssLoader(archive: Archive, resources: ChapterResources) {
     const path = resolveReference(href, basePath)?.path;
     if (!path || archive.getSize(path) === 0 || loadedPaths.has(path)) return [];
     loadedPaths.add(path);
+    totalBytes += archive.getSize(path);
+    if (totalBytes > MAX_TOTAL_BYTES) {
+      throw new Error(
+        `The stylesheets have ${totalBytes} bytes; the maximum is ${MAX_TOTAL_BYTES}.`,
+      );
+    }
     return convertStylesheet(await archive.readText(path), path);
   }
 

@@ -28,18 +28,22 @@ export interface LoadedChapter {
   resources: ChapterResources;
 }
 
-/** Moves each address to a data attribute, from which the browser requests and opens nothing. */
-function detachAddresses(body: HTMLElement): void {
-  for (const element of body.querySelectorAll<HTMLElement | SVGElement>('a, img, image')) {
-    const names = ['href', 'xlink:href', 'src'];
-    const address = names.map((name) => element.getAttribute(name)).find(Boolean);
-    for (const name of names) element.removeAttribute(name);
-    if (!address) continue;
-    if (element.localName === 'a') {
-      element.setAttribute('href', '#');
-      element.dataset.href = address;
-    } else element.dataset.source = address;
-  }
+const ADDRESS_ATTRIBUTES = ['href', 'xlink:href', 'src'];
+
+/**
+ * Moves the address of a link or an image to a data attribute, from which the browser requests and
+ * opens nothing. Any other element loses its address, except an SVG reference within the chapter.
+ */
+function detachAddress(element: HTMLElement | SVGElement): void {
+  const address = ADDRESS_ATTRIBUTES.map((name) => element.getAttribute(name)).find(Boolean);
+  for (const name of ADDRESS_ATTRIBUTES) element.removeAttribute(name);
+  if (!address) return;
+  if (element.matches('a')) {
+    element.setAttribute('href', '#');
+    element.dataset.href = address;
+  } else if (element.matches('img, image')) element.dataset.source = address;
+  else if (element instanceof SVGElement && address.startsWith('#'))
+    element.setAttribute('href', address);
 }
 
 function sanitizeBody(source: Document): HTMLElement {
@@ -47,10 +51,12 @@ function sanitizeBody(source: Document): HTMLElement {
   const body = DOMPurify.sanitize(source.querySelector('body') ?? source.documentElement, {
     RETURN_DOM: true,
     ALLOW_DATA_ATTR: false,
+    // Engraved notation and formulas draw each glyph with it.
+    ADD_TAGS: ['use'],
     FORBID_TAGS: FORBIDDEN_TAGS,
     FORBID_ATTR: FORBIDDEN_ATTRIBUTES,
   }) as HTMLElement;
-  detachAddresses(body);
+  body.querySelectorAll<HTMLElement | SVGElement>('*').forEach(detachAddress);
   return body;
 }
 

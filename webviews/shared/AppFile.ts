@@ -9,8 +9,7 @@ const READ_AHEAD_BYTES = 64 * 1024;
 export class AppFile {
   readonly totalBytes: number;
   readonly #postEvent: (event: ViewerEvent) => void;
-  #resolvePendingRequest: ((bytes: Uint8Array) => void) | null = null;
-  #readQueue: Promise<unknown> = Promise.resolve();
+  readonly #pendingResolvers: ((bytes: Uint8Array) => void)[] = [];
   #lastBlock = { begin: 0, end: 0, bytes: new Uint8Array() };
 
   constructor(totalBytes: number, postEvent: (event: ViewerEvent) => void) {
@@ -18,34 +17,31 @@ export class AppFile {
     this.#postEvent = postEvent;
   }
 
-  /** `end` is exclusive, and is limited to the file's length. */
-  readRange(begin: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
-    const read = this.#readQueue.then(() => this.#readCached(begin, end));
-    this.#readQueue = read.catch(() => undefined);
-    return read;
-  }
-
-  /** Answers the last `range-requested` event. Only one request is pending at a time. */
-  provideRange(base64: string): void {
-    this.#resolvePendingRequest?.(decodeBase64(base64));
-  }
-
-  /** A read that continues the previous one reads ahead, which saves a message for each small read. */
-  async #readCached(begin: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
-    if (begin < this.#lastBlock.begin || end > this.#lastBlock.end) {
-      const isSequential = begin === this.#lastBlock.end;
-      const blockEnd = isSequential ? Math.max(end, begin + READ_AHEAD_BYTES) : end;
+  /**
+   * `end` is exclusive, and is limited to the file's length. Reads run concurrently, because pdf.js
+   * starts one for each page. A read that continues the previous one reads ahead.
+   */
+  async readRange(begin: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
+    let block = this.#lastBlock;
+    if (begin < block.begin || end > block.end) {
+      const blockEnd = begin === block.end ? Math.max(end, begin + READ_AHEAD_BYTES) : end;
       const bytes = await this.#requestBlock(begin, Math.min(blockEnd, this.totalBytes));
-      this.#lastBlock = { begin, end: begin + bytes.length, bytes };
+      block = { begin, end: begin + bytes.length, bytes };
+      this.#lastBlock = block;
     }
-    return this.#lastBlock.bytes.slice(begin - this.#lastBlock.begin, end - this.#lastBlock.begin);
+    return block.bytes.slice(begin - block.begin, end - block.begin);
+  }
+
+  /** Answers the oldest pending `range-requested` event. */
+  provideRange(base64: string): void {
+    this.#pendingResolvers.shift()?.(decodeBase64(base64));
   }
 
   async #requestBlock(begin: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
     const block = new Uint8Array(end - begin);
     for (let offset = begin; offset < end; offset += MAX_MESSAGE_BYTES) {
       const bytes = await new Promise<Uint8Array>((resolve) => {
-        this.#resolvePendingRequest = resolve;
+        this.#pendingResolvers.push(resolve);
         const length = Math.min(MAX_MESSAGE_BYTES, end - offset);
         this.#postEvent({ type: 'range-requested', offset, length });
       });

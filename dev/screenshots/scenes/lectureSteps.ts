@@ -68,8 +68,6 @@ export async function openLecture({ page, fill, press }: SceneTools, options: Le
     event.stopImmediatePropagation();
     event.preventDefault();
   })`);
-  // Fast Refresh reruns effects, which would close the video whenever a source file is saved.
-  await page.routeWebSocket(/\/hot$/, () => undefined);
   const purchaseUrl = `${METRO_URL}/purchases/${entitlementId}`;
   await page.goto(`${purchaseUrl}/lecture`);
   return { product, purchaseUrl };

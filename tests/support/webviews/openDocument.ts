@@ -7,6 +7,8 @@ import type { Browser } from 'playwright-core';
 import { ROOT_DIRECTORY } from '@/scripts/paths';
 import type { WebViewHostProps } from '@/services/WebViewHost';
 
+import { removeRecentApis } from './removeRecentApis';
+
 /** Opens a built document as a phone does: from a file, with the bridge, and with no network. */
 export async function openDocument<Command, Event extends { type: string }>(
   browser: Browser,
@@ -54,6 +56,7 @@ export async function openDocument<Command, Event extends { type: string }>(
   await page.addInitScript(
     'window.ReactNativeWebView = { postMessage: (data) => postToApp(data) }',
   );
+  await removeRecentApis(page);
   await page.goto(pathToFileURL(path.join(ROOT_DIRECTORY, 'webviews/dist', `${name}.html`)).href);
 
   return { page, events, postCommand, waitForEvent };
