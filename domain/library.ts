@@ -1,3 +1,4 @@
+import { getMembershipStatus, type MembershipStatus } from './membership';
 import type { Entitlement, SlotTime } from './order';
 import type { Post } from './post';
 import { type ProductType, productTypeSchema } from './product';
@@ -6,6 +7,14 @@ import { type ProductType, productTypeSchema } from './product';
 export const FEED_PROGRESS_KEY = 'feed';
 
 export type LibrarySection = ProductType | 'upcoming';
+
+/** `unconfirmed` is past `activeUntil`, while the server has reported neither a renewal nor an end. */
+export type MemberStatus = MembershipStatus | 'unconfirmed';
+
+export function getMemberStatus(entitlement: Entitlement, now: Date): MemberStatus {
+  const status = getMembershipStatus(entitlement, now);
+  return status === 'ended' && entitlement.renewal ? 'unconfirmed' : status;
+}
 
 export function getSlotEnd({ startsAt, minutes }: SlotTime): Date {
   return new Date(startsAt.getTime() + minutes * 60_000);

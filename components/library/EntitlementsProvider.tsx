@@ -10,18 +10,18 @@ import { removeRevokedContent } from '@/services/downloads/removeRevokedContent'
 
 /** Holds the account's one listener to its purchases, whichever screen is open. */
 export function EntitlementsProvider({ children }: PropsWithChildren) {
-  const { libraryRepository } = useServices().backend;
+  const { backend, crashReporter, mediaStore } = useServices();
   const session = useSession();
   const [status, setStatus] = useState<EntitlementsQuery['status']>('starting');
 
   const query = useLiveQuery<Entitlement[]>({
     queryKey: queryKeys.entitlements,
     source: ({ onValue, onError }) =>
-      libraryRepository.watchEntitlements(session.userId)({
+      backend.libraryRepository.watchEntitlements(session.userId)({
         onValue(entitlements) {
           onValue(entitlements);
           setStatus('settled');
-          removeRevokedContent(session, session.userId, entitlements);
+          removeRevokedContent(session, mediaStore, entitlements).catch(crashReporter.reportError);
         },
         onError(error) {
           onError(error);

@@ -21,7 +21,7 @@ function NewPostBadge({ entitlement }: { entitlement: Entitlement }) {
 
 export function MembershipRow({ entitlement }: { entitlement: Entitlement }) {
   const { language, translate } = useTranslation();
-  const status = useMembershipStatus(entitlement);
+  const { status, isLocked } = useMembershipStatus(entitlement);
   const date = formatSeoulDay(getStatusDate(entitlement, status), language);
 
   return (
@@ -29,7 +29,7 @@ export function MembershipRow({ entitlement }: { entitlement: Entitlement }) {
       entitlement={entitlement}
       detail={translate(`library.${status}`, { date })}
       detailColor={status === 'retrying' ? 'danger' : 'secondary'}
-      trailing={status !== 'ended' && <NewPostBadge entitlement={entitlement} />}
+      trailing={!isLocked && <NewPostBadge entitlement={entitlement} />}
     />
   );
 }

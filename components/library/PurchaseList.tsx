@@ -27,7 +27,7 @@ interface PurchaseListProps {
 export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseListProps) {
   const { colors } = useAppearance();
   const { translate } = useTranslation();
-  const { status, refresh } = useEntitlementsQuery();
+  const { status, error, refresh } = useEntitlementsQuery();
   const now = useCurrentTime();
   const matches = useLibrarySearch(entitlements, query);
   const lecture = query === null ? findLastWatchedLecture(entitlements) : undefined;
@@ -80,7 +80,7 @@ export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseLis
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
         <RefreshControl
-          refreshing={status === 'refreshing'}
+          refreshing={status === 'refreshing' && error === null}
           onRefresh={refresh}
           tintColor={colors.accent}
           colors={[colors.accent]}

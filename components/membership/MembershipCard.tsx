@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import { formatSeoulDate } from '@/domain/dates';
-import type { MembershipStatus } from '@/domain/membership';
+import type { MemberStatus } from '@/domain/library';
 import type { Entitlement } from '@/domain/order';
 import { formatKrw } from '@/domain/price';
 import type { Tone } from '@/theme/tokens';
@@ -14,16 +14,17 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { StatusBadge } from '../ui/StatusBadge';
 
-const STATUS_TONES: Record<MembershipStatus, Tone> = {
+const STATUS_TONES: Record<MemberStatus, Tone> = {
   renewing: 'accent',
   retrying: 'danger',
   cancelled: 'warning',
+  unconfirmed: 'warning',
   ended: 'neutral',
 };
 
 interface MembershipCardProps {
   entitlement: Entitlement;
-  status: MembershipStatus;
+  status: MemberStatus;
 }
 
 export function MembershipCard({ entitlement, status }: MembershipCardProps) {
@@ -44,7 +45,7 @@ export function MembershipCard({ entitlement, status }: MembershipCardProps) {
           </AppText>
         </View>
       </View>
-      {renewal && status !== 'ended' && (
+      {renewal && (
         <CancelMembership productId={entitlement.productId} paidUntil={renewal.nextChargeAt} />
       )}
     </Card>

@@ -19,12 +19,11 @@ import { SectionTitle } from '../ui/SectionTitle';
 
 export function MembershipFeed({ entitlement }: { entitlement: Entitlement }) {
   const { translate } = useTranslation();
-  const status = useMembershipStatus(entitlement);
+  const { status, isLocked } = useMembershipStatus(entitlement);
   const postsQuery = usePosts(entitlement.productId);
   const saveProgress = useProgressSave(entitlement.id);
   // A post keeps its badge until the member leaves the screen.
   const [entitlementAtOpen] = useState(entitlement);
-  const isLocked = status === 'ended';
   const newestPost = postsQuery.data?.items[0];
 
   const markPostsSeen = useEffectEvent(() => {

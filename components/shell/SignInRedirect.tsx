@@ -14,7 +14,8 @@ export function SignInRedirect() {
   useEffect(() => {
     if (!entitlementId) return;
     setPendingId(entitlementId);
-    toast.info(translate('purchase.signInFirst'), { id: 'sign-in-first' });
+    // At the bottom, it would cover the link to sign-up.
+    toast.info(translate('purchase.signInFirst'), { id: 'sign-in-first', position: 'top-center' });
   }, [entitlementId, setPendingId, translate]);
 
   return <Redirect href="/sign-in" />;

@@ -1,9 +1,13 @@
-import { getMembershipStatus, type MembershipStatus } from '@/domain/membership';
-import type { Entitlement } from '@/domain/order';
+import { getMemberStatus } from '@/domain/library';
+import { type Entitlement, isEntitlementActive } from '@/domain/order';
 
 import { useCurrentTime } from './useCurrentTime';
 
-/** Changes to `ended` at `activeUntil`, without a connection too. */
-export function useMembershipStatus(entitlement: Entitlement): MembershipStatus {
-  return getMembershipStatus(entitlement, useCurrentTime(entitlement.activeUntil));
+/** Locks at `activeUntil`, without a connection too. */
+export function useMembershipStatus(entitlement: Entitlement) {
+  const now = useCurrentTime(entitlement.activeUntil);
+  return {
+    status: getMemberStatus(entitlement, now),
+    isLocked: !isEntitlementActive(entitlement, now),
+  };
 }

@@ -51,6 +51,10 @@ export function getDownloadPath(userId: string, { storageKey, contentType }: Sto
   return `${getDownloadDirectory(userId)}/${storageKey}${extension}`;
 }
 
+export function getLatestFile({ file, replacement }: DownloadEntry): DownloadFile {
+  return replacement ?? file;
+}
+
 export function getDownloadTitle({ title = '', fileName }: DownloadFile): string {
   return title || fileName;
 }

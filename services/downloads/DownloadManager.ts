@@ -3,10 +3,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorCode } from '@/domain/errors';
 import type { PublishedProduct } from '@/domain/product';
 
-import { type Download, type DownloadFile, type DownloadsState, QUEUED_STATE } from './Download';
+import {
+  type Download,
+  type DownloadFile,
+  type DownloadsState,
+  getLatestFile,
+  QUEUED_STATE,
+} from './Download';
 import { writeDownloadIndex } from './downloadIndex';
 import { type DownloadServices, transferFile } from './transferFile';
-import { matchReplacements } from './versions';
+import { findSuccessors } from './versions';
 
 const MAX_TRANSFER_COUNT = 2;
 
@@ -72,32 +78,30 @@ export class DownloadManager {
     this.startQueued();
   }
 
-  /** Downloads the successor of each stored file that `product`, the latest version, lacks. */
-  applyVersion({ id: productId, assets, assetKeys }: PublishedProduct): void {
+  /** Downloads the successor of each requested file that `product`, the latest version, lacks. */
+  applyVersion(product: PublishedProduct): void {
+    const { id: productId, assetKeys } = product;
     const { versions } = this.store.getState();
-    const previousKeys = versions[productId] ?? Object.keys(this.store.getState().downloads);
-    const isCurrent = (file: DownloadFile | null) => !!file && assetKeys.includes(file.storageKey);
+    const downloads = this.list().filter((download) => download.productId === productId);
+    const previousKeys = versions[productId] ?? downloads.map(({ file }) => file.storageKey);
+    const successors = findSuccessors(product, previousKeys, downloads);
+    // Every downloaded product is reported at each launch, and `add` writes the whole index.
+    if (successors.size === 0 && versions[productId]?.join() === assetKeys.join()) return;
 
-    const outdatedDownloads: Download[] = [];
-    for (const download of this.list().filter((item) => item.productId === productId)) {
-      if (isCurrent(download.file)) this.put({ ...download, replacement: null });
-      else if (download.status !== 'complete') this.drop(download.file.storageKey);
-      else if (!isCurrent(download.replacement)) outdatedDownloads.push(download);
+    const requestedFiles: DownloadFile[] = [];
+    for (const download of downloads) {
+      const { storageKey } = download.file;
+      const successor = successors.get(getLatestFile(download).storageKey);
+      if (assetKeys.includes(storageKey)) {
+        this.put({ ...download, replacement: null });
+      } else if (successor !== undefined) {
+        if (successor) requestedFiles.push(successor);
+        if (successor && download.uri) this.put({ ...download, replacement: successor });
+        else this.drop(storageKey);
+      }
     }
-    const replacements = matchReplacements(
-      outdatedDownloads.map(({ file, replacement }) => replacement ?? file),
-      assets.filter(({ storageKey }) => !previousKeys.includes(storageKey)),
-    );
-    outdatedDownloads.forEach((download, index) => {
-      const replacement = replacements[index];
-      if (replacement) this.put({ ...download, replacement });
-      else this.drop(download.file.storageKey);
-    });
     this.store.setState({ versions: { ...versions, [productId]: assetKeys } });
-    this.add(
-      replacements.filter((file) => file !== null),
-      productId,
-    );
+    this.add(requestedFiles, productId);
   }
 
   /** Stops all transfers and storing. The next launch restarts the unfinished downloads. */

@@ -59,7 +59,7 @@ export async function restoreDownloads(
   userId: string,
   purchasedFiles: PurchasedFile[],
 ): Promise<DownloadsState> {
-  const { fileStorage } = services;
+  const { fileStorage, crashReporter } = services;
   const index = await readJsonFile(services, getIndexPath(userId), indexSchema);
   const entries = new Map(index?.entries.map((entry) => [entry.file.storageKey, entry]));
   const versions = index?.versions ?? {};
@@ -77,7 +77,7 @@ export async function restoreDownloads(
     const isComplete =
       storageKeySchema.safeParse(storageKey).success && listed.bytes === entry.file.bytes;
     if (!isComplete || listed.bytes === 0 || entry.isTemporary) {
-      await fileStorage.removeFile(listed.uri);
+      await fileStorage.removeFile(listed.uri).catch(crashReporter.reportError);
       continue;
     }
     downloads[storageKey] = { ...entry, ...QUEUED_STATE, status: 'complete', uri: listed.uri };

@@ -1,39 +1,74 @@
+import { getErrorCode } from '@/domain/errors';
 import { type Entitlement, isEntitlementActive } from '@/domain/order';
 import type { PostBody } from '@/domain/post';
 
 import { findPurchasedFile, listPurchasedFiles } from './purchasedFiles';
-import type { AccountStore } from '../account/openAccountStore';
 import { queryKeys } from '../account/queryKeys';
+import type { Session } from '../account/watchSession';
+import type { MediaStore } from '../MediaStore';
 
-/**
- * Deletes the downloads and cached posts of each purchase that is refunded or has expired.
- * `entitlements` must be the whole list, as the server has just reported it.
- */
-export function removeRevokedContent(
-  { queryClient, downloadManager }: Pick<AccountStore, 'queryClient' | 'downloadManager'>,
-  userId: string,
-  entitlements: Entitlement[],
-): void {
-  const now = new Date();
-  const activeEntitlements = entitlements.filter((item) => isEntitlementActive(item, now));
-  const productIds = new Set(activeEntitlements.map(({ productId }) => productId));
+type AccountContent = Pick<Session, 'userId' | 'queryClient' | 'downloadManager'>;
 
-  for (const { file, productId } of downloadManager.list()) {
-    if (productId === null || productIds.has(productId)) continue;
-    // A duplicated product shares its files with the original.
-    const purchasedFiles = listPurchasedFiles(queryClient, activeEntitlements);
-    const otherPurchase = findPurchasedFile(purchasedFiles, file.storageKey);
-    if (otherPurchase) downloadManager.add([file], otherPurchase.productId);
-    else downloadManager.remove([file.storageKey]);
-  }
+function getProductIds(entitlements: Entitlement[]): Set<string> {
+  return new Set(entitlements.map(({ productId }) => productId));
+}
 
+function removeCachedPosts({ queryClient, userId }: AccountContent, retainedIds: Set<string>) {
   queryClient.removeQueries({
     queryKey: queryKeys.postBodies,
     predicate: (query) => {
       const body = query.state.data as PostBody | null | undefined;
       // A post that is on screen may be one that staff are reviewing.
       if (!body || query.getObserversCount() > 0) return false;
-      return body.ownerId !== userId && !productIds.has(body.productId);
+      return body.ownerId !== userId && !retainedIds.has(body.productId);
     },
   });
+}
+
+/** A request that fails for any other cause, such as a lost connection, is no refusal. */
+function isDownloadRefused(mediaStore: MediaStore, storageKey: string): Promise<boolean> {
+  return mediaStore.getDownloadUrl(storageKey).then(
+    () => false,
+    (error: unknown) => ['forbidden', 'not-found'].includes(getErrorCode(error)),
+  );
+}
+
+/**
+ * Deletes the downloads and cached posts of each purchase that is refunded or has expired.
+ * `entitlements` must be the whole list, as the server has just reported it.
+ */
+export async function removeRevokedContent(
+  account: AccountContent,
+  mediaStore: MediaStore,
+  entitlements: Entitlement[],
+): Promise<void> {
+  const { queryClient, downloadManager } = account;
+  const now = new Date();
+  // A late renewal can still extend `activeUntil`, until the server clears `renewal`.
+  const retained = entitlements.filter((item) => item.renewal || isEntitlementActive(item, now));
+  const retainedIds = getProductIds(retained);
+  removeCachedPosts(account, retainedIds);
+
+  const downloads = downloadManager
+    .list()
+    .filter(({ productId }) => productId !== null && !retainedIds.has(productId));
+  if (downloads.length === 0) return;
+
+  const purchasedFiles = listPurchasedFiles(queryClient, retained);
+  const listedIds = getProductIds(entitlements);
+  const refundedKeys: string[] = [];
+  const expiredKeys: string[] = [];
+  for (const { file, productId } of downloads) {
+    // A duplicated product shares its files with the original.
+    const otherPurchase = findPurchasedFile(purchasedFiles, file.storageKey);
+    if (otherPurchase) downloadManager.add([file], otherPurchase.productId);
+    else if (productId !== null && listedIds.has(productId)) expiredKeys.push(file.storageKey);
+    else refundedKeys.push(file.storageKey);
+  }
+  downloadManager.remove(refundedKeys);
+
+  // The device's clock may be ahead, so the server confirms each expiry.
+  for (const storageKey of expiredKeys) {
+    if (await isDownloadRefused(mediaStore, storageKey)) downloadManager.remove([storageKey]);
+  }
 }

@@ -1,5 +1,10 @@
 import { findLinks } from '@/domain/findLinks';
-import { findLastWatchedLecture, isPostNew, listLibraryItems } from '@/domain/library';
+import {
+  findLastWatchedLecture,
+  getMemberStatus,
+  isPostNew,
+  listLibraryItems,
+} from '@/domain/library';
 import { type Entitlement, entitlementSchema } from '@/domain/order';
 import type { Post } from '@/domain/post';
 import { createSearchMatcher, createSearchText } from '@/domain/searchText';
@@ -112,4 +117,13 @@ test.each([
   ['javascript:alert(1) madang://settings', []],
 ])('the links in "%s" are %j', (text, expected) => {
   expect(findLinks(text)).toEqual(expected);
+});
+
+test.each([
+  ['unconfirmed', { nextChargeAt: new Date(0), priceKrw: 7_900, hasFailed: false }],
+  ['ended', null],
+])('a membership past activeUntil is %s with the renewal %j', (expected, renewal) => {
+  const membership = createEntitlement('club', { activeUntil: new Date(1_000), renewal });
+
+  expect(getMemberStatus(membership, NOW)).toBe(expected);
 });

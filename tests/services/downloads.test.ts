@@ -149,6 +149,16 @@ describe('a launch', () => {
     expect(await listStoredNames()).toEqual([]);
   });
 
+  test('succeeds although a partial file cannot be deleted', async () => {
+    const { launch, fileStorage } = createDownloadingDevice();
+    await fileStorage.writeText(`${DOWNLOAD_DIRECTORY}/file/mira/score.partial`, 'sc');
+    fileStorage.removeFile = () => Promise.reject(new Error('The file is in use.'));
+
+    const manager = await launch();
+
+    expect(manager.list()).toEqual([]);
+  });
+
   test('deletes a copy that belongs to no purchase', async () => {
     const { manager, launch, listStoredNames } = await launchDevice();
     manager.add([score], null);

@@ -40,7 +40,10 @@ function createPurchaseScene(suffix: string, appearance: Partial<Scene> = {}): S
       await page.context().setOffline(true);
       await capture('feed-declined-offline');
       await page.context().setOffline(false);
-      await membership.update({ renewal: null });
+      await membership.update({ activeUntil: nextChargeAt });
+      await waitForText(translate('purchase.unconfirmedDetail'));
+      await capture('feed-renewal-pending');
+      await membership.update({ renewal: null, activeUntil: getGracePeriodEnd(nextChargeAt) });
       await waitForText(translate('purchase.cancelled'));
       await scrollList(page, 150);
       await capture('feed-cancelled');

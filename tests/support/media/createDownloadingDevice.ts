@@ -46,6 +46,7 @@ export function createDownloadingDevice() {
   return {
     fileStorage,
     getDownloadUrl,
+    mediaStore: services.mediaStore,
 
     launch: async (purchasedFiles: PurchasedFile[] = [], userId = 'buyer') => {
       const state = await restoreDownloads(services, userId, purchasedFiles);
