@@ -1,15 +1,22 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import { parse, stringify } from 'superjson';
 
 import type { AppServices } from '../AppServices';
 import { parseCachedQueries } from './parseCachedQueries';
+
+const CHANGE_EVENT_TYPES = ['added', 'updated', 'removed'];
+
+/** A query with a finite `gcTime` is transient. One whose refetch failed keeps its data. */
+function isPersisted({ state, gcTime }: Pick<Query, 'state' | 'gcTime'>): boolean {
+  return state.data !== undefined && gcTime === Infinity;
+}
 
 /** Restores the cache from `path` and keeps the file current. Returns the function that stops it. */
 export async function persistQueryCache(
@@ -29,10 +36,7 @@ export async function persistQueryCache(
   const options: PersistQueryClientOptions = {
     queryClient,
     maxAge: Infinity,
-    dehydrateOptions: {
-      // A query with a finite `gcTime` is transient. One whose refetch failed keeps its data.
-      shouldDehydrateQuery: ({ state, gcTime }) => state.data !== undefined && gcTime === Infinity,
-    },
+    dehydrateOptions: { shouldDehydrateQuery: isPersisted },
     persister: createAsyncStoragePersister({
       storage: {
         getItem: () => fileStorage.readText(path),
@@ -46,7 +50,11 @@ export async function persistQueryCache(
   };
   // An unreadable cache is discarded, and the listeners fill it again.
   await persistQueryClientRestore(options).catch(crashReporter.reportError);
-  const unsubscribe = persistQueryClientSubscribe(options);
+  // `persistQueryClientSubscribe` would also save for each empty query, which a Library row adds.
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (!CHANGE_EVENT_TYPES.includes(type) || !isPersisted(query)) return;
+    persistQueryClientSave(options).catch(crashReporter.reportError);
+  });
 
   return async () => {
     isStopped = true;

@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createTestPhone, type TestPhone } from '../support/app/createTestPhone';
 import { fillField, pressControl } from '../support/app/interactions';
@@ -45,6 +46,17 @@ describe('the list', () => {
 
     expect(await screen.findByRole('button', { name: /^Autumn Waltz/ })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'PDFs' })).toBeOnTheScreen();
+  });
+
+  test('shows a refresh until the server answers', async () => {
+    await launchLibrary();
+    await screen.findByText('1 purchase');
+    const getControl = () => screen.UNSAFE_getByType(RefreshControl);
+
+    fireEvent(getControl(), 'refresh');
+
+    expect(getControl().props).toMatchObject({ refreshing: true });
+    await waitFor(() => expect(getControl().props).toMatchObject({ refreshing: false }));
   });
 
   test('says that a search has no match', async () => {
