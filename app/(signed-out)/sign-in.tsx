@@ -15,6 +15,7 @@ import { FieldMessage } from '@/components/ui/FieldMessage';
 import { TextLink } from '@/components/ui/TextLink';
 import { useAppForm } from '@/components/ui/useAppForm';
 import { useTranslation } from '@/contexts/language';
+import { usePendingPurchase } from '@/contexts/pendingPurchase';
 import { useServices } from '@/contexts/services';
 import { signInSchema } from '@/domain/account';
 import { getErrorCode } from '@/domain/errors';
@@ -22,6 +23,7 @@ import { getErrorCode } from '@/domain/errors';
 export default function EmailSignInScreen() {
   const { translate, translateError } = useTranslation();
   const { appleSignIn, backend } = useServices();
+  const [pendingEntitlementId] = usePendingPurchase();
   const passwordRef = useRef<TextInput>(null);
   const signIn = useMutation({ mutationFn: backend.authService.signIn });
   const form = useAppForm({
@@ -41,7 +43,7 @@ export default function EmailSignInScreen() {
     <AuthScreen
       isFirst
       title={translate('auth.signInTitle')}
-      subtitle={translate('auth.signInSubtitle')}
+      subtitle={translate(pendingEntitlementId ? 'purchase.signInFirst' : 'auth.signInSubtitle')}
     >
       <form.AppField name="email">
         {(field) => (
