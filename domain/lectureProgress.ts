@@ -1,7 +1,5 @@
-import type { Entitlement } from './order';
 import type { Asset } from './product';
-
-type Progress = Entitlement['progress'];
+import { getSavedAtKey, type Progress } from './progress';
 
 /** The closing moments of a lesson, which need not be watched: this fraction, up to the maximum. */
 const OUTRO_FRACTION = 0.05;
@@ -48,21 +46,9 @@ export function getProgressChanges(
   { positionSec, savedAt }: SavedPosition,
   durationSec: number | null,
 ): Progress {
-  const changes = { [assetId]: Math.floor(positionSec), [`${assetId}:savedAt`]: savedAt };
+  const changes = { [assetId]: Math.floor(positionSec), [getSavedAtKey(assetId)]: savedAt };
   if (!isInOutro(positionSec, durationSec)) return changes;
   return { ...changes, [assetId]: 0, [`${assetId}:finished`]: 1 };
-}
-
-/**
- * Returns `changes` without the positions that `stored` has a later value for, as it does when they
- * were queued offline while another device played on. A finished mark is always kept.
- */
-export function omitStalePositions(changes: Progress, stored: Progress): Progress {
-  const currentEntries = Object.entries(changes).filter(([key]) => {
-    const savedAtKey = key.endsWith(':savedAt') ? key : `${key}:savedAt`;
-    return (changes[savedAtKey] ?? Infinity) >= (stored[savedAtKey] ?? 0);
-  });
-  return Object.fromEntries(currentEntries);
 }
 
 function getLessonProgress(asset: Asset, index: number, progress: Progress): LessonProgress {
@@ -76,7 +62,7 @@ function getLessonProgress(asset: Asset, index: number, progress: Progress): Les
     positionSec: isAtEnd ? 0 : storedSec,
     isFinished,
     fraction: isFinished ? 1 : watchedFraction,
-    savedAt: progress[`${asset.id}:savedAt`] ?? 0,
+    savedAt: progress[getSavedAtKey(asset.id)] ?? 0,
   };
 }
 

@@ -8,9 +8,9 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { omitStalePositions } from '@/domain/lectureProgress';
 import { type Entitlement, entitlementSchema } from '@/domain/order';
 import { publishedProductSchema } from '@/domain/product';
+import { omitStalePositions } from '@/domain/progress';
 
 import { commitWrites } from './commitWrites';
 import { throwActionError } from './convertFirebaseError';

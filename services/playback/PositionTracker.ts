@@ -1,4 +1,5 @@
 import type { SavedPosition } from '@/domain/lectureProgress';
+import { getNextSavedAt } from '@/domain/progress';
 
 const SAVE_INTERVAL_SEC = 10;
 /** Two positions that are closer than this count as the same. */
@@ -66,9 +67,7 @@ export class PositionTracker {
   }
 
   private writePosition(): void {
-    // Later than the previous value even if the clock of the device that wrote it is ahead.
-    const savedAt = Math.max(Date.now(), this.saved.savedAt + 1);
-    this.saved = { positionSec: this.positionSec, savedAt };
+    this.saved = { positionSec: this.positionSec, savedAt: getNextSavedAt(this.saved.savedAt) };
     this.onSave?.(this.saved, this.durationSec);
   }
 }

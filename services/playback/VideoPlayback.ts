@@ -170,7 +170,11 @@ export class VideoPlayback {
     if (event.type === 'position-changed') this.tracker.update(event.positionSec);
     if (event.type === 'rate-changed') this.store.setState({ rate: event.rate });
     if (event.type === 'buffering') this.setBuffering(true);
-    if (event.type === 'ready') this.setBuffering(false);
+    if (event.type === 'ready') {
+      // The first `ready` after a load can be a late one of the previous source.
+      this.tracker.durationSec = event.durationSec;
+      this.setBuffering(false);
+    }
     if (event.type === 'playing-changed') {
       // iOS reports no `ready` if playback restarts while AVPlayer still flags its buffer as empty.
       if (event.isPlaying) this.setBuffering(false);

@@ -4,7 +4,7 @@ import type { VideoPlayer } from '../VideoPlayer';
 
 export type PlaybackFailure = ErrorCode | 'undecodable';
 
-export interface PlaybackState {
+interface PlaybackState {
   /** `null` until the playback is started. */
   player: VideoPlayer | null;
   /** The open video. */

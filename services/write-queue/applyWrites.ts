@@ -2,10 +2,10 @@
 import type { User } from '@/domain/account';
 import type { Block } from '@/domain/block';
 import { compareBlocks } from '@/domain/blockOrder';
-import { omitStalePositions } from '@/domain/lectureProgress';
 import type { UserNotification } from '@/domain/notification';
 import type { Entitlement } from '@/domain/order';
 import { applyProfileChanges, type Page } from '@/domain/page';
+import { omitStalePositions } from '@/domain/progress';
 
 import type { QueuedWrite } from './queuedWrites';
 

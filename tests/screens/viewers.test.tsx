@@ -19,12 +19,13 @@ import {
 import { server } from '../support/app/nodeBridge';
 
 describe('a PDF', () => {
-  test('saves the page that the buyer moves to', async () => {
-    const { phone, getSavedPosition } = await launchPdf(3);
+  test('saves the page that the buyer moves to, with its time', async () => {
+    const { phone, assetId, getProgress } = await launchPdf(3);
 
     reportPage(phone, 5);
 
-    await waitFor(async () => expect(await getSavedPosition()).toBe(5));
+    const expectedProgress = { [assetId]: 5, [`${assetId}:savedAt`]: expect.any(Number) };
+    await waitFor(async () => expect(await getProgress()).toEqual(expectedProgress));
   });
 
   test('jumps to a typed page after refusing one past the end', async () => {

@@ -80,6 +80,16 @@ describe('saving', () => {
     expect(savedPositions.at(-1)).toBe(1_200);
   });
 
+  test('uses the latest duration after a late ready event of the previous video', async () => {
+    const { player, savedPositions } = await openVideo();
+    player.finishLoading(48);
+    player.finishLoading(1_200);
+
+    player.playToEnd();
+
+    expect(savedPositions).toEqual([1_200]);
+  });
+
   test('does not give the position of the previous video to the next', async () => {
     const { playback, player } = await playVideo();
     const savePosition = jest.fn();

@@ -30,8 +30,8 @@ async function launchViewer(file: { fileName: string; content: Uint8Array }, pos
   const phone = createTestPhone();
   const url = `/purchases/${ref.id}/files/${assetId}`;
   await phone.launchApp({ user: buyer, url });
-  const getSavedPosition = async () => (await ref.get()).data()?.progress[assetId];
-  return { phone, url, getSavedPosition };
+  const getProgress = async () => (await ref.get()).data()?.progress;
+  return { phone, url, assetId, getProgress };
 }
 
 export function waitForCommand({ webView }: TestPhone, document: DocumentName, command: object) {

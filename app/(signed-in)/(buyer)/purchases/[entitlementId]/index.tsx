@@ -10,15 +10,18 @@ import { NotDownloadedState } from '@/components/viewer/NotDownloadedState';
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
-import { useProgressSave } from '@/hooks/library/useProgressSave';
 import { usePurchase } from '@/hooks/library/usePurchase';
+import { useReadingProgress } from '@/hooks/viewer/useReadingProgress';
 
 export default function PurchaseScreen() {
   const { translate } = useTranslation();
   const { entitlementId } = useLocalSearchParams<{ entitlementId: string }>();
   const isOnline = useIsOnline();
   const purchaseQuery = usePurchase(entitlementId);
-  const saveProgress = useProgressSave(entitlementId);
+  const getPositionProps = useReadingProgress(
+    entitlementId,
+    purchaseQuery.data?.entitlement.progress,
+  );
   // Known before the product is.
   const entitlement = useEntitlementsQuery().data?.find(({ id }) => id === entitlementId);
   const product = purchaseQuery.data?.product;
@@ -29,12 +32,7 @@ export default function PurchaseScreen() {
   }
   if (product && onlyAsset) {
     return (
-      <FileScreen
-        file={onlyAsset}
-        subtitle={product.title}
-        initialPosition={purchaseQuery.data?.entitlement.progress[onlyAsset.id]}
-        onPositionChange={(position) => saveProgress(onlyAsset.id, position)}
-      />
+      <FileScreen file={onlyAsset} subtitle={product.title} {...getPositionProps(onlyAsset.id)} />
     );
   }
   return (

@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { FileQueryScreen } from '@/components/viewer/FileQueryScreen';
 import { useTranslation } from '@/contexts/language';
-import { useProgressSave } from '@/hooks/library/useProgressSave';
 import { usePurchase } from '@/hooks/library/usePurchase';
+import { useReadingProgress } from '@/hooks/viewer/useReadingProgress';
 
 export default function PurchasedFileScreen() {
   const { translate } = useTranslation();
@@ -12,8 +12,8 @@ export default function PurchasedFileScreen() {
     assetId: string;
   }>();
   const purchaseQuery = usePurchase(entitlementId);
-  const saveProgress = useProgressSave(entitlementId);
   const { entitlement, product } = purchaseQuery.data ?? {};
+  const getPositionProps = useReadingProgress(entitlementId, entitlement?.progress);
 
   return (
     <FileQueryScreen
@@ -21,8 +21,7 @@ export default function PurchasedFileScreen() {
       fallbackTitle={translate('library.title')}
       file={product?.assets.find(({ id }) => id === assetId)}
       subtitle={product?.title}
-      initialPosition={entitlement?.progress[assetId]}
-      onPositionChange={(position) => saveProgress(assetId, position)}
+      {...getPositionProps(assetId)}
     />
   );
 }
