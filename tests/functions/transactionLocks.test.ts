@@ -32,6 +32,17 @@ test.each<[string, (seller: TestSeller) => Promise<unknown>]>([
   ],
   ['republishing a page', (seller) => republishPage(context, seller.userId)],
   [
+    'deleting an approved product',
+    async (seller) => {
+      const { id: productId } = await createProduct(context, seller);
+      return callAction(context, seller, 'deleteProduct', { productId });
+    },
+  ],
+  [
+    'changing a handle',
+    (seller) => callAction(context, seller, 'changeHandle', { handle: `${seller.handle}.2` }),
+  ],
+  [
     'registering a push token',
     (seller) => callAction(context, seller, 'registerPushToken', { token: 'a', platform: 'ios' }),
   ],

@@ -23,13 +23,15 @@ export async function changeHandle(
     // Until a new page is first published, its address can hold the previous owner's redirect.
     const address = (await transaction.get(publishedAddresses.doc(page.handle))).data();
     const publishedPage = address && 'ownerId' in address ? address : undefined;
-    const claims = await transaction.get(handles.where('ownerId', '==', userId));
+    // The page's lock covers new claims. Another user can take a released one, so each is reread.
+    const { docs } = await handles.where('ownerId', '==', userId).get();
+    const claims = await Promise.all(docs.map(({ ref }) => transaction.get(ref)));
 
     const now = clock.getCurrentTime();
     const newReleaseTime = new Date(now.getTime() + REDIRECT_DURATION_MS);
-    const formerHandles = claims.docs
-      .filter(({ id }) => id !== handle)
-      .map((claim) => ({ id: claim.id, releasesAt: claim.data().releasesAt ?? newReleaseTime }));
+    const formerHandles = claims
+      .filter((claim) => claim.id !== handle && claim.data()?.ownerId === userId)
+      .map((claim) => ({ id: claim.id, releasesAt: claim.data()?.releasesAt ?? newReleaseTime }));
     const heldCount = formerHandles.filter(({ releasesAt }) => releasesAt > now).length;
     if (heldCount > limits.maxFormerHandleCount) {
       throw new ActionError(

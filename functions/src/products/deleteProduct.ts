@@ -2,12 +2,13 @@ import type { Query, Transaction } from 'firebase-admin/firestore';
 
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
-import { NEW_PRODUCT_STATE } from '@/domain/productStatus';
+import { isProductPublic, NEW_PRODUCT_STATE } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
 import { getProductSubcollections } from './collections';
 import { lockInsertions } from './insertionLock';
 import { findCallerProduct, getCallerPage } from './productChecks';
+import { writeVisibility } from './setProductVisibility';
 import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
 import { getCheckoutCollection } from '../checkout/collections';
 import { getBlockCollection, getCollections } from '../firestore/collections';
@@ -22,12 +23,8 @@ async function readPage(query: Query, pageSize: number) {
   return { references: docs.map(({ ref }) => ref), isFull: docs.length === pageSize };
 }
 
-/** `transaction` must have read the product. Every sale updates it, so that locks its orders. */
-async function assertUnsold(
-  { firestore }: UserContext,
-  transaction: Transaction,
-  productId: string,
-): Promise<void> {
+/** The caller must hold the product's lock. Every sale updates it, so that covers its orders. */
+async function assertUnsold({ firestore }: UserContext, productId: string): Promise<void> {
   // A refund lowers `salesCount`, but its order stays.
   const orders = getCollections(firestore).orders.where('productId', '==', productId);
   if (!(await orders.limit(1).get()).empty) {
@@ -36,7 +33,7 @@ async function assertUnsold(
   const openCheckouts = getCheckoutCollection(firestore)
     .where('productId', '==', productId)
     .where('status', 'in', OPEN_CHECKOUT_STATUSES);
-  if (!(await transaction.get(openCheckouts.limit(1))).empty) {
+  if (!(await openCheckouts.limit(1).get()).empty) {
     throw new ActionError('payment-in-progress', `Product ${productId} has an open checkout.`);
   }
 }
@@ -52,11 +49,18 @@ async function deleteNextPage(
   productId: string,
 ): Promise<boolean> {
   const { firestore, userId } = context;
-  if (!(await findCallerProduct(context, transaction, productId))) return true;
+  const product = await findCallerProduct(context, transaction, productId);
+  if (!product) return true;
   // Every block write updates the page, so reading it locks the blocks.
   await getCallerPage(context, transaction);
   await lockInsertions(context, transaction);
-  await assertUnsold(context, transaction, productId);
+  await assertUnsold(context, productId);
+  // A checkout can start after that check, but none is charged once the product is hidden. The
+  // next transaction therefore sees every checkout that could still be.
+  if (isProductPublic(product)) {
+    writeVisibility(context, transaction, product, false);
+    return false;
+  }
 
   const { slots, posts, postBodies } = getProductSubcollections(firestore, productId);
   const blocks = getBlockCollection(firestore, userId).where('productId', '==', productId);
