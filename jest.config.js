@@ -91,8 +91,8 @@ function createAppProject(platform, directories) {
 module.exports = {
   // With a cold cache, the first screen test of each platform also transforms the whole app.
   testTimeout: 240_000,
-  // Much of a test is waiting for an emulator, so two workers pay off even on two cores.
-  maxWorkers: 2,
+  // Much of a test is waiting for an emulator, so three workers pay off even on two cores.
+  maxWorkers: 3,
   projects: [
     createNodeProject('unit', ['domain', 'design', 'services', 'adapters', 'dev']),
     createNodeProject('server', ['rules', 'functions', 'storefront', 'acceptance']),

@@ -1,8 +1,11 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
 import { act, cleanup, waitFor } from '@testing-library/react-native';
 import { routingQueue } from 'expo-router/build/global-state/routingQueue';
 import { renderRouter } from 'expo-router/testing-library';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { doc, getDocFromServer } from 'firebase/firestore';
 import { toast } from 'sonner-native';
 
 import { AppProviders } from '@/components/shell/AppProviders';
@@ -30,14 +33,27 @@ interface LaunchOptions {
   services?: Partial<AppServices>;
 }
 
+/** Without a connection, no reply comes. */
+const LISTENER_REMOVAL_TIMEOUT_MS = 500;
+
 let runningClient: FirebaseClient | undefined;
+
+/**
+ * The emulator keeps the listeners of a closed connection, and reruns their queries at each commit.
+ * A read follows their removals on the same stream, so its reply confirms them.
+ */
+async function waitUntilListenersRemoved({ firestore }: FirebaseClient): Promise<void> {
+  const reply = getDocFromServer(doc(firestore, 'handles', 'unclaimed'));
+  await Promise.race([Promise.allSettled([reply]), waitForTimeout(LISTENER_REMOVAL_TIMEOUT_MS)]);
+}
 
 async function quitApp(): Promise<void> {
   if (!runningClient) return;
-  const { app } = runningClient;
+  const client = runningClient;
   runningClient = undefined;
   cleanup();
-  await deleteApp(app);
+  await waitUntilListenersRemoved(client);
+  await deleteApp(client.app);
 }
 
 /** These libraries keep state in their modules, which on a phone ends with the process. */
