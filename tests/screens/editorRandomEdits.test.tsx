@@ -26,14 +26,7 @@ function listShownLabels(): string[] {
   return screen.queryAllByText(LABEL_PATTERN).map(({ props }) => props.children);
 }
 
-async function runStep(phone: TestPhone, { type, rowIndex }: Step, newLabel: string) {
-  if (type === 'disconnect' || type === 'connect') return phone.setOnline(type === 'connect');
-  if (type === 'restart') {
-    await phone.launchApp({ url: '/editor' });
-    await screen.findByRole('button', { name: 'Add a block' });
-    return;
-  }
-
+async function editBlock({ type, rowIndex }: Step, newLabel: string): Promise<void> {
   const labels = listShownLabels();
   const label = labels[rowIndex % labels.length];
   if (label === undefined || type === 'add') {
@@ -43,10 +36,22 @@ async function runStep(phone: TestPhone, { type, rowIndex }: Step, newLabel: str
     await pressControl(label);
   } else {
     const row = screen.getByRole('button', { name: label });
-    return fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: type } });
+    fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: type } });
+    return;
   }
   await fillField('Label', newLabel);
   await pressControl('Done');
+}
+
+async function runStep(phone: TestPhone, step: Step, newLabel: string): Promise<void> {
+  if (step.type === 'disconnect' || step.type === 'connect') {
+    phone.setOnline(step.type === 'connect');
+  } else if (step.type === 'restart') {
+    await phone.launchApp({ url: '/editor' });
+    await screen.findByRole('button', { name: 'Add a block' });
+  } else {
+    await editBlock(step, newLabel);
+  }
 }
 
 // The queue's own property test runs hundreds of sequences. These run on the real screen and server.
@@ -56,9 +61,8 @@ test.each([1, 2, 3])(
     const { seller, phone } = await launchEditorWithLinks('Link 1', 'Link 2', 'Link 3');
     await phone.waitUntilCached('Link 3');
 
-    for (const [index, step] of fc
-      .sample(arbitraryStep, { seed, numRuns: 20, unbiased: true })
-      .entries()) {
+    const steps = fc.sample(fc.noBias(arbitraryStep), { seed, numRuns: 20 });
+    for (const [index, step] of steps.entries()) {
       await runStep(phone, step, `Link ${100 + index}`);
     }
     phone.setOnline(true);
