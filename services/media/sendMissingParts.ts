@@ -6,8 +6,8 @@ import type { UploadSource } from '../MediaStore';
 
 /** Expo's `fetch` has no timeout, so a stalled connection would otherwise block the upload. */
 const PART_TIMEOUT_MS = 10 * 60_000;
-/** One part keeps the connection busy while the other is read. `fetch` copies each in memory. */
-const PARALLEL_PART_COUNT = 2;
+/** Two parts keep the connection busy while a third is read. `fetch` copies each in memory. */
+const PARALLEL_PART_COUNT = 3;
 
 export interface UploadServices {
   dispatchAction: DispatchAction;
