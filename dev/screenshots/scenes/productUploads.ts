@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
 import { chooseFiles, openNewProduct, scrollToText } from './productFormSteps';
@@ -8,6 +10,21 @@ import { createScoreImage } from '../../seed/score/createScoreImage';
 import type { Scene, SceneTools } from '../Scene';
 
 const UPLOAD_BYTES_PER_SECOND = 3 * BYTES_PER_MEGABYTE;
+const PASSED_PART_COUNT = 2;
+
+/** Lets the first parts pass, and holds the later ones until the returned function fails them. */
+async function holdLaterParts({ page }: SceneTools): Promise<() => void> {
+  const failure = new AbortController();
+  let partCount = 0;
+  await page.route('**/*', async (route) => {
+    if (route.request().method() !== 'PUT') return route.continue();
+    partCount += 1;
+    if (partCount <= PASSED_PART_COUNT) return route.continue();
+    if (!failure.signal.aborted) await once(failure.signal, 'abort');
+    return route.abort();
+  });
+  return () => failure.abort();
+}
 
 async function createVideo(name: string, paddingMegabytes = 0) {
   const padding = Buffer.alloc(paddingMegabytes * BYTES_PER_MEGABYTE);
@@ -83,6 +100,7 @@ export const productUploadScene: Scene = {
       downloadThroughput: -1,
       uploadThroughput: UPLOAD_BYTES_PER_SECOND,
     });
+    const failLaterParts = await holdLaterParts(tools);
     const largeVideo = await createVideo('Walking bass.mp4', 45);
     await chooseFiles(tools, 'Add a video', [largeVideo, await createVideo('Outtakes.avi')]);
     await waitForText(/ left$/);
@@ -90,9 +108,7 @@ export const productUploadScene: Scene = {
     await press('Submit for review');
     await capture('product-form-waiting');
 
-    await page.route('**/*', (route) =>
-      route.request().method() === 'PUT' ? route.abort() : route.continue(),
-    );
+    failLaterParts();
     await waitForText('Nothing is lost');
     await capture('product-form-upload-stopped');
     await session.detach();
