@@ -195,7 +195,37 @@ service cloud.firestore {
     }
 
     match /orders/{orderId} {
-      allow read: if isUser(resource.data.sellerId);
+      allow read: if isStaff() || isUser(resource.data.sellerId);
+    }
+
+    match /settlementEntries/{entryId} {
+      allow list: if isStaff() || isUser(resource.data.sellerId);
+    }
+
+    match /settlements/{settlementId} {
+      allow list: if isStaff() || isUser(resource.data.sellerId);
+    }
+
+    match /adCreditBalances/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /adCreditLedger/{entryId} {
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /reports/{reportId} {
+      allow read: if isStaff();
+    }
+
+    match /notificationPrefs/{userId} {
+      allow get: if isUser(userId);
+      allow create, update: if isActiveUser(userId)
+        && request.resource.data.keys().hasOnly(['userId', 'orders', 'settlements', 'inquiries'])
+        && request.resource.data.userId == userId
+        && request.resource.data.get('orders', true) is bool
+        && request.resource.data.get('settlements', true) is bool
+        && request.resource.data.get('inquiries', true) is bool;
     }
 
     match /entitlements/{entitlementId} {

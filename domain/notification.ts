@@ -14,28 +14,61 @@ const reviewNotificationSchema = notificationBaseSchema.extend({
   productTitle: z.string(),
 });
 
-const membershipNotificationSchema = notificationBaseSchema.extend({
+const orderNotificationSchema = notificationBaseSchema.extend({
+  orderId: z.string(),
+  productTitle: z.string(),
+  buyerName: z.string(),
+});
+
+const purchaseNotificationSchema = notificationBaseSchema.extend({
   entitlementId: z.string(),
   productTitle: z.string(),
 });
 
 /** `notifications/{id}`. Creating one sends a push message to the recipient's device. */
 export const notificationSchema = z.discriminatedUnion('kind', [
+  orderNotificationSchema.extend({ kind: z.literal('order-paid'), amountKrw: z.int() }),
+  orderNotificationSchema.extend({ kind: z.literal('refund-requested') }),
+  orderNotificationSchema.extend({ kind: z.literal('order-refunded'), amountKrw: z.int() }),
+  orderNotificationSchema.extend({ kind: z.literal('order-upcoming'), startsAt: timestampSchema }),
+  purchaseNotificationSchema.extend({ kind: z.literal('commission-delivered') }),
+  purchaseNotificationSchema.extend({
+    kind: z.literal('booking-moved'),
+    startsAt: timestampSchema,
+  }),
+  purchaseNotificationSchema.extend({
+    kind: z.literal('booking-upcoming'),
+    startsAt: timestampSchema,
+  }),
+  purchaseNotificationSchema.extend({ kind: z.literal('post-published'), postTitle: z.string() }),
   notificationBaseSchema.extend({
-    kind: z.literal('order-paid'),
-    orderId: z.string(),
+    kind: z.literal('purchase-refunded'),
     productTitle: z.string(),
-    buyerName: z.string(),
     amountKrw: z.int(),
   }),
+  notificationBaseSchema.extend({
+    kind: z.literal('settlement-closed'),
+    period: z.string(),
+    netKrw: z.int(),
+  }),
+  notificationBaseSchema.extend({ kind: z.literal('payout-recorded'), amountKrw: z.int() }),
+  notificationBaseSchema.extend({
+    kind: z.literal('inquiry-message'),
+    inquiryId: z.string(),
+    senderName: z.string(),
+    /** Empty for a message that has only an image. */
+    preview: z.string(),
+  }),
+  reviewNotificationSchema.extend({ kind: z.literal('product-taken-down'), reason: z.string() }),
+  notificationBaseSchema.extend({ kind: z.literal('page-taken-down'), reason: z.string() }),
   reviewNotificationSchema.extend({ kind: z.literal('product-approved') }),
   reviewNotificationSchema.extend({ kind: z.literal('product-rejected'), reason: z.string() }),
-  membershipNotificationSchema.extend({
+  purchaseNotificationSchema.extend({
     kind: z.literal('renewal-failed'),
     amountKrw: z.int(),
     activeUntil: timestampSchema,
   }),
-  membershipNotificationSchema.extend({ kind: z.literal('membership-ended') }),
+  purchaseNotificationSchema.extend({ kind: z.literal('membership-ended') }),
 ]);
 export type UserNotification = z.infer<typeof notificationSchema>;
 

@@ -1,3 +1,13 @@
+import { orderActions } from './messages/orderActions';
+import { refunds } from './messages/refunds';
+import { settlements } from './messages/settlements';
+import { payouts } from './messages/payouts';
+import { plan } from './messages/plan';
+import { adCredit } from './messages/adCredit';
+import { inquiries } from './messages/inquiries';
+import { notifications } from './messages/notifications';
+import { moderation } from './messages/moderation';
+import { staff } from './messages/staff';
 import { auth } from './messages/auth';
 import { common } from './messages/common';
 import { downloads } from './messages/downloads';
@@ -54,4 +64,14 @@ export const messageGroups = {
   purchase,
   validation,
   viewer,
+  staff,
+  moderation,
+  notifications,
+  inquiries,
+  adCredit,
+  plan,
+  payouts,
+  settlements,
+  refunds,
+  orderActions,
 };

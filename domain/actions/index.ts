@@ -1,6 +1,11 @@
 import type * as z from 'zod';
 
 import { accountActions } from './accountActions';
+import { orderActions } from './orderActions';
+import { settlementActions } from './settlementActions';
+import { billingActions } from './billingActions';
+import { inquiryActions } from './inquiryActions';
+import { moderationActions } from './moderationActions';
 import { mediaActions } from './mediaActions';
 import { membershipActions } from './membershipActions';
 import { pageActions } from './pageActions';
@@ -15,6 +20,11 @@ export const actions = {
   ...membershipActions,
   ...pageActions,
   ...productActions,
+  ...moderationActions,
+  ...inquiryActions,
+  ...billingActions,
+  ...settlementActions,
+  ...orderActions,
 };
 
 export type ActionName = keyof typeof actions;

@@ -9,6 +9,10 @@ import { createOrdersRepository } from './ordersRepository';
 import { createPagesRepository } from './pagesRepository';
 import { createPostsRepository } from './postsRepository';
 import { createProductsRepository } from './productsRepository';
+import { createSettlementsRepository } from './settlementsRepository';
+import { createBillingRepository } from './billingRepository';
+import { createInquiriesRepository } from './inquiriesRepository';
+import { createReportsRepository } from './reportsRepository';
 import { createSlotsRepository } from './slotsRepository';
 import { createUsersRepository } from './usersRepository';
 
@@ -24,6 +28,10 @@ export function createBackend({ auth, firestore, functions }: FirebaseClient) {
     postsRepository: createPostsRepository(firestore),
     productsRepository: createProductsRepository(firestore),
     slotsRepository: createSlotsRepository(firestore),
+    settlementsRepository: createSettlementsRepository(firestore),
+    billingRepository: createBillingRepository(firestore),
+    inquiriesRepository: createInquiriesRepository(firestore),
+    reportsRepository: createReportsRepository(firestore),
     usersRepository: createUsersRepository(firestore),
 
     /** On React Native, Firestore cannot see the connection, and would reconnect up to a minute late. */

@@ -2,6 +2,11 @@ import type { ActionInput, ActionName, ActionOutput } from '@/domain/actions';
 
 import { createUserProfile } from '../accounts/createUserProfile';
 import type { UserContext } from '../context';
+import { orderHandlers } from '../orders/orderHandlers';
+import { settlementHandlers } from '../settlements/settlementHandlers';
+import { billingHandlers } from '../billing/billingHandlers';
+import { inquiryHandlers } from '../inquiries/inquiryHandlers';
+import { moderationHandlers } from '../moderation/moderationHandlers';
 import { mediaHandlers } from '../media/mediaHandlers';
 import { cancelMembership } from '../memberships/cancelMembership';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
@@ -21,4 +26,9 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...mediaHandlers,
   ...pageHandlers,
   ...productHandlers,
+  ...moderationHandlers,
+  ...inquiryHandlers,
+  ...billingHandlers,
+  ...settlementHandlers,
+  ...orderHandlers,
 };

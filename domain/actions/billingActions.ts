@@ -1,0 +1,3 @@
+import type { ActionTable } from './actionContract';
+
+export const billingActions = {} as const satisfies ActionTable;

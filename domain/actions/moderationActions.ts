@@ -1,0 +1,3 @@
+import type { ActionTable } from './actionContract';
+
+export const moderationActions = {} as const satisfies ActionTable;

@@ -1,0 +1,5 @@
+import type { Firestore } from 'firebase/firestore';
+
+export function createBillingRepository(firestore: Firestore) {
+  return { firestore };
+}

@@ -1,0 +1,5 @@
+import type { Firestore } from 'firebase/firestore';
+
+export function createInquiriesRepository(firestore: Firestore) {
+  return { firestore };
+}

@@ -1,0 +1,5 @@
+import type { Firestore } from 'firebase/firestore';
+
+export function createSettlementsRepository(firestore: Firestore) {
+  return { firestore };
+}
