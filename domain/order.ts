@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { answerSchema } from './brief';
 import { timestampSchema } from './documents';
+import { storedFileSchema } from './files';
 import { isBoughtRepeatedly, type ProductType, productTypeSchema } from './product';
 
 export const orderStatusSchema = z.enum(['paid', 'delivered', 'refunded', 'cancelled']);
@@ -32,8 +33,46 @@ export const purchasedItemSchema = selectionSchema.extend({
   createdAt: timestampSchema,
 });
 
+const deliverySchema = z.object({
+  note: z.string(),
+  files: z.array(storedFileSchema),
+  deliveredAt: timestampSchema,
+});
+export type Delivery = z.infer<typeof deliverySchema>;
+
+/** The seller or staff have `closed` a request without a refund, or `accepted` it with one. */
+const refundRequestSchema = z.object({
+  orderId: z.string(),
+  status: z.enum(['open', 'closed', 'accepted']),
+  reason: z.string(),
+  requestedAt: timestampSchema,
+});
+export type RefundRequest = z.infer<typeof refundRequestSchema>;
+
+/** What happens after the payment. The server writes it to the order and to its entitlement. */
+const fulfillmentSchema = z.object({
+  delivery: deliverySchema.nullable().default(null),
+  /** The `storageKey` of each file of `delivery`, for `array-contains` queries. */
+  deliveryKeys: z.array(z.string()).default([]),
+  /** The `slotTime` of a booking before its last move. */
+  previousSlotTime: slotTimeSchema.nullable().default(null),
+  openedAt: timestampSchema.nullable().default(null),
+  refundRequest: refundRequestSchema.nullable().default(null),
+});
+
+export const EMPTY_FULFILLMENT = fulfillmentSchema.parse({});
+
+/** The order keeps its `status` while the refund is `pending` at the gateway. */
+const refundSchema = z.object({
+  status: z.enum(['pending', 'completed']),
+  issuedBy: z.enum(['seller', 'staff']),
+  startedAt: timestampSchema,
+  completedAt: timestampSchema.nullable(),
+});
+
 /** `orders/{checkoutId}`: the seller's record of a sale. */
 export const orderSchema = purchasedItemSchema.extend({
+  ...fulfillmentSchema.shape,
   id: z.string(),
   buyerName: z.string(),
   commissionRate: z.number(),
@@ -41,6 +80,9 @@ export const orderSchema = purchasedItemSchema.extend({
   netKrw: z.int(),
   status: orderStatusSchema,
   settlementId: z.string().nullable(),
+  /** `false` for an order that predates `openedAt`, whose content may have been opened. */
+  isOpeningTracked: z.boolean().default(false),
+  refund: refundSchema.nullable().default(null),
 });
 export type Order = z.infer<typeof orderSchema>;
 
@@ -65,6 +107,7 @@ const renewalSchema = z.object({
 
 /** `entitlements/{id}`: the buyer's access, and her view of the order. */
 export const entitlementSchema = purchasedItemSchema.extend({
+  ...fulfillmentSchema.shape,
   id: z.string(),
   /** For a membership, the order with which the buyer joined. */
   orderId: z.string(),

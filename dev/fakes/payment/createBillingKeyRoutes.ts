@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import * as z from 'zod';
 
-import type { PaymentStore } from './createPaymentStore';
+import { type PaymentStore, wasCaptured } from './createPaymentStore';
 import { BILLING_KEY_PREFIX, billingKeyStatusSchema } from './protocol';
 
 const authorizationSchema = z.object({ checkoutId: z.string(), amountKrw: z.int().positive() });
@@ -19,9 +19,7 @@ export function createBillingKeyRoutes(store: PaymentStore) {
 
       const issuer = store.readPayment(getIssuerId(c.req.param('key')));
       const isChargeable =
-        issuer.status === 'captured' &&
-        issuer.request?.isRecurring &&
-        issuer.billingKeyStatus === 'active';
+        wasCaptured(issuer) && issuer.request?.isRecurring && issuer.billingKeyStatus === 'active';
       const status = isChargeable ? 'authorized' : 'declined';
       const request = issuer.request && {
         ...issuer.request,

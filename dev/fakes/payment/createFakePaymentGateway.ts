@@ -39,6 +39,9 @@ export function createFakePaymentGateway(fakesUrl: string): PaymentGateway {
     async voidPayment(checkoutId) {
       await callApi(`${checkoutId}/void`, {});
     },
+    async refundPayment(checkoutId) {
+      return (await callApi(`${checkoutId}/refund`, {})) === 'refunded' ? 'refunded' : 'refused';
+    },
     verifyWebhook(body, headers) {
       const isSigned = headers.get(SIGNATURE_HEADER) === signWebhook(body);
       return Promise.resolve(isSigned ? webhookSchema.parse(JSON.parse(body)).checkoutId : null);

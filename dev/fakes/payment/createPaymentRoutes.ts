@@ -2,7 +2,7 @@ import { Hono } from 'hono';
 import * as z from 'zod';
 
 import { createBillingKeyRoutes } from './createBillingKeyRoutes';
-import { createPaymentStore } from './createPaymentStore';
+import { createPaymentStore, wasCaptured } from './createPaymentStore';
 import {
   BILLING_KEY_PREFIX,
   decisionSchema,
@@ -68,10 +68,16 @@ export function createPaymentRoutes({ dataDirectory }: { dataDirectory: string }
     .post('/api/:id/void', (c) => {
       const payment = store.readPayment(c.req.param('id'));
       const { status } = payment;
-      if (status === 'captured') return c.text('A captured payment cannot be voided.', 409);
+      if (wasCaptured(payment)) return c.text('A captured payment cannot be voided.', 409);
       if (status === 'declined' || status === 'cancelled') return c.json({ status });
       store.writePayment(c.req.param('id'), { ...payment, status: 'voided' });
       return c.json({ status: 'voided' });
+    })
+    .post('/api/:id/refund', (c) => {
+      const payment = store.readPayment(c.req.param('id'));
+      if (payment.status !== 'captured') return c.json({ status: payment.status });
+      store.writePayment(c.req.param('id'), { ...payment, status: 'refunded' });
+      return c.json({ status: 'refunded' });
     })
     .post('/pay/:id/decision', async (c) => {
       applyDecision(c.req.param('id'), (await c.req.parseBody()).decision);

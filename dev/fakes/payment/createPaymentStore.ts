@@ -16,6 +16,10 @@ type Payment = z.infer<typeof paymentSchema>;
 
 export type PaymentStore = ReturnType<typeof createPaymentStore>;
 
+export function wasCaptured({ status }: Payment): boolean {
+  return status === 'captured' || status === 'refunded';
+}
+
 /** One file per payment. The I/O is synchronous, so that a read and its write are atomic. */
 export function createPaymentStore(directory: string) {
   mkdirSync(directory, { recursive: true });

@@ -19,7 +19,15 @@ export const paymentRequestSchema = z.object({
 });
 
 export const paymentStateSchema = z.object({
-  status: z.enum(['pending', 'authorized', 'declined', 'cancelled', 'captured', 'voided']),
+  status: z.enum([
+    'pending',
+    'authorized',
+    'declined',
+    'cancelled',
+    'captured',
+    'voided',
+    'refunded',
+  ]),
 });
 
 /** `deleted` is final. */

@@ -1,11 +1,12 @@
 import type { Language } from '@/domain/language';
 
 /**
- * All but `pending` and `authorized` are final, and only `captured` charges the buyer. A payment
- * is `cancelled` by the buyer on the hosted page, and `voided` by `voidPayment`.
+ * Only `captured` charges the buyer, and only a captured payment can become `refunded`. A payment
+ * is `cancelled` by the buyer on the hosted page, and `voided` by `voidPayment`. Both are final,
+ * as are `declined` and `refunded`.
  */
 export type PaymentStatus =
-  'pending' | 'authorized' | 'declined' | 'cancelled' | 'captured' | 'voided';
+  'pending' | 'authorized' | 'declined' | 'cancelled' | 'captured' | 'voided' | 'refunded';
 
 export interface PaymentRequest {
   checkoutId: string;
@@ -54,6 +55,11 @@ export interface PaymentGateway {
   deleteBillingKey(billingKey: string): Promise<void>;
   /** Resolves once the payment can never be captured. Rejects if it has been captured. */
   voidPayment(checkoutId: string): Promise<void>;
+  /**
+   * Returns a captured payment in full, at most once, and answers `refunded` on every later call.
+   * `refused` means that the payment can never be refunded. A temporary failure must reject.
+   */
+  refundPayment(checkoutId: string): Promise<'refunded' | 'refused'>;
   /** Returns the `checkoutId` that a webhook is about, or `null` if its signature is invalid. */
   verifyWebhook(body: string, headers: Headers): Promise<string | null>;
 }

@@ -15,5 +15,6 @@ export const unavailablePaymentGateway: PaymentGateway = {
   authorizeWithBillingKey: rejectCall,
   deleteBillingKey: rejectCall,
   voidPayment: rejectCall,
+  refundPayment: rejectCall,
   verifyWebhook: () => Promise.resolve(null),
 };

@@ -13,6 +13,7 @@ async function applyAuthorization(context: ServerContext, checkout: Checkout): P
       return checkout;
     case 'declined':
     case 'voided':
+    case 'refunded':
       return abortCheckout(context, checkout, 'declined');
     case 'cancelled':
       return abortCheckout(context, checkout, 'cancelled');

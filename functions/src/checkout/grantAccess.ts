@@ -1,7 +1,12 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getNextRenewalDate } from '@/domain/membership';
-import { type Entitlement, getOrderEntitlementId, purchasedItemSchema } from '@/domain/order';
+import {
+  EMPTY_FULFILLMENT,
+  type Entitlement,
+  getOrderEntitlementId,
+  purchasedItemSchema,
+} from '@/domain/order';
 
 import type { Checkout } from './Checkout';
 import { getCollections } from '../firestore/collections';
@@ -69,6 +74,7 @@ export async function grantAccess(
 
   transaction.set(getCollections(firestore).entitlements.doc(id), {
     ...purchasedItemSchema.parse({ ...checkout, createdAt }),
+    ...EMPTY_FULFILLMENT,
     ...access,
     id,
     orderId: checkout.id,

@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { calculateCommission } from '@/domain/commission';
 import { getSettlementPeriod } from '@/domain/dates';
-import { purchasedItemSchema } from '@/domain/order';
+import { EMPTY_FULFILLMENT, purchasedItemSchema } from '@/domain/order';
 import { getActiveTier } from '@/domain/plan';
 
 import type { Checkout } from './Checkout';
@@ -36,11 +36,14 @@ export function recordSale(
 
     transaction.create(orders.doc(orderId), {
       ...purchasedItemSchema.parse({ ...checkout, createdAt }),
+      ...EMPTY_FULFILLMENT,
       ...split,
       id: orderId,
       buyerName,
       status: 'paid',
       settlementId: null,
+      isOpeningTracked: true,
+      refund: null,
     });
 
     const entryId = `${orderId}_sale`;
