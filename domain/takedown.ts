@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import { documentIdSchema, timestampSchema } from './documents';
+import { limits } from './limits';
+import { createTextSchema, failWith } from './validation';
+
+export const takedownReasonSchema = createTextSchema(limits.maxReasonLength, 'reason-too-long').min(
+  1,
+  failWith('reason-required'),
+);
+
+/** One product of `ownerId`, or the whole page if `productId` is `null`. */
+export const takedownTargetSchema = z.object({
+  ownerId: documentIdSchema,
+  productId: documentIdSchema.nullable(),
+});
+export type TakedownTarget = z.infer<typeof takedownTargetSchema>;
+
+export const takedownSubjectSchema = takedownTargetSchema.extend({
+  handle: z.string(),
+  title: z.string(),
+});
+/** A target with the names by which staff recognize it. */
+export type TakedownSubject = z.infer<typeof takedownSubjectSchema>;
+
+/** `takedowns/{id}` exists until its target is restored or deleted. */
+export const takedownSchema = takedownSubjectSchema.extend({
+  id: z.string(),
+  reason: z.string(),
+  staffId: z.string(),
+  createdAt: timestampSchema,
+});
+export type Takedown = z.infer<typeof takedownSchema>;
+
+export function getTakedownId({ ownerId, productId }: TakedownTarget): string {
+  return productId === null ? `page_${ownerId}` : `product_${productId}`;
+}
+
+export const takedownAddressSchema = createTextSchema(limits.maxLinkLength, 'link-too-long').min(
+  1,
+  failWith('link-required'),
+);
