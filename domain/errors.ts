@@ -49,6 +49,12 @@ export const errorCodeSchema = z.enum([
   'too-many-uploads',
   'product-deleted',
   'product-submitted',
+  'billing-unavailable',
+  'store-unreachable',
+  'receipt-invalid',
+  'receipt-other-account',
+  'plan-in-other-store',
+  'ad-credit-insufficient',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -56,6 +56,14 @@ export const errors = defineMessages<ErrorCode>(
     'too-many-uploads': `You can have up to ${limits.maxPendingUploadCount} unfinished uploads. Finish or cancel some first.`,
     'product-deleted': 'This product was deleted on another device.',
     'product-submitted': 'This product was submitted before these edits were sent.',
+    'billing-unavailable': 'Purchases aren’t available right now. Try again later.',
+    'store-unreachable': 'The store isn’t responding. Try again in a moment.',
+    'receipt-invalid': 'The store couldn’t confirm this purchase, so nothing has changed.',
+    'receipt-other-account':
+      'This purchase belongs to another Madang account. Sign in to that account to use it.',
+    'plan-in-other-store':
+      'Your plan is billed by another app store. Change it on the phone you subscribed with.',
+    'ad-credit-insufficient': 'You don’t have enough ad credit. Top up and try again.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -107,5 +115,12 @@ export const errors = defineMessages<ErrorCode>(
     'too-many-uploads': `끝나지 않은 업로드는 ${limits.maxPendingUploadCount}개까지 둘 수 있어요. 먼저 끝내거나 취소해 주세요.`,
     'product-deleted': '다른 기기에서 삭제한 상품이에요.',
     'product-submitted': '수정한 내용을 보내기 전에 심사를 요청한 상품이에요.',
+    'billing-unavailable': '지금은 구매할 수 없어요. 나중에 다시 시도해 주세요.',
+    'store-unreachable': '스토어가 응답하지 않아요. 잠시 후 다시 시도해 주세요.',
+    'receipt-invalid': '스토어에서 구매를 확인하지 못해 아무것도 변경되지 않았어요.',
+    'receipt-other-account': '다른 마당 계정에서 구매한 항목이에요. 그 계정으로 로그인해 주세요.',
+    'plan-in-other-store':
+      '다른 앱 스토어에서 결제 중인 요금제예요. 구독한 휴대폰에서 변경해 주세요.',
+    'ad-credit-insufficient': '광고 크레딧이 부족해요. 충전한 뒤 다시 시도해 주세요.',
   },
 );
