@@ -4,11 +4,11 @@ import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import type * as z from 'zod';
 
 import { useSession } from '@/contexts/session';
-import type { Resource } from '@/services/write-queue/queuedWrites';
+import type { DraftKey } from '@/services/account/openDraftStore';
 
 interface FormDraftOptions<Values> {
   form: Pick<AnyFormApi, 'store' | 'setFieldValue'>;
-  resource: Resource;
+  resource: DraftKey;
   /** The shape of the values as typed. It must accept invalid input, which is also stored. */
   schema: z.ZodObject;
   /** The server's values with the queued writes applied. Also the form's `defaultValues`. */

@@ -9,12 +9,15 @@ const draftFileSchema = z.object({
   drafts: z.record(z.string(), z.unknown()),
 });
 
+/** A form that calls an action directly edits no resource of the write queue. */
+export type DraftKey = Resource | `${'delivery' | 'refund-request'}/${string}`;
+
 /** Keeps what is typed in a form and not saved yet, by the resource that the form edits. */
 export interface DraftStore {
   /** The form parses its own value, which is JSON. */
   store: StoreApi<{ drafts: Record<string, unknown> }>;
-  saveDraft: (resource: Resource, values: object) => void;
-  removeDraft: (resource: Resource) => void;
+  saveDraft: (resource: DraftKey, values: object) => void;
+  removeDraft: (resource: DraftKey) => void;
   /** Stops storing. Resolves when the last storage write has finished. */
   stop: () => Promise<void>;
 }

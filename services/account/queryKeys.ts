@@ -1,4 +1,4 @@
-import type { OrderStatus } from '@/domain/order';
+import type { OrderFilter } from '@/domain/orderQueues';
 import type { ProductStatus } from '@/domain/product';
 
 /** Keys of the per-account query cache. They are stored on the device, so they are a format. */
@@ -23,7 +23,9 @@ export const queryKeys = {
   reviewQueue: ['products', 'review-queue'],
   orderLists: ['orders', 'list'],
   latestOrders: ['orders', 'list', 'latest'],
-  orderList: (status: OrderStatus | null) => ['orders', 'list', status],
+  orderList: (filter: OrderFilter | null) => ['orders', 'list', filter],
+  allRefundRequests: ['orders', 'list', 'all-refund-requests'],
+  orderQueueCounts: ['orders', 'counts'],
   order: (orderId: string) => ['orders', 'detail', orderId],
   freeBytes: (downloadCount: number) => ['free-bytes', downloadCount],
   playbackSettings: ['playback-settings'],
