@@ -55,6 +55,11 @@ export const errorCodeSchema = z.enum([
   'receipt-other-account',
   'plan-in-other-store',
   'ad-credit-insufficient',
+  'payout-stale',
+  'payout-not-positive',
+  'payout-above-balance',
+  'own-payout',
+  'export-too-large',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

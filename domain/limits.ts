@@ -35,6 +35,7 @@ export const limits = {
   maxNoticeMinutes: 30 * 24 * 60,
   minPriceKrw: 1_000,
   maxPriceKrw: 10_000_000,
+  maxExportRowCount: 100_000,
   maxDescriptionBytes: 100 * 1024,
   maxDescriptionDepth: 20,
   maxImageBytes: 50 * BYTES_PER_MEGABYTE,

@@ -14,6 +14,7 @@ import { cleanUpUploads } from './media/cleanUpUploads';
 import { renewMemberships } from './memberships/renewMemberships';
 import { sendPushNotification } from './notifications/sendPushNotification';
 import { republishPage } from './pages/republishPage';
+import { closeSettlements } from './settlements/closeSettlements';
 import { createStorefrontListener } from './storefront/createStorefrontListener';
 
 /**
@@ -56,6 +57,10 @@ export function createFunctions(
     renewMemberships: onSchedule(
       { ...options, schedule: 'every 15 minutes', timeoutSeconds: 1_800 },
       () => renewMemberships(getContext()),
+    ),
+    closeSettlements: onSchedule(
+      { ...options, schedule: '5 * * * *', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },
+      () => closeSettlements(getContext()),
     ),
     cleanUpUploads: onSchedule(
       { ...options, schedule: 'every day 04:00', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },

@@ -10,6 +10,7 @@ import { pageSchema } from '@/domain/page';
 import { planSchema } from '@/domain/plan';
 import { postBodySchema, postSchema } from '@/domain/post';
 import { productSchema, publishedProductSchema } from '@/domain/product';
+import { settlementEntrySchema } from '@/domain/settlement';
 import { slotSchema } from '@/domain/slot';
 
 import { queryKeys } from './queryKeys';
@@ -39,6 +40,7 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [getKeyPrefix(queryKeys.order), orderSchema],
   [getKeyPrefix(queryKeys.slots), z.array(slotSchema)],
   [getKeyPrefix(queryKeys.posts), createListSchema(postSchema)],
+  [getKeyPrefix(queryKeys.settlementEntries), createListSchema(settlementEntrySchema)],
   [queryKeys.postBodies, postBodySchema],
 ];
 
