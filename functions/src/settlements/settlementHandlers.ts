@@ -1,1 +1,4 @@
-export const settlementHandlers = {};
+import { listDuePayouts } from './listDuePayouts';
+import { recordPayout } from './recordPayout';
+
+export const settlementHandlers = { listDuePayouts, recordPayout };
