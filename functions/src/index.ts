@@ -16,6 +16,7 @@ export const {
   reconcileCheckouts,
   cleanUpUploads,
   renewMemberships,
+  closeSettlements,
 } = createFunctions(
   () => {
     const config = readReleaseConfig(process.env);
