@@ -17,8 +17,10 @@ service cloud.firestore {
         && get(/databases/$(database)/documents/users/$(userId)).data.deletedAt == null;
     }
 
+    // The ID token of a removed member keeps the claim for up to an hour.
     function isStaff() {
-      return isSignedIn() && request.auth.token.get('staff', false) == true;
+      return isSignedIn() && request.auth.token.get('staff', false) == true
+        && !exists(/databases/$(database)/documents/staffRevocations/$(request.auth.uid));
     }
 
     function changesOnly(fields) {
@@ -215,6 +217,14 @@ service cloud.firestore {
     }
 
     match /reports/{reportId} {
+      allow read: if isStaff();
+    }
+
+    match /reportEvidence/{reportId} {
+      allow get: if isStaff();
+    }
+
+    match /takedowns/{takedownId} {
       allow read: if isStaff();
     }
 

@@ -60,6 +60,12 @@ export const errorCodeSchema = z.enum([
   'payout-above-balance',
   'own-payout',
   'export-too-large',
+  'product-taken-down',
+  'own-case',
+  'report-closed',
+  'address-unknown',
+  'account-unknown',
+  'own-staff-role',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

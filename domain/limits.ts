@@ -42,6 +42,7 @@ export const limits = {
   maxFileBytes: 500 * BYTES_PER_MEGABYTE,
   maxVideoBytes: 4 * 1024 * BYTES_PER_MEGABYTE,
   maxBriefsPerMinute: 20,
+  maxReportsPerMinute: 5,
   maxPendingUploadCount: 50,
   maxCheckoutsPerMinute: 20,
   maxWebSignInsPerMinute: 10,

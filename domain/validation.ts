@@ -53,6 +53,9 @@ const validationCodeSchema = z.enum([
   'account-number-invalid',
   'registration-number-invalid',
   'post-empty',
+  'category-required',
+  'details-required',
+  'address-required',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -72,6 +72,13 @@ export const errors = defineMessages<ErrorCode>(
     'own-payout': 'Another staff member must record your own payout.',
     'export-too-large':
       'A file can hold up to 100,000 orders and refunds, and this month has more.',
+    'product-taken-down':
+      "Madang took this product down, so that isn't possible until it is restored.",
+    'own-case': 'This is about your own account, so another staff member must decide.',
+    'report-closed': 'Another staff member has already decided on this report.',
+    'address-unknown': 'There is no Madang page or product at this address.',
+    'account-unknown': 'No Madang account has this email. Ask them to sign up first.',
+    'own-staff-role': "You can't remove yourself. Ask another staff member.",
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -138,5 +145,11 @@ export const errors = defineMessages<ErrorCode>(
     'own-payout': '본인의 지급은 다른 담당자가 기록해야 해요.',
     'export-too-large':
       '파일 하나에 주문과 환불을 100,000건까지 담을 수 있는데, 이 달은 그보다 많아요.',
+    'product-taken-down': '마당이 게시를 중단한 상품이라 복구되기 전에는 할 수 없어요.',
+    'own-case': '본인 계정에 관한 건이라 다른 운영진이 처리해야 해요.',
+    'report-closed': '다른 운영진이 이미 처리한 신고예요.',
+    'address-unknown': '이 주소에는 마당 페이지나 상품이 없어요.',
+    'account-unknown': '이 이메일로 가입한 계정이 없어요. 먼저 가입하도록 안내해 주세요.',
+    'own-staff-role': '본인은 해제할 수 없어요. 다른 운영진에게 요청해 주세요.',
   },
 );

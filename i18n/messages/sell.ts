@@ -26,8 +26,6 @@ export const sell = defineMessages(
     ordersDetail: 'Every sale, by date',
     latestOrders: 'Latest orders',
     firstSaleHint: 'Your first sale will appear here. Add a product, then share your page.',
-    reviewQueue: 'Review Queue',
-    reviewQueueDetail: 'Approve or reject products',
   },
   {
     title: '판매',
@@ -54,7 +52,5 @@ export const sell = defineMessages(
     ordersDetail: '날짜별 판매 내역',
     latestOrders: '최근 주문',
     firstSaleHint: '첫 주문이 들어오면 여기에 보여요. 상품을 올리고 페이지를 공유해 보세요.',
-    reviewQueue: '상품 심사',
-    reviewQueueDetail: '상품 승인 및 반려',
   },
 );

@@ -58,6 +58,9 @@ export const validation = defineMessages<ValidationCode>(
     'account-number-invalid': 'An account number has 8 to 16 digits.',
     'registration-number-invalid': 'Enter the 10 digits, like 123-45-67890.',
     'post-empty': 'Write something or attach a file.',
+    'category-required': "Choose what's wrong.",
+    'details-required': 'Tell us what happened.',
+    'address-required': 'Enter an address or a handle.',
   },
   {
     invalid: '다시 확인해 주세요.',
@@ -112,5 +115,8 @@ export const validation = defineMessages<ValidationCode>(
     'account-number-invalid': '계좌번호는 숫자 8~16자리예요.',
     'registration-number-invalid': '123-45-67890처럼 숫자 10자리를 입력해 주세요.',
     'post-empty': '내용을 쓰거나 파일을 첨부해 주세요.',
+    'category-required': '어떤 문제인지 골라 주세요.',
+    'details-required': '어떤 일이 있었는지 알려 주세요.',
+    'address-required': '주소나 핸들을 입력해 주세요.',
   },
 );

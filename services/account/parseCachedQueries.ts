@@ -11,7 +11,9 @@ import { planSchema } from '@/domain/plan';
 import { postBodySchema, postSchema } from '@/domain/post';
 import { productSchema, publishedProductSchema } from '@/domain/product';
 import { settlementEntrySchema } from '@/domain/settlement';
+import { reportSchema } from '@/domain/report';
 import { slotSchema } from '@/domain/slot';
+import { takedownSchema } from '@/domain/takedown';
 
 import { queryKeys } from './queryKeys';
 
@@ -42,6 +44,9 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [getKeyPrefix(queryKeys.posts), createListSchema(postSchema)],
   [getKeyPrefix(queryKeys.settlementEntries), createListSchema(settlementEntrySchema)],
   [queryKeys.postBodies, postBodySchema],
+  [queryKeys.reportLists, createListSchema(reportSchema)],
+  [getKeyPrefix(queryKeys.report), reportSchema],
+  [queryKeys.takedownList, createListSchema(takedownSchema)],
 ];
 
 /**

@@ -1,5 +1,6 @@
 import type { OrderFilter } from '@/domain/orderQueues';
 import type { ProductStatus } from '@/domain/product';
+import type { ReportStatus } from '@/domain/report';
 
 /** Keys of the per-account query cache. They are stored on the device, so they are a format. */
 export const queryKeys = {
@@ -20,6 +21,12 @@ export const queryKeys = {
   sellerDetails: ['seller-details'],
   privateSellerDetails: (userId: string) => ['private-seller-details', userId],
   readerTextScale: ['reader-text-scale'],
+  reportLists: ['reports', 'list'],
+  reportList: (status: ReportStatus | null) => ['reports', 'list', status],
+  report: (reportId: string) => ['reports', 'detail', reportId],
+  reportEvidence: (reportId: string) => ['reports', 'evidence', reportId],
+  takedownList: ['takedowns', 'list'],
+  staffMembers: ['staff-members'],
   reviewQueue: ['products', 'review-queue'],
   orderLists: ['orders', 'list'],
   latestOrders: ['orders', 'list', 'latest'],

@@ -76,9 +76,9 @@ export function createAuthService(auth: Auth) {
 
     getUserId: async (): Promise<string> => (await getSignedInUser(auth)).uid,
 
-    async hasStaffClaim(): Promise<boolean> {
+    async hasStaffClaim({ forceRefresh = false } = {}): Promise<boolean> {
       const user = await getSignedInUser(auth);
-      const { claims } = await user.getIdTokenResult().catch(throwActionError);
+      const { claims } = await user.getIdTokenResult(forceRefresh).catch(throwActionError);
       return claims.staff === true;
     },
 

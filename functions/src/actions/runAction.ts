@@ -7,6 +7,7 @@ import { ActionError } from '@/domain/errors';
 import type { ServerContext, UserContext } from '../context';
 import { actionHandlers } from './actionHandlers';
 import { getCollections } from '../firestore/collections';
+import { isStaffRevoked } from '../moderation/staffMembers';
 
 export type Caller = Pick<UserContext, 'userId' | 'isStaff'>;
 
@@ -44,7 +45,8 @@ export async function runAction<Name extends ActionName>(
 ): Promise<ActionOutput<Name>> {
   if (!caller) throw new ActionError('unauthenticated', `Action ${action} requires an ID token.`);
   const definition = actionDefinitions[action];
-  const userContext = { ...context, userId: caller.userId, isStaff: caller.isStaff };
+  const isStaff = caller.isStaff && !(await isStaffRevoked(context, caller.userId));
+  const userContext = { ...context, userId: caller.userId, isStaff };
 
   await assertAccess(userContext, definition.access);
   const output: unknown = await actionHandlers[action](

@@ -49,6 +49,7 @@ export async function checkPurchase(
     transaction.get(pages.doc(product.ownerId)).then((snapshot) => snapshot.data()),
   ]);
   if (!seller || seller.deletedAt || !sellerPage) return { failure: 'not-for-sale' };
+  if (sellerPage.takedownReason !== null) return { failure: 'not-for-sale' };
   if (product.type === 'booking') {
     const failure = await checkSlot(context, transaction, product, purchase);
     if (failure) return { failure };

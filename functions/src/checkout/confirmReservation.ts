@@ -2,6 +2,7 @@ import type { Checkout, CheckoutFailure } from './Checkout';
 import { abortCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 import { previewRenewal } from '../memberships/checkRenewal';
+import { isSaleTakenDown } from '../moderation/isSaleTakenDown';
 
 async function getReservationFailure(
   context: ServerContext,
@@ -9,12 +10,13 @@ async function getReservationFailure(
 ): Promise<CheckoutFailure | null> {
   const { renewedPeriod, slotTime } = checkout;
   if (renewedPeriod) return (await previewRenewal(context, checkout)).failure;
+  if (await isSaleTakenDown(context.firestore, context.firestore, checkout)) return 'not-for-sale';
   return slotTime && slotTime.startsAt <= context.clock.getCurrentTime() ? 'slot-closed' : null;
 }
 
 /**
- * Aborts a `reserved` checkout whose membership has ended or whose slot has started since the
- * reservation, unless its payment is already captured.
+ * Aborts a `reserved` checkout whose membership has ended, whose slot has started or whose product
+ * was taken down since the reservation, unless its payment is already captured.
  */
 export async function confirmReservation(
   context: ServerContext,

@@ -8,6 +8,7 @@ import { getMembershipCollection, type Membership } from './collections';
 import type { Checkout, CheckoutFailure } from '../checkout/Checkout';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
+import { isSaleTakenDown } from '../moderation/isSaleTakenDown';
 
 type RenewalCheck =
   { failure: CheckoutFailure } | { failure: null; membership: Membership; buyer: User };
@@ -26,6 +27,7 @@ export async function checkMembership(
   const [buyer, seller] = snapshots.map((snapshot) => snapshot.data());
   if (!buyer || buyer.deletedAt) return { failure: 'account-unavailable' };
   if (!seller || seller.deletedAt) return { failure: 'not-for-sale' };
+  if (await isSaleTakenDown(firestore, transaction, membership)) return { failure: 'not-for-sale' };
   if (clock.getCurrentTime() >= getGracePeriodEnd(membership.nextChargeAt)) {
     return { failure: 'expired' };
   }
