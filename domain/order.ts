@@ -49,7 +49,7 @@ const refundRequestSchema = z.object({
 });
 export type RefundRequest = z.infer<typeof refundRequestSchema>;
 
-/** What happens after the payment. The server writes it to the order and to its entitlement. */
+/** What happens after the payment. An entitlement has the values of its current order. */
 const fulfillmentSchema = z.object({
   delivery: deliverySchema.nullable().default(null),
   /** The `storageKey` of each file of `delivery`, for `array-contains` queries. */
@@ -82,6 +82,8 @@ export const orderSchema = purchasedItemSchema.extend({
   settlementId: z.string().nullable(),
   /** `false` for an order that predates `openedAt`, whose content may have been opened. */
   isOpeningTracked: z.boolean().default(false),
+  /** When the buyer was last notified of the booking's time, by a reminder or a move. */
+  remindedAt: timestampSchema.nullable().default(null),
   refund: refundSchema.nullable().default(null),
 });
 export type Order = z.infer<typeof orderSchema>;

@@ -20,7 +20,7 @@ export function canCloseRefundRequest(order: Order): boolean {
 }
 
 /** A buyer can ask again after a request is closed. */
-export function canRequestRefund({ refundRequest }: Entitlement): boolean {
+export function canRequestRefund({ refundRequest }: Entitlement | Order): boolean {
   return refundRequest?.status !== 'open';
 }
 
@@ -41,4 +41,20 @@ export function getOpeningStatus(order: Order): 'opened' | 'unopened' | 'unknown
   if (order.productType === 'commission' && order.deliveryKeys.length === 0) return null;
   if (order.openedAt) return 'opened';
   return order.isOpeningTracked ? 'unopened' : 'unknown';
+}
+
+/** An hour and a day, shortest first. */
+export const REMINDER_LEAD_TIMES_MS = [60 * 60_000, 24 * 60 * 60_000];
+
+/**
+ * Returns the scheduled time of the booking reminder to send at `now`, or `null`. A reminder that
+ * was due before the purchase or the last move is skipped, as is all but the last of missed ones.
+ */
+export function getDueReminderTime(order: Order, now: Date): Date | null {
+  const { slotTime, remindedAt, createdAt } = order;
+  if (!slotTime || slotTime.startsAt <= now || !canRefundOrder(order)) return null;
+  const dueTime = REMINDER_LEAD_TIMES_MS.map(
+    (leadTimeMs) => new Date(slotTime.startsAt.getTime() - leadTimeMs),
+  ).find((time) => time <= now);
+  return dueTime && dueTime > (remindedAt ?? createdAt) ? dueTime : null;
 }

@@ -29,10 +29,13 @@ export const orderActions = {
     input: orderInput,
     output: z.object({ status: z.enum(['pending', 'completed']) }),
   },
-  /** For the buyer. Changes nothing while a request is open. Names a membership's last order. */
+  /**
+   * For the buyer. Changes nothing while a request is open. With `entitlementId`, the request is
+   * for the current order, which for a membership is that of its last paid month.
+   */
   requestRefund: {
     access: 'user',
-    input: entitlementInput.extend({ reason: refundReasonSchema }),
+    input: z.union([entitlementInput, orderInput]).and(z.object({ reason: refundReasonSchema })),
     output: noOutput,
   },
   /** Idempotent. For the seller and staff. Closes the open request without a refund. */

@@ -19,11 +19,25 @@ interface Sale {
   billingKey: string | null;
 }
 
+export function createEntitlement(checkout: Checkout, createdAt: Date): Entitlement {
+  return {
+    ...purchasedItemSchema.parse({ ...checkout, createdAt }),
+    ...EMPTY_FULFILLMENT,
+    id: getOrderEntitlementId(checkout),
+    orderId: checkout.id,
+    sellerName: checkout.sellerName,
+    activeUntil: null,
+    renewal: null,
+    meetingDetails: '',
+    progress: {},
+  };
+}
+
 /** Returns the meeting details of a booking as they are now, and `''` for any other type. */
-async function readMeetingDetails(
+export async function readMeetingDetails(
   firestore: Firestore,
   transaction: Transaction,
-  { productId, productType }: Checkout,
+  { productId, productType }: Pick<Checkout, 'productId' | 'productType'>,
 ): Promise<string> {
   if (productType !== 'booking') return '';
   const product = await transaction.get(getCollections(firestore).publishedProducts.doc(productId));
@@ -67,19 +81,10 @@ export async function grantAccess(
   transaction: Transaction,
   sale: Sale,
 ): Promise<void> {
-  const { checkout, createdAt } = sale;
-  const id = getOrderEntitlementId(checkout);
-  const meetingDetails = await readMeetingDetails(firestore, transaction, checkout);
+  const meetingDetails = await readMeetingDetails(firestore, transaction, sale.checkout);
   const access = await startMembership(firestore, transaction, sale);
 
-  transaction.set(getCollections(firestore).entitlements.doc(id), {
-    ...purchasedItemSchema.parse({ ...checkout, createdAt }),
-    ...EMPTY_FULFILLMENT,
-    ...access,
-    id,
-    orderId: checkout.id,
-    sellerName: checkout.sellerName,
-    meetingDetails,
-    progress: {},
-  });
+  const entitlement = createEntitlement(sale.checkout, sale.createdAt);
+  const reference = getCollections(firestore).entitlements.doc(entitlement.id);
+  transaction.set(reference, { ...entitlement, ...access, meetingDetails });
 }

@@ -1,17 +1,17 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { calculateCommission } from '@/domain/commission';
-import { getSettlementPeriod } from '@/domain/dates';
-import { EMPTY_FULFILLMENT, purchasedItemSchema } from '@/domain/order';
+import { EMPTY_FULFILLMENT, type Order, purchasedItemSchema } from '@/domain/order';
 import { getActiveTier } from '@/domain/plan';
 
 import type { Checkout } from './Checkout';
-import { getReservationReference, getSettlementEntryCollection } from './collections';
+import { getReservationReference } from './collections';
 import { grantAccess } from './grantAccess';
 import { transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { extendMembership } from '../memberships/renewalResults';
+import { appendSaleEntry } from '../settlements/appendEntry';
 
 /** Writes every record of a captured payment in one transaction. A new member has a `billingKey`. */
 export function recordSale(
@@ -29,12 +29,12 @@ export function recordSale(
     const split = calculateCommission(amountKrw, getActiveTier(plan, createdAt));
 
     if (checkout.renewedPeriod) {
-      await extendMembership(firestore, transaction, checkout, checkout.renewedPeriod.end);
+      await extendMembership(context, transaction, checkout, checkout.renewedPeriod.end);
     } else {
       await grantAccess(firestore, transaction, { checkout, createdAt, billingKey });
     }
 
-    transaction.create(orders.doc(orderId), {
+    const order: Order = {
       ...purchasedItemSchema.parse({ ...checkout, createdAt }),
       ...EMPTY_FULFILLMENT,
       ...split,
@@ -43,22 +43,11 @@ export function recordSale(
       status: 'paid',
       settlementId: null,
       isOpeningTracked: true,
+      remindedAt: null,
       refund: null,
-    });
-
-    const entryId = `${orderId}_sale`;
-    transaction.create(getSettlementEntryCollection(firestore).doc(entryId), {
-      id: entryId,
-      kind: 'sale',
-      sellerId,
-      orderId,
-      period: getSettlementPeriod(createdAt),
-      grossKrw: amountKrw,
-      commissionKrw: split.commissionKrw,
-      refundsKrw: 0,
-      netKrw: split.netKrw,
-      createdAt,
-    });
+    };
+    transaction.create(orders.doc(orderId), order);
+    appendSaleEntry(firestore, transaction, order, createdAt);
 
     const notificationId = `${orderId}_order-paid`;
     transaction.create(notifications.doc(notificationId), {

@@ -1,24 +1,11 @@
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-
+import { changeBookedCount } from './changeBookedCount';
 import type { Checkout } from './Checkout';
 import { checkPurchase, previewPurchase } from './checkPurchase';
-import { getReservationReference, getSlotReference } from './collections';
+import { getReservationReference } from './collections';
 import { abortCheckout, transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
 import { checkRenewal } from '../memberships/checkRenewal';
 import { recordRenewalFailure } from '../memberships/renewalResults';
-
-function changeBookedCount(
-  firestore: Firestore,
-  transaction: Transaction,
-  { productId, slotId }: Checkout,
-  delta: 1 | -1,
-): void {
-  if (slotId === null) return;
-  transaction.update(getSlotReference(firestore, productId, slotId), {
-    booked: FieldValue.increment(delta),
-  });
-}
 
 /** Moves an authorized checkout to `reserved`, or to `voiding` if the purchase is not allowed. */
 export async function reservePurchase(

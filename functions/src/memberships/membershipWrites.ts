@@ -40,6 +40,16 @@ export function queueBillingKeyDeletion(
   transaction.create(getBillingKeyDeletionCollection(firestore).doc(), { billingKey });
 }
 
+/** Stops the renewals of `membership`. The caller must update or delete its entitlement. */
+export function deleteMembership(
+  firestore: Firestore,
+  transaction: Transaction,
+  membership: Membership,
+): void {
+  transaction.delete(getMembershipCollection(firestore).doc(membership.id));
+  queueBillingKeyDeletion(firestore, transaction, membership);
+}
+
 /** Stops the renewals of `membership`, and ends its access at `activeUntil`. */
 export function endMembership(
   firestore: Firestore,
@@ -48,7 +58,6 @@ export function endMembership(
   activeUntil: Date,
 ): void {
   const { entitlements } = getCollections(firestore);
-  transaction.delete(getMembershipCollection(firestore).doc(membership.id));
+  deleteMembership(firestore, transaction, membership);
   transaction.update(entitlements.doc(membership.id), { activeUntil, renewal: null });
-  queueBillingKeyDeletion(firestore, transaction, membership);
 }

@@ -1,30 +1,35 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getGracePeriodEnd, getRetryDate } from '@/domain/membership';
-import { getOrderEntitlementId } from '@/domain/order';
+import { EMPTY_FULFILLMENT, getOrderEntitlementId } from '@/domain/order';
 
 import { findRenewedMembership } from './checkRenewal';
 import { updateMembership } from './membershipWrites';
 import type { Checkout } from '../checkout/Checkout';
+import { createEntitlement } from '../checkout/grantAccess';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 
 /** Adds the month that `checkout` paid for. It also reads, so it must precede other writes. */
 export async function extendMembership(
-  firestore: Firestore,
+  { firestore, clock }: ServerContext,
   transaction: Transaction,
   checkout: Checkout,
   paidUntil: Date,
 ): Promise<void> {
+  const reference = getCollections(firestore).entitlements.doc(getOrderEntitlementId(checkout));
   const membership = await findRenewedMembership(firestore, transaction, checkout);
   if (membership) {
     const changes = { nextChargeAt: paidUntil, failureCount: 0, retryAt: null };
     updateMembership(firestore, transaction, { ...membership, ...changes });
-  } else {
-    // The member cancelled during the capture, and keeps the month that it paid for.
-    const reference = getCollections(firestore).entitlements.doc(getOrderEntitlementId(checkout));
-    transaction.update(reference, { activeUntil: paidUntil });
+    transaction.update(reference, EMPTY_FULFILLMENT);
+    return;
   }
+  // A cancellation or a refund ended the membership during the capture, which paid for a month.
+  const entitlement =
+    (await transaction.get(reference)).data() ??
+    createEntitlement(checkout, clock.getCurrentTime());
+  transaction.set(reference, { ...entitlement, ...EMPTY_FULFILLMENT, activeUntil: paidUntil });
 }
 
 /**
