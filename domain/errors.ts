@@ -66,6 +66,9 @@ export const errorCodeSchema = z.enum([
   'address-unknown',
   'account-unknown',
   'own-staff-role',
+  'order-not-open',
+  'slot-unavailable',
+  'refund-refused',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

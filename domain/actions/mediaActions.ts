@@ -26,7 +26,7 @@ export const mediaActions = {
   completeUpload: { access: 'user', input: uploadInput, output: storedFileSchema },
   /** Deletes a pending or completed upload that no product, post, order or page references. */
   removeUpload: { access: 'user', input: storageKeyInput, output: noOutput },
-  /** For the owner, staff, and buyers entitled to a product whose approved copy or post has it. */
+  /** For the owner, staff, and buyers whose purchase, post or delivery has the file. */
   signDownloadUrl: {
     access: 'user',
     input: storageKeyInput,

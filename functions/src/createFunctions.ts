@@ -13,6 +13,8 @@ import type { ServerContext } from './context';
 import { cleanUpUploads } from './media/cleanUpUploads';
 import { renewMemberships } from './memberships/renewMemberships';
 import { sendPushNotification } from './notifications/sendPushNotification';
+import { reconcileRefunds } from './orders/reconcileRefunds';
+import { sendBookingReminders } from './orders/sendBookingReminders';
 import { republishPage } from './pages/republishPage';
 import { closeSettlements } from './settlements/closeSettlements';
 import { createStorefrontListener } from './storefront/createStorefrontListener';
@@ -54,6 +56,13 @@ export function createFunctions(
     reconcileCheckouts: onSchedule({ ...options, schedule: 'every 5 minutes' }, async () => {
       await reconcileCheckouts(getContext());
     }),
+    reconcileRefunds: onSchedule({ ...options, schedule: 'every 5 minutes' }, () =>
+      reconcileRefunds(getContext()),
+    ),
+    sendBookingReminders: onSchedule(
+      { ...options, schedule: 'every 5 minutes', timeoutSeconds: 300 },
+      () => sendBookingReminders(getContext()),
+    ),
     renewMemberships: onSchedule(
       { ...options, schedule: 'every 15 minutes', timeoutSeconds: 1_800 },
       () => renewMemberships(getContext()),

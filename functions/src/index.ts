@@ -14,6 +14,8 @@ export const {
   republishPage,
   sendPushNotification,
   reconcileCheckouts,
+  reconcileRefunds,
+  sendBookingReminders,
   cleanUpUploads,
   renewMemberships,
   closeSettlements,

@@ -79,6 +79,10 @@ export const errors = defineMessages<ErrorCode>(
     'address-unknown': 'There is no Madang page or product at this address.',
     'account-unknown': 'No Madang account has this email. Ask them to sign up first.',
     'own-staff-role': "You can't remove yourself. Ask another staff member.",
+    'order-not-open': 'This order has changed, so that’s no longer possible.',
+    'slot-unavailable': 'That time is no longer free. Choose another one.',
+    'refund-refused':
+      'The payment provider can’t refund this payment, so nothing changed. Contact Madang support.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -151,5 +155,9 @@ export const errors = defineMessages<ErrorCode>(
     'address-unknown': '이 주소에는 마당 페이지나 상품이 없어요.',
     'account-unknown': '이 이메일로 가입한 계정이 없어요. 먼저 가입하도록 안내해 주세요.',
     'own-staff-role': '본인은 해제할 수 없어요. 다른 운영진에게 요청해 주세요.',
+    'order-not-open': '주문 상태가 바뀌어서 더 이상 진행할 수 없어요.',
+    'slot-unavailable': '이제 예약할 수 없는 시간이에요. 다른 시간을 골라 주세요.',
+    'refund-refused':
+      '결제사에서 이 결제를 환불할 수 없어 주문이 그대로 유지돼요. 마당 고객센터로 문의해 주세요.',
   },
 );

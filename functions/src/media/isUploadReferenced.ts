@@ -9,9 +9,12 @@ function listReferenceQueries(firestore: Firestore, { ownerId, purpose, storageK
   const { orders, pages, products, publishedProducts } = getCollections(firestore);
   const productCopies: Query[] = [products, publishedProducts];
   if (purpose !== 'image') {
-    return [...productCopies, firestore.collectionGroup('postBodies')].map((collection) =>
-      collection.where('assetKeys', 'array-contains', storageKey),
-    );
+    return [
+      ...[...productCopies, firestore.collectionGroup('postBodies')].map((collection) =>
+        collection.where('assetKeys', 'array-contains', storageKey),
+      ),
+      orders.where('deliveryKeys', 'array-contains', storageKey),
+    ];
   }
   return [
     ...productCopies.flatMap((collection) => [

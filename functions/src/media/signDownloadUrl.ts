@@ -9,6 +9,7 @@ import type { UserContext } from '../context';
 import { signUploadUrl } from './signUploadUrl';
 import { getCompletedUpload } from './uploads';
 import { getCollections } from '../firestore/collections';
+import { markEntitlementOpened } from '../orders/recordOpening';
 
 /** Lists the products whose approved copy, or one of whose posts, has the file. */
 async function listProductIds(firestore: Firestore, storageKey: string): Promise<string[]> {
@@ -24,15 +25,20 @@ async function listProductIds(firestore: Firestore, storageKey: string): Promise
   ];
 }
 
-async function isEntitledToFile({ clock, firestore, userId }: UserContext, storageKey: string) {
+/** Lists the caller's active entitlements whose product, posts or delivery have the file. */
+async function listFileEntitlements({ clock, firestore, userId }: UserContext, storageKey: string) {
   const { entitlements } = getCollections(firestore);
   const productIds = await listProductIds(firestore, storageKey);
   const snapshots = await Promise.all(
     productIds.map((productId) => entitlements.doc(getEntitlementId(userId, productId)).get()),
   );
-  return snapshots
+  const deliveries = await entitlements
+    .where('buyerId', '==', userId)
+    .where('deliveryKeys', 'array-contains', storageKey)
+    .get();
+  return [...snapshots, ...deliveries.docs]
     .flatMap((snapshot) => snapshot.data() ?? [])
-    .some((entitlement) => isEntitlementActive(entitlement, clock.getCurrentTime()));
+    .filter((entitlement) => isEntitlementActive(entitlement, clock.getCurrentTime()));
 }
 
 export async function signDownloadUrl(
@@ -42,8 +48,11 @@ export async function signDownloadUrl(
   const { firestore, objectStore, userId, isStaff } = context;
   const upload = await getCompletedUpload(firestore, storageKey);
   if (!upload) throw new ActionError('not-found', `${storageKey} is not a completed upload.`);
-  if (upload.ownerId !== userId && !isStaff && !(await isEntitledToFile(context, storageKey))) {
+  const isOwner = upload.ownerId === userId;
+  const entitlements = isOwner ? [] : await listFileEntitlements(context, storageKey);
+  if (!isOwner && !isStaff && entitlements.length === 0) {
     throw new ActionError('forbidden', `User ${userId} has no entitlement to ${storageKey}.`);
   }
+  await Promise.all(entitlements.map((entitlement) => markEntitlementOpened(context, entitlement)));
   return { url: await signUploadUrl(objectStore, upload) };
 }

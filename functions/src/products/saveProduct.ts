@@ -8,6 +8,7 @@ import { findCallerProduct } from './productChecks';
 import { resolveDraftFiles } from './resolveDraftFiles';
 import { sanitizeDescription } from './sanitizeDescription';
 import { updateProduct } from './updateProduct';
+import { syncMeetingDetails } from '../orders/syncMeetingDetails';
 
 export async function saveProduct(
   context: UserContext,
@@ -22,4 +23,5 @@ export async function saveProduct(
     if (product) await updateProduct(context, transaction, product, content);
     else await insertProduct(context, transaction, productId, content);
   });
+  if (draft.type === 'booking') await syncMeetingDetails(context, productId, draft.meetingDetails);
 }

@@ -20,8 +20,8 @@ function createFormProtection(maxBytes: number) {
 
 export const protectForm = createFormProtection(16 * 1024);
 
-/** The longest valid brief is 1 MB of percent-encoded Hangul. A longer one gets its errors back. */
-export const protectBriefForm = createFormProtection(4 * BYTES_PER_MEGABYTE);
+/** The longest valid form, a brief, is 1 MB of encoded Hangul. A longer one gets its errors back. */
+export const protectLongForm = createFormProtection(4 * BYTES_PER_MEGABYTE);
 
 /** For pages that are the same for every visitor. A cache revalidates them by their ETag. */
 export const allowPublicCaching = createMiddleware<StorefrontEnv>(async (c, next) => {
