@@ -1,3 +1,4 @@
+import { MONTHS_PER_PERIOD, PLAN_OPTIONS, type PlanProductId } from './billing';
 import type { PlanTier } from './plan';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
@@ -30,4 +31,21 @@ export function calculateCommission(amountKrw: number, tier: PlanTier): Commissi
 
 export function formatCommissionRate(commissionRate: number): string {
   return `${Math.round(commissionRate * 100)}%`;
+}
+
+/**
+ * Compares an option with the Free plan over one month's sales. `priceKrw` is the store's price
+ * for the option's whole period. `netSavingsKrw` is negative if the option costs more than it saves.
+ */
+export function calculatePlanSavings(grossKrw: number, productId: PlanProductId, priceKrw: number) {
+  const { tier, period } = PLAN_OPTIONS[productId];
+  const commissionSavingsKrw =
+    calculateCommission(grossKrw, 'free').commissionKrw -
+    calculateCommission(grossKrw, tier).commissionKrw;
+  const monthlyPriceKrw = Math.round(priceKrw / MONTHS_PER_PERIOD[period]);
+  return {
+    commissionSavingsKrw,
+    monthlyPriceKrw,
+    netSavingsKrw: commissionSavingsKrw - monthlyPriceKrw,
+  };
 }

@@ -4,6 +4,7 @@ import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 
 import { appleRoutes } from './apple/appleRoutes';
+import { createBillingRoutes } from './billing/server/createBillingRoutes';
 import { createObjectStoreRoutes } from './objectStore/createObjectStoreRoutes';
 import { createPaymentRoutes } from './payment/createPaymentRoutes';
 import { createPushRoutes } from './push/createPushRoutes';
@@ -17,6 +18,7 @@ export function createFakesApp(dataDirectory: string) {
     .use(cors({ exposeHeaders: EXPOSED_HEADERS }))
     .get('/health', (context) => context.text('ok'))
     .route('/apple', appleRoutes)
+    .route('/billing', createBillingRoutes(getOptions('billing')))
     .route('/object-store', createObjectStoreRoutes(getOptions('object-store')))
     .route('/push', createPushRoutes(getOptions('push')))
     .route('/payment', createPaymentRoutes(getOptions('payment')));

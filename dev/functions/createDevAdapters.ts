@@ -1,5 +1,6 @@
 import { getFakesUrl } from '../addresses';
 import { createDevStorefrontConfig } from './createDevStorefrontConfig';
+import { createFakeBillingAdapters } from '../fakes/billing/server/createFakePurchaseVerifier';
 import { createFakeObjectStore } from '../fakes/objectStore/createFakeObjectStore';
 import { createFakePaymentGateway } from '../fakes/payment/createFakePaymentGateway';
 import { createFakePushGateway } from '../fakes/push/createFakePushGateway';
@@ -12,6 +13,7 @@ export function createDevAdapters(host: string) {
     objectStore: createFakeObjectStore(fakesUrl),
     pushGateway: createFakePushGateway(fakesUrl),
     paymentGateway: createFakePaymentGateway(fakesUrl),
+    billing: createFakeBillingAdapters(fakesUrl),
     storefront: createDevStorefrontConfig(host),
   };
 }

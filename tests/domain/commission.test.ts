@@ -1,5 +1,5 @@
 import { calculateCommission } from '@/domain/commission';
-import { getActiveTier, type Plan } from '@/domain/plan';
+import { getActiveTier, planSchema } from '@/domain/plan';
 
 test.each([
   [20_000, 'free', 0.1, 2_000, 18_000],
@@ -20,13 +20,13 @@ test.each([
   },
 );
 
-const premiumPlan: Plan = {
+const premiumPlan = planSchema.parse({
   userId: 'seller',
   tier: 'premium',
   period: 'monthly',
   renewsAt: new Date('2027-02-01T00:00:00Z'),
   source: 'app-store',
-};
+});
 
 test('an account without a plan is on the Free tier', () => {
   expect(getActiveTier(null, new Date('2027-01-10T00:00:00Z'))).toBe('free');

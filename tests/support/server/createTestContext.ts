@@ -3,6 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getFakesUrl, LOOPBACK_HOST, PROJECT_ID } from '@/dev/addresses';
+import { createFakeBillingAdapters } from '@/dev/fakes/billing/server/createFakePurchaseVerifier';
 import { createFakeObjectStore } from '@/dev/fakes/objectStore/createFakeObjectStore';
 import { createFakePaymentGateway } from '@/dev/fakes/payment/createFakePaymentGateway';
 import { createFakePushGateway } from '@/dev/fakes/push/createFakePushGateway';
@@ -53,6 +54,7 @@ export function createTestContext({
     objectStore: createFakeObjectStore(fakesUrl),
     pushGateway: createFakePushGateway(fakesUrl),
     paymentGateway: createFakePaymentGateway(fakesUrl),
+    billing: createFakeBillingAdapters(fakesUrl),
     storefront: createDevStorefrontConfig(LOOPBACK_HOST),
     ...overrides,
   };

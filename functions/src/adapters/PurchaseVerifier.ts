@@ -1,0 +1,54 @@
+import * as z from 'zod';
+
+import { packProductIdSchema, planProductIdSchema, type Receipt } from '@/domain/billing';
+import { timestampSchema } from '@/domain/documents';
+
+const verifiedPurchaseSchema = z.object({
+  /** Unique in its store. A subscription keeps it through its renewals. */
+  id: z.string(),
+  /** The token that the app passed to the store with the purchase. */
+  accountToken: z.string().nullable(),
+  /** Google Play refunds a purchase that stays unacknowledged for three days. */
+  isAcknowledged: z.boolean(),
+  /** A sandbox or license tester's purchase, for which nobody paid. */
+  isTest: z.boolean(),
+});
+
+const verifiedPackSchema = verifiedPurchaseSchema.extend({
+  kind: z.literal('pack'),
+  productId: packProductIdSchema,
+  quantity: z.int().positive(),
+});
+export type VerifiedPack = z.infer<typeof verifiedPackSchema>;
+
+const verifiedSubscriptionSchema = verifiedPurchaseSchema.extend({
+  kind: z.literal('subscription'),
+  productId: planProductIdSchema,
+  purchasedAt: timestampSchema,
+  /** The end of access: extended by a grace period, and in the past after a revocation. */
+  expiresAt: timestampSchema,
+  willRenew: z.boolean(),
+  pendingProductId: planProductIdSchema.nullable(),
+  hasPaymentIssue: z.boolean(),
+  /** The `id` of a subscription that this one replaced, which must grant nothing any more. */
+  replacedId: z.string().nullable(),
+});
+export type VerifiedSubscription = z.infer<typeof verifiedSubscriptionSchema>;
+
+export const verificationSchema = z.discriminatedUnion('kind', [
+  verifiedPackSchema,
+  verifiedSubscriptionSchema,
+  /** The store still awaits the payment. */
+  z.object({ kind: z.literal('pending') }),
+  /** Unknown to the store, of another app, or a refunded pack. */
+  z.object({ kind: z.literal('invalid'), reason: z.string() }),
+]);
+export type Verification = z.infer<typeof verificationSchema>;
+
+/** One store's server API. A call rejects if the store gives no answer before `signal` aborts. */
+export interface PurchaseVerifier {
+  /** Any receipt of a subscription, however old, returns the subscription's current state. */
+  verifyReceipt(receipt: Receipt, signal: AbortSignal): Promise<Verification>;
+  /** Tells the store that the purchase was granted. Call it only while `isAcknowledged` is false. */
+  acknowledgePurchase(receipt: Receipt, signal: AbortSignal): Promise<void>;
+}
