@@ -72,20 +72,48 @@ export const notificationSchema = z.discriminatedUnion('kind', [
 ]);
 export type UserNotification = z.infer<typeof notificationSchema>;
 
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+/** Unread notifications are counted up to this number. A badge shows "99+" above 99. */
+export const MAX_UNREAD_COUNT = 100;
+
 const pushDataBaseSchema = z.object({ notificationId: z.string(), recipientId: z.string() });
 
 /** What a tap needs to open its screen. FCM accepts only strings as values. */
 export const pushDataSchema = z.discriminatedUnion('kind', [
-  pushDataBaseSchema.extend({ kind: z.literal('order-paid'), orderId: z.string() }),
   pushDataBaseSchema.extend({
-    kind: z.literal(['product-approved', 'product-rejected']),
+    kind: z.literal(['order-paid', 'refund-requested', 'order-refunded', 'order-upcoming']),
+    orderId: z.string(),
+  }),
+  pushDataBaseSchema.extend({
+    kind: z.literal(['product-approved', 'product-rejected', 'product-taken-down']),
     productId: z.string(),
   }),
   pushDataBaseSchema.extend({
-    kind: z.literal(['renewal-failed', 'membership-ended']),
+    kind: z.literal([
+      'commission-delivered',
+      'booking-moved',
+      'booking-upcoming',
+      'post-published',
+      'renewal-failed',
+      'membership-ended',
+    ]),
     entitlementId: z.string(),
   }),
+  pushDataBaseSchema.extend({ kind: z.literal('settlement-closed'), period: z.string() }),
+  pushDataBaseSchema.extend({ kind: z.literal('inquiry-message'), inquiryId: z.string() }),
+  pushDataBaseSchema.extend({
+    kind: z.literal(['purchase-refunded', 'payout-recorded', 'page-taken-down']),
+  }),
 ]);
+export type PushData = z.infer<typeof pushDataSchema>;
+
+export function getPushData(notification: UserNotification): PushData {
+  return pushDataSchema.parse({ ...notification, notificationId: notification.id });
+}
 
 export const pushMessageSchema = z.object({
   title: z.string(),
@@ -93,15 +121,3 @@ export const pushMessageSchema = z.object({
   data: pushDataSchema,
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
-
-/** Each is an Android notification channel, which the app creates and an FCM message names. */
-export const NOTIFICATION_CATEGORIES = ['orders', 'products', 'library'] as const;
-export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
-
-export const categoriesByKind: Record<UserNotification['kind'], NotificationCategory> = {
-  'order-paid': 'orders',
-  'product-approved': 'products',
-  'product-rejected': 'products',
-  'renewal-failed': 'library',
-  'membership-ended': 'library',
-};

@@ -1,7 +1,11 @@
+import { useIconBadge } from '@/hooks/notifications/useIconBadge';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
+import { useTokenRegistration } from '@/hooks/notifications/useTokenRegistration';
 
 /** A component of its own, so that a notification does not re-render the navigator. */
 export function PushMessageHandler() {
+  useTokenRegistration();
   usePushMessages();
+  useIconBadge();
   return null;
 }

@@ -26,6 +26,8 @@ export function useSignOut() {
           .then(resolve)
           .finally(() => clearTimeout(timer));
       });
+      // Not awaited: on Android it needs a connection, and a failure must not stop the sign-out.
+      void Promise.allSettled([pushService.deleteToken()]);
       await session.close();
       await backend.authService.signOut();
       await fileStorage.removeDirectory(getAccountDirectory(session.userId));

@@ -2,27 +2,29 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
-import {
-  categoriesByKind,
-  type NotificationCategory,
-  type UserNotification,
-} from '@/domain/notification';
+import type { UserNotification } from '@/domain/notification';
+import { categoriesByKind, type NotificationCategory } from '@/domain/notificationCategories';
 import { queryKeys } from '@/services/account/queryKeys';
 import { applyNotificationWrite } from '@/services/write-queue/applyWrites';
 
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
-export function useUnreadNotificationsOfCategory(
-  category: NotificationCategory,
-): UserNotification[] {
+/** The newest unread notifications, up to `MAX_UNREAD_COUNT`. */
+export function useUnreadNotifications() {
   const { notificationsRepository } = useServices().backend;
   const { userId } = useSession();
   const query = useLiveQuery({
     queryKey: queryKeys.unreadNotifications,
     source: notificationsRepository.watchUnreadNotifications(userId),
   });
-  const notifications = useQueryWithWrites(query, applyNotificationWrite).data ?? [];
+  return useQueryWithWrites(query, applyNotificationWrite);
+}
+
+export function useUnreadNotificationsOfCategory(
+  category: NotificationCategory,
+): UserNotification[] {
+  const notifications = useUnreadNotifications().data ?? [];
   return notifications.filter(({ kind }) => categoriesByKind[kind] === category);
 }
 

@@ -1,13 +1,22 @@
 import notifee, { AndroidImportance } from '@notifee/react-native';
+import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { pushPlatformSchema } from '@/domain/account';
 import { selectLanguage } from '@/domain/language';
-import { NOTIFICATION_CATEGORIES, pushDataSchema, pushMessageSchema } from '@/domain/notification';
+import { pushMessageSchema } from '@/domain/notification';
+import { categoriesByKind, NOTIFICATION_CATEGORIES } from '@/domain/notificationCategories';
 import { createTranslator } from '@/i18n/createTranslator';
+import { palettes } from '@/theme/tokens';
 
+import { createPressEmitter } from '../createPressEmitter';
 import type { PushService } from '../PushService';
+import { watchNotificationPresses } from './watchNotificationPresses';
+
+/** The drawable that the expo-notifications config plugin generates. */
+const ANDROID_ICON_NAME = 'notification_icon';
 
 /** Android shows its permission prompt only for an app with a channel. On iOS this does nothing. */
 async function createChannels(): Promise<void> {
@@ -15,18 +24,36 @@ async function createChannels(): Promise<void> {
   await notifee.createChannels(
     NOTIFICATION_CATEGORIES.map((id) => ({
       id,
-      name: translate(`${id}.title`),
+      name: translate(`notifications.${id}Channel`),
       importance: AndroidImportance.HIGH,
     })),
   );
 }
 
+/** On Android, notifee renders the title and the body as HTML. */
+function escapeAlertText(text: string): string {
+  if (Platform.OS !== 'android') return text;
+  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+}
+
+const pressEmitter = createPressEmitter();
+watchNotificationPresses(pressEmitter.emitPress);
+
 export const devicePushService: PushService = {
+  async getPermission() {
+    // `status` is unusable: Android 13 reports `denied` before its first prompt.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+
   async requestPermission() {
     await createChannels();
     const { granted } = await Notifications.requestPermissionsAsync();
     return granted;
   },
+
+  openSystemSettings: openSettings,
 
   async getToken() {
     const { granted } = await Notifications.getPermissionsAsync();
@@ -40,6 +67,8 @@ export const devicePushService: PushService = {
     };
   },
 
+  deleteToken: Notifications.unregisterForNotificationsAsync,
+
   onMessage(listener) {
     const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
       // A newer server can send kinds of message that this version does not know.
@@ -49,18 +78,24 @@ export const devicePushService: PushService = {
     return () => subscription.remove();
   },
 
-  onNotificationPress(listener) {
-    function handleResponse(response: Notifications.NotificationResponse | null) {
-      const content = response?.notification.request.content;
-      const data = pushDataSchema.safeParse(content?.data).data;
-      Notifications.clearLastNotificationResponse();
-      if (data) listener(data);
-    }
-
-    handleResponse(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    return () => subscription.remove();
+  async displayMessage({ title, body, data }) {
+    const category = categoriesByKind[data.kind];
+    await notifee.displayNotification({
+      id: data.notificationId,
+      title: escapeAlertText(title),
+      body: escapeAlertText(body),
+      data,
+      ios: { sound: 'default', threadId: category },
+      android: {
+        channelId: category,
+        smallIcon: ANDROID_ICON_NAME,
+        color: palettes.light.accent,
+        pressAction: { id: 'default' },
+      },
+    });
   },
+
+  onNotificationPress: pressEmitter.subscribe,
 
   setBadgeCount: (count) => notifee.setBadgeCount(count),
 

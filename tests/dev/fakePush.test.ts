@@ -5,6 +5,8 @@ import type { PushService } from '@/services/PushService';
 
 import { startFakesServer, type FakesServer } from './startFakesServer';
 
+jest.mock('sonner-native', () => ({}));
+
 let server: FakesServer;
 
 beforeEach(async () => {
@@ -25,6 +27,7 @@ function createDevice(permission?: 'granted' | 'denied'): PushService {
 async function sendMessage(device: PushService, title: string): Promise<void> {
   await createFakePushGateway(server.url).sendMessage((await device.getToken())!, {
     title,
+    badgeCount: 1,
     body: 'Jun bought Autumn walk.',
     data: { kind: 'order-paid', orderId: 'order', recipientId: 'mira', notificationId: 'id' },
   });

@@ -1,6 +1,8 @@
-import type { PushPlatform } from '@/domain/account';
-import type { PushMessage } from '@/domain/notification';
-import type { PushService } from '@/services/PushService';
+import { toast } from 'sonner-native';
+
+import type { PushData, PushMessage } from '@/domain/notification';
+import { createPressEmitter } from '@/services/createPressEmitter';
+import type { PushPermission, PushService } from '@/services/PushService';
 
 import { listDeviceMessages } from './deviceMessages';
 
@@ -8,23 +10,27 @@ const POLL_INTERVAL_MS = 500;
 
 interface FakePushServiceOptions {
   fakesUrl: string;
-  platform?: PushPlatform;
   /** The initial state. `requestPermission` changes `undetermined` to `granted`. */
-  permission?: 'undetermined' | 'granted' | 'denied';
+  permission?: PushPermission;
 }
 
 interface FakePushService extends PushService {
-  /** Simulates a tap on a system notification. */
-  pressNotification(data: PushMessage['data']): void;
+  /** Simulates a tap on a system notification. Before a launch, it is the tap that launches. */
+  pressNotification(data: PushData): void;
+  /** Simulates a change in the system settings. */
+  setPermission(permission: PushPermission): void;
   getBadgeCount(): number;
+}
+
+function createToken(): string {
+  return `fake-${Math.random().toString(36).slice(2)}`;
 }
 
 /** Each instance is one device with its own token. It runs on Hermes, in a browser and in Jest. */
 export function createFakePushService(options: FakePushServiceOptions): FakePushService {
-  const { fakesUrl, platform = 'android' } = options;
-  const token = `fake-${Math.random().toString(36).slice(2)}`;
   const messageListeners = new Set<(message: PushMessage) => void>();
-  const pressListeners = new Set<(data: PushMessage['data']) => void>();
+  const pressEmitter = createPressEmitter();
+  let token = createToken();
   let permission = options.permission ?? 'undetermined';
   let badgeCount = 0;
   let deliveredCount = 0;
@@ -33,7 +39,7 @@ export function createFakePushService(options: FakePushServiceOptions): FakePush
   async function deliverNewMessages(): Promise<void> {
     if (permission !== 'granted') return;
     // The server is unreachable while it restarts, and the next poll catches up.
-    const messages = await listDeviceMessages(fakesUrl, token).catch(() => []);
+    const messages = await listDeviceMessages(options.fakesUrl, token).catch(() => []);
     if (messageListeners.size === 0) return;
     for (const message of messages.slice(deliveredCount)) {
       deliveredCount += 1;
@@ -42,11 +48,23 @@ export function createFakePushService(options: FakePushServiceOptions): FakePush
   }
 
   return {
+    getPermission: () => Promise.resolve(permission),
     requestPermission() {
       if (permission === 'undetermined') permission = 'granted';
       return Promise.resolve(permission === 'granted');
     },
-    getToken: () => Promise.resolve(permission === 'granted' ? { token, platform } : null),
+    // It stands in for a user who allows alerts there.
+    openSystemSettings() {
+      permission = 'granted';
+      return Promise.resolve();
+    },
+    getToken: () =>
+      Promise.resolve(permission === 'granted' ? { token, platform: 'android' } : null),
+    deleteToken() {
+      token = createToken();
+      deliveredCount = 0;
+      return Promise.resolve();
+    },
     onMessage(listener) {
       if (messageListeners.size === 0) {
         pollTimer = setInterval(() => void deliverNewMessages(), POLL_INTERVAL_MS);
@@ -57,10 +75,16 @@ export function createFakePushService(options: FakePushServiceOptions): FakePush
         if (messageListeners.size === 0) clearInterval(pollTimer);
       };
     },
-    onNotificationPress(listener) {
-      pressListeners.add(listener);
-      return () => pressListeners.delete(listener);
+    // A toast stands in for the system's banner.
+    displayMessage({ title, body, data }) {
+      const onPress = () => {
+        toast.dismiss(data.notificationId);
+        pressEmitter.emitPress(data);
+      };
+      toast.info(title, { id: data.notificationId, description: body, onPress });
+      return Promise.resolve();
     },
+    onNotificationPress: pressEmitter.subscribe,
     setBadgeCount(count) {
       badgeCount = count;
       return Promise.resolve();
@@ -69,7 +93,10 @@ export function createFakePushService(options: FakePushServiceOptions): FakePush
       badgeCount = 0;
       return Promise.resolve();
     },
-    pressNotification: (data) => pressListeners.forEach((listener) => listener(data)),
+    pressNotification: pressEmitter.emitPress,
+    setPermission(newPermission) {
+      permission = newPermission;
+    },
     getBadgeCount: () => badgeCount,
   };
 }

@@ -1,22 +1,14 @@
 import { FirebaseMessagingError, type Messaging } from 'firebase-admin/messaging';
 
-import { categoriesByKind } from '@/domain/notification';
+import { categoriesByKind } from '@/domain/notificationCategories';
 
-import type { PushGateway } from '../PushGateway';
+import { PermanentPushError, type PushGateway } from '../PushGateway';
 
-const INVALID_TOKEN_CODES = [
-  'messaging/invalid-registration-token',
-  'messaging/registration-token-not-registered',
-];
+/** The SDK reports FCM's `UNREGISTERED` and `INVALID_ARGUMENT` with these codes. */
+const UNREGISTERED_CODE = 'messaging/registration-token-not-registered';
+const INVALID_ARGUMENT_CODE = 'messaging/invalid-argument';
 
-function isInvalidTokenError(error: unknown): boolean {
-  if (!(error instanceof FirebaseMessagingError)) return false;
-  // FCM reports a malformed token and a malformed message with the same code.
-  if (error.code === 'messaging/invalid-argument') return /registration token/i.test(error.message);
-  return INVALID_TOKEN_CODES.includes(error.code);
-}
-
-export function createFcmGateway(messaging: Pick<Messaging, 'send'>): PushGateway {
+export function createFcmGateway(messaging: Messaging): PushGateway {
   return {
     async sendMessage({ token }, { title, body, data }) {
       try {
@@ -32,8 +24,12 @@ export function createFcmGateway(messaging: Pick<Messaging, 'send'>): PushGatewa
         });
         return 'sent';
       } catch (error) {
-        if (isInvalidTokenError(error)) return 'invalid-token';
-        throw error;
+        if (!(error instanceof FirebaseMessagingError)) throw error;
+        if (error.code === UNREGISTERED_CODE) return 'invalid-token';
+        if (error.code !== INVALID_ARGUMENT_CODE) throw error;
+        // The SDK gives a malformed token and a malformed message the same code.
+        if (/registration token/i.test(error.message)) return 'invalid-token';
+        throw new PermanentPushError(error.message, { cause: error });
       }
     },
   };

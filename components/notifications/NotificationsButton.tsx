@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import { useUnreadNotifications } from '@/hooks/notifications/useNotificationState';
+
+import { CountBadge } from '../ui/CountBadge';
+import { IconButton } from '../ui/IconButton';
+
+export function NotificationsButton() {
+  const { translate } = useTranslation();
+  const count = useUnreadNotifications().data?.length ?? 0;
+
+  return (
+    <View>
+      <IconButton
+        icon="notifications-outline"
+        label={translate(count > 0 ? 'notifications.unreadLabel' : 'notifications.title', {
+          count,
+        })}
+        onPress={() => router.push('/notifications')}
+      />
+      <View className="pointer-events-none absolute -right-1.5 -top-1.5">
+        <CountBadge count={count} />
+      </View>
+    </View>
+  );
+}
