@@ -4,8 +4,11 @@ import { ActionError } from './errors';
 import { BYTES_PER_MEGABYTE, limits } from './limits';
 import { createTextSchema, failWith } from './validation';
 
-/** An `image` is a cover, a preview or an avatar, and is public. The others are private. */
-export const uploadPurposeSchema = z.enum(['image', 'file', 'video']);
+/**
+ * An `image` is a cover, a preview or an avatar, and is public. The others are private. A
+ * `message` is the image of an inquiry message.
+ */
+export const uploadPurposeSchema = z.enum(['image', 'file', 'video', 'message']);
 export type UploadPurpose = z.infer<typeof uploadPurposeSchema>;
 
 export const contentTypeSchema = z.enum([
@@ -29,23 +32,37 @@ export const fileExtensions: Record<ContentType, [string, ...string[]]> = {
 };
 
 interface UploadPolicy {
+  /** Selects the error codes. An `image` must also be decodable. */
+  kind: 'image' | 'file' | 'video';
   maxBytes: number;
   contentTypes: ContentType[];
 }
 
+const IMAGE_POLICY: UploadPolicy = {
+  kind: 'image',
+  maxBytes: limits.maxImageBytes,
+  contentTypes: ['image/jpeg', 'image/png'],
+};
+
 export const uploadPolicies: Record<UploadPurpose, UploadPolicy> = {
-  image: { maxBytes: limits.maxImageBytes, contentTypes: ['image/jpeg', 'image/png'] },
+  image: IMAGE_POLICY,
+  message: IMAGE_POLICY,
   file: {
+    kind: 'file',
     maxBytes: limits.maxFileBytes,
     contentTypes: ['application/pdf', 'application/epub+zip', 'image/jpeg', 'image/png'],
   },
-  video: { maxBytes: limits.maxVideoBytes, contentTypes: ['video/mp4', 'video/quicktime'] },
+  video: {
+    kind: 'video',
+    maxBytes: limits.maxVideoBytes,
+    contentTypes: ['video/mp4', 'video/quicktime'],
+  },
 };
 
 /** `{purpose}/{ownerId}/{uploadId}`, so that a key names its owner. */
 export const storageKeySchema = z
   .string()
-  .regex(/^(image|file|video)(\/[A-Za-z0-9][\w-]{0,127}){2}$/);
+  .regex(/^(image|file|video|message)(\/[A-Za-z0-9][\w-]{0,127}){2}$/);
 
 export const fileNameSchema = createTextSchema(limits.maxFileNameLength, 'file-name-invalid').regex(
   /^[^\p{Cc}/\\]+$/u,
@@ -79,17 +96,17 @@ export function getContentTypeByName(fileName: string): ContentType | undefined 
  * checks the content after the upload.
  */
 export function checkUploadRequest({ purpose, fileName, bytes }: UploadRequest): ContentType {
-  const { maxBytes, contentTypes } = uploadPolicies[purpose];
+  const { kind, maxBytes, contentTypes } = uploadPolicies[purpose];
   const contentType = getContentTypeByName(fileName);
   if (contentType === undefined || !contentTypes.includes(contentType)) {
     throw new ActionError(
-      `${purpose}-type-unsupported`,
+      `${kind}-type-unsupported`,
       `fileName ${fileName} must have the extension of one of: ${contentTypes.join(', ')}.`,
     );
   }
   if (bytes === 0) throw new ActionError('file-empty', `File ${fileName} has 0 bytes.`);
   if (bytes > maxBytes) {
-    throw new ActionError(`${purpose}-too-large`, `bytes is ${bytes}; the maximum is ${maxBytes}.`);
+    throw new ActionError(`${kind}-too-large`, `bytes is ${bytes}; the maximum is ${maxBytes}.`);
   }
   return contentType;
 }

@@ -4,6 +4,7 @@ import type { Post } from '@/domain/post';
 import type { Slot } from '@/domain/slot';
 
 import type { PagedList } from '../LiveSource';
+import { cacheMessageWrite, cacheReadWrite } from './cachedInquiries';
 import { cachePostBody } from './cachedPosts';
 import { cacheProductWrite } from './cachedProducts';
 import { queryKeys } from './queryKeys';
@@ -38,6 +39,8 @@ export function cacheSentWrite(queryClient: QueryClient, userId: string, write: 
       applySlotWrite(slots, write, userId),
     );
   }
+  if (write.type === 'sendMessage') cacheMessageWrite(queryClient, userId, write);
+  if (write.type === 'markInquiryRead') cacheReadWrite(queryClient, userId, write);
   if (write.type === 'savePost') cachePostBody(queryClient, userId, write);
   if (write.type === 'savePost' || write.type === 'deletePost') {
     updateQuery<PagedList<Post>>(queryKeys.posts(write.productId), (list) =>

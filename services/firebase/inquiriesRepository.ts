@@ -1,5 +1,67 @@
-import type { Firestore } from 'firebase/firestore';
+import { collection, doc, type Firestore, limit, orderBy, query, where } from 'firebase/firestore';
+
+import {
+  getUserBlockId,
+  type InquiryRole,
+  inquirySchema,
+  messageSchema,
+  parseInquiryId,
+  unreadFields,
+  userBlockSchema,
+} from '@/domain/inquiry';
+import { orderSchema } from '@/domain/order';
+
+import { watchDocument, watchPagedQuery, watchQuery } from './watchSnapshots';
+
+/** A badge shows "99+" above 99, so more threads would never change it. */
+const MAX_UNREAD_INQUIRY_COUNT = 100;
 
 export function createInquiriesRepository(firestore: Firestore) {
-  return { firestore };
+  const inquiries = collection(firestore, 'inquiries');
+
+  return {
+    watchInquiry: (inquiryId: string) => watchDocument(doc(inquiries, inquiryId), inquirySchema),
+
+    watchInquiries(userId: string, role: InquiryRole, itemCount: number) {
+      const source = query(
+        inquiries,
+        where(`${role}Id`, '==', userId),
+        orderBy('lastMessageAt', 'desc'),
+      );
+      return watchPagedQuery(source, inquirySchema, itemCount);
+    },
+
+    watchUnreadInquiries(userId: string, role: InquiryRole) {
+      const source = query(
+        inquiries,
+        where(`${role}Id`, '==', userId),
+        where(unreadFields[role], '>', 0),
+        limit(MAX_UNREAD_INQUIRY_COUNT),
+      );
+      return watchQuery(source, inquirySchema);
+    },
+
+    /** Newest first. */
+    watchMessages(inquiryId: string, itemCount: number) {
+      const source = query(collection(inquiries, inquiryId, 'messages'), orderBy('sentAt', 'desc'));
+      return watchPagedQuery(source, messageSchema, itemCount);
+    },
+
+    watchUserBlock: (inquiryId: string) =>
+      watchDocument(doc(firestore, 'userBlocks', getUserBlockId(inquiryId)), userBlockSchema),
+
+    /** For the seller. The result holds at most the buyer's latest order of the product. */
+    watchRelatedOrders(inquiryId: string) {
+      const { buyerId, sellerId, productId } = parseInquiryId(inquiryId);
+      const source = query(
+        collection(firestore, 'orders'),
+        where('sellerId', '==', sellerId),
+        where('buyerId', '==', buyerId),
+        where('productId', '==', productId),
+        orderBy('createdAt', 'desc'),
+        limit(1),
+      );
+      return watchQuery(source, orderSchema);
+    },
+  };
 }

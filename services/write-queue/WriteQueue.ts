@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ActionError, getErrorCode } from '@/domain/errors';
+import { ActionError, type ErrorCode, getErrorCode } from '@/domain/errors';
 
-import { mergeWrites } from './mergeWrites';
+import { isMergeable, mergeWrites } from './mergeWrites';
 import { getResource, type QueuedWrite, type Resource } from './queuedWrites';
 import type { QueueEntry } from './queueFile';
 
@@ -17,8 +17,12 @@ interface WriteQueueOptions {
   reportError: (error: unknown) => void;
 }
 
+function isTransient(errorCode: ErrorCode | null): boolean {
+  return errorCode === 'unreachable' || errorCode === 'rate-limited';
+}
+
 export function isRefused({ errorCode }: QueueEntry): boolean {
-  return errorCode !== null && errorCode !== 'unreachable';
+  return errorCode !== null && !isTransient(errorCode);
 }
 
 function getRetryDelayMs(failureCount: number): number {
@@ -28,7 +32,8 @@ function getRetryDelayMs(failureCount: number): number {
 
 /**
  * Stores each write before it sends it. A resource has at most two entries: the one in flight,
- * and one into which all later writes are merged.
+ * and one into which all later writes are merged. Messages keep an entry each, and a refused one
+ * holds back those after it.
  */
 export class WriteQueue {
   readonly store: StoreApi<{ entries: QueueEntry[] }>;
@@ -47,7 +52,9 @@ export class WriteQueue {
   /** Sends `write` once its resource has had no further write for `delayMs`. */
   enqueue(write: QueuedWrite, delayMs = 0): void {
     const resource = getResource(write);
-    const waitingEntry = this.getEntries(resource).findLast(({ id }) => !this.inFlightIds.has(id));
+    const waitingEntry = this.getEntries(resource).findLast(
+      ({ id }) => isMergeable(write) && !this.inFlightIds.has(id),
+    );
     this.replaceEntries(waitingEntry ? [waitingEntry] : [], {
       id: this.options.createId(),
       write: waitingEntry ? mergeWrites(waitingEntry.write, write) : write,
@@ -65,8 +72,7 @@ export class WriteQueue {
 
   /** Sends the resource's writes now, refused ones too. */
   retry(resource: Resource): void {
-    const entries = this.getEntries(resource);
-    for (const entry of entries) this.replaceEntries([entry], { ...entry, errorCode: null });
+    this.setErrorCode(this.getEntries(resource), null);
     this.scheduleSend(resource, 0);
   }
 
@@ -90,6 +96,12 @@ export class WriteQueue {
     this.replaceEntries(this.getEntries(resource), null);
   }
 
+  /** Removes only the resource's oldest entry, and sends the rest. */
+  discardFirst(resource: Resource): void {
+    this.replaceEntries(this.getEntries(resource).slice(0, 1), null);
+    this.scheduleSend(resource, 0);
+  }
+
   /** Resolves when `resource` has no request in flight. `discard` does not abort one. */
   async waitUntilIdle(resource: Resource): Promise<void> {
     await this.lastRequests.get(resource);
@@ -107,11 +119,22 @@ export class WriteQueue {
   }
 
   private replaceEntries(removedEntries: QueueEntry[], addedEntry: QueueEntry | null): void {
+    const { entries } = this.store.getState();
+    const keptEntries = entries.filter(
+      ({ id }) => !removedEntries.some((entry) => entry.id === id),
+    );
+    this.setEntries(keptEntries.concat(addedEntry ?? []));
+  }
+
+  private setErrorCode(changedEntries: QueueEntry[], errorCode: ErrorCode | null): void {
+    const { entries } = this.store.getState();
+    this.setEntries(
+      entries.map((entry) => (changedEntries.includes(entry) ? { ...entry, errorCode } : entry)),
+    );
+  }
+
+  private setEntries(entries: QueueEntry[]): void {
     if (this.isStopped) return;
-    const entries = this.store
-      .getState()
-      .entries.filter(({ id }) => !removedEntries.some((removed) => removed.id === id))
-      .concat(addedEntry ?? []);
     this.lastStorageWrite = this.options.storeEntries(entries).catch(this.options.reportError);
     this.store.setState({ entries });
   }
@@ -152,12 +175,18 @@ export class WriteQueue {
     if (errorCode === 'unexpected') this.options.reportError(error);
 
     // A later write can correct a refused one, so the merged entry gets its own attempt.
-    const isRetried = errorCode === 'unreachable' || laterEntry !== undefined;
-    this.replaceEntries(this.getEntries(resource), {
-      id: failedEntry.id,
-      write: laterEntry ? mergeWrites(failedEntry.write, laterEntry.write) : failedEntry.write,
-      errorCode: isRetried && errorCode !== 'unreachable' ? null : errorCode,
-    });
-    if (isRetried) this.scheduleSend(resource, getRetryDelayMs(failureCount), failureCount + 1);
+    const isMerged = laterEntry !== undefined && isMergeable(laterEntry.write);
+    if (isMerged) {
+      this.replaceEntries([failedEntry, laterEntry], {
+        id: failedEntry.id,
+        write: mergeWrites(failedEntry.write, laterEntry.write),
+        errorCode: isTransient(errorCode) ? errorCode : null,
+      });
+    } else {
+      this.setErrorCode([failedEntry], errorCode);
+    }
+    if (isMerged || isTransient(errorCode)) {
+      this.scheduleSend(resource, getRetryDelayMs(failureCount), failureCount + 1);
+    }
   }
 }

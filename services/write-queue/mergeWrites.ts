@@ -2,6 +2,11 @@ import { applyProfileChanges } from '@/domain/page';
 
 import type { QueuedWrite } from './queuedWrites';
 
+/** Each message is a record of its own, so none replaces another. */
+export function isMergeable(write: QueuedWrite): boolean {
+  return write.type !== 'sendMessage';
+}
+
 /** Returns one write with the effect of `earlier` followed by `later`, both to one resource. */
 export function mergeWrites(earlier: QueuedWrite, later: QueuedWrite): QueuedWrite {
   if (earlier.type === 'updateUser' && later.type === 'updateUser') {

@@ -9,7 +9,7 @@ import { queuedWriteSchema } from './queuedWrites';
 const queueEntrySchema = z.object({
   id: z.string(),
   write: queuedWriteSchema,
-  /** Why the last attempt failed. Only `unreachable` is retried automatically. */
+  /** Why the last attempt failed. `unreachable` and `rate-limited` are retried automatically. */
   errorCode: errorCodeSchema.nullable(),
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;

@@ -2,13 +2,16 @@ import * as z from 'zod';
 
 import { userSchema } from '@/domain/account';
 import { blockChangesSchema, blockSchema } from '@/domain/block';
+import { timestampSchema } from '@/domain/documents';
 import { expectedProductStateSchema } from '@/domain/expectedProductState';
+import { storedFileSchema } from '@/domain/files';
+import { inquiryHeadingSchema } from '@/domain/inquiry';
 import { pageProfileSchema } from '@/domain/page';
 import { postDraftSchema } from '@/domain/post';
 import { productDraftSchema } from '@/domain/productDraft';
 import { slotChangesSchema } from '@/domain/slot';
 
-/** Every write sets absolute values, so sending it twice has the same result as sending it once. */
+/** Every write sets absolute values or has an id, so sending it twice has no second effect. */
 export const queuedWriteSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('saveProgress'),
@@ -42,10 +45,23 @@ export const queuedWriteSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('deletePost'), productId: z.string(), postId: z.string() }),
   z.object({ type: z.literal('markNotificationsRead'), notificationIds: z.array(z.string()) }),
+  z.object({
+    type: z.literal('sendMessage'),
+    inquiryId: z.string(),
+    messageId: z.string(),
+    text: z.string(),
+    image: storedFileSchema.nullable(),
+    // These two are for the phone's own display, until the server has the message.
+    heading: inquiryHeadingSchema,
+    writtenAt: timestampSchema,
+  }),
+  z.object({ type: z.literal('markInquiryRead'), inquiryId: z.string(), seenCount: z.int() }),
 ]);
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
 export type ProductWrite = Extract<QueuedWrite, { type: 'saveProduct' }>;
 export type SlotWrite = Extract<QueuedWrite, { type: 'changeSlots' }>;
+export type MessageWrite = Extract<QueuedWrite, { type: 'sendMessage' }>;
+export type ReadWrite = Extract<QueuedWrite, { type: 'markInquiryRead' }>;
 export type PostWrite = Extract<QueuedWrite, { type: 'savePost' | 'deletePost' }>;
 
 /** Writes to one resource are sent in order. Different resources do not block each other. */
@@ -53,7 +69,7 @@ export type Resource =
   | 'user'
   | 'page'
   | 'notifications'
-  | `${'block' | 'product' | 'slots' | 'post' | 'progress'}/${string}`;
+  | `${'block' | 'product' | 'slots' | 'post' | 'progress' | 'messages' | 'inquiry'}/${string}`;
 
 export function getResource(write: QueuedWrite): Resource {
   switch (write.type) {
@@ -75,6 +91,10 @@ export function getResource(write: QueuedWrite): Resource {
       return `post/${write.postId}`;
     case 'saveProgress':
       return `progress/${write.entitlementId}`;
+    case 'sendMessage':
+      return `messages/${write.inquiryId}`;
+    case 'markInquiryRead':
+      return `inquiry/${write.inquiryId}`;
     case 'markNotificationsRead':
       return 'notifications';
   }

@@ -16,9 +16,15 @@ export function sendWrite(backend: Backend, userId: string, write: QueuedWrite):
     case 'saveProduct':
     case 'changeSlots':
     case 'savePost':
-    case 'deletePost': {
+    case 'deletePost':
+    case 'markInquiryRead': {
       const { type, ...input } = write;
       return backend.dispatchAction(type, input);
+    }
+    case 'sendMessage': {
+      const { inquiryId, messageId, text, image } = write;
+      const imageKey = image?.storageKey ?? null;
+      return backend.dispatchAction('sendMessage', { inquiryId, messageId, text, imageKey });
     }
     case 'saveProgress':
       return backend.libraryRepository.saveProgress(write.entitlementId, write.changes);

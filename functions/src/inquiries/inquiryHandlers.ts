@@ -1,1 +1,5 @@
-export const inquiryHandlers = {};
+import { markInquiryRead } from './markInquiryRead';
+import { sendMessage } from './sendMessage';
+import { setUserBlocked } from './setUserBlocked';
+
+export const inquiryHandlers = { markInquiryRead, sendMessage, setUserBlocked };

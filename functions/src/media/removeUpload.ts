@@ -22,7 +22,7 @@ export async function removeUpload(
     ) {
       throw new ActionError(
         'file-in-use',
-        `A product, post, checkout, order or page references ${storageKey}.`,
+        `A product, post, checkout, order, page or message references ${storageKey}.`,
       );
     }
     transaction.set(uploadReference, { ...upload, status: 'removed', errorCode: 'not-found' });

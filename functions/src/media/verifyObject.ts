@@ -18,15 +18,16 @@ async function isDecodableImage(content: Uint8Array): Promise<boolean> {
 /** Returns `upload` as complete, or as removed with the cause if its object is not acceptable. */
 export async function verifyObject(objectStore: ObjectStore, upload: Upload): Promise<Upload> {
   const { storageKey, purpose, bytes } = upload;
+  const { kind, contentTypes } = uploadPolicies[purpose];
   if ((await objectStore.getObjectSize(storageKey)) !== bytes) {
     return { ...upload, status: 'removed', errorCode: 'file-unreadable' };
   }
 
   const contentType = await detectContentType(objectStore, upload);
-  if (contentType === undefined || !uploadPolicies[purpose].contentTypes.includes(contentType)) {
-    return { ...upload, status: 'removed', errorCode: `${purpose}-type-unsupported` };
+  if (contentType === undefined || !contentTypes.includes(contentType)) {
+    return { ...upload, status: 'removed', errorCode: `${kind}-type-unsupported` };
   }
-  if (purpose === 'image' && !(await isDecodableImage(await objectStore.readObject(storageKey)))) {
+  if (kind === 'image' && !(await isDecodableImage(await objectStore.readObject(storageKey)))) {
     return { ...upload, status: 'removed', errorCode: 'file-unreadable' };
   }
   return { ...upload, status: 'complete', contentType };

@@ -1,0 +1,33 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { getInquiryRole, type Inquiry, type Message } from '@/domain/inquiry';
+
+import type { PagedList } from '../LiveSource';
+import { queryKeys } from './queryKeys';
+import { applyMessageWrite, applyReadWrite } from '../write-queue/applyInquiryWrites';
+import type { MessageWrite, ReadWrite } from '../write-queue/queuedWrites';
+
+export function cacheMessageWrite(queryClient: QueryClient, userId: string, write: MessageWrite) {
+  queryClient.setQueryData<PagedList<Message>>(
+    queryKeys.messages(write.inquiryId),
+    (list) => list && { ...list, items: applyMessageWrite(list.items, write, userId) },
+  );
+}
+
+export function cacheReadWrite(queryClient: QueryClient, userId: string, write: ReadWrite) {
+  const role = getInquiryRole(write.inquiryId, userId);
+  if (!role) return;
+  const markRead = (inquiry: Inquiry) => applyReadWrite(inquiry, write, role);
+
+  queryClient.setQueryData<Inquiry | null>(
+    queryKeys.inquiry(write.inquiryId),
+    (inquiry) => inquiry && markRead(inquiry),
+  );
+  queryClient.setQueryData<Inquiry[]>(queryKeys.unreadInquiries(role), (inquiries) =>
+    inquiries?.map(markRead),
+  );
+  queryClient.setQueryData<PagedList<Inquiry>>(
+    queryKeys.inquiryList(role),
+    (list) => list && { ...list, items: list.items.map(markRead) },
+  );
+}
