@@ -8,6 +8,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { FUNCTIONS_REGION } from '@/domain/actions';
 
 import { handleActionCall } from './actions/handleActionCall';
+import { reconcileBilling } from './billing/reconcileBilling';
 import { reconcileCheckouts } from './checkout/reconcileCheckouts';
 import type { ServerContext } from './context';
 import { cleanUpUploads } from './media/cleanUpUploads';
@@ -70,6 +71,10 @@ export function createFunctions(
     closeSettlements: onSchedule(
       { ...options, schedule: '5 * * * *', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },
       () => closeSettlements(getContext()),
+    ),
+    reconcileBilling: onSchedule(
+      { ...options, schedule: 'every 15 minutes', timeoutSeconds: 840 },
+      () => reconcileBilling(getContext()),
     ),
     cleanUpUploads: onSchedule(
       { ...options, schedule: 'every day 04:00', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },

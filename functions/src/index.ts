@@ -16,6 +16,7 @@ export const {
   reconcileCheckouts,
   reconcileRefunds,
   sendBookingReminders,
+  reconcileBilling,
   cleanUpUploads,
   renewMemberships,
   closeSettlements,
@@ -35,6 +36,7 @@ export const {
           pushGateways[device.platform].sendMessage(device, message),
       },
       paymentGateway: unavailablePaymentGateway,
+      billing: { verifiers: {}, testerUserIds: [] },
       storefront: readStorefrontConfig(process.env),
     };
   },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Language } from '@/domain/language';
-import type { PlanTier } from '@/domain/plan';
+import { planSchema, type PlanTier } from '@/domain/plan';
 import type { SellerDetails } from '@/domain/seller';
 import type { Caller } from '@/functions/src/actions/runAction';
 import type { ServerContext } from '@/functions/src/context';
@@ -61,7 +61,7 @@ export async function setPlanTier(
   const renewsAt = new Date('2100-01-01T00:00:00Z');
   await getCollections(firestore)
     .plans.doc(userId)
-    .set({ userId, tier, period: 'yearly', renewsAt, source: 'test' });
+    .set(planSchema.parse({ userId, tier, period: 'yearly', renewsAt, source: 'test' }));
 }
 
 export const SELLER_DETAILS: SellerDetails = {
