@@ -216,6 +216,24 @@ service cloud.firestore {
       allow list: if isUser(resource.data.userId);
     }
 
+    // Such an id starts with two user ids, so the app can listen before the document exists.
+    function isNamedIn(documentId) {
+      return isSignedIn() && request.auth.uid in documentId.split('_')[0:2];
+    }
+
+    match /inquiries/{inquiryId} {
+      allow get: if isNamedIn(inquiryId);
+      allow list: if isUser(resource.data.buyerId) || isUser(resource.data.sellerId);
+
+      match /messages/{messageId} {
+        allow list: if isNamedIn(inquiryId);
+      }
+    }
+
+    match /userBlocks/{pairId} {
+      allow get: if isNamedIn(pairId);
+    }
+
     match /reports/{reportId} {
       allow read: if isStaff();
     }

@@ -69,6 +69,8 @@ export const errorCodeSchema = z.enum([
   'order-not-open',
   'slot-unavailable',
   'refund-refused',
+  'inquiry-blocked',
+  'inquiry-closed',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

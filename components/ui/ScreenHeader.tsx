@@ -15,6 +15,8 @@ interface ScreenHeaderProps extends PropsWithChildren {
   subtitle?: string;
   /** A tab has a large title and no back button. */
   isTab?: boolean;
+  /** Shown before the title, such as an avatar. */
+  leading?: ReactNode;
   actions?: ReactNode;
   /** Replaces the general sentence of the offline bar. */
   offlineMessage?: string;
@@ -28,7 +30,7 @@ export function navigateBack(): void {
 
 /** The title row, then `children` such as filter chips, then the offline bar. */
 export function ScreenHeader(props: ScreenHeaderProps) {
-  const { title, subtitle, isTab = false, actions, offlineMessage, children } = props;
+  const { title, subtitle, isTab = false, leading, actions, offlineMessage, children } = props;
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
@@ -42,6 +44,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
           {!isTab && (
             <IconButton icon="arrow-back" label={translate('common.back')} onPress={navigateBack} />
           )}
+          {leading}
           <View className="flex-1">
             <AppText
               role="heading"

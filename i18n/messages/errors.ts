@@ -83,6 +83,8 @@ export const errors = defineMessages<ErrorCode>(
     'slot-unavailable': 'That time is no longer free. Choose another one.',
     'refund-refused':
       'The payment provider can’t refund this payment, so nothing changed. Contact Madang support.',
+    'inquiry-blocked': 'Messages between you and this person are blocked.',
+    'inquiry-closed': 'This person has deleted their account.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -159,5 +161,7 @@ export const errors = defineMessages<ErrorCode>(
     'slot-unavailable': '이제 예약할 수 없는 시간이에요. 다른 시간을 골라 주세요.',
     'refund-refused':
       '결제사에서 이 결제를 환불할 수 없어 주문이 그대로 유지돼요. 마당 고객센터로 문의해 주세요.',
+    'inquiry-blocked': '차단되어 있어 메시지를 보낼 수 없어요.',
+    'inquiry-closed': '탈퇴한 사용자예요.',
   },
 );

@@ -4,6 +4,7 @@ import * as z from 'zod';
 
 import { userSchema } from '@/domain/account';
 import { blockSchema } from '@/domain/block';
+import { inquirySchema, messageSchema, userBlockSchema } from '@/domain/inquiry';
 import { notificationSchema } from '@/domain/notification';
 import { entitlementSchema, orderSchema } from '@/domain/order';
 import { pageSchema } from '@/domain/page';
@@ -44,6 +45,13 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [getKeyPrefix(queryKeys.posts), createListSchema(postSchema)],
   [getKeyPrefix(queryKeys.settlementEntries), createListSchema(settlementEntrySchema)],
   [queryKeys.postBodies, postBodySchema],
+  [queryKeys.inquiryLists, createListSchema(inquirySchema)],
+  [queryKeys.unreadInquiries('buyer'), z.array(inquirySchema)],
+  [queryKeys.unreadInquiries('seller'), z.array(inquirySchema)],
+  [getKeyPrefix(queryKeys.inquiry), inquirySchema],
+  [getKeyPrefix(queryKeys.inquiryOrders), z.array(orderSchema)],
+  [getKeyPrefix(queryKeys.messages), createListSchema(messageSchema)],
+  [getKeyPrefix(queryKeys.userBlock), userBlockSchema],
   [queryKeys.reportLists, createListSchema(reportSchema)],
   [getKeyPrefix(queryKeys.report), reportSchema],
   [queryKeys.takedownList, createListSchema(takedownSchema)],

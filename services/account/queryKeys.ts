@@ -1,3 +1,4 @@
+import type { InquiryRole } from '@/domain/inquiry';
 import type { OrderFilter } from '@/domain/orderQueues';
 import type { ProductStatus } from '@/domain/product';
 import type { ReportStatus } from '@/domain/report';
@@ -42,6 +43,14 @@ export const queryKeys = {
   maskedPayoutAccount: ['masked-payout-account'],
   duePayouts: ['due-payouts'],
   playbackSettings: ['playback-settings'],
+  inquiryLists: ['inquiries', 'list'],
+  inquiryList: (role: InquiryRole) => ['inquiries', 'list', role],
+  unreadInquiries: (role: InquiryRole) => ['inquiries', 'unread', role],
+  inquiry: (inquiryId: string) => ['inquiries', 'detail', inquiryId],
+  inquiryOrders: (inquiryId: string) => ['inquiries', 'orders', inquiryId],
+  messages: (inquiryId: string) => ['messages', inquiryId],
+  messageImage: (storageKey: string) => ['message-images', storageKey],
+  userBlock: (userBlockId: string) => ['user-blocks', userBlockId],
   entitlements: ['entitlements'],
   publishedProducts: ['published-products'],
   publishedProduct: (productId: string) => ['published-products', productId],

@@ -4,10 +4,12 @@ import type { Upload } from './uploads';
 import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
 import { getCheckoutCollection } from '../checkout/collections';
 import { getCollections } from '../firestore/collections';
+import { getImageMessagesQuery } from '../inquiries/messageImages';
 
 function listReferenceQueries(firestore: Firestore, { ownerId, purpose, storageKey }: Upload) {
   const { orders, pages, products, publishedProducts } = getCollections(firestore);
   const productCopies: Query[] = [products, publishedProducts];
+  if (purpose === 'message') return [getImageMessagesQuery(firestore, storageKey)];
   if (purpose !== 'image') {
     return [
       ...[...productCopies, firestore.collectionGroup('postBodies')].map((collection) =>

@@ -9,6 +9,7 @@ import type { UserContext } from '../context';
 import { signUploadUrl } from './signUploadUrl';
 import { getCompletedUpload } from './uploads';
 import { getCollections } from '../firestore/collections';
+import { canOpenMessageImage } from '../inquiries/messageImages';
 import { markEntitlementOpened } from '../orders/recordOpening';
 
 /** Lists the products whose approved copy, or one of whose posts, has the file. */
@@ -49,6 +50,12 @@ export async function signDownloadUrl(
   const upload = await getCompletedUpload(firestore, storageKey);
   if (!upload) throw new ActionError('not-found', `${storageKey} is not a completed upload.`);
   const isOwner = upload.ownerId === userId;
+  if (upload.purpose === 'message') {
+    if (!isOwner && !(await canOpenMessageImage(firestore, userId, storageKey))) {
+      throw new ActionError('forbidden', `User ${userId} has not received ${storageKey}.`);
+    }
+    return { url: await signUploadUrl(objectStore, upload) };
+  }
   const entitlements = isOwner ? [] : await listFileEntitlements(context, storageKey);
   if (!isOwner && !isStaff && entitlements.length === 0) {
     throw new ActionError('forbidden', `User ${userId} has no entitlement to ${storageKey}.`);
