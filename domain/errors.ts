@@ -71,6 +71,7 @@ export const errorCodeSchema = z.enum([
   'refund-refused',
   'inquiry-blocked',
   'inquiry-closed',
+  'purchase-failed',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

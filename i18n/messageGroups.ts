@@ -9,6 +9,7 @@ import { notifications } from './messages/notifications';
 import { moderation } from './messages/moderation';
 import { staff } from './messages/staff';
 import { auth } from './messages/auth';
+import { billing } from './messages/billing';
 import { common } from './messages/common';
 import { downloads } from './messages/downloads';
 import { editor } from './messages/editor';
@@ -38,6 +39,7 @@ import { viewer } from './messages/viewer';
 
 export const messageGroups = {
   auth,
+  billing,
   common,
   editor,
   errors,

@@ -85,6 +85,7 @@ export const errors = defineMessages<ErrorCode>(
       'The payment provider can’t refund this payment, so nothing changed. Contact Madang support.',
     'inquiry-blocked': 'Messages between you and this person are blocked.',
     'inquiry-closed': 'This person has deleted their account.',
+    'purchase-failed': 'The store declined the payment. Check your payment method and try again.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -163,5 +164,6 @@ export const errors = defineMessages<ErrorCode>(
       '결제사에서 이 결제를 환불할 수 없어 주문이 그대로 유지돼요. 마당 고객센터로 문의해 주세요.',
     'inquiry-blocked': '차단되어 있어 메시지를 보낼 수 없어요.',
     'inquiry-closed': '탈퇴한 사용자예요.',
+    'purchase-failed': '스토어에서 결제가 거절됐어요. 결제 수단을 확인하고 다시 시도해 주세요.',
   },
 );

@@ -3,6 +3,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import * as z from 'zod';
 
 import { userSchema } from '@/domain/account';
+import { adCreditBalanceSchema, adCreditEntrySchema } from '@/domain/adCredit';
 import { blockSchema } from '@/domain/block';
 import { inquirySchema, messageSchema, userBlockSchema } from '@/domain/inquiry';
 import { notificationSchema } from '@/domain/notification';
@@ -31,6 +32,8 @@ function getKeyPrefix(createKey: (id: string) => QueryKey): QueryKey {
 const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [queryKeys.user, userSchema],
   [queryKeys.plan, planSchema],
+  [queryKeys.adCreditBalance, adCreditBalanceSchema],
+  [queryKeys.adCreditLedger, createListSchema(adCreditEntrySchema)],
   [queryKeys.page, pageSchema],
   [queryKeys.blocks, z.array(blockSchema)],
   [queryKeys.unreadNotifications, z.array(notificationSchema)],
