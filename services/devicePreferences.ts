@@ -1,0 +1,25 @@
+import * as z from 'zod';
+
+import { languageSchema } from '@/domain/language';
+
+import type { FileStorage } from './FileStorage';
+import { readJsonFile, type StorageServices } from './readJsonFile';
+
+/** Outside every account's directory, so the choices outlast a sign-out and apply to sign-in. */
+const PREFERENCES_PATH = 'preferences.json';
+
+const preferencesSchema = z.object({
+  language: z.enum(['system', ...languageSchema.options]).default('system'),
+  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+});
+export type DevicePreferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
+
+export async function readPreferences(services: StorageServices): Promise<DevicePreferences> {
+  return (await readJsonFile(services, PREFERENCES_PATH, preferencesSchema)) ?? DEFAULT_PREFERENCES;
+}
+
+export function storePreferences(fileStorage: FileStorage, preferences: DevicePreferences) {
+  return fileStorage.writeText(PREFERENCES_PATH, JSON.stringify(preferences));
+}
