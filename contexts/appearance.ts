@@ -2,8 +2,12 @@ import { useColorScheme } from 'react-native';
 
 import { type ColorScheme, type Palette, palettes } from '@/theme/tokens';
 
-/** Follows the device's setting. */
+import { usePreferences } from './preferences';
+
+/** Follows the choice in Settings, which by default is the system's appearance. */
 export function useAppearance(): { colorScheme: ColorScheme; colors: Palette } {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const choice = usePreferences().appearance;
+  const colorScheme = choice === 'system' ? systemScheme : choice;
   return { colorScheme, colors: palettes[colorScheme] };
 }

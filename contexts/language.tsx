@@ -5,6 +5,7 @@ import { getErrorCode } from '@/domain/errors';
 import { type Language, selectLanguage } from '@/domain/language';
 import { createTranslator, type Translate } from '@/i18n/createTranslator';
 
+import { usePreferences } from './preferences';
 import { useRequiredContext } from './useRequiredContext';
 
 interface Translation {
@@ -26,7 +27,9 @@ function createTranslation(language: Language): Translation {
 }
 
 export function LanguageProvider({ children }: PropsWithChildren) {
-  const language = selectLanguage(useLocales());
+  const systemLanguage = selectLanguage(useLocales());
+  const choice = usePreferences().language;
+  const language = choice === 'system' ? systemLanguage : choice;
 
   return <LanguageContext value={createTranslation(language)}>{children}</LanguageContext>;
 }

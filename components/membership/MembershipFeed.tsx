@@ -6,7 +6,6 @@ import { FEED_PROGRESS_KEY, isPostNew } from '@/domain/library';
 import type { Entitlement } from '@/domain/order';
 import { useMembershipStatus } from '@/hooks/library/useMembershipStatus';
 import { useProgressSave } from '@/hooks/library/useProgressSave';
-import { useMarkPurchaseNotificationsRead } from '@/hooks/notifications/usePurchaseNotifications';
 import { usePosts } from '@/hooks/posts/usePosts';
 
 import { MembershipCard } from './MembershipCard';
@@ -31,7 +30,6 @@ export function MembershipFeed({ entitlement }: { entitlement: Entitlement }) {
     saveProgress(FEED_PROGRESS_KEY, newestPost.publishedAt.getTime());
   });
   useEffect(() => markPostsSeen(), [newestPost?.id]);
-  useMarkPurchaseNotificationsRead(entitlement.id);
 
   return (
     <CardList

@@ -1,8 +1,7 @@
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { useWriteStatus } from '@/hooks/queries/useQueuedWrites';
-import { isProductCached } from '@/services/account/cachedProducts';
-import { removeLocalProduct } from '@/services/account/deleteProduct';
+import { removeAbsentProduct } from '@/services/account/deleteProduct';
 
 import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
 
@@ -10,7 +9,7 @@ import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
 export function RefusedSaveNotice({ productId }: { productId: string }) {
   const { translate } = useTranslation();
   const session = useSession();
-  const { writeQueue, queryClient } = session;
+  const { writeQueue } = session;
   const resource = `product/${productId}` as const;
   const { errorCode } = useWriteStatus(resource);
   const isDeleted = errorCode === 'product-deleted';
@@ -23,12 +22,6 @@ export function RefusedSaveNotice({ productId }: { productId: string }) {
     }
   }
 
-  // Without the product, no screen would show the queued writes of its slots and posts.
-  function removeAbsentProduct() {
-    if (isDeleted || !isProductCached(queryClient, productId))
-      removeLocalProduct(session, productId);
-  }
-
   const saveAction = {
     label: translate(isDeleted ? 'products.restore' : 'products.saveAnyway'),
     onPress: saveUnconditionally,
@@ -36,7 +29,7 @@ export function RefusedSaveNotice({ productId }: { productId: string }) {
   return (
     <RefusedWriteNotice
       resource={resource}
-      onDiscarded={removeAbsentProduct}
+      onDiscarded={() => removeAbsentProduct(session, productId, errorCode)}
       retryAction={isDeleted || errorCode === 'product-submitted' ? saveAction : undefined}
     />
   );

@@ -5,7 +5,7 @@ import { useTranslation } from '@/contexts/language';
 import type { Page } from '@/domain/page';
 import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
 import { useUnreadProductNotifications } from '@/hooks/notifications/useProductNotifications';
-import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
+import { usePushPermissionRequest } from '@/hooks/notifications/usePushPermission';
 import { useProductCounts } from '@/hooks/products/useProductCounts';
 
 import { LatestOrders } from './LatestOrders';
@@ -19,12 +19,12 @@ export function CreatorOverview({ page }: { page: Page }) {
   const newResultCount = useUnreadProductNotifications().length;
   const hasSubmittedProducts =
     productCounts && productCounts.approvedCount + productCounts.inReviewCount > 0;
-  const registerDevice = usePushRegistration();
+  const requestPermission = usePushPermissionRequest();
 
   // A submission also asks, but a creator on a new phone may never make another.
   useEffect(() => {
-    if (hasSubmittedProducts) registerDevice({ shouldPrompt: true });
-  }, [hasSubmittedProducts, registerDevice]);
+    if (hasSubmittedProducts) requestPermission();
+  }, [hasSubmittedProducts, requestPermission]);
 
   return (
     <>

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ConnectivityProvider } from '@/contexts/connectivity';
 import { LanguageProvider } from '@/contexts/language';
+import { PreferencesProvider } from '@/contexts/preferences';
 import { ServicesContext } from '@/contexts/services';
 import { SessionProvider } from '@/contexts/session';
 import type { AppServices } from '@/services/AppServices';
@@ -19,18 +20,20 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <LanguageProvider>
-              <ThemeScope>
-                <ErrorBoundary
-                  FallbackComponent={CrashScreen}
-                  onError={(error) => services.crashReporter.reportError(error)}
-                >
-                  <ConnectivityProvider>
-                    <SessionProvider>{children}</SessionProvider>
-                  </ConnectivityProvider>
-                </ErrorBoundary>
-              </ThemeScope>
-            </LanguageProvider>
+            <PreferencesProvider>
+              <LanguageProvider>
+                <ThemeScope>
+                  <ErrorBoundary
+                    FallbackComponent={CrashScreen}
+                    onError={(error) => services.crashReporter.reportError(error)}
+                  >
+                    <ConnectivityProvider>
+                      <SessionProvider>{children}</SessionProvider>
+                    </ConnectivityProvider>
+                  </ErrorBoundary>
+                </ThemeScope>
+              </LanguageProvider>
+            </PreferencesProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -13,6 +13,7 @@ import { reconcileCheckouts } from './checkout/reconcileCheckouts';
 import type { ServerContext } from './context';
 import { cleanUpUploads } from './media/cleanUpUploads';
 import { renewMemberships } from './memberships/renewMemberships';
+import { announcePost } from './notifications/announcePost';
 import { sendPushNotification } from './notifications/sendPushNotification';
 import { reconcileRefunds } from './orders/reconcileRefunds';
 import { sendBookingReminders } from './orders/sendBookingReminders';
@@ -53,6 +54,10 @@ export function createFunctions(
     sendPushNotification: onDocumentCreated(
       { ...options, document: 'notifications/{notificationId}', retry: true },
       (event) => sendPushNotification(getContext(), event.params.notificationId),
+    ),
+    announcePost: onDocumentCreated(
+      { ...options, document: 'postAnnouncements/{id}', retry: true, timeoutSeconds: 540 },
+      (event) => announcePost(getContext(), event.params.id),
     ),
     reconcileCheckouts: onSchedule({ ...options, schedule: 'every 5 minutes' }, async () => {
       await reconcileCheckouts(getContext());

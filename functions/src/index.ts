@@ -13,6 +13,7 @@ export const {
   serveStorefront,
   republishPage,
   sendPushNotification,
+  announcePost,
   reconcileCheckouts,
   reconcileRefunds,
   sendBookingReminders,

@@ -5,7 +5,7 @@ import { useSession } from '@/contexts/session';
 import type { UserNotification } from '@/domain/notification';
 import { categoriesByKind, type NotificationCategory } from '@/domain/notificationCategories';
 import { queryKeys } from '@/services/account/queryKeys';
-import { applyNotificationWrite } from '@/services/write-queue/applyWrites';
+import { applyUnreadWrite } from '@/services/write-queue/applyNotificationWrites';
 
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
@@ -18,7 +18,7 @@ export function useUnreadNotifications() {
     queryKey: queryKeys.unreadNotifications,
     source: notificationsRepository.watchUnreadNotifications(userId),
   });
-  return useQueryWithWrites(query, applyNotificationWrite);
+  return useQueryWithWrites(query, applyUnreadWrite);
 }
 
 export function useUnreadNotificationsOfCategory(

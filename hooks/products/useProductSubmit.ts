@@ -11,7 +11,7 @@ import { useSession } from '@/contexts/session';
 import { ActionError } from '@/domain/errors';
 
 import type { ProductValues } from './productFormValues';
-import { usePushRegistration } from '../notifications/usePushRegistration';
+import { usePushPermissionRequest } from '../notifications/usePushPermission';
 
 interface SubmitRequest {
   storageKeys: string[];
@@ -31,7 +31,7 @@ export function useProductSubmit(
   const { dispatchAction } = useServices().backend;
   const { writeQueue, uploadQueue, draftStore } = useSession();
   const navigation = useNavigation();
-  const registerPushToken = usePushRegistration();
+  const requestPermission = usePushPermissionRequest();
   const mutationKey = ['submit-product', productId];
 
   /** Returns `false` if `signal` was aborted before the product's writes had been sent. */
@@ -66,7 +66,7 @@ export function useProductSubmit(
       if (!isSubmitted) return;
       void notificationAsync(NotificationFeedbackType.Success);
       toast.success(translate('productForm.submitted'));
-      registerPushToken({ shouldPrompt: true });
+      requestPermission();
       if (navigation.isFocused()) onSubmitted();
     },
     onError(error) {

@@ -8,10 +8,14 @@ import { cacheMessageWrite, cacheReadWrite } from './cachedInquiries';
 import { cachePostBody } from './cachedPosts';
 import { cacheProductWrite } from './cachedProducts';
 import { queryKeys } from './queryKeys';
+import {
+  applyNotificationListWrite,
+  applyNotificationPrefsWrite,
+  applyUnreadWrite,
+} from '../write-queue/applyNotificationWrites';
 import { applyPostWrite, applySlotWrite } from '../write-queue/applyProductWrites';
 import {
   applyBlockWrite,
-  applyNotificationWrite,
   applyPageWrite,
   applyProgressWrite,
   applyUserWrite,
@@ -31,7 +35,9 @@ export function cacheSentWrite(queryClient: QueryClient, userId: string, write: 
   updateQuery(queryKeys.user, applyUserWrite);
   updateQuery(queryKeys.page, applyPageWrite);
   updateQuery(queryKeys.blocks, applyBlockWrite);
-  updateQuery(queryKeys.unreadNotifications, applyNotificationWrite);
+  updateQuery(queryKeys.unreadNotifications, applyUnreadWrite);
+  updateQuery(queryKeys.notificationList, applyNotificationListWrite);
+  updateQuery(queryKeys.notificationPrefs, applyNotificationPrefsWrite);
   if (write.type === 'saveProgress') updateQuery(queryKeys.entitlements, applyProgressWrite);
   if (write.type === 'saveProduct') cacheProductWrite(queryClient, userId, write);
   if (write.type === 'changeSlots') {

@@ -1,3 +1,5 @@
+import type { ErrorCode } from '@/domain/errors';
+
 import type { DispatchAction } from '../DispatchAction';
 import { cacheProductDeletion, isProductCached } from './cachedProducts';
 import { cancelUploads, type UploadCanceller } from './cancelUploads';
@@ -38,6 +40,19 @@ export function removeLocalProduct(stores: ProductStores, productId: string): vo
     draftStore.removeDraft(resource);
   }
   cacheProductDeletion(queryClient, productId);
+}
+
+/**
+ * Call it after discarding a product's write that last failed with `errorCode`. Without the
+ * product, no screen would show the queued writes of its slots and posts.
+ */
+export function removeAbsentProduct(
+  stores: ProductStores,
+  productId: string,
+  errorCode: ErrorCode | null,
+): void {
+  if (errorCode === 'product-deleted' || !isProductCached(stores.queryClient, productId))
+    removeLocalProduct(stores, productId);
 }
 
 /**

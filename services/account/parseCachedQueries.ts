@@ -37,6 +37,7 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [queryKeys.page, pageSchema],
   [queryKeys.blocks, z.array(blockSchema)],
   [queryKeys.unreadNotifications, z.array(notificationSchema)],
+  [queryKeys.notificationList, createListSchema(notificationSchema)],
   [queryKeys.productLists, createListSchema(productSchema)],
   [queryKeys.reviewQueue, createListSchema(productSchema)],
   [queryKeys.orderLists, createListSchema(orderSchema)],

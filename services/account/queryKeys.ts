@@ -15,6 +15,8 @@ export const queryKeys = {
   page: ['page'],
   blocks: ['blocks'],
   unreadNotifications: ['notifications', 'unread'],
+  notificationList: ['notifications', 'list'],
+  notificationPrefs: ['notification-prefs'],
   productLists: ['products', 'list'],
   productList: (status: ProductStatus | null) => ['products', 'list', status],
   product: (productId: string) => ['products', 'detail', productId],

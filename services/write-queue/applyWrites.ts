@@ -2,7 +2,6 @@
 import type { User } from '@/domain/account';
 import type { Block } from '@/domain/block';
 import { compareBlocks } from '@/domain/blockOrder';
-import type { UserNotification } from '@/domain/notification';
 import type { Entitlement } from '@/domain/order';
 import { applyProfileChanges, type Page } from '@/domain/page';
 import { omitStalePositions } from '@/domain/progress';
@@ -26,11 +25,6 @@ export function applyBlockWrite(blocks: Block[], write: QueuedWrite): Block[] {
   return blocks
     .map((block) => (block.id === write.blockId ? { ...block, ...write.changes } : block))
     .sort(compareBlocks);
-}
-
-export function applyNotificationWrite(unread: UserNotification[], write: QueuedWrite) {
-  if (write.type !== 'markNotificationsRead') return unread;
-  return unread.filter(({ id }) => !write.notificationIds.includes(id));
 }
 
 export function applyProgressWrite(entitlements: Entitlement[], write: QueuedWrite): Entitlement[] {

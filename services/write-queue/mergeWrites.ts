@@ -31,6 +31,9 @@ export function mergeWrites(earlier: QueuedWrite, later: QueuedWrite): QueuedWri
   if (earlier.type === 'saveProgress' && later.type === 'saveProgress') {
     return { ...later, changes: { ...earlier.changes, ...later.changes } };
   }
+  if (earlier.type === 'updateNotificationPrefs' && later.type === 'updateNotificationPrefs') {
+    return { ...later, changes: { ...earlier.changes, ...later.changes } };
+  }
   if (earlier.type === 'markNotificationsRead' && later.type === 'markNotificationsRead') {
     const notificationIds = new Set([...earlier.notificationIds, ...later.notificationIds]);
     return { ...later, notificationIds: [...notificationIds] };

@@ -6,6 +6,7 @@ import { timestampSchema } from '@/domain/documents';
 import { expectedProductStateSchema } from '@/domain/expectedProductState';
 import { storedFileSchema } from '@/domain/files';
 import { inquiryHeadingSchema } from '@/domain/inquiry';
+import { notificationPrefsSchema } from '@/domain/notificationCategories';
 import { pageProfileSchema } from '@/domain/page';
 import { postDraftSchema } from '@/domain/post';
 import { productDraftSchema } from '@/domain/productDraft';
@@ -45,6 +46,8 @@ export const queuedWriteSchema = z.discriminatedUnion('type', [
   }),
   z.object({ type: z.literal('deletePost'), productId: z.string(), postId: z.string() }),
   z.object({ type: z.literal('markNotificationsRead'), notificationIds: z.array(z.string()) }),
+  z.object({ type: z.literal('markAllNotificationsRead'), readUntil: timestampSchema }),
+  z.object({ type: z.literal('updateNotificationPrefs'), changes: notificationPrefsSchema }),
   z.object({
     type: z.literal('sendMessage'),
     inquiryId: z.string(),
@@ -69,6 +72,8 @@ export type Resource =
   | 'user'
   | 'page'
   | 'notifications'
+  | 'all-notifications'
+  | 'notification-prefs'
   | `${'block' | 'product' | 'slots' | 'post' | 'progress' | 'messages' | 'inquiry'}/${string}`;
 
 export function getResource(write: QueuedWrite): Resource {
@@ -97,5 +102,9 @@ export function getResource(write: QueuedWrite): Resource {
       return `inquiry/${write.inquiryId}`;
     case 'markNotificationsRead':
       return 'notifications';
+    case 'markAllNotificationsRead':
+      return 'all-notifications';
+    case 'updateNotificationPrefs':
+      return 'notification-prefs';
   }
 }

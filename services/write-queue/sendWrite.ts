@@ -30,5 +30,9 @@ export function sendWrite(backend: Backend, userId: string, write: QueuedWrite):
       return backend.libraryRepository.saveProgress(write.entitlementId, write.changes);
     case 'markNotificationsRead':
       return backend.notificationsRepository.markNotificationsRead(write.notificationIds);
+    case 'markAllNotificationsRead':
+      return backend.notificationsRepository.markAllNotificationsRead(userId, write.readUntil);
+    case 'updateNotificationPrefs':
+      return backend.notificationsRepository.updatePrefs(userId, write.changes);
   }
 }

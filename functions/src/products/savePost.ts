@@ -4,6 +4,7 @@ import { limits } from '@/domain/limits';
 import { isPostEmpty, type PostDraft } from '@/domain/post';
 
 import type { UserContext } from '../context';
+import { createPostAnnouncement } from '../notifications/announcePost';
 import { getProductSubcollections } from './collections';
 import { convertToMarkdown } from './convertToMarkdown';
 import { recordInsertion } from './insertionLock';
@@ -63,6 +64,7 @@ export async function savePost(
       attachments,
       assetKeys: attachments.map(({ storageKey }) => storageKey),
     });
+    if (!storedPost) createPostAnnouncement(firestore, transaction, { productId, postId });
     recordInsertion(context, transaction);
     invalidateReview(firestore, transaction, product);
   });
