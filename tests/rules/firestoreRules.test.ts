@@ -1,6 +1,7 @@
 import { defineBlockTests } from './suites/blocks';
 import { defineDocumentReadTests } from './suites/documentReads';
 import { defineEntitlementTests } from './suites/entitlements';
+import { defineNotificationPrefTests } from './suites/notificationPrefs';
 import { defineNotificationTests } from './suites/notifications';
 import { definePageTests } from './suites/pages';
 import { defineQueryTests } from './suites/queries';
@@ -34,6 +35,7 @@ describe('writes', () => {
   describe('blocks', defineBlockTests);
   describe('entitlements', defineEntitlementTests);
   describe('notifications', defineNotificationTests);
+  describe('notification preferences', defineNotificationPrefTests);
   describe('text limits', defineTextLimitTests);
   describe('server-only data', defineServerOnlyWriteTests);
 });

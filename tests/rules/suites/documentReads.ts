@@ -14,7 +14,16 @@ export function defineDocumentReadTests(): void {
     ['products/club/posts/welcome', ['seller', 'buyer', 'expiredMember', 'staff']],
     ['products/club/postBodies/welcome', ['seller', 'buyer', 'staff']],
     ['sellerDetails/seller', ['seller', 'staff']],
-    ['orders/sale', ['seller']],
+    ['orders/sale', ['seller', 'staff']],
+    ['adCreditBalances/seller', ['seller']],
+    ['notificationPrefs/seller', ['seller']],
+    ['inquiries/buyer_seller_etudes', ['seller', 'buyer']],
+    ['inquiries/buyer_seller_unopened', ['seller', 'buyer']],
+    ['inquiries/buyer_seller_stranger', ['seller', 'buyer']],
+    ['userBlocks/buyer_seller', ['seller', 'buyer']],
+    ['reports/spam', ['staff']],
+    ['reportEvidence/spam', ['staff']],
+    ['takedowns/etudes', ['staff']],
     ['entitlements/buyer_etudes', ['buyer']],
   ])('%s is readable only by %j', async (path, expectedActors) => {
     const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
@@ -46,6 +55,7 @@ export function defineDocumentReadTests(): void {
       'stranger',
       'staff',
       'staffWithoutClaim',
+      'revokedStaff',
       'deletedUser',
     ]);
   });
@@ -61,7 +71,9 @@ export function defineDocumentReadTests(): void {
     'memberships/buyer_club',
     'rateLimits/counter',
     'purchaseReservations/buyer_etudes',
-    'settlementEntries/sale',
+    'payouts/january',
+    'staffRevocations/revokedStaff',
+    'postAnnouncements/welcome',
     'uploads/seller:score',
   ])('nobody reads %s', async (path) => {
     expect(await listAllowedActors((client) => getDocFromServer(doc(client, path)))).toEqual([]);

@@ -25,6 +25,13 @@ export function defineServerOnlyWriteTests(): void {
     ['adCreditLedger/topup', { deltaKrw: 1_000_000 }],
     ['settlements/january', { netKrw: 1_000_000 }],
     ['settlementEntries/sale', { netKrw: 1_000_000 }],
+    ['adCreditBalances/seller', { balanceKrw: 1_000_000 }],
+    ['settlements/january', { status: 'paid' }],
+    ['inquiries/buyer_seller_etudes', { unreadForSeller: 0 }],
+    ['inquiries/buyer_seller_etudes/messages/first', { text: 'Edited' }],
+    ['userBlocks/buyer_seller', { blockerIds: [] }],
+    ['reports/spam', { status: 'dismissed' }],
+    ['pages/seller', { takedownReason: null }],
     ['checkouts/sale', { status: 'paid' }],
     ['uploads/seller:score', { status: 'complete' }],
   ])('nobody updates %s with %j', async (path, fields) => {
@@ -50,6 +57,14 @@ export function defineServerOnlyWriteTests(): void {
     ['briefDrafts/forged', { answers: [] }],
     ['pushTokenLocks/token', {}],
     ['billingKeyDeletions/forged', { billingKey: 'key' }],
+    ['adCreditBalances/buyer', { balanceKrw: 10_000 }],
+    ['settlementEntries/forged', initialDocuments['settlementEntries/sale']],
+    ['payouts/forged', initialDocuments['payouts/january']],
+    ['inquiries/buyer_seller_club', initialDocuments['inquiries/buyer_seller_etudes']],
+    ['inquiries/buyer_seller_etudes/messages/forged', { senderId: 'buyer', text: 'Hello' }],
+    ['reports/forged', initialDocuments['reports/spam']],
+    ['takedowns/forged', initialDocuments['takedowns/etudes']],
+    ['staffRevocations/staff', {}],
     ['rateLimits/forged', { count: 0 }],
   ])('nobody creates %s', async (path, data) => {
     expect(await listAllowedActors((client) => setDoc(doc(client, path), data))).toEqual([]);

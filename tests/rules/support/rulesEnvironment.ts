@@ -21,10 +21,13 @@ const ACTORS = [
   'stranger',
   'staff',
   'staffWithoutClaim',
+  'revokedStaff',
   'deletedUser',
   'signedOut',
 ] as const;
 export type Actor = (typeof ACTORS)[number];
+
+const STAFF_CLAIM_HOLDERS: Actor[] = ['staff', 'revokedStaff'];
 
 export const rulesProjectId = createTestProjectId();
 
@@ -69,7 +72,10 @@ export function getClient(actor: Actor): Firestore {
   const context =
     actor === 'signedOut'
       ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(actor, actor === 'staff' ? { staff: true } : {});
+      : environment.authenticatedContext(
+          actor,
+          STAFF_CLAIM_HOLDERS.includes(actor) ? { staff: true } : {},
+        );
   const client = getFirestore(context);
   clients.set(actor, client);
   return client;
