@@ -24,6 +24,10 @@ export function getPolicyUrl(baseUrl: string, policy: 'terms' | 'privacy'): stri
   return `${baseUrl}/-/${policy}`;
 }
 
+export function getContactUrl(baseUrl: string): string {
+  return `${baseUrl}/-/contact`;
+}
+
 export function removeUrlScheme(url: string): string {
   return url.replace(/^https?:\/\//, '');
 }

@@ -22,6 +22,8 @@ import { checkoutRoutes } from './purchases/checkoutRoutes';
 import { purchaseRoutes } from './purchases/library/purchaseRoutes';
 import { paymentRoutes } from './purchases/paymentRoutes';
 import { receiptRoutes } from './purchases/receiptRoutes';
+import { questionRoutes } from './questions/questionRoutes';
+import { reportRoutes } from './reports/reportRoutes';
 import type { StorefrontEnv } from './StorefrontEnv';
 import type { ServerContext } from '../context';
 
@@ -57,6 +59,8 @@ export function createStorefrontApp(
 
   app.route('/', platformRoutes);
   app.route('/-', accountRoutes);
+  app.route('/-', reportRoutes);
+  app.route('/-/ask', questionRoutes);
   app.route('/-/checkout', checkoutRoutes);
   app.route('/-/receipts', receiptRoutes);
   app.route('/-/purchases', purchaseRoutes);
