@@ -14,6 +14,7 @@ import { reviewTypesScene } from './scenes/reviewTypes';
 import { sellScenes } from './scenes/sell';
 import { sellerDetailsScenes } from './scenes/sellerDetails';
 import { viewerScenes } from './scenes/viewers';
+import { settlementScenes } from './scenes/settlements';
 
 const scenes = [
   ...accountScenes,
@@ -28,6 +29,7 @@ const scenes = [
   ...sellScenes,
   ...sellerDetailsScenes,
   ...viewerScenes,
+  ...settlementScenes,
   firstSaleScene,
 ];
 

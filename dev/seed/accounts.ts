@@ -29,6 +29,16 @@ export const accounts = {
   ),
 };
 
+/** They make the three months of sales in `salesHistory.ts`. */
+export const pastBuyers = [
+  createUser('jiho', '최지호', 'ko'),
+  createUser('olivia', 'Olivia Reed'),
+  createUser('haeun', '정하은', 'ko'),
+  createUser('marco', 'Marco Silva'),
+  createUser('doyun', '윤도윤', 'ko'),
+  createUser('aiko', 'Aiko Tanaka'),
+];
+
 /** They exist to fill the order lists. */
 export const otherBuyers = {
   seoyeon: createUser('seoyeon', '김서연', 'ko'),

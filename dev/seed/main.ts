@@ -7,7 +7,7 @@ import { getCollections } from '@/functions/src/firestore/collections';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';
-import { accounts, otherBuyers, SEED_PASSWORD, type SeedUser } from './accounts';
+import { accounts, otherBuyers, pastBuyers, SEED_PASSWORD, type SeedUser } from './accounts';
 import { creators } from './creators';
 import { purchases } from './purchases';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
@@ -15,7 +15,7 @@ import { publishPage, seedPage } from './seedPage';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
 import { createDevAdapters } from '../functions/createDevAdapters';
 
-const ACCOUNT_AGE_DAYS = 60;
+const ACCOUNT_AGE_DAYS = 130;
 const UNREAD_NOTIFICATION_AGE_DAYS = 2;
 
 async function seedUser(context: ServerContext, user: SeedUser): Promise<void> {
@@ -42,7 +42,7 @@ async function seedEmulators(): Promise<void> {
   };
 
   const signUpContext = backdateContext(context, ACCOUNT_AGE_DAYS);
-  const users = Object.values({ ...accounts, ...otherBuyers });
+  const users = [...Object.values({ ...accounts, ...otherBuyers }), ...pastBuyers];
   await Promise.all(users.map((user) => seedUser(signUpContext, user)));
   await Promise.all(creators.map((creator) => seedPage(signUpContext, creator)));
   for (const [daysAgo, { userId: buyerId }, { productId }, selection] of purchases) {

@@ -19,7 +19,7 @@ export const miraProducts = {
       createScoreFile('Jazz piano from zero.pdf', 'Jazz Piano from Zero', 12),
       createScoreFile('Daily warm-up.pdf', 'Daily Warm-up', 2),
     ],
-    createdDaysAgo: 45,
+    createdDaysAgo: 115,
     outcome: { status: 'approved' },
   },
   fridayScores: {
@@ -31,7 +31,7 @@ export const miraProducts = {
     priceKrw: 15_000,
     coverSvg: covers.record,
     assets: [createScoreFile('Friday scores 1.pdf', 'Friday Scores, Volume 1', 8)],
-    createdDaysAgo: 41,
+    createdDaysAgo: 111,
     outcome: { status: 'approved' },
   },
   seoulAfterDark: {
@@ -43,7 +43,7 @@ export const miraProducts = {
     priceKrw: 5_500,
     coverSvg: covers.citySkyline,
     assets: [createScoreFile('Seoul after dark.pdf', 'Seoul After Dark', 4)],
-    createdDaysAgo: 33,
+    createdDaysAgo: 103,
     outcome: { status: 'approved' },
   },
   twoHands: {
@@ -55,7 +55,7 @@ export const miraProducts = {
     priceKrw: 9_900,
     coverSvg: covers.overlappingCircles,
     assets: [createScoreFile('Two hands.pdf', 'Two Hands, One Groove', 6)],
-    createdDaysAgo: 28,
+    createdDaysAgo: 98,
     outcome: { status: 'approved' },
   },
   firstSnow: {
@@ -66,7 +66,7 @@ export const miraProducts = {
     priceKrw: 4_000,
     coverSvg: covers.snowyPines,
     assets: [createScoreFile('First snow.pdf', 'First Snow', 3)],
-    createdDaysAgo: 50,
+    createdDaysAgo: 120,
     outcome: { status: 'hidden' },
   },
   practicePlan: {

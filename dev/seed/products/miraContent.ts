@@ -25,7 +25,7 @@ export const miraContent = {
       createLessonFile('04 Turnaround.mp4', 'Your first turnaround', 48),
     ],
     cardSize: 'large',
-    createdDaysAgo: 36,
+    createdDaysAgo: 106,
     outcome: { status: 'approved' },
   },
   riverEvening: {
@@ -42,7 +42,7 @@ export const miraContent = {
     ],
     previews: [0, 5, 10].map((firstIndex) => createPreviewFile('Han River Evening', firstIndex)),
     videoUrl: 'https://www.youtube.com/',
-    createdDaysAgo: 31,
+    createdDaysAgo: 101,
     outcome: { status: 'approved' },
     revision: {
       changes: { title: 'Han River evening, with duet part', priceKrw: 7_500 },
@@ -69,7 +69,7 @@ export const miraContent = {
         isSample: true,
       },
     ],
-    createdDaysAgo: 30,
+    createdDaysAgo: 100,
     outcome: { status: 'approved' },
     revision: {
       changes: { title: 'The late beginner: play anything in 7 days', priceKrw: 12_000 },

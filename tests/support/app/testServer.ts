@@ -6,6 +6,12 @@ import { getCollections } from '@/functions/src/firestore/collections';
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
 import { createProduct, editProduct, getProduct, savePost } from '../server/productFactories';
+import {
+  addReleasedSale,
+  addSales,
+  closePeriods,
+  createPayoutInput,
+} from '../server/settlementFactories';
 import { addBlocks, getPage, listBlocks, listSlots } from '../server/storedDocuments';
 import {
   createImageContent,
@@ -14,7 +20,13 @@ import {
   uploadFile,
   uploadVideo,
 } from '../server/uploadFactories';
-import { createHandle, createSeller, createStaff, createUser } from '../server/userFactories';
+import {
+  createHandle,
+  createSeller,
+  createStaff,
+  createUser,
+  SELLER_DETAILS,
+} from '../server/userFactories';
 
 const context = createTestContext({ projectId: PROJECT_ID });
 
@@ -24,6 +36,7 @@ export const server = {
   collections: getCollections(context.firestore),
   MP4_CONTENT,
   PDF_CONTENT,
+  SELLER_DETAILS,
   createImageContent,
   createHandle,
   createUser: createUser.bind(null, context),
@@ -36,6 +49,10 @@ export const server = {
   uploadFile: uploadFile.bind(null, context),
   uploadVideo: uploadVideo.bind(null, context),
   purchaseProduct: purchaseProduct.bind(null, context),
+  addSales: addSales.bind(null, context),
+  addReleasedSale: addReleasedSale.bind(null, context),
+  closePeriods: closePeriods.bind(null, context),
+  createPayoutInput: createPayoutInput.bind(null, context),
   addBlocks: addBlocks.bind(null, context),
   listBlocks: listBlocks.bind(null, context),
   listSlots: listSlots.bind(null, context),
