@@ -1,3 +1,38 @@
 import { defineMessages } from '../defineMessages';
 
-export const payouts = defineMessages({}, {});
+export const payouts = defineMessages(
+  {
+    title: 'Payouts',
+    subtitle: 'Transfer first, then record',
+    offline: "You're offline. Payouts need a connection.",
+    refresh: 'Refresh',
+    emptyTitle: 'Everyone is paid',
+    emptyMessage: 'Sellers appear here once a month with sales has closed.',
+    amount: 'To pay',
+    copy: 'Copy',
+    copied: 'Copied',
+    noAccount: 'This seller has no payout account.',
+    record: 'Record payout',
+    confirmTitle: 'Have you sent %{amount}?',
+    confirmMessage: "%{name} is told that this amount was paid. This can't be undone.",
+    confirm: 'Yes, mark as paid',
+    recorded: 'Recorded %{amount} for %{name}',
+  },
+  {
+    title: '정산금 지급',
+    subtitle: '이체한 뒤에 기록해 주세요',
+    offline: '오프라인이에요. 지급을 기록하려면 연결이 필요해요.',
+    refresh: '새로고침',
+    emptyTitle: '모두 지급했어요',
+    emptyMessage: '판매가 있는 달이 마감되면 판매자가 여기에 표시돼요.',
+    amount: '지급할 금액',
+    copy: '복사',
+    copied: '복사됨',
+    noAccount: '이 판매자는 정산 계좌가 없어요.',
+    record: '지급 기록하기',
+    confirmTitle: '%{amount} 이체를 마쳤나요?',
+    confirmMessage: '%{name} 님에게 지급 완료 알림이 가요. 되돌릴 수 없어요.',
+    confirm: '네, 지급 완료로 기록',
+    recorded: '%{name} 님의 %{amount} 지급을 기록했어요',
+  },
+);

@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import { getPeriodStatus, type PeriodSummary } from '@/domain/settlementOverview';
+import { usePeriodEntries } from '@/hooks/settlements/useSettlements';
+
+import { EntryRow } from './EntryRow';
+import { PeriodCard } from './PeriodCard';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { CardList } from '../ui/CardList';
+import { IconRow } from '../ui/IconRow';
+import { InlineQueryContent } from '../ui/InlineQueryContent';
+import { SectionTitle } from '../ui/SectionTitle';
+
+/** The totals of a period, above its orders and refunds. */
+export function PeriodDetails({ summary }: { summary: PeriodSummary }) {
+  const { translate } = useTranslation();
+  const entriesQuery = usePeriodEntries(summary.period);
+  const status = getPeriodStatus(summary, new Date());
+
+  return (
+    <CardList
+      data={entriesQuery.data?.items ?? []}
+      keyExtractor={(entry) => entry.id}
+      isLoadingMore={entriesQuery.data?.hasMore && !entriesQuery.error}
+      onEndReached={entriesQuery.loadMore}
+      renderItem={({ item }) => <EntryRow entry={item} />}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          <PeriodCard summary={summary} />
+          <AppText variant="detail" color="secondary" className="px-1">
+            {translate(`settlements.${status}Note`)}
+            {summary.refundsKrw > 0 && ` ${translate('settlements.refundNote')}`}
+          </AppText>
+          <SectionTitle title={translate('settlements.entriesTitle')} />
+        </View>
+      }
+      ListEmptyComponent={
+        <InlineQueryContent query={entriesQuery}>
+          {() => (
+            <Card isDense>
+              <IconRow
+                icon="receipt-outline"
+                tone="neutral"
+                title={translate('settlements.noEntriesTitle')}
+                detail={translate('settlements.noEntriesMessage')}
+              />
+            </Card>
+          )}
+        </InlineQueryContent>
+      }
+    />
+  );
+}
