@@ -1,3 +1,4 @@
+import { getUploadId, type StoredFile } from './files';
 import { getMembershipStatus, type MembershipStatus } from './membership';
 import type { Entitlement, SlotTime } from './order';
 import type { Post } from './post';
@@ -51,6 +52,11 @@ export function findLastWatchedLecture(entitlements: Entitlement[]): Entitlement
       ({ productType, progress }) => productType === 'lecture' && Object.keys(progress).length > 0,
     )
     .sort((a, b) => getSaveTime(b) - getSaveTime(a))[0];
+}
+
+/** A route names an attachment or a delivered file by its upload id. */
+export function findFileByUploadId(files: StoredFile[] | undefined, uploadId: string) {
+  return files?.find(({ storageKey }) => getUploadId(storageKey) === uploadId);
 }
 
 /** Posts from before the member joined are not new. */

@@ -27,14 +27,19 @@ function ContentRow({ entitlement }: { entitlement: Entitlement }) {
 
 export function PurchaseRow({ entitlement, now }: { entitlement: Entitlement; now: Date }) {
   const { language, translate } = useTranslation();
-  const { productType, slotTime } = entitlement;
+  const { productType, slotTime, previousSlotTime, delivery } = entitlement;
 
   if (productType === 'membership') return <MembershipRow entitlement={entitlement} />;
   if (productType === 'commission') {
-    const badge = <StatusBadge tone="info" label={translate('purchase.inProgress')} />;
+    const badge = delivery ? (
+      <StatusBadge tone="accent" label={translate('orders.delivered')} />
+    ) : (
+      <StatusBadge tone="info" label={translate('purchase.inProgress')} />
+    );
     return <PurchaseCard entitlement={entitlement} trailing={badge} />;
   }
   if (!slotTime) return <ContentRow entitlement={entitlement} />;
+  const isMoved = previousSlotTime !== null && isUpcoming(entitlement, now);
   return (
     <PurchaseCard
       entitlement={entitlement}
@@ -43,6 +48,7 @@ export function PurchaseRow({ entitlement, now }: { entitlement: Entitlement; no
         time: formatSeoulTime(slotTime.startsAt),
       })}
       detailColor={isUpcoming(entitlement, now) ? 'accent' : 'secondary'}
+      trailing={isMoved && <StatusBadge tone="warning" label={translate('library.moved')} />}
     />
   );
 }

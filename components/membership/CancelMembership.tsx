@@ -3,37 +3,25 @@ import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
+import { useServices } from '@/contexts/services';
 import { formatSeoulDate } from '@/domain/dates';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
-import { useAction } from '@/hooks/queries/useAction';
 
-import { AppText } from '../ui/AppText';
+import { ConnectionHint } from '../orders/ConnectionHint';
+import { ActionDialog } from '../ui/ActionDialog';
 import { Button } from '../ui/Button';
-import { FailureNotice } from '../ui/FailureNotice';
-import { ModalSheet } from '../ui/ModalSheet';
 
 export function CancelMembership({ productId, paidUntil }: { productId: string; paidUntil: Date }) {
   const { language, translate } = useTranslation();
+  const { dispatchAction } = useServices().backend;
   const isOnline = useIsOnline();
-  const cancellation = useAction('cancelMembership');
   const [isConfirming, setIsConfirming] = useState(false);
   const hasPaidTimeLeft = paidUntil > useCurrentTime(paidUntil);
+  const messageKey = hasPaidTimeLeft ? 'purchase.cancelMessage' : 'purchase.cancelNowMessage';
 
-  function closeDialog() {
-    setIsConfirming(false);
-    cancellation.reset();
-  }
-
-  // The entitlement's update unmounts this component, after which `mutate` would call no callback.
-  function cancelMembership() {
-    cancellation.mutateAsync({ productId }).then(
-      () => {
-        toast.success(translate('purchase.cancelDone'));
-        closeDialog();
-      },
-      // `FailureNotice` shows the error.
-      () => undefined,
-    );
+  async function cancelMembership() {
+    await dispatchAction('cancelMembership', { productId });
+    toast.success(translate('purchase.cancelDone'));
   }
 
   return (
@@ -45,36 +33,16 @@ export function CancelMembership({ productId, paidUntil }: { productId: string; 
         isDisabled={!isOnline}
         onPress={() => setIsConfirming(true)}
       />
-      {!isOnline && (
-        <AppText variant="caption" color="secondary" className="text-center">
-          {translate('purchase.cancelOffline')}
-        </AppText>
-      )}
+      <ConnectionHint message={translate('purchase.cancelOffline')} />
       {isConfirming && (
-        <ModalSheet
+        <ActionDialog
           title={translate('purchase.cancelTitle')}
-          message={translate(
-            hasPaidTimeLeft ? 'purchase.cancelMessage' : 'purchase.cancelNowMessage',
-            {
-              date: formatSeoulDate(paidUntil, language),
-            },
-          )}
-          onClose={closeDialog}
-        >
-          <FailureNotice error={cancellation.error} onRetry={cancelMembership} />
-          <Button
-            variant="danger"
-            label={translate('purchase.confirmCancel')}
-            isBusy={cancellation.isPending}
-            onPress={cancelMembership}
-          />
-          <Button
-            variant="secondary"
-            label={translate('purchase.keep')}
-            isDisabled={cancellation.isPending}
-            onPress={closeDialog}
-          />
-        </ModalSheet>
+          message={translate(messageKey, { date: formatSeoulDate(paidUntil, language) })}
+          confirmLabel={translate('purchase.confirmCancel')}
+          dismissLabel={translate('purchase.keep')}
+          runAction={cancelMembership}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

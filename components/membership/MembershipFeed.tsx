@@ -5,6 +5,7 @@ import { useTranslation } from '@/contexts/language';
 import { FEED_PROGRESS_KEY, isPostNew } from '@/domain/library';
 import type { Entitlement } from '@/domain/order';
 import { useMembershipStatus } from '@/hooks/library/useMembershipStatus';
+import { useOpeningRecord } from '@/hooks/library/useOpeningRecord';
 import { useProgressSave } from '@/hooks/library/useProgressSave';
 import { usePosts } from '@/hooks/posts/usePosts';
 
@@ -30,6 +31,7 @@ export function MembershipFeed({ entitlement }: { entitlement: Entitlement }) {
     saveProgress(FEED_PROGRESS_KEY, newestPost.publishedAt.getTime());
   });
   useEffect(() => markPostsSeen(), [newestPost?.id]);
+  useOpeningRecord(entitlement, newestPost !== undefined && !isLocked);
 
   return (
     <CardList

@@ -1,40 +1,62 @@
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { formatSeoulDate } from '@/domain/dates';
+import { formatSeoulDate, formatSeoulWeekday } from '@/domain/dates';
 import type { Order } from '@/domain/order';
+import { getSortTime, type OrderQueue } from '@/domain/orderQueues';
+import type { PagedLiveQuery } from '@/hooks/queries/usePagedLiveQuery';
 
 import { OrderRow } from './OrderRow';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/CardList';
+import { QueryContent } from '../ui/QueryContent';
 
 interface OrderListProps {
-  orders: Order[];
-  isLoadingMore: boolean;
-  onEndReached: () => void;
+  query: PagedLiveQuery<Order>;
+  /** Selects the time by which the orders are grouped. */
+  queue?: OrderQueue;
+  header?: ReactElement;
+  emptyState: ReactElement;
 }
 
-/** `orders` are newest first. The first order of each day carries the date heading. */
-export function OrderList({ orders, isLoadingMore, onEndReached }: OrderListProps) {
+/** The first order of each day in Seoul carries the date heading. */
+export function OrderList({ query, queue, header, emptyState }: OrderListProps) {
   const { language } = useTranslation();
-  const formatDate = (order?: Order) => order && formatSeoulDate(order.createdAt, language);
+
+  function formatDate(order: Order | undefined) {
+    if (!order) return undefined;
+    const time = getSortTime(order, queue);
+    return queue === 'upcoming'
+      ? formatSeoulWeekday(time, language, new Date())
+      : formatSeoulDate(time, language);
+  }
 
   return (
-    <CardList
-      data={orders}
-      keyExtractor={(order) => order.id}
-      isLoadingMore={isLoadingMore}
-      onEndReached={onEndReached}
-      renderItem={({ item: order, index }) => (
-        <View className="gap-2">
-          {formatDate(order) !== formatDate(orders[index - 1]) && (
-            <AppText role="heading" variant="label" color="secondary" className="pt-1">
-              {formatDate(order)}
-            </AppText>
-          )}
-          <OrderRow order={order} />
-        </View>
-      )}
-    />
+    <QueryContent query={query}>
+      {({ items: orders, hasMore }) =>
+        orders.length === 0 ? (
+          emptyState
+        ) : (
+          <CardList
+            data={orders}
+            keyExtractor={(order) => order.id}
+            ListHeaderComponent={header}
+            isLoadingMore={hasMore && !query.error}
+            onEndReached={query.loadMore}
+            renderItem={({ item: order, index }) => (
+              <View className="gap-2">
+                {formatDate(order) !== formatDate(orders[index - 1]) && (
+                  <AppText role="heading" variant="label" color="secondary" className="pt-1">
+                    {formatDate(order)}
+                  </AppText>
+                )}
+                <OrderRow order={order} queue={queue} />
+              </View>
+            )}
+          />
+        )
+      }
+    </QueryContent>
   );
 }

@@ -1,14 +1,19 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
+import { formatSeoulDateTime, formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
 import type { SlotTime } from '@/domain/order';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 
-export function OrderSlot({ slotTime: { startsAt, minutes } }: { slotTime: SlotTime }) {
+interface OrderSlotProps {
+  slotTime: SlotTime;
+  previousSlotTime?: SlotTime | null;
+}
+
+export function OrderSlot({ slotTime: { startsAt, minutes }, previousSlotTime }: OrderSlotProps) {
   const { language, translate } = useTranslation();
 
   return (
@@ -19,6 +24,13 @@ export function OrderSlot({ slotTime: { startsAt, minutes } }: { slotTime: SlotT
         <AppText variant="detail" color="secondary">
           {translate('orders.slotTime', { range: formatSeoulTimeRange(startsAt, minutes) })}
         </AppText>
+        {previousSlotTime && (
+          <AppText variant="detail" color="secondary">
+            {translate('orders.movedFrom', {
+              time: formatSeoulDateTime(previousSlotTime.startsAt, language),
+            })}
+          </AppText>
+        )}
       </View>
     </Card>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from '@/contexts/language';
-import type { OrderStatus } from '@/domain/order';
+import type { Order, OrderStatus } from '@/domain/order';
 import type { Tone } from '@/theme/tokens';
 
 import { StatusBadge } from '../ui/StatusBadge';
@@ -11,7 +11,15 @@ const STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'neutral',
 };
 
-export function OrderStatusBadge({ status }: { status: OrderStatus }) {
+/** A pending refund or an open refund request takes precedence over `status`. */
+export function OrderStatusBadge({ order: { status, refund, refundRequest } }: { order: Order }) {
   const { translate } = useTranslation();
-  return <StatusBadge label={translate(`orders.${status}`)} tone={STATUS_TONES[status]} />;
+
+  if (refund?.status === 'pending') {
+    return <StatusBadge tone="warning" label={translate('refunds.pendingBadge')} />;
+  }
+  if (refundRequest?.status === 'open') {
+    return <StatusBadge tone="warning" label={translate('refunds.open')} />;
+  }
+  return <StatusBadge tone={STATUS_TONES[status]} label={translate(`orders.${status}`)} />;
 }

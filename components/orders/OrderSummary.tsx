@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import type { Order } from '@/domain/order';
 
+import { OpeningStatusRow } from './OpeningStatusRow';
 import { OrderStatusBadge } from './OrderStatusBadge';
+import { ContactButton } from '../inquiries/ContactButton';
 import { ProductCover } from '../products/ProductCover';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -16,13 +18,15 @@ export function OrderSummary({ order }: { order: Order }) {
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <ProductCover type={order.productType} coverKey={order.coverKey} size={56} />
-        <View className="flex-1">
-          <AppText variant="caption" color="secondary">
-            {translate(`productTypes.${order.productType}`)}
-          </AppText>
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <AppText variant="caption" color="secondary">
+              {translate(`productTypes.${order.productType}`)}
+            </AppText>
+            <OrderStatusBadge order={order} />
+          </View>
           <AppText variant="strong">{order.productTitle}</AppText>
         </View>
-        <OrderStatusBadge status={order.status} />
       </View>
       <CardDivider />
       <View className="flex-row items-center gap-3">
@@ -33,7 +37,15 @@ export function OrderSummary({ order }: { order: Order }) {
             {translate('orders.buyer')}
           </AppText>
         </View>
+        <ContactButton
+          buyerId={order.buyerId}
+          sellerId={order.sellerId}
+          productId={order.productId}
+          productTitle={order.productTitle}
+          counterpartName={order.buyerName}
+        />
       </View>
+      <OpeningStatusRow order={order} />
     </Card>
   );
 }

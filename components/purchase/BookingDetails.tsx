@@ -3,7 +3,7 @@ import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
-import { formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
+import { formatSeoulDateTime, formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
 import { getSlotEnd, isUpcoming } from '@/domain/library';
 import type { Entitlement, SlotTime } from '@/domain/order';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
@@ -13,6 +13,7 @@ import { PurchaseSummary } from './PurchaseSummary';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { HeadlineCard } from '../ui/HeadlineCard';
+import { Notice } from '../ui/Notice';
 import { ScrollContent } from '../ui/ScrollContent';
 
 interface BookingDetailsProps {
@@ -23,7 +24,7 @@ interface BookingDetailsProps {
 export function BookingDetails({ entitlement, slotTime }: BookingDetailsProps) {
   const { language, translate } = useTranslation();
   const { calendar } = useServices();
-  const { productTitle, sellerName, meetingDetails } = entitlement;
+  const { productTitle, sellerName, meetingDetails, previousSlotTime } = entitlement;
   const now = useCurrentTime();
   const hasEnded = !isUpcoming(entitlement, now);
 
@@ -39,6 +40,15 @@ export function BookingDetails({ entitlement, slotTime }: BookingDetailsProps) {
 
   return (
     <ScrollContent>
+      {previousSlotTime && !hasEnded && (
+        <Notice
+          tone="warning"
+          message={translate('purchase.bookingMoved', {
+            seller: sellerName,
+            time: formatSeoulDateTime(previousSlotTime.startsAt, language),
+          })}
+        />
+      )}
       <HeadlineCard>
         <View>
           <AppText variant="label" color="on-headline-secondary">

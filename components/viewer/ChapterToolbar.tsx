@@ -13,10 +13,11 @@ interface ChapterToolbarProps {
   entries: ContentsEntry[];
   onGoToChapter: (chapterIndex: number) => void;
   onOpenContents: () => void;
+  onOpenTextSize: () => void;
 }
 
 export function ChapterToolbar(props: ChapterToolbarProps) {
-  const { location, entries, onGoToChapter, onOpenContents } = props;
+  const { location, entries, onGoToChapter, onOpenContents, onOpenTextSize } = props;
   const { translate } = useTranslation();
   if (!location) return <ViewerToolbar />;
   const { position, chapterIndex, chapterCount, entryIndex } = location;
@@ -45,6 +46,7 @@ export function ChapterToolbar(props: ChapterToolbarProps) {
           {translate('reader.percentRead', { percent: Math.floor(position * 100) })}
         </AppText>
       </View>
+      <ToolbarButton icon="text" label={translate('reader.textSize')} onPress={onOpenTextSize} />
       <ToolbarButton
         icon="chevron-back"
         label={translate('reader.previousChapter')}

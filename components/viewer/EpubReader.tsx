@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { useEpubViewer } from '@/hooks/webviews/useEpubViewer';
 
@@ -12,7 +11,6 @@ import { TextSizeToolbar } from './TextSizeToolbar';
 import { UnreadableFile } from './UnreadableFile';
 import { ViewerHeader } from './ViewerHeader';
 import type { ViewerProps } from './ViewerProps';
-import { IconButton } from '../ui/IconButton';
 import { SkeletonBlock, SkeletonGroup } from '../ui/SkeletonBlock';
 
 function ChapterSkeleton() {
@@ -32,9 +30,8 @@ function ChapterSkeleton() {
 }
 
 export function EpubReader(props: ViewerProps) {
-  const { file, subtitle, uri } = props;
+  const { file, uri } = props;
   const { WebViewHost } = useServices();
-  const { translate } = useTranslation();
   const { entries, location, failure, hostProps, ...viewer } = useEpubViewer(
     uri,
     file.bytes,
@@ -44,20 +41,9 @@ export function EpubReader(props: ViewerProps) {
   const closePanel = () => setPanel(null);
   if (failure) return <UnreadableFile {...props} cause={failure} />;
 
-  const actions = (
-    <>
-      <IconButton
-        icon="text"
-        label={translate('reader.textSize')}
-        onPress={() => setPanel(panel === 'text-size' ? null : 'text-size')}
-      />
-      <ShareFileButton file={file} uri={uri} />
-    </>
-  );
-
   return (
     <>
-      <ViewerHeader file={file} subtitle={subtitle} actions={actions} />
+      <ViewerHeader {...props} actions={<ShareFileButton file={file} uri={uri} />} />
       <View className="flex-1 bg-card">
         <WebViewHost {...hostProps} document="epub-viewer" accessibilityLabel={file.fileName} />
         {!location && <ChapterSkeleton />}
@@ -68,6 +54,7 @@ export function EpubReader(props: ViewerProps) {
           location={location}
           entries={entries}
           onGoToChapter={viewer.goToChapter}
+          onOpenTextSize={() => setPanel('text-size')}
           onOpenContents={() => setPanel('contents')}
         />
       )}

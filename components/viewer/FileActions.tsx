@@ -9,6 +9,7 @@ import { setFileExtension } from '@/domain/fileNames';
 import { formatFileSize } from '@/domain/files';
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 
+import { ToolbarButton } from './ToolbarButton';
 import type { ViewerProps } from './ViewerProps';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -19,12 +20,13 @@ const MAX_PRINT_BYTES = 100 * BYTES_PER_MEGABYTE;
 type FileProps = Pick<ViewerProps, 'file' | 'uri'>;
 
 interface FileActionButtonProps {
+  Control: typeof IconButton | typeof ToolbarButton;
   icon: IconName;
   label: string;
   runAction: () => Promise<void>;
 }
 
-function FileActionButton({ icon, label, runAction }: FileActionButtonProps) {
+function FileActionButton({ Control, icon, label, runAction }: FileActionButtonProps) {
   const { colors } = useAppearance();
   const { translateError } = useTranslation();
   const { mutate, isPending } = useMutation({
@@ -34,7 +36,7 @@ function FileActionButton({ icon, label, runAction }: FileActionButtonProps) {
 
   if (isPending)
     return <ActivityIndicator aria-label={label} color={colors.accent} className="size-10" />;
-  return <IconButton icon={icon} label={label} onPress={mutate} />;
+  return <Control icon={icon} label={label} onPress={mutate} />;
 }
 
 export function ShareFileButton({ file: { fileName, contentType }, uri }: FileProps) {
@@ -44,6 +46,7 @@ export function ShareFileButton({ file: { fileName, contentType }, uri }: FilePr
 
   return (
     <FileActionButton
+      Control={IconButton}
       icon="share-outline"
       label={translate('common.share')}
       runAction={() => shareDownloadedFile(sharedFile)}
@@ -65,6 +68,7 @@ export function PrintButton({ file, uri, hasPassword }: FileProps & { hasPasswor
 
   return (
     <FileActionButton
+      Control={ToolbarButton}
       icon="print-outline"
       label={translate('viewer.print')}
       runAction={printFile}

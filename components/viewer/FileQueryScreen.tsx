@@ -17,8 +17,8 @@ interface FileQueryScreenProps extends Partial<FileScreenProps> {
 
 /** `FileScreen` for a route, which also shows that its file is loading, unreadable or absent. */
 export function FileQueryScreen(props: FileQueryScreenProps) {
-  const { query, fallbackTitle, file, subtitle, ...positionProps } = props;
-  if (file) return <FileScreen file={file} subtitle={subtitle} {...positionProps} />;
+  const { query, fallbackTitle, file, subtitle, ...screenProps } = props;
+  if (file) return <FileScreen file={file} subtitle={subtitle} {...screenProps} />;
 
   return (
     <Screen>

@@ -24,14 +24,14 @@ function DownloadStatus({ progress, error, retry }: ReturnType<typeof useFileDow
 }
 
 function DownloadedDocument(props: FileScreenProps) {
-  const { file, subtitle } = props;
+  const { file } = props;
   const download = useFileDownload(file);
   const [retryCount, setRetryCount] = useState(0);
 
   if (download.uri === undefined) {
     return (
       <>
-        <ViewerHeader file={file} subtitle={subtitle} />
+        <ViewerHeader {...props} />
         <DownloadStatus {...download} />
       </>
     );
@@ -46,13 +46,13 @@ function DownloadedDocument(props: FileScreenProps) {
 
 /** A whole screen that plays a video, or downloads any other file once and opens it in its viewer. */
 export function FileScreen(props: FileScreenProps) {
-  const { file, subtitle } = props;
+  const { file } = props;
 
   return (
     <Screen key={file.storageKey}>
       {file.contentType.startsWith('video/') ? (
         <>
-          <ViewerHeader file={file} subtitle={subtitle} />
+          <ViewerHeader {...props} />
           <StoredVideo file={file} />
         </>
       ) : (

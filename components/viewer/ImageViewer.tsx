@@ -7,17 +7,13 @@ import type { ViewerProps } from './ViewerProps';
 import { ZoomableImage } from '../image-crop/ZoomableImage';
 
 export function ImageViewer(props: ViewerProps) {
-  const { file, subtitle, uri } = props;
+  const { file, uri } = props;
   const [hasFailed, setHasFailed] = useState(false);
   if (hasFailed) return <UnreadableFile {...props} cause="damaged" />;
 
   return (
     <>
-      <ViewerHeader
-        file={file}
-        subtitle={subtitle}
-        actions={<ShareFileButton file={file} uri={uri} />}
-      />
+      <ViewerHeader {...props} actions={<ShareFileButton file={file} uri={uri} />} />
       <ZoomableImage uri={uri} label={file.fileName} onError={() => setHasFailed(true)} />
     </>
   );

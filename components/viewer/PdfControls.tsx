@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,13 +8,13 @@ import { useTranslation } from '@/contexts/language';
 import { PageIndicator, type PageIndicatorProps } from './PageIndicator';
 import { ToolbarButton } from './ToolbarButton';
 
-interface PdfControlsProps extends PageIndicatorProps {
+interface PdfControlsProps extends PageIndicatorProps, PropsWithChildren {
   onZoom: (direction: 'in' | 'out') => void;
   onStartPageTurn: () => void;
 }
 
-/** Floats over the bottom of a scrolling document. */
-export function PdfControls({ onZoom, onStartPageTurn, ...pageProps }: PdfControlsProps) {
+/** Floats over the bottom of a scrolling document. `children` go at the end of the row. */
+export function PdfControls({ onZoom, onStartPageTurn, children, ...pageProps }: PdfControlsProps) {
   const { colors } = useAppearance();
   const { translate } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -37,6 +38,7 @@ export function PdfControls({ onZoom, onStartPageTurn, ...pageProps }: PdfContro
         label={translate('viewer.startPageTurn')}
         onPress={onStartPageTurn}
       />
+      {children}
     </View>
   );
 }

@@ -14,21 +14,13 @@ import { ViewerHeader } from './ViewerHeader';
 import type { ViewerProps } from './ViewerProps';
 
 export function PdfReader(props: ViewerProps) {
-  const { file, subtitle, uri } = props;
+  const { file, uri } = props;
   const { WebViewHost } = useServices();
   const insets = useSafeAreaInsets();
   const { state, hostProps, ...viewer } = usePdfViewer(uri, file.bytes, props);
   if (viewer.hasFailed) return <UnreadableFile {...props} cause="damaged" />;
 
   const isPageTurn = viewer.mode === 'page-turn' && state.status === 'open';
-  const actions = (
-    <>
-      {state.status === 'open' && (
-        <PrintButton file={file} uri={uri} hasPassword={viewer.hasPassword} />
-      )}
-      <ShareFileButton file={file} uri={uri} />
-    </>
-  );
 
   function renderControls({ pageNumber, pageCount }: { pageNumber: number; pageCount: number }) {
     const pageProps = { pageNumber, pageCount, onGoToPage: viewer.goToPage };
@@ -39,13 +31,17 @@ export function PdfReader(props: ViewerProps) {
         {...pageProps}
         onZoom={viewer.stepZoom}
         onStartPageTurn={() => viewer.changeMode('page-turn')}
-      />
+      >
+        <PrintButton file={file} uri={uri} hasPassword={viewer.hasPassword} />
+      </PdfControls>
     );
   }
 
   return (
     <>
-      {!isPageTurn && <ViewerHeader file={file} subtitle={subtitle} actions={actions} />}
+      {!isPageTurn && (
+        <ViewerHeader {...props} actions={<ShareFileButton file={file} uri={uri} />} />
+      )}
       <View className="flex-1 bg-border" style={{ paddingTop: isPageTurn ? insets.top : 0 }}>
         <View className="flex-1" aria-hidden={state.status === 'locked'}>
           <WebViewHost {...hostProps} document="pdf-viewer" accessibilityLabel={file.fileName} />

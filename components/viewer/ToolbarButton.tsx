@@ -15,7 +15,7 @@ export function ToolbarButton({ icon, label, isDisabled = false, onPress }: Tool
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className="h-11 w-12 items-center justify-center"
+      className="size-11 items-center justify-center"
     >
       <Icon name={icon} size={22} style={{ opacity: isDisabled ? 0.3 : 1 }} />
     </ScalePressable>

@@ -14,17 +14,13 @@ const STATES = {
 
 /** Replaces a viewer that cannot show its file. The file can still be shared to another app. */
 export function UnreadableFile(props: ViewerProps & { cause: keyof typeof STATES }) {
-  const { file, subtitle, uri, cause, onRetry } = props;
+  const { file, uri, cause, onRetry } = props;
   const { translate } = useTranslation();
   const { icon, tone, key } = STATES[cause];
 
   return (
     <>
-      <ViewerHeader
-        file={file}
-        subtitle={subtitle}
-        actions={<ShareFileButton file={file} uri={uri} />}
-      />
+      <ViewerHeader {...props} actions={<ShareFileButton file={file} uri={uri} />} />
       <MessageState
         icon={icon}
         tone={tone}

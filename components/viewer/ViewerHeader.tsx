@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 
 import type { FileScreenProps } from './ViewerProps';
+import { ContactCreatorButton } from '../purchase/ContactCreatorButton';
 import { ScreenHeader } from '../ui/ScreenHeader';
 
-interface ViewerHeaderProps extends Pick<FileScreenProps, 'file' | 'subtitle'> {
+interface ViewerHeaderProps extends Pick<FileScreenProps, 'file' | 'subtitle' | 'entitlement'> {
   actions?: ReactNode;
 }
 
-export function ViewerHeader({ file, subtitle, actions }: ViewerHeaderProps) {
+export function ViewerHeader({ file, subtitle, entitlement, actions }: ViewerHeaderProps) {
   const { translate } = useTranslation();
 
   return (
@@ -18,7 +19,12 @@ export function ViewerHeader({ file, subtitle, actions }: ViewerHeaderProps) {
       title={file.fileName}
       subtitle={subtitle}
       offlineMessage={translate('library.offlineMessage')}
-      actions={actions && <View className="flex-row gap-2">{actions}</View>}
+      actions={
+        <View className="flex-row gap-2">
+          {actions}
+          {entitlement && <ContactCreatorButton entitlement={entitlement} />}
+        </View>
+      }
     />
   );
 }

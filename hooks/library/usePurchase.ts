@@ -13,19 +13,24 @@ export interface Purchase {
 }
 
 /** The data is `null` once the server has confirmed that the account has no such purchase. */
-export function usePurchase(entitlementId: string): LiveQuery<Purchase | null> {
+export function useEntitlement(entitlementId: string): LiveQuery<Entitlement | null> {
   const listQuery = useEntitlements();
   const entitlement = listQuery.data?.find(({ id }) => id === entitlementId);
+  const isSettled = listQuery.status === 'settled' && listQuery.error === null;
+  return { ...listQuery, data: entitlement ?? (isSettled ? null : undefined) };
+}
+
+/** `useEntitlement` with the purchased product. */
+export function usePurchase(entitlementId: string): LiveQuery<Purchase | null> {
+  const entitlementQuery = useEntitlement(entitlementId);
+  const entitlement = entitlementQuery.data;
   const productId =
     entitlement && hasAssets(entitlement.productType) ? entitlement.productId : null;
   const productQuery = usePurchasedProduct(productId);
   const earlierFiles = useEarlierFiles();
 
-  if (!entitlement) {
-    const isAbsent = listQuery.status === 'settled' && listQuery.error === null;
-    return { ...listQuery, data: isAbsent ? null : undefined };
-  }
-  if (productId === null) return { ...listQuery, data: { entitlement, product: null } };
+  if (!entitlement) return { ...entitlementQuery, data: entitlement };
+  if (productId === null) return { ...entitlementQuery, data: { entitlement, product: null } };
   const product = productQuery.data && applyEarlierFiles(productQuery.data, earlierFiles);
   return { ...productQuery, data: product && { entitlement, product } };
 }

@@ -1,6 +1,7 @@
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
-import type { Order, OrderStatus } from '@/domain/order';
+import type { Order } from '@/domain/order';
+import type { OrderFilter } from '@/domain/orderQueues';
 import { queryKeys } from '@/services/account/queryKeys';
 
 import { useLiveQuery } from '../queries/useLiveQuery';
@@ -8,12 +9,18 @@ import { findCachedItem, usePagedLiveQuery } from '../queries/usePagedLiveQuery'
 
 const LATEST_ORDER_COUNT = 3;
 
-export function useOrderList(status: OrderStatus | null) {
+export function useOrderList(filter: OrderFilter | null) {
   const { ordersRepository } = useServices().backend;
   const { userId } = useSession();
-  return usePagedLiveQuery(queryKeys.orderList(status), (itemCount) =>
-    ordersRepository.watchSellerOrders(userId, status, itemCount),
+  return usePagedLiveQuery(queryKeys.orderList(filter), (itemCount) =>
+    ordersRepository.watchSellerOrders(userId, filter, itemCount),
   );
+}
+
+/** The open requests of every seller, which only staff can read. */
+export function useAllRefundRequests() {
+  const { ordersRepository } = useServices().backend;
+  return usePagedLiveQuery(queryKeys.allRefundRequests, ordersRepository.watchAllRefundRequests);
 }
 
 export function useLatestOrders() {

@@ -36,6 +36,7 @@ export const library = defineMessages(
     membership: 'Memberships',
     booking: 'Bookings',
     commission: 'Commissions',
+    moved: 'Moved',
   },
   {
     title: '보관함',
@@ -72,5 +73,6 @@ export const library = defineMessages(
     membership: '멤버십',
     booking: '예약',
     commission: '커미션',
+    moved: '시간 변경',
   },
 );

@@ -47,6 +47,9 @@ export const purchase = defineMessages(
     postOffline: 'Connect once to read this post. After that it opens offline.',
     locked: 'For current members',
     lockedMessage: 'Your membership has ended, so its attachments are locked.',
+    details: 'Purchase details',
+    bookingMoved:
+      '%{seller} moved this booking from %{time}. If it is in your calendar, update it there.',
   },
   {
     signInFirst: '결제한 계정으로 로그인해 주세요.',
@@ -94,5 +97,8 @@ export const purchase = defineMessages(
     postOffline: '인터넷에 연결해 한 번 열면 오프라인에서도 읽을 수 있어요.',
     locked: '이용 중인 멤버만 볼 수 있어요',
     lockedMessage: '멤버십이 끝나 첨부 파일이 잠겼어요.',
+    details: '구매 정보',
+    bookingMoved:
+      '%{seller} 님이 예약 시간을 바꿨어요(변경 전: %{time}). 캘린더에 추가했다면 일정을 고쳐 주세요.',
   },
 );

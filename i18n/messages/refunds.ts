@@ -1,3 +1,103 @@
 import { defineMessages } from '../defineMessages';
 
-export const refunds = defineMessages({}, {});
+export const refunds = defineMessages(
+  {
+    refund: 'Refund',
+    refundTitle: 'Refund this order?',
+    refundConfirm: 'Refund %{amount}',
+    refundConsequence: '%{buyer} gets %{amount} back, and the purchase leaves their Library.',
+    membershipConsequence:
+      '%{buyer} gets %{amount} back. If this is their latest payment, the membership ends now.',
+    decline: 'Decline',
+    declineTitle: 'Decline this commission?',
+    declineConfirm: 'Decline and refund %{amount}',
+    declineConsequence: '%{buyer} gets %{amount} back, and the order is cancelled.',
+    cancel: 'Cancel booking',
+    cancelTitle: 'Cancel this booking?',
+    cancelConfirm: 'Cancel and refund %{amount}',
+    cancelConsequence: '%{buyer} gets %{amount} back, and the time can be booked again.',
+    deduction:
+      "The order's net of %{net} is deducted from this month's settlement. This can't be undone.",
+    keepOrder: 'Keep order',
+    completed: 'Refunded %{amount}',
+    pendingBadge: 'Refund in progress',
+    pending:
+      "The refund of %{amount} is waiting for the payment company. It continues by itself, so there's nothing more to do.",
+    sellerRefunded: "Refunded %{amount} on %{date}. That month's settlement is %{net} lower.",
+    staffRefunded: "Madang refunded %{amount} on %{date}. That month's settlement is %{net} lower.",
+    open: 'Refund requested',
+    closed: 'Request closed without a refund',
+    accepted: 'Refund request accepted',
+    requestedAt: 'Asked on %{time}',
+    close: 'Close without refund',
+    closeTitle: 'Close this request?',
+    closeMessage: '%{buyer} keeps the purchase, gets no money back, and can ask again.',
+    confirmClose: 'Close request',
+    keepOpen: 'Keep it open',
+    request: 'Request a refund',
+    requestMessage:
+      '%{seller} and Madang will see your request. You keep your purchase until it is refunded.',
+    requestOffline: 'Connect to the internet to request a refund.',
+    reason: 'Reason',
+    send: 'Send request',
+    sent: 'Refund request sent',
+    awaitingReply: "%{seller} can reply in My Inquiries. We'll notify you if it is refunded.",
+    terms: 'Refund terms',
+    contentTerms:
+      "You can ask for a full refund within seven days if you haven't opened or downloaded it. Otherwise it is at the seller's discretion.",
+    membershipTerms:
+      "You can ask for a full refund of your latest payment within seven days if you haven't opened the posts. A refund ends the membership.",
+    bookingTerms:
+      "You can ask for a full refund until 24 hours before the start. After that it is at the seller's discretion.",
+    commissionTerms: "A commission is made for you, so a refund is at the seller's discretion.",
+  },
+  {
+    refund: '환불',
+    refundTitle: '이 주문을 환불할까요?',
+    refundConfirm: '%{amount} 환불하기',
+    refundConsequence: '%{buyer} 님에게 %{amount} 전액이 환불되고, 상품은 보관함에서 사라져요.',
+    membershipConsequence:
+      '%{buyer} 님에게 %{amount} 전액이 환불돼요. 가장 최근 결제라면 멤버십도 바로 끝나요.',
+    decline: '거절',
+    declineTitle: '이 커미션을 거절할까요?',
+    declineConfirm: '거절하고 %{amount} 환불하기',
+    declineConsequence: '%{buyer} 님에게 %{amount} 전액이 환불되고, 주문은 취소돼요.',
+    cancel: '예약 취소',
+    cancelTitle: '이 예약을 취소할까요?',
+    cancelConfirm: '취소하고 %{amount} 환불하기',
+    cancelConsequence:
+      '%{buyer} 님에게 %{amount} 전액이 환불되고, 이 시간은 다시 예약할 수 있게 돼요.',
+    deduction: '이번 달 정산에서 이 주문의 정산 금액(%{net})이 차감돼요. 되돌릴 수 없어요.',
+    keepOrder: '주문 유지',
+    completed: '%{amount} 환불을 마쳤어요',
+    pendingBadge: '환불 중',
+    pending: '%{amount} 환불을 결제사에서 확인하고 있어요. 자동으로 처리되니 기다려 주세요.',
+    sellerRefunded: '%{date}에 %{amount} 환불을 마쳤어요. 그달 정산에서 %{net} 차감돼요.',
+    staffRefunded: '%{date}에 마당이 %{amount} 환불을 처리했어요. 그달 정산에서 %{net} 차감돼요.',
+    open: '환불 요청됨',
+    closed: '환불 없이 종료된 요청',
+    accepted: '환불 요청 승인됨',
+    requestedAt: '%{time} 요청',
+    close: '환불 없이 종료',
+    closeTitle: '이 요청을 종료할까요?',
+    closeMessage: '%{buyer} 님은 환불받지 않고 상품을 계속 이용하며, 다시 요청할 수도 있어요.',
+    confirmClose: '요청 종료',
+    keepOpen: '그대로 두기',
+    request: '환불 요청하기',
+    requestMessage:
+      '요청은 %{seller} 님과 마당에 전달돼요. 환불되기 전까지는 계속 이용할 수 있어요.',
+    requestOffline: '환불을 요청하려면 인터넷에 연결해 주세요.',
+    reason: '환불 사유',
+    send: '요청 보내기',
+    sent: '환불 요청을 보냈어요',
+    awaitingReply: '%{seller} 님의 답변은 내 문의에서 볼 수 있어요. 환불되면 알려 드릴게요.',
+    terms: '환불 규정',
+    contentTerms:
+      '열거나 내려받지 않은 콘텐츠는 7일 안에 전액 환불을 요청할 수 있어요. 그 밖에는 판매자가 환불 여부를 결정해요.',
+    membershipTerms:
+      '글을 열어 보지 않았다면 가장 최근 결제는 7일 안에 전액 환불을 요청할 수 있어요. 환불되면 멤버십이 끝나요.',
+    bookingTerms:
+      '시작 24시간 전까지 전액 환불을 요청할 수 있어요. 그 뒤에는 판매자가 환불 여부를 결정해요.',
+    commissionTerms: '커미션은 주문 제작 상품이어서 판매자가 환불 여부를 결정해요.',
+  },
+);

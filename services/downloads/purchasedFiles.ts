@@ -16,7 +16,7 @@ function listCachedData<Data>(queryClient: QueryClient, queryKey: string[]): Dat
   return queryClient.getQueriesData<Data | null>({ queryKey }).flatMap(([, data]) => data ?? []);
 }
 
-/** Lists the assets and attachments of `entitlements` that the cache knows. */
+/** Lists the delivered files of `entitlements`, and their cached assets and attachments. */
 export function listPurchasedFiles(
   queryClient: QueryClient,
   entitlements = queryClient.getQueryData<Entitlement[]>(queryKeys.entitlements) ?? [],
@@ -25,6 +25,9 @@ export function listPurchasedFiles(
   const products = listCachedData<PublishedProduct>(queryClient, queryKeys.publishedProducts);
   const postBodies = listCachedData<PostBody>(queryClient, queryKeys.postBodies);
   return [
+    ...entitlements.flatMap(({ productId, delivery }) =>
+      (delivery?.files ?? []).map((file) => ({ file, productId })),
+    ),
     ...products.flatMap(({ id, assets }) => assets.map((file) => ({ file, productId: id }))),
     ...postBodies.flatMap(({ productId, attachments }) =>
       attachments.map((file) => ({ file, productId })),

@@ -2,6 +2,7 @@ import { getErrorCode } from '@/domain/errors';
 import { type Entitlement, isEntitlementActive } from '@/domain/order';
 import type { PostBody } from '@/domain/post';
 
+import type { Download } from './Download';
 import { findPurchasedFile, listPurchasedFiles } from './purchasedFiles';
 import { queryKeys } from '../account/queryKeys';
 import type { Session } from '../account/watchSession';
@@ -11,6 +12,16 @@ type AccountContent = Pick<Session, 'userId' | 'queryClient' | 'downloadManager'
 
 function getProductIds(entitlements: Entitlement[]): Set<string> {
   return new Set(entitlements.map(({ productId }) => productId));
+}
+
+/** A commission can be bought twice, so its files are retained by order, not by product. */
+function listUnretainedDownloads(downloads: Download[], retained: Entitlement[]): Download[] {
+  const productIds = getProductIds(retained.filter((item) => item.productType !== 'commission'));
+  const deliveryKeys = new Set(retained.flatMap((item) => item.deliveryKeys));
+  return downloads.filter(
+    ({ file, productId }) =>
+      productId !== null && !productIds.has(productId) && !deliveryKeys.has(file.storageKey),
+  );
 }
 
 function removeCachedPosts({ queryClient, userId }: AccountContent, retainedIds: Set<string>) {
@@ -46,23 +57,20 @@ export async function removeRevokedContent(
   const now = new Date();
   // A late renewal can still extend `activeUntil`, until the server clears `renewal`.
   const retained = entitlements.filter((item) => item.renewal || isEntitlementActive(item, now));
-  const retainedIds = getProductIds(retained);
-  removeCachedPosts(account, retainedIds);
+  removeCachedPosts(account, getProductIds(retained));
 
-  const downloads = downloadManager
-    .list()
-    .filter(({ productId }) => productId !== null && !retainedIds.has(productId));
+  const downloads = listUnretainedDownloads(downloadManager.list(), retained);
   if (downloads.length === 0) return;
 
   const purchasedFiles = listPurchasedFiles(queryClient, retained);
-  const listedIds = getProductIds(entitlements);
+  const expiredIds = getProductIds(entitlements.filter((item) => !retained.includes(item)));
   const refundedKeys: string[] = [];
   const expiredKeys: string[] = [];
   for (const { file, productId } of downloads) {
     // A duplicated product shares its files with the original.
     const otherPurchase = findPurchasedFile(purchasedFiles, file.storageKey);
     if (otherPurchase) downloadManager.add([file], otherPurchase.productId);
-    else if (productId !== null && listedIds.has(productId)) expiredKeys.push(file.storageKey);
+    else if (productId !== null && expiredIds.has(productId)) expiredKeys.push(file.storageKey);
     else refundedKeys.push(file.storageKey);
   }
   downloadManager.remove(refundedKeys);

@@ -48,6 +48,16 @@ describe("the server's list of purchases", () => {
       ['score'],
     ],
     [
+      'keeps the delivered files of a commission',
+      [createEntitlement({ productType: 'commission', deliveryKeys: [score.storageKey] })],
+      ['score'],
+    ],
+    [
+      'deletes the files of a refunded commission whose product has another order',
+      [createEntitlement({ productType: 'commission', deliveryKeys: [] })],
+      [],
+    ],
+    [
       'keeps a file that another purchase has',
       [createEntitlement({ productId: 'copy' })],
       ['score'],

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { OrderList } from '@/components/orders/OrderList';
+import { OrderQueueLinks } from '@/components/orders/OrderQueueLinks';
 import { ShareButton } from '@/components/page/ShareButton';
 import { Button } from '@/components/ui/Button';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { MessageState } from '@/components/ui/MessageState';
-import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
@@ -56,19 +56,12 @@ export default function OrderListScreen() {
           />
         )}
       </ScreenHeader>
-      <QueryContent key={status} query={ordersQuery}>
-        {({ items, hasMore }) =>
-          items.length === 0 ? (
-            emptyState
-          ) : (
-            <OrderList
-              orders={items}
-              isLoadingMore={hasMore && !ordersQuery.error}
-              onEndReached={ordersQuery.loadMore}
-            />
-          )
-        }
-      </QueryContent>
+      <OrderList
+        key={status}
+        query={ordersQuery}
+        header={status === null ? <OrderQueueLinks /> : undefined}
+        emptyState={emptyState}
+      />
     </Screen>
   );
 }

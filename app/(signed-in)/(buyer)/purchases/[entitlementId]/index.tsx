@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { MissingPurchase } from '@/components/purchase/MissingPurchase';
 import { PurchaseContent } from '@/components/purchase/PurchaseContent';
+import { PurchaseHeaderActions } from '@/components/purchase/PurchaseHeaderActions';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -9,8 +10,7 @@ import { FileScreen } from '@/components/viewer/FileScreen';
 import { NotDownloadedState } from '@/components/viewer/NotDownloadedState';
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
-import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
-import { usePurchase } from '@/hooks/library/usePurchase';
+import { useEntitlement, usePurchase } from '@/hooks/library/usePurchase';
 import { useReadingProgress } from '@/hooks/viewer/useReadingProgress';
 
 export default function PurchaseScreen() {
@@ -23,16 +23,21 @@ export default function PurchaseScreen() {
     purchaseQuery.data?.entitlement.progress,
   );
   // Known before the product is.
-  const entitlement = useEntitlementsQuery().data?.find(({ id }) => id === entitlementId);
+  const entitlement = useEntitlement(entitlementId).data;
   const product = purchaseQuery.data?.product;
   const onlyAsset = product?.assets.length === 1 ? product.assets[0] : undefined;
 
   if (entitlement?.productType === 'lecture') {
     return <Redirect href={`/purchases/${entitlementId}/lecture`} />;
   }
-  if (product && onlyAsset) {
+  if (entitlement && product && onlyAsset) {
     return (
-      <FileScreen file={onlyAsset} subtitle={product.title} {...getPositionProps(onlyAsset.id)} />
+      <FileScreen
+        file={onlyAsset}
+        subtitle={product.title}
+        entitlement={entitlement}
+        {...getPositionProps(onlyAsset.id)}
+      />
     );
   }
   return (
@@ -40,6 +45,7 @@ export default function PurchaseScreen() {
       <ScreenHeader
         title={product?.title ?? entitlement?.productTitle ?? translate('library.title')}
         subtitle={entitlement?.sellerName}
+        actions={entitlement && <PurchaseHeaderActions entitlement={entitlement} />}
         offlineMessage={translate('library.offlineMessage')}
       />
       {!isOnline && entitlement && purchaseQuery.data === undefined ? (

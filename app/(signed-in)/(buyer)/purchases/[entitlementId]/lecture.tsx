@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { LecturePlayer } from '@/components/lecture/LecturePlayer';
 import { LectureSkeleton } from '@/components/lecture/LectureSkeleton';
+import { MissingPurchase } from '@/components/purchase/MissingPurchase';
+import { PurchaseHeaderActions } from '@/components/purchase/PurchaseHeaderActions';
 import { NotFoundState } from '@/components/ui/NotFoundState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -22,9 +24,14 @@ export default function LectureScreen() {
       <ScreenHeader
         title={query.data?.product?.title ?? translate('lecture.title')}
         subtitle={query.data?.entitlement.sellerName}
+        actions={query.data && <PurchaseHeaderActions entitlement={query.data.entitlement} />}
         offlineMessage={translate('lecture.offlineBar')}
       />
-      <QueryContent query={query} skeleton={<LectureSkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={<LectureSkeleton />}
+        missing={<MissingPurchase entitlementId={entitlementId} />}
+      >
         {({ entitlement, product }) =>
           product?.type === 'lecture' ? (
             <LecturePlayer

@@ -21,6 +21,7 @@ export default function PurchasedFileScreen() {
       fallbackTitle={translate('library.title')}
       file={product?.assets.find(({ id }) => id === assetId)}
       subtitle={product?.title}
+      entitlement={entitlement}
       {...getPositionProps(assetId)}
     />
   );

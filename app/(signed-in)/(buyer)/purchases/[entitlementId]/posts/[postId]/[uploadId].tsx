@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { FileQueryScreen } from '@/components/viewer/FileQueryScreen';
 import { useTranslation } from '@/contexts/language';
-import { getUploadId } from '@/domain/files';
+import { findFileByUploadId } from '@/domain/library';
 import { type Entitlement, isEntitlementActive } from '@/domain/order';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 import { usePurchase } from '@/hooks/library/usePurchase';
@@ -15,13 +15,17 @@ import { usePostBody } from '@/hooks/posts/usePosts';
 function MemberAttachment({ entitlement }: { entitlement: Entitlement }) {
   const { postId, uploadId } = useLocalSearchParams<{ postId: string; uploadId: string }>();
   const bodyQuery = usePostBody(entitlement.productId, postId);
-  const file = bodyQuery.data?.attachments.find(
-    ({ storageKey }) => getUploadId(storageKey) === uploadId,
-  );
-
   const title = entitlement.productTitle;
 
-  return <FileQueryScreen query={bodyQuery} file={file} subtitle={title} fallbackTitle={title} />;
+  return (
+    <FileQueryScreen
+      query={bodyQuery}
+      file={findFileByUploadId(bodyQuery.data?.attachments, uploadId)}
+      entitlement={entitlement}
+      subtitle={title}
+      fallbackTitle={title}
+    />
+  );
 }
 
 export default function AttachmentScreen() {

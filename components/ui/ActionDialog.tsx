@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { Button } from './Button';
+import { FailureNotice } from './FailureNotice';
+import { ModalSheet } from './ModalSheet';
+
+interface ActionDialogProps {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  dismissLabel: string;
+  runAction: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Confirms a destructive server action. Stays open while it runs, so that a failure is seen. */
+export function ActionDialog(props: ActionDialogProps) {
+  const { title, message, confirmLabel, dismissLabel, runAction, onClose } = props;
+  const { mutate, isPending, error } = useMutation({ mutationFn: runAction, onSuccess: onClose });
+
+  function dismissDialog() {
+    if (!isPending) onClose();
+  }
+
+  return (
+    <ModalSheet title={title} message={message} onClose={dismissDialog}>
+      <FailureNotice error={error} onRetry={mutate} />
+      <Button variant="danger" label={confirmLabel} isBusy={isPending} onPress={mutate} />
+      <Button variant="secondary" label={dismissLabel} isDisabled={isPending} onPress={onClose} />
+    </ModalSheet>
+  );
+}
