@@ -15,6 +15,7 @@ import { sellScenes } from './scenes/sell';
 import { sellerDetailsScenes } from './scenes/sellerDetails';
 import { viewerScenes } from './scenes/viewers';
 import { settlementScenes } from './scenes/settlements';
+import { orderScenes } from './scenes/orders';
 
 const scenes = [
   ...accountScenes,
@@ -30,6 +31,7 @@ const scenes = [
   ...sellerDetailsScenes,
   ...viewerScenes,
   ...settlementScenes,
+  ...orderScenes,
   firstSaleScene,
 ];
 

@@ -2,6 +2,7 @@ import { getStorefrontUrl, LOOPBACK_HOST, ports, PROJECT_ID } from '@/dev/addres
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import { getPageUrl } from '@/domain/storefrontUrls';
 import { getCollections } from '@/functions/src/firestore/collections';
+import { closeSettlement } from '@/functions/src/settlements/closeSettlement';
 
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
@@ -53,6 +54,7 @@ export const server = {
   addReleasedSale: addReleasedSale.bind(null, context),
   closePeriods: closePeriods.bind(null, context),
   createPayoutInput: createPayoutInput.bind(null, context),
+  closeSettlement: closeSettlement.bind(null, context),
   addBlocks: addBlocks.bind(null, context),
   listBlocks: listBlocks.bind(null, context),
   listSlots: listSlots.bind(null, context),
@@ -71,6 +73,12 @@ export const server = {
   async moveToReviewQueueFront(productId: string, offsetMs = 0): Promise<void> {
     const { products } = getCollections(context.firestore);
     await products.doc(productId).update({ submittedAt: new Date(offsetMs) });
+  },
+
+  /** The staff list of refund requests is shared and ordered like the review queue. */
+  async moveToRefundRequestsFront(orderId: string): Promise<void> {
+    const { orders } = getCollections(context.firestore);
+    await orders.doc(orderId).update('refundRequest.requestedAt', new Date(0));
   },
 
   async fetchPublicPage(handle: string): Promise<string> {
