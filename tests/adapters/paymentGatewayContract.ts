@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { PaymentGateway } from '@/functions/src/adapters/PaymentGateway';
 
 import { type BillingKeySubject, testBillingKeyContract } from './billingKeyContract';
+import { testRefundContract } from './refundContract';
 
 type Decision = 'approve' | 'decline' | 'cancel';
 
@@ -154,6 +155,10 @@ export function testPaymentGatewayContract(getSubject: () => GatewayUnderTest): 
     await gateway.capturePayment(checkoutId, 20_000);
 
     await expect(gateway.voidPayment(checkoutId)).rejects.toThrow();
+  });
+
+  describe('a refund', () => {
+    testRefundContract(getSubject, async (decision) => (await createPayment(decision)).checkoutId);
   });
 
   test('a webhook names its checkout', async () => {

@@ -20,7 +20,18 @@ const ENTITLEMENT_WITHOUT_SELECTION = {
   progress: {},
 };
 
-test('an order stored without a selection parses', () => {
+const DEFAULT_FIELDS = {
+  slotId: null,
+  slotTime: null,
+  answers: [],
+  delivery: null,
+  deliveryKeys: [],
+  previousSlotTime: null,
+  openedAt: null,
+  refundRequest: null,
+};
+
+test('an order stored without a selection, a delivery or a refund parses', () => {
   const order = {
     ...ITEM_WITHOUT_SELECTION,
     buyerName: 'Jun Park',
@@ -31,15 +42,19 @@ test('an order stored without a selection parses', () => {
     settlementId: null,
   };
 
-  expect(orderSchema.parse(order)).toEqual({ ...order, slotId: null, slotTime: null, answers: [] });
+  expect(orderSchema.parse(order)).toEqual({
+    ...order,
+    ...DEFAULT_FIELDS,
+    isOpeningTracked: false,
+    remindedAt: null,
+    refund: null,
+  });
 });
 
-test('an entitlement stored without a selection, meeting details or a renewal parses', () => {
+test('an entitlement stored without a selection, a delivery or a renewal parses', () => {
   expect(entitlementSchema.parse(ENTITLEMENT_WITHOUT_SELECTION)).toEqual({
     ...ENTITLEMENT_WITHOUT_SELECTION,
-    slotId: null,
-    slotTime: null,
-    answers: [],
+    ...DEFAULT_FIELDS,
     meetingDetails: '',
     renewal: null,
   });

@@ -11,7 +11,12 @@ export async function createPurchasesStorefront(
   const storefront = await createProductStorefront(overrides);
   const { context, client, buyer, product } = storefront;
   const [slot] = await listSlots(context, product.id);
-  const request = { buyerId: buyer.userId, productId: product.id, slotId: slot?.id };
+  const request = {
+    buyerId: buyer.userId,
+    productId: product.id,
+    slotId: slot?.id,
+    answers: { song: 'Moon River' },
+  };
   const orderId = await purchaseProduct(context, request);
   await client.signIn(buyer);
 

@@ -8,13 +8,14 @@ import type { Checkout } from './Checkout';
 import { getReservationReference } from './collections';
 import { grantAccess } from './grantAccess';
 import { transitionCheckout } from './transitionCheckout';
+import { refreshPlan } from '../billing/refreshPlan';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { extendMembership } from '../memberships/renewalResults';
 import { appendSaleEntry } from '../settlements/appendEntry';
 
 /** Writes every record of a captured payment in one transaction. A new member has a `billingKey`. */
-export function recordSale(
+export async function recordSale(
   context: ServerContext,
   checkout: Checkout,
   billingKey: string | null,
@@ -23,6 +24,7 @@ export function recordSale(
   const { plans, orders, notifications, products } = getCollections(firestore);
   const { id: orderId, buyerName, sellerId, productId, productTitle, amountKrw } = checkout;
 
+  await refreshPlan(context, sellerId);
   return transitionCheckout(context, checkout, async (transaction) => {
     const plan = (await transaction.get(plans.doc(sellerId))).data() ?? null;
     const createdAt = clock.getCurrentTime();

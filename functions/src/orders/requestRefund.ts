@@ -1,6 +1,9 @@
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
+import { getInquiryId } from '@/domain/inquiry';
+import type { Language } from '@/domain/language';
 import { canRefundOrder, canRequestRefund } from '@/domain/orderRules';
+import { formatKrw } from '@/domain/price';
 
 import {
   createOrderNotOpenError,
@@ -11,6 +14,9 @@ import {
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { getDocument } from '../firestore/getDocument';
+import { appendMessage } from '../inquiries/appendMessage';
+
+const MESSAGE_HEADINGS: Record<Language, string> = { en: 'Refund request', ko: '환불 요청' };
 
 async function getRequestedOrderId(context: UserContext, input: ActionInput<'requestRefund'>) {
   if ('orderId' in input) return input.orderId;
@@ -25,7 +31,7 @@ export async function requestRefund(
   const { reason } = input;
   const orderId = await getRequestedOrderId(context, input);
   const { firestore, clock, userId } = context;
-  const { orders, entitlements, notifications } = getCollections(firestore);
+  const { users, orders, entitlements, notifications } = getCollections(firestore);
 
   await firestore.runTransaction(async (transaction) => {
     const order = await getDocument(transaction, orders.doc(orderId));
@@ -35,10 +41,18 @@ export async function requestRefund(
     if (!canRefundOrder(order)) throw createOrderNotOpenError(order);
     if (!canRequestRefund(order)) return;
     const entitlement = await findOrderEntitlement(firestore, transaction, order);
+    const { language } = await getDocument(transaction, users.doc(userId));
 
     const requestedAt = clock.getCurrentTime();
     const requestId = `${orderId}_refund-requested_${requestedAt.getTime()}`;
-    // INQUIRY
+    // If the seller has blocked the buyer, no message is appended, and the order is still flagged.
+    await appendMessage(context, transaction, {
+      inquiryId: getInquiryId(order),
+      messageId: requestId,
+      senderId: userId,
+      text: `${MESSAGE_HEADINGS[language]} · ${formatKrw(order.amountKrw)}\n${reason}`,
+      isSilent: true,
+    });
 
     const refundRequest = { orderId, status: 'open', reason, requestedAt } as const;
     transaction.update(orders.doc(orderId), { refundRequest });

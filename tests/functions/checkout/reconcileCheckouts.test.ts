@@ -1,41 +1,43 @@
-import type { PaymentGateway } from '@/functions/src/adapters/PaymentGateway';
 import { completeCheckout } from '@/functions/src/checkout/completeCheckout';
 import { reconcileCheckouts } from '@/functions/src/checkout/reconcileCheckouts';
 import type { ServerContext } from '@/functions/src/context';
 import { createUser } from '@/tests/support/server/userFactories';
 
 import { createSale, NO_SALE, ONE_SALE } from './createSale';
+import { interruptStep, type Moment, simulateCrash, type Step } from './interruptStep';
 
 const AFTER_EXPIRY = new Date('2027-01-31T16:01:00Z');
 
-type GatewayMethod = 'getPaymentStatus' | 'capturePayment' | 'voidPayment';
-
-/** Runs `completeCheckout` until it crashes before or after its call of `method`. */
+/** Runs `completeCheckout` until it crashes before or after `step`. */
 async function crashCompletion(
   context: ServerContext,
   checkoutId: string,
-  moment: 'before' | 'after',
-  method: GatewayMethod,
+  moment: Moment,
+  step: Step,
 ) {
-  const paymentGateway: PaymentGateway = {
-    ...context.paymentGateway,
-    [method]: async (id: string, amountKrw: number) => {
-      if (moment === 'after') await context.paymentGateway[method](id, amountKrw);
-      throw new Error('Simulated crash.');
-    },
-  };
-  await expect(completeCheckout({ ...context, paymentGateway }, checkoutId)).rejects.toThrow(
-    'Simulated crash.',
-  );
+  const crashingContext = interruptStep(context, moment, step, simulateCrash);
+  await expect(completeCheckout(crashingContext, checkoutId)).rejects.toThrow('Simulated crash.');
 }
 
 test.each([
   ['before', 'getPaymentStatus'],
+  ['after', 'getPaymentStatus'],
+  ['after', 'commit 1'],
   ['before', 'capturePayment'],
   ['after', 'capturePayment'],
-] as const)('a crash %s %s ends in one sale', async (moment, method) => {
+  ['after', 'commit 2'],
+] as const)('a crash %s %s ends in one sale', async (moment, step) => {
   const { context, startCheckout, countRecords } = await createSale();
-  await crashCompletion(context, await startCheckout('approve'), moment, method);
+  await crashCompletion(context, await startCheckout('approve'), moment, step);
+
+  await reconcileCheckouts(context);
+
+  expect(await countRecords()).toEqual(ONE_SALE);
+});
+
+test('a crash after getBillingKey ends in one membership', async () => {
+  const { context, startCheckout, countRecords } = await createSale({ type: 'membership' });
+  await crashCompletion(context, await startCheckout('approve'), 'after', 'getBillingKey');
 
   await reconcileCheckouts(context);
 
@@ -62,11 +64,16 @@ test('a crashed checkout keeps its reservation against a second payment', async 
   expect(await countRecords()).toMatchObject({ charges: 1, reservations: 1 });
 });
 
-test.each(['before', 'after'] as const)('a crash %s voidPayment ends in a void', async (moment) => {
+test.each([
+  ['after', 'commit 1'],
+  ['before', 'voidPayment'],
+  ['after', 'voidPayment'],
+  ['after', 'commit 2'],
+] as const)('a crash of an expired checkout %s %s ends in a void', async (moment, step) => {
   const { context, startCheckout, listDocuments } = await createSale();
   const checkoutId = await startCheckout('approve');
   context.clock.setCurrentTime(AFTER_EXPIRY);
-  await crashCompletion(context, checkoutId, moment, 'voidPayment');
+  await crashCompletion(context, checkoutId, moment, step);
 
   await reconcileCheckouts(context);
 

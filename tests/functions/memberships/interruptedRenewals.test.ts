@@ -2,32 +2,23 @@ import { reconcileCheckouts } from '@/functions/src/checkout/reconcileCheckouts'
 import { renewMemberships } from '@/functions/src/memberships/renewMemberships';
 
 import { createMember, createTime, type Member } from './createMember';
+import { interruptStep, type Moment, simulateCrash, type Step } from '../checkout/interruptStep';
 
-type Moment = 'before' | 'after';
-type GatewayMethod = 'authorizeWithBillingKey' | 'getPaymentStatus' | 'capturePayment';
-
-/** Runs the job on the renewal day, and runs `interrupt` before or after its call of `method`. */
+/** Runs the job on the renewal day, and runs `interrupt` before or after `step`. */
 function runInterruptedJob(
   { context }: Member,
   moment: Moment,
-  method: GatewayMethod,
+  step: Step,
   interrupt: () => Promise<unknown>,
 ) {
-  const callMethod = context.paymentGateway[method].bind(context.paymentGateway);
-  async function callGateway(...parameters: unknown[]) {
-    if (moment === 'before') await interrupt();
-    const result = await Reflect.apply(callMethod, undefined, parameters);
-    if (moment === 'after') await interrupt();
-    return result;
-  }
   context.clock.setCurrentTime(createTime('2027-02-28'));
-  const paymentGateway = { ...context.paymentGateway, [method]: callGateway };
-  return renewMemberships({ ...context, paymentGateway });
+  return renewMemberships(interruptStep(context, moment, step, interrupt));
 }
 
-async function crashJob(member: Member, moment: Moment, method: GatewayMethod) {
-  const crash = () => Promise.reject(new Error('Simulated crash.'));
-  await expect(runInterruptedJob(member, moment, method, crash)).rejects.toThrow('failed for 1');
+async function crashJob(member: Member, moment: Moment, step: Step) {
+  await expect(runInterruptedJob(member, moment, step, simulateCrash)).rejects.toThrow(
+    'failed for 1',
+  );
 }
 
 async function getOutcome({ countRecords, getEntitlement }: Member) {
@@ -40,14 +31,18 @@ const RENEWED_AND_CANCELLED = { ...RENEWED, activeUntil: createTime('2027-03-31'
 const CANCELLED = { charges: 1, orders: 1, reservations: 0, activeUntil: createTime('2027-02-28') };
 
 test.each([
+  ['after', 'commit 1'],
   ['before', 'authorizeWithBillingKey'],
   ['after', 'authorizeWithBillingKey'],
   ['before', 'getPaymentStatus'],
+  ['after', 'getPaymentStatus'],
+  ['after', 'commit 2'],
   ['before', 'capturePayment'],
   ['after', 'capturePayment'],
-] as const)('a crash %s %s ends in one renewal', async (moment, method) => {
+  ['after', 'commit 3'],
+] as const)('a crash %s %s ends in one renewal', async (moment, step) => {
   const member = await createMember();
-  await crashJob(member, moment, method);
+  await crashJob(member, moment, step);
 
   await reconcileCheckouts(member.context);
 
@@ -58,10 +53,10 @@ test.each([
   ['before', 'authorizeWithBillingKey'],
   ['before', 'capturePayment'],
   ['after', 'capturePayment'],
-] as const)('a second run %s %s ends in one renewal', async (moment, method) => {
+] as const)('a second run %s %s ends in one renewal', async (moment, step) => {
   const member = await createMember();
 
-  await runInterruptedJob(member, moment, method, () => renewMemberships(member.context));
+  await runInterruptedJob(member, moment, step, () => renewMemberships(member.context));
 
   expect(await getOutcome(member)).toEqual(RENEWED);
 });
@@ -90,10 +85,10 @@ test.each([
   ['after', 'getPaymentStatus', 'no charge', CANCELLED],
   ['before', 'capturePayment', 'a paid month', RENEWED_AND_CANCELLED],
   ['after', 'capturePayment', 'a paid month', RENEWED_AND_CANCELLED],
-] as const)('a cancellation %s %s ends in %s', async (moment, method, _name, expectedOutcome) => {
+] as const)('a cancellation %s %s ends in %s', async (moment, step, _name, expectedOutcome) => {
   const member = await createMember();
 
-  await runInterruptedJob(member, moment, method, member.cancelMembership);
+  await runInterruptedJob(member, moment, step, member.cancelMembership);
 
   expect(await getOutcome(member)).toEqual(expectedOutcome);
 });

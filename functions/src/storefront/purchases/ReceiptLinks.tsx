@@ -1,10 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { getOrderEntitlementId } from '@/domain/order';
+import { getOrderEntitlementId, type Order } from '@/domain/order';
 import { hasAssets, type ProductType } from '@/domain/product';
 
 import { getPurchasePath } from './library/purchasePaths';
-import type { Checkout } from '../../checkout/Checkout';
 import { LibraryLinks } from '../components/LibraryLinks';
 import { useStorefront } from '../StorefrontEnv';
 
@@ -14,10 +13,17 @@ function getActionName(type: ProductType) {
   return hasAssets(type) && type !== 'lecture' ? 'downloadFiles' : null;
 }
 
-export function ReceiptLinks({ checkout }: { checkout: Checkout }) {
+export function ReceiptLinks({ order }: { order: Order }) {
   const { text, baseUrl, urls } = useStorefront();
-  const entitlementId = getOrderEntitlementId(checkout);
-  const actionName = getActionName(checkout.productType);
+  const purchasesLink = (
+    <a class="button secondary" href={urls.purchasesUrl}>
+      {text.actions.viewPurchases}
+    </a>
+  );
+  if (order.refund) return purchasesLink;
+
+  const entitlementId = getOrderEntitlementId(order);
+  const actionName = getActionName(order.productType);
   return (
     <div class="list">
       <LibraryLinks entitlementId={entitlementId}>
@@ -26,9 +32,7 @@ export function ReceiptLinks({ checkout }: { checkout: Checkout }) {
             {text.receipt[actionName]}
           </a>
         )}
-        <a class="button secondary" href={urls.purchasesUrl}>
-          {text.actions.viewPurchases}
-        </a>
+        {purchasesLink}
       </LibraryLinks>
     </div>
   );

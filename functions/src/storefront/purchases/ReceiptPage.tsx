@@ -1,15 +1,19 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { formatSeoulDateTime, formatSeoulDay } from '@/domain/dates';
-import type { Entitlement } from '@/domain/order';
+import type { Entitlement, Order } from '@/domain/order';
 import type { PublishedPage } from '@/domain/publishedPage';
 
 import { type Fact, FactList } from './FactList';
 import { formatNextCharge } from './formatNextCharge';
 import { MeetingDetails } from './MeetingDetails';
+import { DeliveryDetails } from './orders/DeliveryDetails';
+import { getReceiptHeading } from './orders/getReceiptHeading';
+import { orderStyles } from './orders/orderStyles';
+import { type InvalidReason, RefundForm } from './orders/RefundForm';
+import { RefundRequestCard } from './orders/RefundRequestCard';
 import { purchaseStyles } from './purchaseStyles';
 import { ReceiptLinks } from './ReceiptLinks';
-import { RefundLink } from './RefundLink';
 import { SelectionDetails } from './SelectionDetails';
 import type { Checkout } from '../../checkout/Checkout';
 import { HtmlDocument } from '../components/HtmlDocument';
@@ -21,25 +25,21 @@ import { statusStyles } from '../styles/statusStyles';
 
 interface ReceiptPageProps {
   checkout: Checkout;
-  paidAt: Date;
+  order: Order;
   email: string;
   entitlement: Entitlement | undefined;
   sellerPage: PublishedPage | undefined;
-}
-
-function getBodyName({ productType, renewedPeriod }: Checkout) {
-  if (renewedPeriod) return 'renewalBody';
-  if (productType === 'booking') return 'bookingBody';
-  return productType === 'commission' ? 'commissionBody' : 'body';
+  invalidReason?: InvalidReason;
 }
 
 export function ReceiptPage(props: ReceiptPageProps) {
-  const { checkout, paidAt, email, entitlement, sellerPage } = props;
+  const { checkout, order, email, entitlement, sellerPage, invalidReason } = props;
   const { text, language } = useStorefront();
+  const heading = getReceiptHeading(text, order, checkout.renewedPeriod !== null);
   const facts: Fact[] = [
     [text.checkout.account, email],
     [text.receipt.seller, checkout.sellerName],
-    [text.receipt.paidAt, `${formatSeoulDateTime(paidAt, language)} KST`],
+    [text.receipt.paidAt, `${formatSeoulDateTime(order.createdAt, language)} KST`],
     [text.receipt.orderNumber, checkout.id],
   ];
   if (checkout.renewedPeriod) {
@@ -47,23 +47,23 @@ export function ReceiptPage(props: ReceiptPageProps) {
     const period = `${formatSeoulDay(start, language)} – ${formatSeoulDay(end, language)}`;
     facts.push([text.receipt.period, period]);
   }
-  if (entitlement?.renewal && !entitlement.renewal.hasFailed) {
+  if (order.refund?.completedAt) {
+    const refundedAt = formatSeoulDateTime(order.refund.completedAt, language);
+    facts.push([text.refund.refunded, `${refundedAt} KST`]);
+  } else if (entitlement?.renewal && !entitlement.renewal.hasFailed) {
     facts.push([text.checkout.nextCharge, formatNextCharge(entitlement.renewal, language)]);
   }
   return (
     <HtmlDocument
-      title={text.receipt.title}
+      title={heading.title}
       sellerPage={sellerPage}
-      styles={[statusStyles, purchaseStyles]}
+      styles={[statusStyles, purchaseStyles, orderStyles]}
     >
       <div class="stack">
         <IdentityLink sellerPage={sellerPage} />
-        <StatusMessage
-          icon="checkmark"
-          title={text.receipt.title}
-          body={text.receipt[getBodyName(checkout)]}
-        />
+        <StatusMessage {...heading} />
         <div class="list">
+          <RefundRequestCard order={order} />
           <section class="card">
             <div class="row divided">
               <ProductSummary
@@ -75,11 +75,12 @@ export function ReceiptPage(props: ReceiptPageProps) {
             </div>
             <FactList facts={facts} />
           </section>
-          <SelectionDetails selection={checkout} />
-          <MeetingDetails details={entitlement?.meetingDetails} />
+          {!order.refund && <DeliveryDetails delivery={order.delivery} />}
+          <SelectionDetails selection={order} />
+          {!order.refund && <MeetingDetails details={entitlement?.meetingDetails} />}
         </div>
-        <ReceiptLinks checkout={checkout} />
-        <RefundLink />
+        <ReceiptLinks order={order} />
+        <RefundForm order={order} invalidReason={invalidReason} />
       </div>
     </HtmlDocument>
   );

@@ -1,14 +1,14 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
-import type { Selection } from '@/domain/order';
+import { formatSeoulDateTime, formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
+import type { Selection, SlotTime } from '@/domain/order';
 
 import { AnswerList } from './briefs/AnswerList';
 import { Icon } from '../components/Icon';
 import { useStorefront } from '../StorefrontEnv';
 
 interface SelectionDetailsProps {
-  selection: Selection;
+  selection: Selection & { previousSlotTime?: SlotTime | null };
   /** Where the buyer can change the selection. Absent once it is paid for. */
   changeUrl?: string;
   /** Lets a date omit the current year. */
@@ -18,7 +18,7 @@ interface SelectionDetailsProps {
 /** The slot of a booking or the brief of a commission, and nothing for any other type. */
 export function SelectionDetails({ selection, changeUrl, now }: SelectionDetailsProps) {
   const { text, language } = useStorefront();
-  const { slotTime, answers } = selection;
+  const { slotTime, previousSlotTime, answers } = selection;
   if (slotTime) {
     return (
       <section class="card row">
@@ -31,6 +31,11 @@ export function SelectionDetails({ selection, changeUrl, now }: SelectionDetails
             {formatSeoulTimeRange(slotTime.startsAt, slotTime.minutes)} ·{' '}
             <span class="nowrap">{text.slots.timeZone}</span>
           </p>
+          {previousSlotTime && (
+            <p class="detail moved">
+              {text.movedFrom(formatSeoulDateTime(previousSlotTime.startsAt, language))}
+            </p>
+          )}
         </div>
         {changeUrl && (
           <a class="text-button" href={changeUrl} aria-label={text.checkout.changeSlot}>

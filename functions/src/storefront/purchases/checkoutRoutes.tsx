@@ -15,7 +15,7 @@ import { loadCheckoutRequest } from './loadCheckoutRequest';
 import { previewPurchase } from '../../checkout/checkPurchase';
 import { createCheckout } from '../../checkout/createCheckout';
 import { consumeRateLimit } from '../consumeRateLimit';
-import { protectBriefForm } from '../middleware';
+import { protectLongForm } from '../middleware';
 import { getLanguage, type StorefrontEnv } from '../StorefrontEnv';
 
 export const checkoutRoutes = new Hono<StorefrontEnv>()
@@ -44,7 +44,7 @@ export const checkoutRoutes = new Hono<StorefrontEnv>()
       <CheckoutPage {...listing} selection={selection} email={session.email} now={now} />,
     );
   })
-  .post('/:productId', protectBriefForm, async (c) => {
+  .post('/:productId', protectLongForm, async (c) => {
     const { server } = c.var;
     const productId = c.req.param('productId');
     const request = await loadCheckoutRequest(c, productId, await readSubmittedAnswers(c));

@@ -1,14 +1,15 @@
 import { englishLibraryText } from './englishLibraryText';
+import { englishOrderText } from './englishOrderText';
 import { englishProductText } from './englishProductText';
 
 export const englishPurchaseText = {
   ...englishProductText,
   ...englishLibraryText,
+  ...englishOrderText,
   actions: {
     openLibrary: 'Open my Library in the app',
     openPurchase: 'Open in the app',
     viewPurchases: 'See all my purchases',
-    requestRefund: 'Ask for a refund or help',
     appStore: 'Get Madang on the App Store',
     playStore: 'Get Madang on Google Play',
     tryAgain: 'Try again',

@@ -1,15 +1,16 @@
 import type { englishPurchaseText } from './englishPurchaseText';
 import { koreanLibraryText } from './koreanLibraryText';
+import { koreanOrderText } from './koreanOrderText';
 import { koreanProductText } from './koreanProductText';
 
 export const koreanPurchaseText: typeof englishPurchaseText = {
   ...koreanProductText,
   ...koreanLibraryText,
+  ...koreanOrderText,
   actions: {
     openLibrary: '앱에서 보관함 열기',
     openPurchase: '앱에서 열기',
     viewPurchases: '구매 내역 보기',
-    requestRefund: '환불 요청·주문 문의',
     appStore: 'App Store에서 마당 받기',
     playStore: 'Google Play에서 마당 받기',
     tryAgain: '다시 시도',

@@ -12,7 +12,7 @@ import { readSubmittedAnswers } from './readSubmittedAnswers';
 import { consumeRateLimit } from '../../consumeRateLimit';
 import { createStorefrontUrls } from '../../createStorefrontUrls';
 import { getClientAddress } from '../../getClientAddress';
-import { protectBriefForm } from '../../middleware';
+import { protectLongForm } from '../../middleware';
 import { renderNotice } from '../../notices/renderNotice';
 import type { RequestContext, StorefrontEnv } from '../../StorefrontEnv';
 
@@ -38,7 +38,7 @@ export const briefRoutes = new Hono<StorefrontEnv>()
     const brief = draft && checkBrief(listing.product.questions, draft.answers);
     return c.render(<BriefPage {...listing} brief={brief} />);
   })
-  .post('/:productId/brief', protectBriefForm, async (c) => {
+  .post('/:productId/brief', protectLongForm, async (c) => {
     const { server, catalog } = c.var;
     const answers = await readSubmittedAnswers(c);
     const listing = await catalog.findListing(c.req.param('productId'));

@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import type { Entitlement } from '@/domain/order';
+import type { Entitlement, Order } from '@/domain/order';
 
 import { libraryStyles } from './libraryStyles';
 import { Pager } from './Pager';
@@ -14,17 +14,19 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { useStorefront } from '../../StorefrontEnv';
 import { statusStyles } from '../../styles/statusStyles';
 import { AccountCard } from '../AccountCard';
+import { RefundList } from '../orders/RefundList';
 import { purchaseStyles } from '../purchaseStyles';
 
 interface PurchaseListPageProps {
   page: ResultPage<Entitlement>;
+  refundedOrders: Order[];
   email: string;
   now: Date;
 }
 
-export function PurchaseListPage({ page, email, now }: PurchaseListPageProps) {
+export function PurchaseListPage({ page, refundedOrders, email, now }: PurchaseListPageProps) {
   const { text, urls } = useStorefront();
-  const isEmpty = page.isFirstPage && page.items.length === 0;
+  const isEmpty = page.isFirstPage && page.items.length === 0 && refundedOrders.length === 0;
   return (
     <HtmlDocument
       title={text.purchases.title}
@@ -49,12 +51,15 @@ export function PurchaseListPage({ page, email, now }: PurchaseListPageProps) {
         <AccountCard email={email} returnPath={PURCHASES_PATH} />
         {!isEmpty && (
           <>
-            <ul class="list">
-              {page.items.map((entitlement) => (
-                <PurchaseRow entitlement={entitlement} now={now} />
-              ))}
-            </ul>
+            {page.items.length > 0 && (
+              <ul class="list">
+                {page.items.map((entitlement) => (
+                  <PurchaseRow entitlement={entitlement} now={now} />
+                ))}
+              </ul>
+            )}
             <Pager path={PURCHASES_PATH} page={page} />
+            <RefundList orders={refundedOrders} />
             <div class="list">
               <LibraryLinks />
             </div>

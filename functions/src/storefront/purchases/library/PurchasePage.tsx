@@ -11,7 +11,9 @@ import { ReceiptList } from './ReceiptList';
 import { LibraryLinks } from '../../components/LibraryLinks';
 import { useStorefront } from '../../StorefrontEnv';
 import { MeetingDetails } from '../MeetingDetails';
-import { RefundLink } from '../RefundLink';
+import { DeliveryDetails } from '../orders/DeliveryDetails';
+import { RefundForm } from '../orders/RefundForm';
+import { RefundRequestCard } from '../orders/RefundRequestCard';
 import { SelectionDetails } from '../SelectionDetails';
 
 interface PurchasePageProps extends PurchaseProps {
@@ -22,14 +24,19 @@ interface PurchasePageProps extends PurchaseProps {
 export function PurchasePage({ product, orders, ...purchase }: PurchasePageProps) {
   const { text } = useStorefront();
   const { entitlement, now } = purchase;
-  const { productType } = entitlement;
+  const { productType, delivery } = entitlement;
+  const currentOrder = orders.isFirstPage ? orders.items[0] : undefined;
   return (
     <PurchaseLayout {...purchase}>
+      {currentOrder && <RefundRequestCard order={currentOrder} />}
       {productType === 'membership' && (
         <MembershipCard {...purchase} isForSale={product?.isVisible ?? false} />
       )}
       {productType === 'lecture' && <p class="muted">{text.purchases.lectureNote}</p>}
-      {productType === 'commission' && <p class="muted">{text.receipt.commissionBody}</p>}
+      {productType === 'commission' && !delivery && (
+        <p class="muted">{text.receipt.commissionBody}</p>
+      )}
+      <DeliveryDetails delivery={delivery} />
       <SelectionDetails selection={entitlement} now={now} />
       <MeetingDetails details={entitlement.meetingDetails} />
       <DownloadList files={product?.assets.filter(({ kind }) => kind === 'file') ?? []} />
@@ -37,7 +44,7 @@ export function PurchasePage({ product, orders, ...purchase }: PurchasePageProps
         <LibraryLinks entitlementId={entitlement.id} />
       </div>
       <ReceiptList entitlement={entitlement} orders={orders} />
-      <RefundLink />
+      {currentOrder && <RefundForm order={currentOrder} />}
     </PurchaseLayout>
   );
 }

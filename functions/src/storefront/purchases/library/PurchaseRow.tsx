@@ -17,8 +17,10 @@ interface PurchaseRowProps {
 }
 
 function PurchaseState({ entitlement, now }: PurchaseRowProps) {
-  const { language } = useStorefront();
-  const { productType, slotTime, createdAt, amountKrw } = entitlement;
+  const { text, language } = useStorefront();
+  const { productType, slotTime, createdAt, amountKrw, delivery, refundRequest } = entitlement;
+  if (refundRequest?.status === 'open') return <span class="badge">{text.refund.requested}</span>;
+  if (delivery) return <span class="badge">{text.delivery.badge}</span>;
   if (productType === 'membership') {
     return <MembershipBadge status={getMembershipStatus(entitlement, now)} />;
   }

@@ -9,6 +9,7 @@ import { getPurchasePath } from './purchasePaths';
 import type { ResultPage } from './readPage';
 import { Icon } from '../../components/Icon';
 import { useStorefront } from '../../StorefrontEnv';
+import { RefundStatus } from '../orders/RefundStatus';
 
 interface ReceiptListProps {
   entitlement: Entitlement;
@@ -21,11 +22,14 @@ export function ReceiptList({ entitlement, orders }: ReceiptListProps) {
     <section class="group">
       <h2>{text.purchases.receipts}</h2>
       <ul class="card links">
-        {orders.items.map(({ id, createdAt, amountKrw }) => (
+        {orders.items.map((order) => (
           <li>
-            <a class="row" href={urls.getReceiptUrl(id)}>
-              <span class="grow">{formatSeoulDate(createdAt, language)}</span>
-              <span class="strong">{formatKrw(amountKrw)}</span>
+            <a class="row" href={urls.getReceiptUrl(order.id)}>
+              <div class="grow">
+                {formatSeoulDate(order.createdAt, language)}
+                <RefundStatus order={order} />
+              </div>
+              <span class="strong">{formatKrw(order.amountKrw)}</span>
               <Icon name="chevron-forward" size={18} />
             </a>
           </li>

@@ -30,6 +30,13 @@ async function readOrders(firestore: Firestore, entitlement: Entitlement, cursor
   return { items: order ? [order] : [], isFirstPage: true, nextCursor: null };
 }
 
+async function listRefundedOrders(firestore: Firestore, buyerId: string) {
+  const query = getCollections(firestore)
+    .orders.where('buyerId', '==', buyerId)
+    .where('refund.status', '==', 'completed');
+  return (await readPage(query)).items;
+}
+
 function redirectToPurchase(c: RequestContext, { id }: Entitlement) {
   return c.redirect(`${c.var.server.storefront.baseUrl}${getPurchasePath(id)}`, 303);
 }
@@ -42,8 +49,16 @@ export const purchaseRoutes = new Hono<StorefrontEnv>()
     if (!session) return redirectToSignIn(c, PURCHASES_PATH);
     const query = getCollections(firestore).entitlements.where('buyerId', '==', session.userId);
     const page = await readPage(query, c.req.query('after'));
+    const refundedOrders = page.isFirstPage
+      ? await listRefundedOrders(firestore, session.userId)
+      : [];
     return c.render(
-      <PurchaseListPage page={page} email={session.email} now={clock.getCurrentTime()} />,
+      <PurchaseListPage
+        page={page}
+        refundedOrders={refundedOrders}
+        email={session.email}
+        now={clock.getCurrentTime()}
+      />,
     );
   })
   .get('/:entitlementId', async (c) => {
