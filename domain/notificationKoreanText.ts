@@ -1,7 +1,7 @@
 import { formatSeoulDateTime, formatSeoulDay } from './dates';
-import { formatPeriod } from './formatPeriod';
 import type { NotificationText, UserNotification } from './notification';
 import { formatKrw } from './price';
+import { formatPeriod } from './settlementPeriods';
 
 function formatStart(startsAt: Date): string {
   return `${formatSeoulDateTime(startsAt, 'ko')}(한국 시간)`;

@@ -8,9 +8,12 @@ import { readJsonFile, type StorageServices } from './readJsonFile';
 /** Outside every account's directory, so the choices outlast a sign-out and apply to sign-in. */
 const PREFERENCES_PATH = 'preferences.json';
 
+export const LANGUAGE_CHOICES = ['system', ...languageSchema.options] as const;
+export const APPEARANCE_CHOICES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
-  language: z.enum(['system', ...languageSchema.options]).default('system'),
-  appearance: z.enum(['system', 'light', 'dark']).default('system'),
+  language: z.enum(LANGUAGE_CHOICES).default('system'),
+  appearance: z.enum(APPEARANCE_CHOICES).default('system'),
 });
 export type DevicePreferences = z.infer<typeof preferencesSchema>;
 

@@ -63,9 +63,9 @@ export function ProfileCard({ user }: { user: User }) {
       </form.AppField>
       <RefusedWriteNotice resource="user" />
       <form.Subscribe selector={(state) => state.isDefaultValue}>
-        {(isUnchanged) => (
-          <Button label={translate('common.save')} isDisabled={isUnchanged} onPress={submitForm} />
-        )}
+        {(isUnchanged) =>
+          !isUnchanged && <Button label={translate('common.save')} onPress={submitForm} />
+        }
       </form.Subscribe>
     </Card>
   );

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { useTranslation } from '@/contexts/language';
 import { useSignOut } from '@/hooks/account/useSignOut';
+import { useUnsentChanges } from '@/hooks/account/useUnsentChanges';
 import { useUnfinishedUploadCount } from '@/hooks/media/useUnfinishedUploadCount';
-import { useQueueEntries } from '@/hooks/queries/useQueuedWrites';
 
 import { Button } from '../ui/Button';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
@@ -12,9 +12,7 @@ export function SignOutButton({ label }: { label?: string }) {
   const { translate } = useTranslation();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
-  const unsentCount = useQueueEntries().filter(
-    ({ write }) => write.type !== 'markNotificationsRead',
-  ).length;
+  const unsentCount = useUnsentChanges().length;
   const uploadCount = useUnfinishedUploadCount();
   const warnings = [
     ...(unsentCount > 0

@@ -8,21 +8,26 @@ import { jwtVerify } from 'jose';
 
 import { LOOPBACK_HOST } from '@/dev/addresses';
 import { createApnsGateway } from '@/functions/src/adapters/push/createApnsGateway';
-import type { PushGateway } from '@/functions/src/adapters/PushGateway';
+import { PermanentPushError, type PushGateway } from '@/functions/src/adapters/PushGateway';
 
 const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
 const device = { token: 'abc123', platform: 'ios' } as const;
 const data = { kind: 'order-paid', orderId: 'o', recipientId: 'r', notificationId: 'n' } as const;
-const message = { title: '새 주문', body: '₩20,000', data };
+const message = { title: '새 주문', body: '₩20,000', data, badgeCount: 3 };
 
 let requests: { headers: IncomingHttpHeaders; payload: unknown }[];
 let nextResponse: { status: number; reason?: string } | 'reset';
 let nowMs: number;
 let gateway: PushGateway;
 
+const MAX_COLLAPSE_ID_BYTES = 64;
+
 const server = createServer((request, response) => {
   void json(request).then((payload) => {
     requests.push({ headers: request.headers, payload });
+    if (Buffer.byteLength(String(request.headers['apns-collapse-id'])) > MAX_COLLAPSE_ID_BYTES) {
+      nextResponse = { status: 400, reason: 'BadCollapseId' };
+    }
     if (nextResponse === 'reset') {
       request.stream.close(constants.NGHTTP2_REFUSED_STREAM);
       return;
@@ -63,7 +68,7 @@ test('an alert is posted to the device with its data', async () => {
         'apns-topic': 'com.example.madang',
         'apns-push-type': 'alert',
       },
-      payload: { aps: { alert: { title: '새 주문', body: '₩20,000' } }, body: data },
+      payload: { aps: { alert: { title: '새 주문', body: '₩20,000' }, badge: 3 }, body: data },
     },
   ]);
 });
@@ -93,6 +98,7 @@ test.each([
 test.each([
   [{ status: 200 }, 'sent'],
   [{ status: 400, reason: 'BadDeviceToken' }, 'invalid-token'],
+  [{ status: 410, reason: 'ExpiredToken' }, 'invalid-token'],
   [{ status: 410, reason: 'Unregistered' }, 'invalid-token'],
 ])('the response %j means %s', async (response, expectedResult) => {
   nextResponse = response;
@@ -108,6 +114,22 @@ test.each([
   nextResponse = response;
 
   await expect(gateway.sendMessage(device, message)).rejects.toThrow(response.reason);
+});
+
+test.each([
+  { status: 400, reason: 'DeviceTokenNotForTopic' },
+  { status: 403, reason: 'Forbidden' },
+  { status: 413, reason: 'PayloadTooLarge' },
+])('the response %j is a permanent failure', async (response) => {
+  nextResponse = response;
+
+  await expect(gateway.sendMessage(device, message)).rejects.toThrow(PermanentPushError);
+});
+
+test('a notification whose id is over 64 bytes is sent', async () => {
+  const longData = { ...data, notificationId: 'n'.repeat(100) };
+
+  expect(await gateway.sendMessage(device, { ...message, data: longData })).toBe('sent');
 });
 
 test('a reset stream rejects', async () => {

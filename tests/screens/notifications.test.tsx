@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestPhone } from '../support/app/createTestPhone';
 import { server } from '../support/app/nodeBridge';
 
-test('a rejection in the foreground shows a toast with the reason', async () => {
+test('a rejection in the foreground is displayed with the reason', async () => {
   const seller = await server.createSeller();
   const product = await server.createProduct(seller, { title: 'Etudes', status: 'in_review' });
   const phone = createTestPhone();

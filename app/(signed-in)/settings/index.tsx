@@ -2,10 +2,12 @@ import Constants from 'expo-constants';
 import { View } from 'react-native';
 
 import { PolicyLinks } from '@/components/auth/PolicyLinks';
+import { AccountActions } from '@/components/settings/AccountActions';
 import { CreatorSettings } from '@/components/settings/CreatorSettings';
-import { DownloadSettings } from '@/components/settings/DownloadSettings';
+import { DisplaySettings } from '@/components/settings/DisplaySettings';
+import { NotificationSettings } from '@/components/settings/NotificationSettings';
 import { ProfileCard } from '@/components/settings/ProfileCard';
-import { SignOutButton } from '@/components/settings/SignOutButton';
+import { StorageSettings } from '@/components/settings/StorageSettings';
 import { AppText } from '@/components/ui/AppText';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -24,9 +26,11 @@ export default function AccountSettingsScreen() {
         {(user) => (
           <ScrollContent>
             <ProfileCard user={user} />
+            <NotificationSettings />
             <CreatorSettings />
-            <DownloadSettings />
-            <SignOutButton />
+            <DisplaySettings />
+            <StorageSettings />
+            <AccountActions />
             <View className="mt-auto">
               <PolicyLinks />
               <AppText variant="caption" color="secondary" className="text-center">

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { PermanentPushError } from '@/functions/src/adapters/PushGateway';
 import { getCollections } from '@/functions/src/firestore/collections';
 import { sendPushNotification } from '@/functions/src/notifications/sendPushNotification';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import { getUser } from '@/tests/support/server/storedDocuments';
 import { createUser } from '@/tests/support/server/userFactories';
+
+jest.mock('firebase-functions/logger');
 
 const sendMessage = jest.fn();
 const context = createTestContext({ pushGateway: { sendMessage } });
@@ -48,7 +51,7 @@ test.each([
     orderId: 'order',
     recipientId: seller.userId,
   };
-  expect(sendMessage.mock.calls).toEqual([[device, { title, body, data }]]);
+  expect(sendMessage.mock.calls).toEqual([[device, { title, body, data, badgeCount: 1 }]]);
 });
 
 test.each([{ pushToken: null }, { deletedAt: new Date(0) }])(
@@ -80,6 +83,36 @@ test('retries end when the notification is over an hour old', async () => {
   await sendPushNotification(context, id);
 
   expect(sendMessage).not.toHaveBeenCalled();
+});
+
+test.each([
+  [{ orders: false }, 0],
+  [{ settlements: false, inquiries: false }, 1],
+])('with the toggles %j an order sends %i message(s)', async (prefs, messageCount) => {
+  const { id, seller } = await createNotification();
+  await context.firestore.doc(`notificationPrefs/${seller.userId}`).set(prefs);
+
+  await sendPushNotification(context, id);
+
+  expect(sendMessage).toHaveBeenCalledTimes(messageCount);
+});
+
+test("the badge counts the recipient's unread notifications", async () => {
+  const { id, seller } = await createNotification();
+  const notifications = context.firestore.collection('notifications');
+  await notifications.add({ recipientId: seller.userId, isRead: false });
+  await notifications.add({ recipientId: seller.userId, isRead: true });
+
+  await sendPushNotification(context, id);
+
+  expect(sendMessage.mock.calls).toMatchObject([[{}, { badgeCount: 2 }]]);
+});
+
+test('a permanent failure resolves, so that the trigger is not retried', async () => {
+  const { id } = await createNotification();
+  sendMessage.mockRejectedValue(new PermanentPushError('PayloadTooLarge'));
+
+  await expect(sendPushNotification(context, id)).resolves.toBeUndefined();
 });
 
 test('an invalid token is removed', async () => {

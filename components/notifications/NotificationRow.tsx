@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { useTranslation } from '@/contexts/language';
+import { formatSeoulTime } from '@/domain/dates';
+import type { UserNotification } from '@/domain/notification';
+import { getNotificationText } from '@/domain/notificationText';
+
+import { notificationIcons } from './notificationIcons';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+
+interface NotificationRowProps {
+  notification: UserNotification;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+  const { language, translate } = useTranslation();
+  const { kind, isRead, createdAt } = notification;
+  const { title, body } = getNotificationText(notification, language);
+
+  return (
+    <Card isDense onPress={onPress} className="flex-row items-start gap-3">
+      <IconTile {...notificationIcons[kind]} />
+      <View className="flex-1">
+        <AppText variant={isRead ? 'body' : 'strong'} numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="detail" color={isRead ? 'secondary' : 'primary'} numberOfLines={4}>
+          {body}
+        </AppText>
+      </View>
+      <View className="items-end gap-2 pr-1 pt-[3px]">
+        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
+          {formatSeoulTime(createdAt)}
+        </AppText>
+        {!isRead && (
+          <View
+            role="img"
+            aria-label={translate('notifications.unread')}
+            className="size-2.5 rounded-full bg-highlight"
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
