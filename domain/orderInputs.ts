@@ -6,7 +6,7 @@ import { createTextSchema, failWith } from './validation';
 
 /** Both parts are optional, since a commission may be delivered outside the app. */
 export const deliveryDraftSchema = z.object({
-  note: createTextSchema(limits.maxMessageLength, 'text-too-long'),
+  note: createTextSchema(limits.maxMessageLength, 'note-too-long'),
   /** Completed uploads of the seller, with the purpose `file` or `video`. */
   files: z
     .array(z.object({ storageKey: storageKeySchema }))
@@ -15,5 +15,5 @@ export const deliveryDraftSchema = z.object({
 
 export const refundReasonSchema = createTextSchema(limits.maxReasonLength, 'reason-too-long').min(
   1,
-  failWith('reason-required'),
+  failWith('refund-reason-required'),
 );

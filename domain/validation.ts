@@ -56,6 +56,8 @@ const validationCodeSchema = z.enum([
   'category-required',
   'details-required',
   'address-required',
+  'refund-reason-required',
+  'note-too-long',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -61,6 +61,8 @@ export const validation = defineMessages<ValidationCode>(
     'category-required': "Choose what's wrong.",
     'details-required': 'Tell us what happened.',
     'address-required': 'Enter an address or a handle.',
+    'refund-reason-required': "Say why you'd like a refund.",
+    'note-too-long': 'Use up to 5,000 characters.',
   },
   {
     invalid: '다시 확인해 주세요.',
@@ -118,5 +120,7 @@ export const validation = defineMessages<ValidationCode>(
     'category-required': '어떤 문제인지 골라 주세요.',
     'details-required': '어떤 일이 있었는지 알려 주세요.',
     'address-required': '주소나 핸들을 입력해 주세요.',
+    'refund-reason-required': '환불 사유를 입력해 주세요.',
+    'note-too-long': '5,000자까지 쓸 수 있어요.',
   },
 );
