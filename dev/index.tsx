@@ -8,12 +8,15 @@ import { AppRoot } from '@/AppRoot';
 import type { AppServices } from '@/services/AppServices';
 import { createDevicePersistence } from '@/services/firebase/createDevicePersistence';
 
-import { LOOPBACK_HOST } from './addresses';
+import { getFakesUrl, LOOPBACK_HOST } from './addresses';
 import { createDevServices } from './app/createDevServices';
 import { createEmulatorClient } from './app/createEmulatorClient';
+import { FakeStoreModal } from './app/FakeStoreModal';
 import { phoneServices } from './app/phoneServices';
 import { previewServices } from './app/preview/previewServices';
 import { registerPreviewFonts } from './app/preview/registerPreviewFonts';
+import { createFakePushService } from './fakes/push/createFakePushService';
+import { readPreviewPermission } from './fakes/push/readPreviewPermission';
 
 const host = process.env.EXPO_PUBLIC_DEV_HOST ?? LOOPBACK_HOST;
 
@@ -27,15 +30,23 @@ function setUpPhone(): AppServices {
 
 function setUpPreview(): AppServices {
   registerPreviewFonts();
-  return createDevServices(
-    host,
-    createEmulatorClient(host, browserLocalPersistence),
-    previewServices,
-  );
+  const client = createEmulatorClient(host, browserLocalPersistence);
+  return {
+    ...createDevServices(host, client, previewServices),
+    pushService: createFakePushService({
+      fakesUrl: getFakesUrl(host),
+      permission: readPreviewPermission(),
+    }),
+  };
 }
 
 const services = Platform.OS === 'web' ? setUpPreview() : setUpPhone();
 
 registerRootComponent(function DevApp() {
-  return <AppRoot services={services} />;
+  return (
+    <>
+      <AppRoot services={services} />
+      <FakeStoreModal />
+    </>
+  );
 });

@@ -1,5 +1,5 @@
 import type { Purchase } from '@/hooks/library/usePurchase';
-import { usePurchaseNotifications } from '@/hooks/notifications/usePurchaseNotifications';
+import { usePurchaseAlertPrompt } from '@/hooks/notifications/usePurchaseAlertPrompt';
 
 import { BookingDetails } from './BookingDetails';
 import { CommissionDetails } from './CommissionDetails';
@@ -8,7 +8,7 @@ import { MembershipFeed } from '../membership/MembershipFeed';
 
 export function PurchaseContent({ entitlement, product }: Purchase) {
   const { id, productType, slotTime } = entitlement;
-  usePurchaseNotifications(entitlement);
+  usePurchaseAlertPrompt(entitlement.productType);
 
   if (product) return <PurchasedFileList entitlementId={id} product={product} />;
   if (productType === 'membership') return <MembershipFeed entitlement={entitlement} />;

@@ -16,6 +16,7 @@ import { sellerDetailsScenes } from './scenes/sellerDetails';
 import { viewerScenes } from './scenes/viewers';
 import { settlementScenes } from './scenes/settlements';
 import { orderScenes } from './scenes/orders';
+import { notificationScenes } from './scenes/notifications';
 
 const scenes = [
   ...accountScenes,
@@ -32,6 +33,7 @@ const scenes = [
   ...viewerScenes,
   ...settlementScenes,
   ...orderScenes,
+  ...notificationScenes,
   firstSaleScene,
 ];
 
