@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { Page } from '@/domain/page';
-import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
 import { useUnreadProductNotifications } from '@/hooks/notifications/useProductNotifications';
 import { usePushPermissionRequest } from '@/hooks/notifications/usePushPermission';
 import { useProductCounts } from '@/hooks/products/useProductCounts';
@@ -11,11 +10,11 @@ import { useProductCounts } from '@/hooks/products/useProductCounts';
 import { LatestOrders } from './LatestOrders';
 import { OverviewTile } from './OverviewTile';
 import { PageCard } from './PageCard';
+import { OrdersTile } from '../orders/OrdersTile';
 
 export function CreatorOverview({ page }: { page: Page }) {
   const { translate } = useTranslation();
   const productCounts = useProductCounts();
-  const newOrderCount = useUnreadOrderNotifications().length;
   const newResultCount = useUnreadProductNotifications().length;
   const hasSubmittedProducts =
     productCounts && productCounts.approvedCount + productCounts.inReviewCount > 0;
@@ -47,18 +46,7 @@ export function CreatorOverview({ page }: { page: Page }) {
           }
           badgeCount={newResultCount}
         />
-        <OverviewTile
-          href="/orders"
-          icon="receipt-outline"
-          tone="info"
-          title={translate('sell.orders')}
-          detail={
-            newOrderCount > 0
-              ? translate('sell.newOrders', { count: newOrderCount })
-              : translate('sell.ordersDetail')
-          }
-          badgeCount={newOrderCount}
-        />
+        <OrdersTile />
       </View>
       <LatestOrders />
     </>
