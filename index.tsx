@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import type { AppServices } from '@/services/AppServices';
+import { createUnavailableBillingService } from '@/services/billing/createUnavailableBillingService';
 import { createDeviceVideoPlayer } from '@/services/device/createDeviceVideoPlayer';
 import { deviceAppleSignIn } from '@/services/device/deviceAppleSignIn';
 import { deviceCalendar } from '@/services/device/deviceCalendar';
@@ -47,6 +49,9 @@ const services: AppServices = {
   imagePicker: deviceImagePicker,
   dateTimePicker: deviceDateTimePicker,
   pushService: devicePushService,
+  billingService: createUnavailableBillingService(
+    Platform.OS === 'ios' ? 'app-store' : 'google-play',
+  ),
   calendar: deviceCalendar,
   connectivity: deviceConnectivity,
   crashReporter,

@@ -1,4 +1,5 @@
 import type { AppleSignIn } from './AppleSignIn';
+import type { BillingService } from './BillingService';
 import type { Calendar } from './Calendar';
 import type { Connectivity } from './Connectivity';
 import type { CrashReporter } from './CrashReporter';
@@ -26,6 +27,7 @@ export interface AppServices {
   dateTimePicker: DateTimePicker;
   calendar: Calendar;
   pushService: PushService;
+  billingService: BillingService;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   /** `null` on a platform without Sign in with Apple. */

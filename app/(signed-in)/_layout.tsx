@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 
+import { ReceiptReplay } from '@/components/billing/ReceiptReplay';
 import { DownloadSync } from '@/components/downloads/DownloadSync';
 import { EntitlementsProvider } from '@/components/library/EntitlementsProvider';
 import { PendingPurchaseOpener } from '@/components/shell/PendingPurchaseOpener';
@@ -8,6 +9,7 @@ import { ProfileGate } from '@/components/shell/ProfileGate';
 import { PushMessageHandler } from '@/components/shell/PushMessageHandler';
 import { SignInRedirect } from '@/components/shell/SignInRedirect';
 import { useStackOptions } from '@/components/shell/useStackOptions';
+import { ReceiptRecorderProvider } from '@/contexts/receiptRecorder';
 import { useOptionalSession } from '@/contexts/session';
 import { useUploadWakeLock } from '@/hooks/media/useUploadWakeLock';
 import { useWriteQueueFlush } from '@/hooks/queries/useWriteQueueFlush';
@@ -21,7 +23,10 @@ function AccountNavigator() {
   return (
     <ProfileGate>
       <EntitlementsProvider>
-        <Stack screenOptions={useStackOptions()} />
+        <ReceiptRecorderProvider>
+          <Stack screenOptions={useStackOptions()} />
+          <ReceiptReplay />
+        </ReceiptRecorderProvider>
         <DownloadSync />
       </EntitlementsProvider>
       <PushMessageHandler />

@@ -1,3 +1,36 @@
 import { defineMessages } from '../defineMessages';
 
-export const adCredit = defineMessages({}, {});
+export const adCredit = defineMessages(
+  {
+    title: 'Ad Credit',
+    tileDetail: 'Promote your products',
+    offline: 'Ad Credit needs a connection. This may be out of date.',
+    balance: 'Balance',
+    purpose: 'Credit pays for advertising your products on Madang.',
+    packs: 'Add credit',
+    packPrice: 'Pay %{price}',
+    buy: 'Buy for %{price}',
+    history: 'History',
+    emptyTitle: 'No credit yet',
+    emptyMessage: 'Top-ups and spending will appear here.',
+    topup: 'Top-up',
+    spend: 'Advertising',
+    returned: 'Unused credit returned',
+  },
+  {
+    title: '광고 크레딧',
+    tileDetail: '내 상품 홍보하기',
+    offline: '광고 크레딧은 인터넷 연결이 필요해요. 최신 정보가 아닐 수 있어요.',
+    balance: '잔액',
+    purpose: '크레딧으로 마당에 내 상품을 광고할 수 있어요.',
+    packs: '크레딧 충전',
+    packPrice: '%{price} 결제',
+    buy: '%{price} 결제하기',
+    history: '이용 내역',
+    emptyTitle: '아직 내역이 없어요',
+    emptyMessage: '충전하고 사용한 내역이 여기에 보여요.',
+    topup: '충전',
+    spend: '광고비',
+    returned: '남은 광고비 반환',
+  },
+);

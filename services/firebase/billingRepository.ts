@@ -1,5 +1,43 @@
-import type { Firestore } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getAggregateFromServer,
+  orderBy,
+  query,
+  sum,
+  where,
+} from 'firebase/firestore';
+
+import { adCreditBalanceSchema, adCreditEntrySchema } from '@/domain/adCredit';
+
+import { throwActionError } from './convertFirebaseError';
+import { watchDocument, watchPagedQuery } from './watchSnapshots';
 
 export function createBillingRepository(firestore: Firestore) {
-  return { firestore };
+  return {
+    watchAdCreditBalance: (userId: string) =>
+      watchDocument(doc(firestore, 'adCreditBalances', userId), adCreditBalanceSchema),
+
+    watchAdCreditLedger(userId: string, itemCount: number) {
+      const source = query(
+        collection(firestore, 'adCreditLedger'),
+        where('userId', '==', userId),
+        orderBy('createdAt', 'desc'),
+      );
+      return watchPagedQuery(source, adCreditEntrySchema, itemCount);
+    },
+
+    /** Sums the sales and the refunds from `startsAt` on the server, and reads no document. */
+    async sumSales(sellerId: string, startsAt: Date) {
+      const source = query(
+        collection(firestore, 'settlementEntries'),
+        where('sellerId', '==', sellerId),
+        where('createdAt', '>=', startsAt),
+      );
+      const fields = { grossKrw: sum('grossKrw'), refundsKrw: sum('refundsKrw') };
+      const snapshot = await getAggregateFromServer(source, fields).catch(throwActionError);
+      return snapshot.data();
+    },
+  };
 }

@@ -24,6 +24,7 @@ import { createFakeImagePicker } from './createFakeImagePicker';
 import { createFakeVideoPlayer } from './createFakeVideoPlayer';
 import { createFakeWebView } from './createFakeWebView';
 import { createMemoryFileStorage } from './createMemoryFileStorage';
+import { createTestBilling } from './createTestBilling';
 import { network } from './nodeBridge';
 
 interface LaunchOptions {
@@ -77,6 +78,7 @@ export function createTestPhone() {
   const videoPlayer = createFakeVideoPlayer();
   const webView = createFakeWebView();
   const pushService = createFakePushService({ fakesUrl: getFakesUrl(LOOPBACK_HOST) });
+  const billing = createTestBilling(getFakesUrl(LOOPBACK_HOST));
   const calendar = { addEvent: jest.fn(() => Promise.resolve()) };
   const reportError = jest.fn();
   const storedSession = new Map<string, string>();
@@ -105,6 +107,7 @@ export function createTestPhone() {
     webView,
     calendar,
     pushService,
+    billing,
     reportError,
 
     /** Kills the running app, if there is one, and starts a new instance. */
@@ -128,6 +131,7 @@ export function createTestPhone() {
           WebViewHost: webView.WebViewHost,
         }),
         pushService,
+        billingService: billing.service,
         crashReporter: { reportError },
         ...overrides,
       };

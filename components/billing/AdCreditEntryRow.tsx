@@ -1,0 +1,39 @@
+import { useTranslation } from '@/contexts/language';
+import type { AdCreditEntry } from '@/domain/adCredit';
+import { formatSeoulDateTime } from '@/domain/dates';
+import { formatKrw } from '@/domain/price';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconRow } from '../ui/IconRow';
+
+const APPEARANCES = {
+  topup: { icon: 'add', tone: 'accent' },
+  spend: { icon: 'megaphone-outline', tone: 'warning' },
+  returned: { icon: 'return-down-back', tone: 'info' },
+} as const;
+
+export function AdCreditEntryRow({ entry }: { entry: AdCreditEntry }) {
+  const { language, translate } = useTranslation();
+  const { deltaKrw, reason, createdAt } = entry;
+  const isCredit = deltaKrw > 0;
+  const kind = reason === 'spend' && isCredit ? 'returned' : reason;
+
+  return (
+    <Card isDense>
+      <IconRow
+        {...APPEARANCES[kind]}
+        title={translate(`adCredit.${kind}`)}
+        detail={formatSeoulDateTime(createdAt, language)}
+      >
+        <AppText
+          variant="strong"
+          color={isCredit ? 'accent' : 'primary'}
+          style={{ fontVariant: ['tabular-nums'] }}
+        >
+          {`${isCredit ? '+' : ''}${formatKrw(deltaKrw)}`}
+        </AppText>
+      </IconRow>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from '@/contexts/language';
+import { PLAN_OPTIONS, type PlanProductId } from '@/domain/billing';
+import { formatSeoulDate } from '@/domain/dates';
+import { getPlanChange, type PlanStatus } from '@/domain/planStatus';
+import type { BillingRequestState } from '@/hooks/billing/useBillingRequest';
+import { formatPlanOption } from '@/i18n/formatPlan';
+import type { StoreProduct } from '@/services/BillingService';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+
+interface PlanPurchaseButtonProps {
+  option: StoreProduct<PlanProductId>;
+  status: PlanStatus;
+  billing: BillingRequestState;
+}
+
+/** Names what buying `option` does, and when that takes effect. */
+export function PlanPurchaseButton({ option, status, billing }: PlanPurchaseButtonProps) {
+  const { language, translate } = useTranslation();
+  const { productId, displayPrice } = option;
+  const change = getPlanChange(status, productId);
+  const isPurchasing = billing.runningKind === 'purchase';
+  const isAvailable = billing.canPurchase && change !== 'current' && change !== 'scheduled';
+
+  return (
+    <>
+      {status.productId && (change === 'upgrade' || change === 'switch') && (
+        <AppText variant="caption" color="secondary" className="text-center">
+          {translate(`plan.${change}Hint`, {
+            date: formatSeoulDate(status.periodEndsAt, language),
+          })}
+        </AppText>
+      )}
+      <Button
+        label={translate(`plan.${change}`, {
+          option: formatPlanOption(translate, productId),
+          price: translate(`plan.${PLAN_OPTIONS[productId].period}Price`, { price: displayPrice }),
+        })}
+        isBusy={isPurchasing}
+        isDisabled={!isAvailable && !isPurchasing}
+        onPress={() => billing.startRequest({ kind: 'purchase', productId })}
+      />
+    </>
+  );
+}
