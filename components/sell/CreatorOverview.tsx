@@ -10,6 +10,8 @@ import { useProductCounts } from '@/hooks/products/useProductCounts';
 import { LatestOrders } from './LatestOrders';
 import { OverviewTile } from './OverviewTile';
 import { PageCard } from './PageCard';
+import { AdCreditTile } from '../billing/AdCreditTile';
+import { PlanTile } from '../billing/PlanTile';
 import { OrdersTile } from '../orders/OrdersTile';
 
 export function CreatorOverview({ page }: { page: Page }) {
@@ -47,6 +49,8 @@ export function CreatorOverview({ page }: { page: Page }) {
           badgeCount={newResultCount}
         />
         <OrdersTile />
+        <PlanTile />
+        <AdCreditTile />
       </View>
       <LatestOrders />
     </>

@@ -17,6 +17,7 @@ import { viewerScenes } from './scenes/viewers';
 import { settlementScenes } from './scenes/settlements';
 import { orderScenes } from './scenes/orders';
 import { notificationScenes } from './scenes/notifications';
+import { billingScenes } from './scenes/billing';
 
 const scenes = [
   ...accountScenes,
@@ -34,6 +35,7 @@ const scenes = [
   ...settlementScenes,
   ...orderScenes,
   ...notificationScenes,
+  ...billingScenes,
   firstSaleScene,
 ];
 
