@@ -12,7 +12,9 @@ import { OverviewTile } from './OverviewTile';
 import { PageCard } from './PageCard';
 import { AdCreditTile } from '../billing/AdCreditTile';
 import { PlanTile } from '../billing/PlanTile';
+import { InquiriesTile } from '../inquiries/InquiriesTile';
 import { OrdersTile } from '../orders/OrdersTile';
+import { SettlementsTile } from '../settlements/SettlementsTile';
 
 export function CreatorOverview({ page }: { page: Page }) {
   const { translate } = useTranslation();
@@ -49,6 +51,8 @@ export function CreatorOverview({ page }: { page: Page }) {
           badgeCount={newResultCount}
         />
         <OrdersTile />
+        <InquiriesTile />
+        <SettlementsTile />
         <PlanTile />
         <AdCreditTile />
       </View>

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 
+import { MyInquiriesButton } from '@/components/inquiries/MyInquiriesButton';
 import { LibrarySearchField } from '@/components/library/LibrarySearchField';
 import { PurchaseList } from '@/components/library/PurchaseList';
+import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { SettingsButton } from '@/components/settings/SettingsButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -60,6 +62,8 @@ export default function LibraryScreen() {
         actions={
           <>
             {count > 0 && purchaseActions}
+            <MyInquiriesButton />
+            <NotificationsButton />
             <SettingsButton />
           </>
         }

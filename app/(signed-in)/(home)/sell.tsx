@@ -1,3 +1,4 @@
+import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { CreatorOverview } from '@/components/sell/CreatorOverview';
 import { StaffEntry } from '@/components/sell/StaffEntry';
 import { StartSelling } from '@/components/sell/StartSelling';
@@ -30,7 +31,12 @@ export default function SellOverviewScreen() {
         isTab
         title={translate('sell.title')}
         subtitle={planSummary}
-        actions={<SettingsButton />}
+        actions={
+          <>
+            <NotificationsButton />
+            <SettingsButton />
+          </>
+        }
       />
       <QueryContent
         query={pageQuery}
