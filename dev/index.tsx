@@ -15,6 +15,7 @@ import { FakeStoreModal } from './app/FakeStoreModal';
 import { phoneServices } from './app/phoneServices';
 import { previewServices } from './app/preview/previewServices';
 import { registerPreviewFonts } from './app/preview/registerPreviewFonts';
+import { registerTextAreaSizing } from './app/preview/registerTextAreaSizing';
 import { createFakePushService } from './fakes/push/createFakePushService';
 import { readPreviewPermission } from './fakes/push/readPreviewPermission';
 
@@ -30,6 +31,7 @@ function setUpPhone(): AppServices {
 
 function setUpPreview(): AppServices {
   registerPreviewFonts();
+  registerTextAreaSizing();
   const client = createEmulatorClient(host, browserLocalPersistence);
   return {
     ...createDevServices(host, client, previewServices),

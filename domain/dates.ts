@@ -43,6 +43,13 @@ export function formatSeoulDay(date: Date, language: Language): string {
   return formatInSeoul(date, DAY_FORMATS[language]);
 }
 
+/** In the device's time zone. The year is omitted only if it is that of `now`. */
+export function formatLocalDate(date: Date, language: Language, now: Date): string {
+  return dayjs(date).format(
+    (dayjs(date).isSame(now, 'year') ? DAY_FORMATS : DATE_FORMATS)[language],
+  );
+}
+
 /** "Saturday 16 January". The year is omitted only if it is that of `now`. */
 export function formatSeoulWeekday(date: Date, language: Language, now?: Date): string {
   const seoulTime = shiftToSeoul(date).locale(language);

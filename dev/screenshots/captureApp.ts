@@ -18,6 +18,7 @@ import { settlementScenes } from './scenes/settlements';
 import { orderScenes } from './scenes/orders';
 import { notificationScenes } from './scenes/notifications';
 import { billingScenes } from './scenes/billing';
+import { inquiryScenes } from './scenes/inquiries';
 
 const scenes = [
   ...accountScenes,
@@ -36,6 +37,7 @@ const scenes = [
   ...orderScenes,
   ...notificationScenes,
   ...billingScenes,
+  ...inquiryScenes,
   firstSaleScene,
 ];
 

@@ -9,6 +9,7 @@ import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';
 import { accounts, otherBuyers, pastBuyers, SEED_PASSWORD, type SeedUser } from './accounts';
 import { creators } from './creators';
+import { seedInquiries } from './inquiries';
 import { purchases } from './purchases';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
@@ -49,6 +50,7 @@ async function seedEmulators(): Promise<void> {
     await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId, ...selection });
   }
   await Promise.all(creators.map((creator) => publishPage(context, creator)));
+  await seedInquiries(context);
   await markOldNotificationsRead(context);
   await deleteApp(app);
 }

@@ -1,11 +1,9 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { LiveSource, PagedList } from '@/services/LiveSource';
+import { type LiveSource, PAGE_SIZE, type PagedList } from '@/services/LiveSource';
 
 import { type LiveQuery, useLiveQuery } from './useLiveQuery';
-
-const PAGE_SIZE = 30;
 
 export interface PagedLiveQuery<Item> extends LiveQuery<PagedList<Item>> {
   loadMore: () => void;

@@ -6,6 +6,12 @@ import { closeSettlement } from '@/functions/src/settlements/closeSettlement';
 
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
+import {
+  createInquiryParties,
+  getInquiry,
+  listMessages,
+  sendMessage,
+} from '../server/inquiryFactories';
 import { createProduct, editProduct, getProduct, savePost } from '../server/productFactories';
 import {
   addReleasedSale,
@@ -59,6 +65,10 @@ export const server = {
   listBlocks: listBlocks.bind(null, context),
   listSlots: listSlots.bind(null, context),
   getPage: getPage.bind(null, context),
+  createInquiryParties: createInquiryParties.bind(null, context),
+  sendMessage: sendMessage.bind(null, context),
+  getInquiry: getInquiry.bind(null, context),
+  listMessages: listMessages.bind(null, context),
   callAction,
 
   /** The Auth emulator records the emails that it would send. */
