@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { Icon } from '@/components/ui/Icon';
 import { useTranslation } from '@/contexts/language';
+import { useUnreadMessageCount } from '@/hooks/inquiries/useUnreadMessageCount';
 import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
 
 function createTabIcon(name: 'storefront' | 'library') {
@@ -16,6 +17,8 @@ function createTabIcon(name: 'storefront' | 'library') {
 export default function HomeTabs() {
   const { translate } = useTranslation();
   const newOrderCount = useUnreadOrderNotifications().length;
+  const sellerMessageCount = useUnreadMessageCount('seller');
+  const buyerMessageCount = useUnreadMessageCount('buyer');
 
   return (
     <Tabs
@@ -29,12 +32,16 @@ export default function HomeTabs() {
         options={{
           title: translate('common.sellTab'),
           tabBarIcon: createTabIcon('storefront'),
-          tabBarBadge: newOrderCount,
+          tabBarBadge: newOrderCount + sellerMessageCount,
         }}
       />
       <Tabs.Screen
         name="library"
-        options={{ title: translate('common.libraryTab'), tabBarIcon: createTabIcon('library') }}
+        options={{
+          title: translate('common.libraryTab'),
+          tabBarIcon: createTabIcon('library'),
+          tabBarBadge: buyerMessageCount,
+        }}
       />
     </Tabs>
   );
