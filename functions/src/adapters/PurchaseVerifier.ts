@@ -25,8 +25,10 @@ const verifiedSubscriptionSchema = verifiedPurchaseSchema.extend({
   kind: z.literal('subscription'),
   productId: planProductIdSchema,
   purchasedAt: timestampSchema,
-  /** The end of access: extended by a grace period, and in the past after a revocation. */
+  /** The end of access, which a grace period extends. */
   expiresAt: timestampSchema,
+  /** The store says that access has ended, whatever `expiresAt` is: revoked, on hold or paused. */
+  hasEnded: z.boolean().default(false),
   willRenew: z.boolean(),
   pendingProductId: planProductIdSchema.nullable(),
   hasPaymentIssue: z.boolean(),
@@ -49,6 +51,6 @@ export type Verification = z.infer<typeof verificationSchema>;
 export interface PurchaseVerifier {
   /** Any receipt of a subscription, however old, returns the subscription's current state. */
   verifyReceipt(receipt: Receipt, signal: AbortSignal): Promise<Verification>;
-  /** Tells the store that the purchase was granted. Call it only while `isAcknowledged` is false. */
+  /** Idempotent. Tells the store that the purchase was granted. */
   acknowledgePurchase(receipt: Receipt, signal: AbortSignal): Promise<void>;
 }

@@ -29,19 +29,13 @@ export function queueAcknowledgement(
   transaction.set(getAcknowledgementReference(firestore, receipt, purchase), { receipt });
 }
 
-/** Verifies first, because the app, an earlier attempt or a refund may have settled the purchase. */
 export async function sendAcknowledgement(
   context: ServerContext,
   snapshot: DocumentSnapshot<{ receipt: Receipt }>,
 ): Promise<void> {
   const receipt = snapshot.data()?.receipt;
   if (!receipt) return;
-  const verifier = getPurchaseVerifier(context, receipt.store);
   const signal = AbortSignal.timeout(STORE_TIMEOUT_MS);
-
-  const verification = await verifier.verifyReceipt(receipt, signal);
-  if ('isAcknowledged' in verification && !verification.isAcknowledged) {
-    await verifier.acknowledgePurchase(receipt, signal);
-  }
+  await getPurchaseVerifier(context, receipt.store).acknowledgePurchase(receipt, signal);
   await snapshot.ref.delete();
 }

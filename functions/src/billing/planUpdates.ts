@@ -26,33 +26,44 @@ export function isSubscribedPlan(plan: Plan | undefined): plan is SubscribedPlan
   return Boolean(plan?.subscription && plan.renewsAt);
 }
 
-function getCheckTimes(expiresAt: Date, verifiedAt: Date) {
-  const nextCheckAt = dayjs(verifiedAt).add(CHECK_INTERVAL_HOURS, 'hour').toDate();
-  if (verifiedAt < expiresAt && expiresAt < nextCheckAt) {
-    return { verifiedAt, nextCheckAt: expiresAt };
+function getNextCheckTime(renewsAt: Date, verifiedAt: Date): Date | null {
+  const checkedAt = dayjs(verifiedAt);
+  if (verifiedAt < renewsAt) {
+    const dailyCheckAt = checkedAt.add(CHECK_INTERVAL_HOURS, 'hour').toDate();
+    return dailyCheckAt < renewsAt ? dailyCheckAt : renewsAt;
   }
-  const isChecked = dayjs(verifiedAt).diff(expiresAt, 'day') < CHECKED_DAYS_AFTER_EXPIRY;
-  return { verifiedAt, nextCheckAt: isChecked ? nextCheckAt : null };
+  if (checkedAt.diff(renewsAt, 'day') >= CHECKED_DAYS_AFTER_EXPIRY) return null;
+  // A late renewal is most likely soon after the expiry, so the interval doubles from one hour.
+  const intervalHours = Math.min(checkedAt.diff(renewsAt, 'hour') + 1, CHECK_INTERVAL_HOURS);
+  return checkedAt.add(intervalHours, 'hour').toDate();
 }
 
 export function createPlan(
   { userId, receipt, verifiedAt }: StoreRequest,
   subscription: VerifiedSubscription,
 ): SubscribedPlan {
-  const { id, productId, purchasedAt, expiresAt, willRenew, hasPaymentIssue } = subscription;
+  const { id, productId, purchasedAt, expiresAt, hasEnded, willRenew, hasPaymentIssue } =
+    subscription;
+  const renewsAt = hasEnded && expiresAt > verifiedAt ? verifiedAt : expiresAt;
   return {
     userId,
     ...PLAN_OPTIONS[productId],
-    renewsAt: expiresAt,
+    renewsAt,
     source: receipt.store,
     willRenew,
     pendingProductId: willRenew ? subscription.pendingProductId : null,
     hasPaymentIssue,
-    subscription: { id, receipt, purchasedAt, ...getCheckTimes(expiresAt, verifiedAt) },
+    subscription: {
+      id,
+      receipt,
+      purchasedAt,
+      verifiedAt,
+      nextCheckAt: getNextCheckTime(renewsAt, verifiedAt),
+    },
   };
 }
 
-/** Returns `plan` as it is if it ends at `endsAt` at the latest, and does not renew. */
+/** Returns a copy of `plan` that does not renew, and ends at `endsAt` at the latest. */
 export function endPlan(plan: SubscribedPlan, endsAt: Date, verifiedAt: Date): SubscribedPlan {
   const renewsAt = endsAt < plan.renewsAt ? endsAt : plan.renewsAt;
   return {
@@ -61,7 +72,11 @@ export function endPlan(plan: SubscribedPlan, endsAt: Date, verifiedAt: Date): S
     willRenew: false,
     pendingProductId: null,
     hasPaymentIssue: false,
-    subscription: { ...plan.subscription, ...getCheckTimes(renewsAt, verifiedAt) },
+    subscription: {
+      ...plan.subscription,
+      verifiedAt,
+      nextCheckAt: getNextCheckTime(renewsAt, verifiedAt),
+    },
   };
 }
 

@@ -30,6 +30,7 @@ export function describePurchase(
     accountToken: subscription.accountToken,
     purchasedAt: subscription.purchasedAt,
     expiresAt: subscription.expiresAt,
+    hasEnded: subscription.expiresAt <= new Date(),
     willRenew: subscription.willRenew,
     pendingProductId: subscription.pendingProductId,
     hasPaymentIssue: false,
