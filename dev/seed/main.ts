@@ -11,6 +11,7 @@ import { accounts, otherBuyers, pastBuyers, SEED_PASSWORD, type SeedUser } from 
 import { creators } from './creators';
 import { seedInquiries } from './inquiries';
 import { purchases } from './purchases';
+import { seedSalesHistory } from './salesHistory';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
@@ -49,6 +50,7 @@ async function seedEmulators(): Promise<void> {
   for (const [daysAgo, { userId: buyerId }, { productId }, selection] of purchases) {
     await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId, ...selection });
   }
+  await seedSalesHistory(context);
   await Promise.all(creators.map((creator) => publishPage(context, creator)));
   await seedInquiries(context);
   await markOldNotificationsRead(context);
