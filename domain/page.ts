@@ -20,6 +20,8 @@ export const pageSchema = pageProfileSchema.extend({
   ownerId: z.string(),
   handle: z.string(),
   socialLinks: socialLinksSchema.default({}),
+  /** Set while staff have taken the page down. */
+  takedownReason: z.string().nullable().default(null),
   updatedAt: timestampSchema,
 });
 export type Page = z.infer<typeof pageSchema>;

@@ -80,6 +80,8 @@ export const productSchema = productContentSchema.extend({
   rejectReason: z.string().nullable(),
   isHidden: z.boolean(),
   hasPublishedCopy: z.boolean(),
+  /** Set while staff have taken the product down. */
+  takedownReason: z.string().nullable().default(null),
   /** The owner's handle at the last submission, for staff, who cannot read pages. */
   sellerHandle: z.string().nullable(),
   salesCount: z.int(),

@@ -1,13 +1,21 @@
 import { ActionError } from './errors';
 import type { Product, ProductStatus } from './product';
 
-type ReviewFacts = Pick<Product, 'reviewState' | 'rejectReason' | 'isHidden' | 'hasPublishedCopy'>;
+type ReviewFacts = Pick<
+  Product,
+  'reviewState' | 'rejectReason' | 'isHidden' | 'hasPublishedCopy' | 'takedownReason'
+>;
 type ProductState = ReviewFacts & Pick<Product, 'status'>;
 
-/** `revise` changes the title, the price or the assets. `discard` restores the approved ones. */
+/**
+ * `revise` changes the title, the price or the assets, and `discard` returns to the approved ones.
+ * `restore` ends a takedown.
+ */
 export type ProductEvent =
-  | { type: 'revise' | 'discard' | 'submit' | 'approve' | 'hide' | 'show' }
-  | { type: 'reject'; reason: string };
+  | { type: 'revise' | 'discard' | 'submit' | 'approve' | 'hide' | 'show' | 'restore' }
+  | { type: 'reject' | 'takeDown'; reason: string };
+
+const EVENTS_REFUSED_IN_TAKEDOWN: ProductEvent['type'][] = ['submit', 'approve', 'reject', 'show'];
 
 export const NEW_PRODUCT_STATE: ProductState = {
   status: 'draft',
@@ -15,9 +23,11 @@ export const NEW_PRODUCT_STATE: ProductState = {
   rejectReason: null,
   isHidden: false,
   hasPublishedCopy: false,
+  takedownReason: null,
 };
 
-function deriveStatus({ reviewState, isHidden }: ReviewFacts): ProductStatus {
+function deriveStatus({ reviewState, isHidden, takedownReason }: ReviewFacts): ProductStatus {
+  if (takedownReason !== null) return 'rejected';
   if (reviewState === 'pending') return 'in_review';
   if (reviewState === 'approved' && isHidden) return 'hidden';
   return reviewState;
@@ -42,10 +52,21 @@ function getChangedFacts(state: ReviewFacts, event: ProductEvent): Partial<Revie
     case 'hide':
     case 'show':
       return state.hasPublishedCopy ? { isHidden: event.type === 'hide' } : null;
+    case 'takeDown':
+      return { takedownReason: event.reason };
+    case 'restore':
+      return { takedownReason: null };
+  }
+}
+
+export function assertNotTakenDown({ takedownReason }: ReviewFacts): void {
+  if (takedownReason !== null) {
+    throw new ActionError('product-taken-down', 'The product has a takedownReason; expected null.');
   }
 }
 
 export function transitionProduct(state: ProductState, event: ProductEvent): ProductState {
+  if (EVENTS_REFUSED_IN_TAKEDOWN.includes(event.type)) assertNotTakenDown(state);
   const changedFacts = getChangedFacts(state, event);
   if (changedFacts === null) {
     throw new ActionError(
@@ -53,14 +74,25 @@ export function transitionProduct(state: ProductState, event: ProductEvent): Pro
       `Event ${event.type} is not allowed for a product with status ${state.status}.`,
     );
   }
-  const { reviewState, rejectReason, isHidden, hasPublishedCopy } = state;
-  const facts = { reviewState, rejectReason, isHidden, hasPublishedCopy, ...changedFacts };
+  const { reviewState, rejectReason, isHidden, hasPublishedCopy, takedownReason } = state;
+  const facts = {
+    reviewState,
+    rejectReason,
+    isHidden,
+    hasPublishedCopy,
+    takedownReason,
+    ...changedFacts,
+  };
   return { ...facts, status: deriveStatus(facts) };
 }
 
 /** A product stays on sale while a later revision is in review or rejected. */
-export function isProductPublic({ hasPublishedCopy, isHidden }: ReviewFacts): boolean {
-  return hasPublishedCopy && !isHidden;
+export function isProductPublic({
+  hasPublishedCopy,
+  isHidden,
+  takedownReason,
+}: ReviewFacts): boolean {
+  return hasPublishedCopy && !isHidden && takedownReason === null;
 }
 
 /** Whether edits go to staff without a separate submission, and so must be complete. */

@@ -23,7 +23,7 @@ const publishedBlockSchema = z.discriminatedUnion('kind', [
 export type PublishedBlock = z.infer<typeof publishedBlockSchema>;
 
 /** `publishedPages/{handle}`: everything that one visit renders. */
-export const publishedPageSchema = pageSchema.omit({ id: true }).extend({
+export const publishedPageSchema = pageSchema.omit({ id: true, takedownReason: true }).extend({
   /** A small copy of the avatar as a data URL. Without it, the page links to `avatarKey`. */
   inlineAvatar: z.string().nullable().default(null),
   blocks: z.array(publishedBlockSchema),

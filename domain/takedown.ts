@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { documentIdSchema, timestampSchema } from './documents';
 import { limits } from './limits';
+import type { Report } from './report';
 import { createTextSchema, failWith } from './validation';
 
 export const takedownReasonSchema = createTextSchema(limits.maxReasonLength, 'reason-too-long').min(
@@ -36,7 +37,17 @@ export function getTakedownId({ ownerId, productId }: TakedownTarget): string {
   return productId === null ? `page_${ownerId}` : `product_${productId}`;
 }
 
+/** What staff can take down on `report`: its product, if any, then the reported user's page. */
+export function listReportSubjects(report: Report): TakedownSubject[] {
+  const { reportedUserId: ownerId, reportedName, handle, product } = report;
+  if (handle === null) return [];
+  const page = { ownerId, handle, productId: null, title: reportedName };
+  return product
+    ? [{ ownerId, handle, productId: product.id, title: product.title }, page]
+    : [page];
+}
+
 export const takedownAddressSchema = createTextSchema(limits.maxLinkLength, 'link-too-long').min(
   1,
-  failWith('link-required'),
+  failWith('address-required'),
 );

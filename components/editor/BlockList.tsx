@@ -16,6 +16,7 @@ import { GestureHint } from './GestureHint';
 import { RefusedDeletes } from './RefusedDeletes';
 import { useBlockActions } from './useBlockActions';
 import { useScrollToSelection } from './useScrollToSelection';
+import { TakedownNotice } from '../moderation/TakedownNotice';
 import { useContentPadding } from '../ui/useContentPadding';
 
 /** Makes `FlatList` skip the cells whose item is unchanged. Its TypeScript types omit the prop. */
@@ -81,6 +82,11 @@ export function BlockList({ page, blocks, sheet, onOpenSheet, onAddBlock }: Bloc
         contentContainerStyle={{ paddingBottom: paddingBottom + ADD_BUTTON_SIZE }}
         ListHeaderComponent={
           <View className="pt-2" onLayout={onHeaderLayout}>
+            {page.takedownReason !== null && (
+              <View className="px-5 py-2">
+                <TakedownNotice kind="page" reason={page.takedownReason} />
+              </View>
+            )}
             <RefusedDeletes />
             <ProfileRow
               page={page}

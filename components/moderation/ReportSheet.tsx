@@ -1,4 +1,4 @@
-import { revalidateLogic } from '@tanstack/react-form';
+import { revalidateLogic, useSelector } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { toast } from 'sonner-native';
@@ -9,9 +9,9 @@ import { EVIDENCE_MESSAGE_COUNT, type ReportCategory, reportInputSchema } from '
 import { useAction } from '@/hooks/queries/useAction';
 
 import { CategoryField } from './CategoryField';
+import { FormSheet } from './FormSheet';
 import { Button } from '../ui/Button';
 import { FailureNotice } from '../ui/FailureNotice';
-import { ModalSheet } from '../ui/ModalSheet';
 import { Notice } from '../ui/Notice';
 import { useAppForm } from '../ui/useAppForm';
 
@@ -42,10 +42,11 @@ export function ReportSheet({ inquiryId, onClose }: ReportSheetProps) {
         { onSuccess: confirmReport },
       ),
   });
+  const hasText = useSelector(form.store, ({ values }) => values.details !== '');
   const submitForm = () => void form.handleSubmit();
 
   return (
-    <ModalSheet title={translate('moderation.reportTitle')} onClose={onClose}>
+    <FormSheet title={translate('moderation.reportTitle')} hasText={hasText} onClose={onClose}>
       <form.AppField name="category">{() => <CategoryField />}</form.AppField>
       <form.AppField name="details">
         {(field) => (
@@ -68,7 +69,6 @@ export function ReportSheet({ inquiryId, onClose }: ReportSheetProps) {
         isDisabled={!isOnline}
         onPress={submitForm}
       />
-      <Button variant="secondary" label={translate('common.cancel')} onPress={onClose} />
-    </ModalSheet>
+    </FormSheet>
   );
 }

@@ -55,7 +55,7 @@ export function ProductFormFooter() {
   return (
     <>
       {product && hasUnsavedEdits && <UnsavedEditsRow product={product} />}
-      {product && isProductSubmitted(product) ? (
+      {product && (isProductSubmitted(product) || product.takedownReason !== null) ? (
         <Button
           label={translate('productForm.saveChanges')}
           isDisabled={!hasUnsavedEdits || assetImport.isPending}

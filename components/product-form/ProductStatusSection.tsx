@@ -6,6 +6,7 @@ import { isProductPublic } from '@/domain/productStatus';
 import { DiscardRevisionButton } from './DiscardRevisionButton';
 import { HiddenNotice } from './HiddenNotice';
 import { useProductFormContext } from './productFormContext';
+import { TakedownNotice } from '../moderation/TakedownNotice';
 import { RevisionChanges } from '../products/RevisionChanges';
 import { Notice } from '../ui/Notice';
 
@@ -29,6 +30,9 @@ export function ProductStatusSection({ product }: { product: Product }) {
   const { translate } = useTranslation();
   const { step } = useProductFormContext().navigation.position;
 
+  if (product.takedownReason !== null) {
+    return step === 'details' && <TakedownNotice kind="product" reason={product.takedownReason} />;
+  }
   return (
     <>
       {product.reviewState === 'rejected' && (

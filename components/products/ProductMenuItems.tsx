@@ -29,6 +29,8 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
   const offlineReason = useIsOnline() ? undefined : translate('common.needsConnection');
   const isSaved = useWriteStatus(`product/${productId}`).status === 'saved';
   const unsentReason = isSaved ? undefined : translate('products.duplicateUnsent');
+  const takedownLabel =
+    product.takedownReason === null ? undefined : translate('moderation.takenDown');
 
   function openScreen(href: Href) {
     onClose();
@@ -63,7 +65,7 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
           icon={isHidden ? 'eye-outline' : 'eye-off-outline'}
           title={translate(isHidden ? 'products.show' : 'products.hide')}
           detail={translate(isHidden ? 'products.showDetail' : 'products.hideDetail')}
-          disabledReason={offlineReason}
+          disabledReason={takedownLabel ?? offlineReason}
           isBusy={visibility.isPending}
           onPress={toggleVisibility}
         />
@@ -73,7 +75,7 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
         icon="copy-outline"
         title={translate('products.duplicate')}
         detail={translate('products.duplicateDetail')}
-        disabledReason={offlineReason ?? unsentReason}
+        disabledReason={takedownLabel ?? offlineReason ?? unsentReason}
         isBusy={duplication.isPending}
         onPress={duplicateProduct}
       />

@@ -20,7 +20,7 @@ import { UnsentBadge } from '../ui/UnsentBadge';
 
 export function ProductRow({ product }: { product: Product }) {
   const { translate } = useTranslation();
-  const { id: productId, type, title, status, rejectReason, isHidden } = product;
+  const { id: productId, type, title, status, rejectReason, isHidden, takedownReason } = product;
   const openForm = () => router.push({ pathname: '/products/[productId]', params: { productId } });
 
   return (
@@ -35,7 +35,7 @@ export function ProductRow({ product }: { product: Product }) {
               </AppText>
               <UnsavedEditsBadge resource={`product/${productId}`} />
               <UnsentBadge resource={`product/${productId}`} />
-              <ProductStatusBadge status={status} />
+              <ProductStatusBadge product={product} />
             </View>
             <AppText variant="row" color={title ? 'primary' : 'secondary'} numberOfLines={2}>
               {title || translate('products.untitled')}
@@ -53,7 +53,8 @@ export function ProductRow({ product }: { product: Product }) {
           <ProductMenu key={productId} isPlain product={product} />
         </View>
       </View>
-      {status === 'rejected' && rejectReason && (
+      {takedownReason !== null && <Notice tone="danger" icon="ban" message={takedownReason} />}
+      {takedownReason === null && status === 'rejected' && rejectReason && (
         <Notice tone="danger" message={rejectReason}>
           <Button
             isCompact
@@ -63,7 +64,7 @@ export function ProductRow({ product }: { product: Product }) {
           />
         </Notice>
       )}
-      {hasOpenRevision(product) && (
+      {takedownReason === null && hasOpenRevision(product) && (
         <Notice
           tone="neutral"
           icon={isHidden ? 'eye-off' : 'storefront'}

@@ -1,5 +1,5 @@
 import { useTranslation } from '@/contexts/language';
-import type { ProductStatus } from '@/domain/product';
+import type { Product, ProductStatus } from '@/domain/product';
 import type { Tone } from '@/theme/tokens';
 
 import { StatusBadge } from '../ui/StatusBadge';
@@ -12,7 +12,11 @@ const STATUS_TONES: Record<ProductStatus, Tone> = {
   hidden: 'neutral',
 };
 
-export function ProductStatusBadge({ status }: { status: ProductStatus }) {
+export function ProductStatusBadge({ product }: { product: Product }) {
   const { translate } = useTranslation();
+  const { status, takedownReason } = product;
+  if (takedownReason !== null) {
+    return <StatusBadge label={translate('moderation.takenDown')} tone="danger" />;
+  }
   return <StatusBadge label={translate(`products.${status}`)} tone={STATUS_TONES[status]} />;
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import { getPageTitle, type Page } from '@/domain/page';
 
+import { TakedownNotice } from '../moderation/TakedownNotice';
 import { OneLineAddress } from '../page/OneLineAddress';
 import { ShareButton } from '../page/ShareButton';
 import { AppText } from '../ui/AppText';
@@ -26,6 +27,7 @@ export function PageCard({ page }: { page: Page }) {
           <OneLineAddress handle={page.handle} variant="detail" color="on-headline-secondary" />
         </View>
       </View>
+      {page.takedownReason !== null && <TakedownNotice kind="page" reason={page.takedownReason} />}
       <View className="flex-row gap-2">
         <Button
           isCompact
@@ -35,12 +37,14 @@ export function PageCard({ page }: { page: Page }) {
           onPress={() => router.push('/editor')}
           className="flex-1"
         />
-        <ShareButton
-          handle={page.handle}
-          isCompact
-          variant="on-headline-secondary"
-          className="flex-1"
-        />
+        {page.takedownReason === null && (
+          <ShareButton
+            handle={page.handle}
+            isCompact
+            variant="on-headline-secondary"
+            className="flex-1"
+          />
+        )}
       </View>
     </HeadlineCard>
   );

@@ -1,11 +1,7 @@
-import { router } from 'expo-router';
-
 import { useTranslation } from '@/contexts/language';
 import { useIsStaff } from '@/hooks/account/useIsStaff';
 
-import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { IconRow } from '../ui/IconRow';
+import { StaffLink } from '../moderation/StaffLink';
 
 /** Renders only for an account with the staff claim. */
 export function StaffEntry() {
@@ -13,15 +9,12 @@ export function StaffEntry() {
   if (!useIsStaff()) return null;
 
   return (
-    <Card onPress={() => router.push('/review')}>
-      <IconRow
-        icon="shield-checkmark-outline"
-        tone="info"
-        title={translate('sell.reviewQueue')}
-        detail={translate('sell.reviewQueueDetail')}
-      >
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      </IconRow>
-    </Card>
+    <StaffLink
+      href="/staff"
+      icon="shield-checkmark-outline"
+      tone="info"
+      title={translate('staff.title')}
+      detail={translate('staff.entryDetail')}
+    />
   );
 }

@@ -1,5 +1,31 @@
-import type { Firestore } from 'firebase/firestore';
+import { collection, doc, type Firestore, orderBy, query, where } from 'firebase/firestore';
+
+import { reportEvidenceSchema, reportSchema, type ReportStatus } from '@/domain/report';
+import { takedownSchema } from '@/domain/takedown';
+
+import { watchDocument, watchPagedQuery } from './watchSnapshots';
 
 export function createReportsRepository(firestore: Firestore) {
-  return { firestore };
+  const reports = collection(firestore, 'reports');
+  const takedowns = collection(firestore, 'takedowns');
+
+  return {
+    watchReport: (reportId: string) => watchDocument(doc(reports, reportId), reportSchema),
+
+    watchEvidence: (reportId: string) =>
+      watchDocument(doc(firestore, 'reportEvidence', reportId), reportEvidenceSchema),
+
+    /** Open reports are a queue, oldest first. Every other list is newest first. */
+    watchReports(status: ReportStatus | null, itemCount: number) {
+      const source = query(
+        reports,
+        ...(status ? [where('status', '==', status)] : []),
+        orderBy('createdAt', status === 'open' ? 'asc' : 'desc'),
+      );
+      return watchPagedQuery(source, reportSchema, itemCount);
+    },
+
+    watchTakedowns: (itemCount: number) =>
+      watchPagedQuery(query(takedowns, orderBy('createdAt', 'desc')), takedownSchema, itemCount),
+  };
 }

@@ -10,6 +10,7 @@ test('check 4: the creator sees the reason of a rejection and can resubmit', asy
   const { title } = await createPendingProduct(seller);
   await createTestPhone().launchApp({ user: await server.createStaff() });
   await pressControl(/Sell/, 'tab');
+  await pressControl(/Staff tools/);
   await pressControl(/Review Queue/);
   await pressControl(new RegExp(title));
 

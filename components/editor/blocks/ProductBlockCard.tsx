@@ -53,7 +53,10 @@ export function ProductBlockCard({ block, theme }: { block: ProductBlock; theme:
           <AppText variant="detail" className="shrink grow" style={{ color: theme.secondaryText }}>
             {formatDetail(translate, productQuery)}
           </AppText>
-          {product && !isProductPublic(product) && (
+          {product?.takedownReason && (
+            <StatusBadge tone="danger" label={translate('moderation.takenDown')} />
+          )}
+          {product?.takedownReason === null && !isProductPublic(product) && (
             <StatusBadge tone="warning" label={translate('editor.notPublic')} />
           )}
           <BlockBadges block={block} />

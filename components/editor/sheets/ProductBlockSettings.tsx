@@ -7,6 +7,7 @@ import { useProduct } from '@/hooks/products/useProducts';
 
 import { CardSizePicker } from './CardSizePicker';
 import { SheetRow } from './SheetRow';
+import { TakedownNotice } from '../../moderation/TakedownNotice';
 import { FailureNotice } from '../../ui/FailureNotice';
 import { Notice } from '../../ui/Notice';
 import { SkeletonBlock } from '../../ui/SkeletonBlock';
@@ -24,7 +25,10 @@ export function ProductBlockSettings({ block }: { block: ProductBlock }) {
   }
   return (
     <>
-      {!isProductPublic(product) && (
+      {product.takedownReason !== null && (
+        <TakedownNotice kind="product" reason={product.takedownReason} />
+      )}
+      {product.takedownReason === null && !isProductPublic(product) && (
         <Notice
           tone="warning"
           icon="eye-off"

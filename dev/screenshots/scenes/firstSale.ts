@@ -52,6 +52,7 @@ async function submitProduct(tools: SceneTools) {
 
 async function approveProduct({ page, press, waitForText }: SceneTools) {
   await press('Sell', 'tab');
+  await press(/Staff tools/);
   await press(/Review Queue/);
   await press(new RegExp(TITLE));
   await page.frameLocator('iframe').getByText('Three quiet pages').waitFor();

@@ -16,6 +16,7 @@ export const reviewScenes: Scene[] = [
     login: accounts.staff,
     async run({ page, capture, press, waitForText }) {
       await press(/Sell/, 'tab');
+      await press(/Staff tools/);
       await press(/Review Queue/);
       await waitForText('Autumn walk');
       await capture('review-queue');
@@ -41,6 +42,7 @@ export const reviewScenes: Scene[] = [
     async run({ page, capture, press, waitForText }) {
       await emptyQueueQuery(page);
       await press(/Sell/, 'tab');
+      await press(/Staff tools/);
       await press(/Review Queue/);
       await waitForText('Nothing to review');
       await capture('review-empty');
@@ -54,6 +56,7 @@ export const reviewScenes: Scene[] = [
     width: 320,
     async run({ capture, press, waitForText }) {
       await press(/판매/, 'tab');
+      await press(/운영 도구/);
       await press(/상품 심사/);
       await waitForText('Autumn walk');
       await capture('review-queue-dark-korean-320');

@@ -81,6 +81,7 @@ export const reviewTypesScene: Scene = {
     try {
       await page.setViewportSize(TALL_VIEWPORT);
       await press(/Sell/, 'tab');
+      await press(/Staff tools/);
       await press(/Review Queue/);
       for (const { type, title } of products) {
         await press(new RegExp(`${seller.handle}.*${title}`));

@@ -73,7 +73,7 @@ export const sellScenes: Scene[] = [
     login: accounts.staff,
     async run({ capture, press, waitForText }) {
       await press('Sell', 'tab');
-      await waitForText('Review Queue');
+      await waitForText('Staff tools');
       await capture('sell-staff');
     },
   },

@@ -31,6 +31,7 @@ export async function claimHandle(
       avatarKey: null,
       theme: DEFAULT_PAGE_THEME,
       socialLinks: {},
+      takedownReason: null,
       updatedAt: FieldValue.serverTimestamp(),
     });
     transaction.update(users.doc(userId), { roles: FieldValue.arrayUnion('creator') });

@@ -51,7 +51,8 @@ export async function republishPage(context: ServerContext, pageId: string): Pro
   const { pages, publishedPages } = getCollections(firestore);
   const result = await firestore.runTransaction(async (transaction) => {
     const page = (await transaction.get(pages.doc(pageId))).data();
-    if (!page) return null;
+    // A takedown deletes the published page in its own commit.
+    if (!page || page.takedownReason !== null) return null;
     const { ownerId, handle, title, bio, theme, updatedAt } = page;
     // Every change to a block or an approved copy updates the page, so the page's lock covers them.
     const blocks = await firestore.runTransaction(

@@ -12,6 +12,7 @@ import { writeVisibility } from './setProductVisibility';
 import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
 import { getCheckoutCollection } from '../checkout/collections';
 import { getBlockCollection, getCollections } from '../firestore/collections';
+import { getTakedownReference } from '../moderation/collections';
 import { markPageChanged } from '../pages/markPageChanged';
 
 const PAGE_SIZE = 500;
@@ -58,7 +59,7 @@ async function deleteNextPage(
   // A checkout can start after that check, but none is charged once the product is hidden. The
   // next transaction therefore sees every checkout that could still be.
   if (isProductPublic(product)) {
-    writeVisibility(context, transaction, product, false);
+    writeVisibility(context, transaction, product, { type: 'hide' });
     return false;
   }
 
@@ -77,6 +78,7 @@ async function deleteNextPage(
   const { products, publishedProducts } = getCollections(firestore);
   const isLastPage = pages.every(({ isFull }) => !isFull);
   transaction.delete(publishedProducts.doc(productId));
+  transaction.delete(getTakedownReference(firestore, { ownerId: userId, productId }));
   if (isLastPage) transaction.delete(products.doc(productId));
   else transaction.update(products.doc(productId), NEW_PRODUCT_STATE);
   markPageChanged(firestore, transaction, userId);

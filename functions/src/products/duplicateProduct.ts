@@ -1,6 +1,7 @@
 import type { ActionInput } from '@/domain/actions';
 import type { Language } from '@/domain/language';
 import { limits } from '@/domain/limits';
+import { assertNotTakenDown } from '@/domain/productStatus';
 
 import type { UserContext } from '../context';
 import { insertProduct } from './insertProduct';
@@ -28,6 +29,7 @@ export async function duplicateProduct(
     if (await findCallerProduct(context, transaction, copyId)) return;
 
     const product = await getCallerProduct(context, transaction, productId);
+    assertNotTakenDown(product);
     const { language } = await getDocument(transaction, users.doc(context.userId));
     await insertProduct(context, transaction, copyId, {
       ...pickReviewedFields(product),

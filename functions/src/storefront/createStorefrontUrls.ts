@@ -1,5 +1,5 @@
 import { EMPTY_SELECTION, type Selection } from '@/domain/order';
-import { getProductUrl } from '@/domain/storefrontUrls';
+import { getContactUrl, getProductUrl } from '@/domain/storefrontUrls';
 
 import type { SignInNotice } from './accounts/signInNotices';
 import { formatSlotParameter } from './purchases/slotParameter';
@@ -10,9 +10,10 @@ type AccountRoute = 'sign-in' | 'sign-up' | 'sign-out' | 'reset-password' | 'app
 export function createStorefrontUrls(baseUrl: string) {
   return {
     homeUrl: `${baseUrl}/`,
-    contactUrl: `${baseUrl}/-/contact`,
+    contactUrl: getContactUrl(baseUrl),
     purchasesUrl: `${baseUrl}/-/purchases`,
     logoImageUrl: `${baseUrl}/-/logo.png`,
+    reportSentUrl: `${baseUrl}/-/report-sent`,
     appleCallbackUrl: `${baseUrl}/-/apple/callback`,
     paymentWebhookUrl: `${baseUrl}/-/payments/webhook`,
     getPaymentReturnUrl: (checkoutId: string) => `${baseUrl}/-/payments/return/${checkoutId}`,
@@ -22,6 +23,9 @@ export function createStorefrontUrls(baseUrl: string) {
     /** The slots of a booking, from the day `isoDate` or from the earliest. */
     getSlotsUrl: (handle: string, productId: string, isoDate?: string) =>
       `${getProductUrl(baseUrl, handle, productId)}${isoDate ? `?date=${isoDate}` : ''}#slots`,
+    getReportUrl: (handle: string, productId?: string) =>
+      `${baseUrl}/-/report/${handle}${productId ? `/${productId}` : ''}`,
+    getQuestionUrl: (productId: string) => `${baseUrl}${getQuestionPath(productId)}`,
     getSampleUrl: (productId: string) => `${baseUrl}/-/samples/${productId}`,
     getReceiptUrl: (checkoutId: string) => `${baseUrl}${getReceiptPath(checkoutId)}`,
     getAccountUrl: (action: AccountRoute, returnPath: string, notice?: SignInNotice) =>
@@ -33,6 +37,10 @@ export function createStorefrontUrls(baseUrl: string) {
 export function getCheckoutPath(productId: string, { slotId, slotTime } = EMPTY_SELECTION): string {
   const query = slotId && slotTime ? `?slot=${formatSlotParameter(slotId, slotTime)}` : '';
   return `/-/checkout/${productId}${query}`;
+}
+
+export function getQuestionPath(productId: string): string {
+  return `/-/ask/${productId}`;
 }
 
 export function getReceiptPath(checkoutId: string): string {

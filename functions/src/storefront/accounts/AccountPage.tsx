@@ -4,7 +4,7 @@ import type { FormErrors, FormValues } from './accountForm';
 import { AccountLayout } from './AccountLayout';
 import { AppleSignInForm } from './apple/AppleSignInForm';
 import { FormError, TermsField, TextField } from './FormFields';
-import { isReceiptPath } from './returnPaths';
+import { isQuestionPath, isReceiptPath } from './returnPaths';
 import { SignInBanner } from './SignInBanner';
 import type { SignInNotice } from './signInNotices';
 import type { Listing } from '../catalog/createCatalog';
@@ -21,12 +21,18 @@ interface AccountPageProps {
   errors: FormErrors;
 }
 
+function useSubtitle(returnPath: string): string {
+  const { text } = useStorefront();
+  if (isQuestionPath(returnPath)) return text.question.signInSubtitle;
+  return isReceiptPath(returnPath) ? text.account.receiptSubtitle : text.account.subtitle;
+}
+
 export function AccountPage(props: AccountPageProps) {
   const { action, returnPath, listing, notice, values, errors } = props;
   const { text, urls, config } = useStorefront();
   const isSignUp = action === 'sign-up';
   const formText = text.account[action];
-  const subtitle = isReceiptPath(returnPath) ? text.account.receiptSubtitle : text.account.subtitle;
+  const subtitle = useSubtitle(returnPath);
   return (
     <AccountLayout title={formText.title} subtitle={subtitle} listing={listing}>
       {notice && <SignInBanner notice={notice} />}

@@ -9,9 +9,10 @@ interface TextFieldProps {
   name: keyof FormValues;
   label: string;
   type: 'text' | 'email' | 'password';
-  autocomplete: 'nickname' | 'username' | 'current-password' | 'new-password';
+  autocomplete: 'email' | 'nickname' | 'username' | 'current-password' | 'new-password';
   value?: string;
   hint?: string;
+  isOptional?: boolean;
   error: FormErrorCode | undefined;
 }
 
@@ -25,7 +26,7 @@ export function FormError({ id, code }: { id?: string; code: FormErrorCode }) {
   );
 }
 
-export function TextField({ name, label, hint, error, ...inputProps }: TextFieldProps) {
+export function TextField({ name, label, hint, error, isOptional, ...inputProps }: TextFieldProps) {
   const messageId = `${name}-message`;
   return (
     <div class="field">
@@ -34,7 +35,7 @@ export function TextField({ name, label, hint, error, ...inputProps }: TextField
         {...inputProps}
         id={name}
         name={name}
-        required
+        required={!isOptional}
         autofocus={error !== undefined}
         aria-invalid={error && 'true'}
         aria-describedby={(error ?? hint) && messageId}

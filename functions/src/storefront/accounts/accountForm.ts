@@ -3,7 +3,9 @@ import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import * as z from 'zod';
 
 import { type ErrorCode, getErrorCode } from '@/domain/errors';
-import { getValidationCode, type ValidationCode } from '@/domain/validation';
+import type { ValidationCode } from '@/domain/validation';
+
+import { getFieldErrors } from '../getFieldErrors';
 
 /** The raw values of every account form. A missing field reads as empty. */
 export const formValuesSchema = z.object({
@@ -22,12 +24,8 @@ export interface FormFailure {
   errors: FormErrors;
 }
 
-export function getValidationFailure({ issues }: z.ZodError): FormFailure {
-  const errors: FormErrors = {};
-  for (const field of formValuesSchema.keyof().options) {
-    errors[field] = getValidationCode(issues.filter(({ path }) => path[0] === field));
-  }
-  return { status: 422, errors };
+export function getValidationFailure(error: z.ZodError): FormFailure {
+  return { status: 422, errors: getFieldErrors(error, formValuesSchema.keyof().options) };
 }
 
 /** `outageCode` selects the message for an error that the visitor did not cause. */

@@ -1,7 +1,9 @@
 import type { Listing } from '../catalog/createCatalog';
 import type { RequestContext } from '../StorefrontEnv';
 
+const QUESTION_PATH_PATTERN = /^\/-\/ask\/([\w-]+)$/;
 const RETURN_PATH_PATTERNS = [
+  QUESTION_PATH_PATTERN,
   /^\/-\/(checkout|receipts)\/[\w-]+(\?slot=[\w.-]+)?$/,
   /^\/-\/purchases(\/[\w-]+)*$/,
 ];
@@ -16,14 +18,20 @@ export function getReturnPath(c: RequestContext): string {
   return parseReturnPath(c.req.query('next'));
 }
 
-/** Returns the product that the visitor is signing in to buy. */
+/** Returns the product that the visitor is signing in to buy or ask about. */
 export async function findReturnListing(c: RequestContext): Promise<Listing | undefined> {
-  const productId = CHECKOUT_PATH_PATTERN.exec(getReturnPath(c))?.[1];
+  const returnPath = getReturnPath(c);
+  const match = CHECKOUT_PATH_PATTERN.exec(returnPath) ?? QUESTION_PATH_PATTERN.exec(returnPath);
+  const productId = match?.[1];
   return productId === undefined ? undefined : c.var.catalog.findListing(productId);
 }
 
 export function isCheckoutPath(returnPath: string): boolean {
   return CHECKOUT_PATH_PATTERN.test(returnPath);
+}
+
+export function isQuestionPath(returnPath: string): boolean {
+  return QUESTION_PATH_PATTERN.test(returnPath);
 }
 
 export function isReceiptPath(returnPath: string): boolean {

@@ -82,7 +82,11 @@ export function HtmlDocument(props: HtmlDocumentProps) {
       <body>
         <div class="sheet">
           <main>{children}</main>
-          <PageFooter sellerPage={sellerPage} hasProducts={props.hasProducts} />
+          <PageFooter
+            sellerPage={sellerPage}
+            hasProducts={props.hasProducts}
+            productId={props.productId}
+          />
           {bottomBar}
         </div>
       </body>

@@ -11,9 +11,11 @@ export interface PageFooterProps {
   sellerPage?: PublishedPage;
   /** `false` on a creator's page that offers nothing for sale, and so needs no seller details. */
   hasProducts?: boolean;
+  /** Makes the Report link name this product instead of the page. */
+  productId?: string;
 }
 
-export function PageFooter({ sellerPage, hasProducts = true }: PageFooterProps) {
+export function PageFooter({ sellerPage, hasProducts = true, productId }: PageFooterProps) {
   const { text, baseUrl, urls } = useStorefront();
   const describeSeller = hasProducts ? text.footer.seller : text.footer.owner;
   return (
@@ -34,6 +36,11 @@ export function PageFooter({ sellerPage, hasProducts = true }: PageFooterProps) 
       <a href={getPolicyUrl(baseUrl, 'terms')}>{text.footer.terms}</a>
       <a href={getPolicyUrl(baseUrl, 'privacy')}>{text.footer.privacy}</a>
       <a href={urls.contactUrl}>{text.policies.contact.title}</a>
+      {sellerPage && (
+        <a href={urls.getReportUrl(sellerPage.handle, productId)} rel="nofollow">
+          {text.report.link}
+        </a>
+      )}
       <a href={urls.homeUrl}>{text.footer.home}</a>
     </footer>
   );

@@ -9,6 +9,7 @@ import { getProductUrl } from '@/domain/storefrontUrls';
 import { AssetList } from './AssetList';
 import { BookingBuyBar } from './BookingBuyBar';
 import { BuyBar } from './BuyBar';
+import { LinkCard } from './LinkCard';
 import { listProductFacts } from './listProductFacts';
 import { MembershipTerms } from './MembershipTerms';
 import { ProductMedia } from './ProductMedia';
@@ -43,7 +44,7 @@ function ProductBuyBar({ product, sellerPage, slotPage }: ProductPageProps) {
 
 export function ProductPage(props: ProductPageProps) {
   const { product, sellerPage, slotPage, videoOrigins } = props;
-  const { text, baseUrl } = useStorefront();
+  const { text, baseUrl, urls } = useStorefront();
   const typeName = text.productTypes[product.type];
   const price = text.formatProductPrice(product.type, product.priceKrw);
   const isCommission = product.type === 'commission';
@@ -56,6 +57,7 @@ export function ProductPage(props: ProductPageProps) {
     <HtmlDocument
       title={product.title}
       sellerPage={sellerPage}
+      productId={product.id}
       preview={preview}
       styles={[
         productStyles,
@@ -90,6 +92,12 @@ export function ProductPage(props: ProductPageProps) {
             <BriefFields product={product} />
           </section>
         )}
+        <LinkCard
+          href={urls.getQuestionUrl(product.id)}
+          icon="chatbubble-outline"
+          title={text.question.title}
+          detail={text.question.linkDetail}
+        />
       </div>
     </HtmlDocument>
   );

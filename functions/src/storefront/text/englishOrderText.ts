@@ -7,7 +7,7 @@ export const englishOrderText = {
     receiptBody: 'The creator has delivered your commission.',
     deliveredAt: (time: string) => `Delivered ${time} KST`,
   },
-  movedFrom: (time: string) => `Moved by the creator from ${time}`,
+  movedFrom: (time: string) => `Moved from ${time}`,
   refund: {
     pendingTitle: 'Refund in progress',
     pendingBody: (amount: string) =>

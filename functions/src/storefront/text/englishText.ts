@@ -3,12 +3,14 @@ import type { ProductType } from '@/domain/product';
 
 import { englishAccountText } from './englishAccountText';
 import { englishHomeText } from './englishHomeText';
+import { englishMessageText } from './englishMessageText';
 import { englishNotices } from './englishNotices';
 import { englishPolicies } from './englishPolicies';
 import { englishPurchaseText } from './englishPurchaseText';
 
 export const englishText = {
   ...englishAccountText,
+  ...englishMessageText,
   ...englishPurchaseText,
   notices: englishNotices,
   policies: englishPolicies,

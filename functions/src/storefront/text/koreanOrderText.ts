@@ -9,7 +9,7 @@ export const koreanOrderText: typeof englishOrderText = {
     receiptBody: '크리에이터가 작업물을 전달했어요.',
     deliveredAt: (time) => `${time} KST 전달`,
   },
-  movedFrom: (time) => `크리에이터가 ${time}에서 변경했어요`,
+  movedFrom: (time) => `${time}에서 변경됨`,
   refund: {
     pendingTitle: '환불을 진행하고 있어요',
     pendingBody: (amount) => `결제한 수단으로 ${amount}을 돌려드려요. 따로 하실 일은 없어요.`,

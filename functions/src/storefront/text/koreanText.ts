@@ -3,12 +3,14 @@ import { formatKrw } from '@/domain/price';
 import type { englishText } from './englishText';
 import { koreanAccountText } from './koreanAccountText';
 import { koreanHomeText } from './koreanHomeText';
+import { koreanMessageText } from './koreanMessageText';
 import { koreanNotices } from './koreanNotices';
 import { koreanPolicies } from './koreanPolicies';
 import { koreanPurchaseText } from './koreanPurchaseText';
 
 export const koreanText: typeof englishText = {
   ...koreanAccountText,
+  ...koreanMessageText,
   ...koreanPurchaseText,
   notices: koreanNotices,
   policies: koreanPolicies,
