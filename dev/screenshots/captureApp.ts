@@ -19,6 +19,8 @@ import { orderScenes } from './scenes/orders';
 import { notificationScenes } from './scenes/notifications';
 import { billingScenes } from './scenes/billing';
 import { inquiryScenes } from './scenes/inquiries';
+import { moderationScenes } from './scenes/moderation';
+import { webFormScenes } from './scenes/webForms';
 
 const scenes = [
   ...accountScenes,
@@ -38,6 +40,8 @@ const scenes = [
   ...notificationScenes,
   ...billingScenes,
   ...inquiryScenes,
+  ...moderationScenes,
+  ...webFormScenes,
   firstSaleScene,
 ];
 

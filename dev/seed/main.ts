@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
+import { addStaffMember } from '@/functions/src/moderation/staffMembers';
 
 import { LOOPBACK_HOST, PROJECT_ID } from '../addresses';
 import { emulatorEnvironment } from '../emulatorEnvironment';
@@ -14,6 +15,7 @@ import { purchases } from './purchases';
 import { seedSalesHistory } from './salesHistory';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
+import { seedReports } from './seedReports';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
 import { createDevAdapters } from '../functions/createDevAdapters';
 
@@ -23,8 +25,8 @@ const UNREAD_NOTIFICATION_AGE_DAYS = 2;
 async function seedUser(context: ServerContext, user: SeedUser): Promise<void> {
   const { userId, email, displayName, language } = user;
   await context.auth.createUser({ uid: userId, email, displayName, password: SEED_PASSWORD });
-  if (user.isStaff) await context.auth.setCustomUserClaims(userId, { staff: true });
   await runActionAs(context, user, 'createUserProfile', { displayName, language });
+  if (user.isStaff) await addStaffMember(context, { email });
 }
 
 async function markOldNotificationsRead(context: ServerContext): Promise<void> {
@@ -53,6 +55,7 @@ async function seedEmulators(): Promise<void> {
   await seedSalesHistory(context);
   await Promise.all(creators.map((creator) => publishPage(context, creator)));
   await seedInquiries(context);
+  await seedReports(context);
   await markOldNotificationsRead(context);
   await deleteApp(app);
 }

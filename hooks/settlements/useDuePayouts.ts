@@ -22,6 +22,7 @@ export function useDuePayouts() {
   return {
     data: query.data?.pages.flatMap(({ payouts }) => payouts),
     error: query.error && convertFirebaseError(query.error),
+    hasMore: query.hasNextPage,
     isRefreshing: query.isRefetching,
     isLoadingMore: query.isFetchingNextPage,
     retry: () => void query.refetch(),

@@ -12,6 +12,12 @@ import {
   listMessages,
   sendMessage,
 } from '../server/inquiryFactories';
+import {
+  askQuestion,
+  listReports,
+  reportInquiry,
+  takeDownContent,
+} from '../server/moderationFactories';
 import { createProduct, editProduct, getProduct, savePost } from '../server/productFactories';
 import {
   addReleasedSale,
@@ -65,6 +71,10 @@ export const server = {
   listBlocks: listBlocks.bind(null, context),
   listSlots: listSlots.bind(null, context),
   getPage: getPage.bind(null, context),
+  askQuestion: askQuestion.bind(null, context),
+  reportInquiry: reportInquiry.bind(null, context),
+  listReports: listReports.bind(null, context),
+  takeDownContent: takeDownContent.bind(null, context),
   createInquiryParties: createInquiryParties.bind(null, context),
   sendMessage: sendMessage.bind(null, context),
   getInquiry: getInquiry.bind(null, context),
