@@ -13,6 +13,7 @@ import { creators } from './creators';
 import { seedInquiries } from './inquiries';
 import { purchases } from './purchases';
 import { seedSalesHistory } from './salesHistory';
+import { seedBilling } from './seedBilling';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
 import { seedReports } from './seedReports';
@@ -49,6 +50,7 @@ async function seedEmulators(): Promise<void> {
   const users = [...Object.values({ ...accounts, ...otherBuyers }), ...pastBuyers];
   await Promise.all(users.map((user) => seedUser(signUpContext, user)));
   await Promise.all(creators.map((creator) => seedPage(signUpContext, creator)));
+  await seedBilling(context);
   for (const [daysAgo, { userId: buyerId }, { productId }, selection] of purchases) {
     await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId, ...selection });
   }

@@ -1,8 +1,11 @@
+import { applicationDefault } from 'firebase-admin/app';
 import { getMessaging } from 'firebase-admin/messaging';
 
+import { createSecretReader } from './adapters/createSecretReader';
 import { createApnsGateway } from './adapters/push/createApnsGateway';
 import { createFcmGateway } from './adapters/push/createFcmGateway';
 import { createS3ObjectStore } from './adapters/s3/createS3ObjectStore';
+import { createBillingAdapters } from './adapters/stores/createBillingAdapters';
 import { unavailablePaymentGateway } from './adapters/unavailablePaymentGateway';
 import { createFunctions } from './createFunctions';
 import { readReleaseConfig, SECRET_NAMES } from './readReleaseConfig';
@@ -29,6 +32,10 @@ export const {
       ios: createApnsGateway(config.apns, clock),
       android: createFcmGateway(getMessaging()),
     };
+    const readSecret = createSecretReader(
+      `https://secretmanager.googleapis.com/v1/projects/${process.env.GCLOUD_PROJECT}`,
+      applicationDefault(),
+    );
     return {
       clock,
       objectStore: createS3ObjectStore(config.s3),
@@ -37,7 +44,7 @@ export const {
           pushGateways[device.platform].sendMessage(device, message),
       },
       paymentGateway: unavailablePaymentGateway,
-      billing: { verifiers: {}, testerUserIds: [] },
+      billing: createBillingAdapters(process.env, readSecret, clock),
       storefront: readStorefrontConfig(process.env),
     };
   },
