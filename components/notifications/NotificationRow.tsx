@@ -23,25 +23,32 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   return (
     <Card isDense onPress={onPress} className="flex-row items-start gap-3">
       <IconTile {...notificationIcons[kind]} />
-      <View className="flex-1">
-        <AppText variant={isRead ? 'body' : 'strong'} numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="detail" color={isRead ? 'secondary' : 'primary'} numberOfLines={4}>
-          {body}
-        </AppText>
-      </View>
-      <View className="items-end gap-2 pr-1 pt-[3px]">
-        <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
-          {formatSeoulTime(createdAt)}
-        </AppText>
-        {!isRead && (
-          <View
-            role="img"
-            aria-label={translate('notifications.unread')}
-            className="size-2.5 rounded-full bg-highlight"
-          />
-        )}
+      <View className="flex-1 pr-1">
+        <View className="flex-row items-baseline gap-2">
+          <AppText variant={isRead ? 'body' : 'strong'} numberOfLines={2} className="flex-1">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
+            {formatSeoulTime(createdAt)}
+          </AppText>
+        </View>
+        <View className="flex-row gap-2">
+          <AppText
+            variant="detail"
+            color={isRead ? 'secondary' : 'primary'}
+            numberOfLines={4}
+            className="flex-1"
+          >
+            {body}
+          </AppText>
+          {!isRead && (
+            <View
+              role="img"
+              aria-label={translate('notifications.unread')}
+              className="mt-[5px] size-2.5 rounded-full bg-highlight"
+            />
+          )}
+        </View>
       </View>
     </Card>
   );

@@ -29,6 +29,7 @@ export function PermissionBanner() {
       <Button
         isCompact
         variant="on-tint"
+        className="mb-1 mr-1 w-full shrink"
         label={translate(`notifications.${permission}Action`)}
         onPress={isDenied ? openSystemSettings : requestPermission}
       />

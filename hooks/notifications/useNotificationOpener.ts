@@ -5,6 +5,12 @@ import type { PushData } from '@/domain/notification';
 
 import { getNotificationPath } from './getNotificationPath';
 
+/** A push would stack a second copy of the tabs, and `dismissTo` does not switch between them. */
+function showLibrary(): void {
+  if (router.canDismiss()) router.dismissTo('/library');
+  else router.navigate('/library');
+}
+
 /** Returns the function that marks a notification as read and shows its screen. */
 export function useNotificationOpener(): (data: PushData) => void {
   const { writeQueue } = useSession();
@@ -14,8 +20,7 @@ export function useNotificationOpener(): (data: PushData) => void {
     writeQueue.enqueue({ type: 'markNotificationsRead', notificationIds: [data.notificationId] });
     const path = getNotificationPath(data);
     if (path === currentPath) return;
-    // A push would stack a second copy of the tabs.
-    if (path === '/library') router.dismissTo(path);
+    if (path === '/library') showLibrary();
     else router.push(path);
   };
 }

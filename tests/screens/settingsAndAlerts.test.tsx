@@ -36,6 +36,19 @@ test('the tap that launches the app opens its screen', async () => {
   await waitFor(() => expect(screen).toHavePathname('/settlements'));
 });
 
+test.each(['/sell', '/settings'])('a tap on a refund leads from %s to the Library', async (url) => {
+  const user = await server.createUser();
+  const phone = createTestPhone();
+  await phone.launchApp({ user, url });
+  await screen.findByRole('heading', { name: /^(Sell|Settings)$/ });
+
+  act(() => {
+    phone.pushService.pressNotification({ ...createPress(user.userId), kind: 'purchase-refunded' });
+  });
+
+  await waitFor(() => expect(screen).toHavePathname('/library'));
+});
+
 test("a tap on another account's notification opens nothing", async () => {
   const phone = createTestPhone();
   phone.pushService.pressNotification(createPress('earlier-account'));

@@ -31,7 +31,9 @@ export function describeWrite(
   const title = translate(`settings.${write.type}`);
   switch (write.type) {
     case 'updateUser':
-      return { icon: 'person-outline', title, detail: write.changes.displayName };
+      return write.changes.displayName === undefined
+        ? { icon: 'language-outline', title: translate('settings.alertLanguage') }
+        : { icon: 'person-outline', title, detail: write.changes.displayName };
     case 'updatePage':
       return { icon: 'id-card-outline', title, detail: write.changes.title ?? write.changes.bio };
     case 'saveBlock':
