@@ -31,7 +31,7 @@ function calculateBreakEvenKrw(productId: PlanProductId, monthlyPriceKrw: number
 }
 
 /** Returns `null` for an option that is not priced in won. */
-export function compareWithFreePlan({ productId, priceKrw }: PricedOption, salesKrw: number) {
+function compareWithFreePlan({ productId, priceKrw }: PricedOption, salesKrw: number) {
   if (priceKrw === null) return null;
   const { netSavingsKrw, monthlyPriceKrw } = calculatePlanSavings(salesKrw, productId, priceKrw);
   return {
@@ -39,6 +39,21 @@ export function compareWithFreePlan({ productId, priceKrw }: PricedOption, sales
     netSavingsKrw,
     breakEvenKrw: calculateBreakEvenKrw(productId, monthlyPriceKrw),
   };
+}
+
+/**
+ * What `option` would have saved against `currentOption`, or against Free without one. Negative if
+ * it would have cost more. Returns `null` where there is nothing to compare.
+ */
+export function calculateSwitchSavingsKrw(
+  option: PricedOption,
+  currentOption: PricedOption | undefined,
+  salesKrw: number,
+): number | null {
+  if (salesKrw === 0 || option.productId === currentOption?.productId) return null;
+  const comparison = compareWithFreePlan(option, salesKrw);
+  const baseline = currentOption && compareWithFreePlan(currentOption, salesKrw);
+  return comparison && comparison.netSavingsKrw - (baseline?.netSavingsKrw ?? 0);
 }
 
 /**

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import { PLAN_OPTIONS, type PlanProductId } from '@/domain/billing';
-import { compareWithFreePlan } from '@/domain/planComparison';
 import { getPlanChange, type PlanStatus } from '@/domain/planStatus';
 import { formatKrw } from '@/domain/price';
 import { formatPlanOption, formatPlanRate } from '@/i18n/formatPlan';
@@ -14,14 +13,13 @@ import { StatusBadge } from '../ui/StatusBadge';
 interface PlanOptionDetailsProps {
   option: StoreProduct<PlanProductId>;
   status: PlanStatus;
-  salesKrw: number | undefined;
+  savingsKrw: number | null;
 }
 
-export function PlanOptionDetails({ option, status, salesKrw }: PlanOptionDetailsProps) {
+export function PlanOptionDetails({ option, status, savingsKrw }: PlanOptionDetailsProps) {
   const { translate } = useTranslation();
   const { productId, displayPrice } = option;
   const { tier, period } = PLAN_OPTIONS[productId];
-  const savingsKrw = salesKrw ? compareWithFreePlan(option, salesKrw)?.netSavingsKrw : undefined;
 
   return (
     <>
@@ -37,8 +35,8 @@ export function PlanOptionDetails({ option, status, salesKrw }: PlanOptionDetail
           {translate(`plan.${period}Unit`)}
         </AppText>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        {savingsKrw !== undefined && (
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 pt-0.5">
+        {savingsKrw !== null && (
           <AppText variant="label" color={savingsKrw < 0 ? 'warning' : 'accent'}>
             {translate(savingsKrw < 0 ? 'plan.optionCosts' : 'plan.optionSaves', {
               amount: formatKrw(Math.abs(savingsKrw)),

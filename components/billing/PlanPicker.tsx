@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { type PlanProductId, planProductIdSchema } from '@/domain/billing';
-import { getPlanAdvice } from '@/domain/planComparison';
+import { calculateSwitchSavingsKrw, getPlanAdvice } from '@/domain/planComparison';
 import { canManagePlan, type PlanStatus } from '@/domain/planStatus';
 import { useBillingRequest } from '@/hooks/billing/useBillingRequest';
 import { useRecentSales } from '@/hooks/billing/useRecentSales';
@@ -32,6 +32,7 @@ export function PlanPicker({ status }: { status: PlanStatus }) {
 
   const options = optionsQuery.products ?? [];
   const advice = salesKrw === undefined ? null : getPlanAdvice(options, salesKrw, status.productId);
+  const currentOption = options.find(({ productId }) => productId === status.productId);
   const purchasedId = billing.request?.kind === 'purchase' ? billing.request.productId : undefined;
   const selectedId = purchasedId ?? chosenId ?? status.productId ?? advice?.productId;
   const selectedOption = options.find(({ productId }) => productId === selectedId) ?? options[0];
@@ -70,7 +71,11 @@ export function PlanPicker({ status }: { status: PlanStatus }) {
                 isDisabled={billing.runningKind !== null}
                 onSelect={() => selectOption(option.productId)}
               >
-                <PlanOptionDetails option={option} status={status} salesKrw={salesKrw} />
+                <PlanOptionDetails
+                  option={option}
+                  status={status}
+                  savingsKrw={calculateSwitchSavingsKrw(option, currentOption, salesKrw ?? 0)}
+                />
               </OptionCard>
             ))}
           </View>

@@ -20,16 +20,15 @@ export function PlanPurchaseButton({ option, status, billing }: PlanPurchaseButt
   const { language, translate } = useTranslation();
   const { productId, displayPrice } = option;
   const change = getPlanChange(status, productId);
+  const renewalDate = status.productId ? formatSeoulDate(status.periodEndsAt, language) : '';
   const isPurchasing = billing.runningKind === 'purchase';
   const isAvailable = billing.canPurchase && change !== 'current' && change !== 'scheduled';
 
   return (
     <>
-      {status.productId && (change === 'upgrade' || change === 'switch') && (
+      {(change === 'subscribe' || change === 'upgrade' || change === 'switch') && (
         <AppText variant="caption" color="secondary" className="text-center">
-          {translate(`plan.${change}Hint`, {
-            date: formatSeoulDate(status.periodEndsAt, language),
-          })}
+          {translate(`plan.${change}Hint`, { date: renewalDate })}
         </AppText>
       )}
       <Button

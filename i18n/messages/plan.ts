@@ -31,7 +31,7 @@ export const plan = defineMessages(
     optionSaves: 'Would have saved %{amount}',
     optionCosts: 'Would have cost %{amount} more',
     comparisonBasis:
-      'Compared with Free on your last 30 days of sales after refunds, %{sales}, and a month of each plan’s price.',
+      'Compared with your current plan on your last 30 days of sales after refunds, %{sales}, and a month of each plan’s price.',
     salesFailed: 'Couldn’t load your sales to compare plans.',
     currentBadge: 'Current',
     nextBadge: 'Next',
@@ -41,6 +41,7 @@ export const plan = defineMessages(
     keep: 'Keep %{option}',
     current: 'Your current plan',
     scheduled: 'Starts at your next renewal',
+    subscribeHint: 'Renews automatically until you cancel in the store.',
     upgradeHint: 'Starts now. Earlier orders keep their commission.',
     switchHint: 'Starts %{date}. Your current plan runs until then.',
     restore: 'Restore purchases',
@@ -74,9 +75,10 @@ export const plan = defineMessages(
     'no-sales': '최근 30일 매출이 없어요. %{option} 플랜은 월 매출 %{amount}부터 이득이에요.',
     'below-break-even':
       '최근 30일 매출은 %{sales}이에요. %{option} 플랜은 월 매출 %{amount}부터 이득이에요.',
-    optionSaves: '무료보다 %{amount} 절약',
-    optionCosts: '무료보다 %{amount} 더 들어요',
-    comparisonBasis: '환불을 뺀 최근 30일 매출 %{sales}과 각 플랜의 한 달 치 요금으로 계산했어요.',
+    optionSaves: '지금보다 %{amount} 절약',
+    optionCosts: '지금보다 %{amount} 더 들어요',
+    comparisonBasis:
+      '환불을 뺀 최근 30일 매출 %{sales}과 각 플랜의 한 달 치 요금으로 지금 플랜과 비교했어요.',
     salesFailed: '플랜 비교에 필요한 매출을 불러오지 못했어요.',
     currentBadge: '이용 중',
     nextBadge: '변경 예정',
@@ -86,6 +88,7 @@ export const plan = defineMessages(
     keep: '%{option} 계속 이용하기',
     current: '이용 중인 플랜',
     scheduled: '다음 갱신일부터 적용돼요',
+    subscribeHint: '스토어에서 해지할 때까지 자동으로 갱신돼요.',
     upgradeHint: '바로 적용돼요. 이전 주문의 수수료는 그대로예요.',
     switchHint: '%{date}부터 적용돼요. 그때까지는 지금 플랜이 유지돼요.',
     restore: '구매 복원',

@@ -5,8 +5,7 @@ import type { StoreSheet } from '@/dev/fakes/billing/app/StoreSheet';
 import { createFakeStoreClient } from '@/dev/fakes/billing/server/createFakeStoreClient';
 
 /** A phone's billing: one store account for all its users, whose sheet succeeds by default. */
-export function createTestBilling(fakesUrl: string) {
-  const customerId = randomUUID();
+export function createTestBilling(fakesUrl: string, customerId: string = randomUUID()) {
   const sheet: jest.MockedObject<StoreSheet> = {
     askPurchaseDecision: jest.fn().mockResolvedValue('succeed'),
     askSubscriptionEvent: jest.fn().mockResolvedValue(null),
@@ -14,6 +13,7 @@ export function createTestBilling(fakesUrl: string) {
   const getCustomerId = () => Promise.resolve(customerId);
 
   return {
+    customerId,
     sheet,
     storeClient: createFakeStoreClient(fakesUrl, customerId),
     service: createFakeBillingService({ fakesUrl, getCustomerId, sheet, delayMs: 0 }),
