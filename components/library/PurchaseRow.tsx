@@ -43,12 +43,11 @@ export function PurchaseRow({ entitlement, now }: { entitlement: Entitlement; no
   return (
     <PurchaseCard
       entitlement={entitlement}
-      detail={translate('library.bookingTime', {
+      detail={translate(isMoved ? 'library.movedTime' : 'library.bookingTime', {
         day: formatSeoulWeekday(slotTime.startsAt, language, now),
         time: formatSeoulTime(slotTime.startsAt),
       })}
       detailColor={isUpcoming(entitlement, now) ? 'accent' : 'secondary'}
-      trailing={isMoved && <StatusBadge tone="warning" label={translate('library.moved')} />}
     />
   );
 }

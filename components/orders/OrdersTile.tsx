@@ -4,12 +4,17 @@ import { useOrderQueueCounts } from '@/hooks/orders/useOrderQueueCounts';
 
 import { OverviewTile } from '../sell/OverviewTile';
 
+/** More lines would stretch the tile's whole row. */
+const MAX_QUEUE_COUNT = 2;
+
 export function OrdersTile() {
   const { translate } = useTranslation();
   const counts = useOrderQueueCounts().data ?? [];
   const notifications = useUnreadOrderNotifications();
   const newOrderCount = notifications.filter(({ kind }) => kind === 'order-paid').length;
-  const lines = counts.map(({ queue, count }) => translate(`orders.${queue}Count`, { count }));
+  const lines = counts
+    .slice(0, MAX_QUEUE_COUNT)
+    .map(({ queue, count }) => translate(`orders.${queue}Count`, { count }));
 
   return (
     <OverviewTile

@@ -36,7 +36,7 @@ export const library = defineMessages(
     membership: 'Memberships',
     booking: 'Bookings',
     commission: 'Commissions',
-    moved: 'Moved',
+    movedTime: 'Moved to %{day}, %{time} KST',
   },
   {
     title: '보관함',
@@ -73,6 +73,6 @@ export const library = defineMessages(
     membership: '멤버십',
     booking: '예약',
     commission: '커미션',
-    moved: '시간 변경',
+    movedTime: '변경됨: %{day} %{time} KST',
   },
 );

@@ -82,6 +82,19 @@ describe('a seller', () => {
     expect(screen.getByText('Connect to the internet to change this order.')).toBeOnTheScreen();
   });
 
+  test('sees in the dialog that a decline has failed', async () => {
+    const { seller, orderId } = await createSale('commission');
+    const phone = createTestPhone();
+    await phone.launchApp({ user: seller, url: `/orders/${orderId}` });
+    await pressControl('Decline');
+    phone.setServerReachable(false);
+
+    await pressControl('Decline and refund ₩20,000');
+
+    expect(await screen.findAllByRole('button', { name: 'Retry' })).not.toHaveLength(0);
+    expect(screen.getByRole('button', { name: 'Keep order' })).toBeEnabled();
+  });
+
   test('has no action while a refund is in progress', async () => {
     const { seller, orderId } = await createSale('commission');
     const startedAt = context.clock.getCurrentTime();

@@ -35,7 +35,7 @@ export function createBuyerScene(suffix: string, appearance: Partial<Scene> = {}
 
     await press(new RegExp(`^${SHOP_TITLES.commission}`));
     await capture('delivered');
-    await press(/^.?Arirang\.pdf/);
+    await press(/Arirang\.pdf.*KB/);
     await page.frameLocator('iframe').locator('canvas').first().waitFor();
     await capture('delivered-file');
     await pressBack();

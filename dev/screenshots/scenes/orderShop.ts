@@ -3,7 +3,7 @@ import { getEntitlementId } from '@/domain/order';
 import { callAction } from '@/tests/support/server/callAction';
 import { createProduct, type SlotOverrides } from '@/tests/support/server/productFactories';
 import { listSlots } from '@/tests/support/server/storedDocuments';
-import { uploadFile } from '@/tests/support/server/uploadFactories';
+import { uploadImage } from '@/tests/support/server/uploadFactories';
 import { createSeller, createUser } from '@/tests/support/server/userFactories';
 
 import { purchaseProduct } from '../../fakes/payment/purchaseProduct';
@@ -39,8 +39,8 @@ export async function createOrderShop(language: Language) {
   const buyer = await createUser(context, { displayName: isKorean ? '박지우' : 'Jiwoo', language });
 
   async function sellProduct({ type, title, priceKrw, coverSvg }: SeedProduct, daysAgo: number) {
-    const cover = { purpose: 'image', content: await renderJpeg(coverSvg) } as const;
-    const coverKey = (await uploadFile(context, seller, cover)).storageKey;
+    const content = await renderJpeg(coverSvg);
+    const coverKey = (await uploadImage(context, seller, { content })).storageKey;
     const draft = { type, title, coverKey, priceKrw: isKorean ? 10_000_000 : priceKrw };
     const { id: productId } = await createProduct(context, seller, { ...draft, slots: SLOTS });
     const slotIds = (await listSlots(context, productId)).map(({ id }) => id);
