@@ -1,15 +1,15 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
+import { PROJECT_ID } from '@/dev/addresses';
 import type { Caller } from '@/functions/src/actions/runAction';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import { getUser } from '@/tests/support/server/storedDocuments';
-import { createTestProjectId } from '@/tests/support/server/testProjects';
 import { createSeller, createStaff, type TestUser } from '@/tests/support/server/userFactories';
 
-const projectId = createTestProjectId();
-const context = createTestContext({ projectId });
+// The script needs accounts and profiles in one project, and accounts are always in this one.
+const context = createTestContext({ projectId: PROJECT_ID });
 let staff: TestUser;
 let user: TestUser;
 
@@ -99,7 +99,13 @@ test('an email without an account is refused', async () => {
 
 describe('the operator script', () => {
   function runScript(email: string) {
-    const scriptArguments = ['scripts/addStaffMember.ts', '--project', projectId, '--email', email];
+    const scriptArguments = [
+      'scripts/addStaffMember.ts',
+      '--project',
+      PROJECT_ID,
+      '--email',
+      email,
+    ];
     // Jest gives each test file a copy of `process.env`, and only that copy names the emulators.
     return promisify(execFile)(process.execPath, ['--import', 'tsx', ...scriptArguments], {
       env: process.env,

@@ -63,6 +63,10 @@ test('an identical save does not start a review', async () => {
   expect(await editProduct(context, product, {})).toEqual(product);
 });
 
+test('a product without takedownReason is not taken down', async () => {
+  expect(await storeReleasedProduct()).toMatchObject({ status: 'approved', takedownReason: null });
+});
+
 test('a new field goes live', async () => {
   const product = await storeReleasedProduct();
 
