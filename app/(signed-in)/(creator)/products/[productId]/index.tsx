@@ -10,6 +10,7 @@ import { UnsentBadge } from '@/components/ui/UnsentBadge';
 import { useTranslation } from '@/contexts/language';
 import { useMarkProductNotificationsRead } from '@/hooks/notifications/useProductNotifications';
 import { useProduct } from '@/hooks/products/useProducts';
+import { getProductStatusKey } from '@/i18n/getProductStatusKey';
 
 export default function SavedProductScreen() {
   const { translate } = useTranslation();
@@ -24,7 +25,7 @@ export default function SavedProductScreen() {
         title={product?.title || translate('productForm.editHeader')}
         subtitle={
           product
-            ? `${translate(`productTypes.${product.type}`)} · ${translate(`products.${product.status}`)}`
+            ? `${translate(`productTypes.${product.type}`)} · ${translate(getProductStatusKey(product))}`
             : undefined
         }
         offlineMessage={translate('productForm.offline')}
