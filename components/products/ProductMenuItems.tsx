@@ -23,7 +23,7 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
   const { id: productId, isHidden } = product;
   const { translate } = useTranslation();
   const { storefrontUrl } = useServices();
-  const handle = usePage().data?.handle;
+  const page = usePage().data;
   const visibility = useProductVisibility(productId);
   const duplication = useProductDuplication(productId);
   const offlineReason = useIsOnline() ? undefined : translate('common.needsConnection');
@@ -51,13 +51,13 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
           onPress={() => openScreen(`/products/${productId}/posts`)}
         />
       )}
-      {handle && isProductPublic(product) && (
+      {page?.takedownReason === null && isProductPublic(product) && (
         <MenuItem
           icon="open-outline"
           title={translate('products.view')}
           detail={translate('products.viewDetail')}
           disabledReason={offlineReason}
-          onPress={() => void openURL(getProductUrl(storefrontUrl, handle, productId))}
+          onPress={() => void openURL(getProductUrl(storefrontUrl, page.handle, productId))}
         />
       )}
       {product.hasPublishedCopy && (

@@ -1,5 +1,6 @@
 import { useTranslation } from '@/contexts/language';
 import type { Product, ProductStatus } from '@/domain/product';
+import { getProductStatusKey } from '@/i18n/getProductStatusKey';
 import type { Tone } from '@/theme/tokens';
 
 import { StatusBadge } from '../ui/StatusBadge';
@@ -14,9 +15,6 @@ const STATUS_TONES: Record<ProductStatus, Tone> = {
 
 export function ProductStatusBadge({ product }: { product: Product }) {
   const { translate } = useTranslation();
-  const { status, takedownReason } = product;
-  if (takedownReason !== null) {
-    return <StatusBadge label={translate('moderation.takenDown')} tone="danger" />;
-  }
-  return <StatusBadge label={translate(`products.${status}`)} tone={STATUS_TONES[status]} />;
+  const label = translate(getProductStatusKey(product));
+  return <StatusBadge label={label} tone={STATUS_TONES[product.status]} />;
 }
