@@ -28,7 +28,7 @@ const verifiedSubscriptionSchema = verifiedPurchaseSchema.extend({
   /** The end of access, which a grace period extends. */
   expiresAt: timestampSchema,
   /** The store says that access has ended, whatever `expiresAt` is: revoked, on hold or paused. */
-  hasEnded: z.boolean().default(false),
+  hasEnded: z.boolean(),
   willRenew: z.boolean(),
   pendingProductId: planProductIdSchema.nullable(),
   hasPaymentIssue: z.boolean(),

@@ -3,21 +3,17 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { getRequestListener } from '@hono/node-server';
-import { Hono } from 'hono';
 
 import { LOOPBACK_HOST } from '@/dev/addresses';
 import type { Outage } from '@/dev/fakes/billing/server/protocol';
 
-/** Serves `routes` on a free port. */
-export async function startLocalServer(routes: Hono) {
+/** Serves `app` on a free port. */
+export async function startLocalServer(app: { fetch(request: Request): unknown }) {
   let outage: Outage = 'none';
-  const app = new Hono()
-    .use(async (c, next) => {
-      if (outage === 'stall') await once(c.req.raw.signal, 'abort');
-      return outage === 'none' ? next() : c.text('Service Unavailable', 503);
-    })
-    .route('/', routes);
-  const handleRequest = getRequestListener(app.fetch);
+  const handleRequest = getRequestListener(async (request) => {
+    if (outage === 'stall') await once(request.signal, 'abort');
+    return outage === 'none' ? app.fetch(request) : new Response(null, { status: 503 });
+  });
   const server = createServer((request, response) => void handleRequest(request, response));
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 

@@ -66,6 +66,14 @@ test('a test purchase counts for a configured tester', async () => {
   expect(await customer.getTier()).toBe('premium');
 });
 
+test('a subscription on hold is Free, whatever its expiry', async () => {
+  const subscriptionState = 'SUBSCRIPTION_STATE_ON_HOLD';
+
+  await customer.recordReceipt(payForPlan('premium_yearly', { subscriptionState }));
+
+  expect(await customer.getTier()).toBe('free');
+});
+
 test('a granted plan is acknowledged', async () => {
   const receipt = payForPlan('basic_monthly');
 

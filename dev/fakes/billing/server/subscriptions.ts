@@ -69,7 +69,10 @@ export function applySubscriptionEvent(customer: Customer, event: SubscriptionEv
   if (!subscription) {
     throw new HTTPException(409, { message: `Customer ${customer.id} has no subscription.` });
   }
-  if (event === 'renew') return renewSubscription(customer, subscription);
+  if (event === 'renew') {
+    renewSubscription(customer, subscription);
+    return;
+  }
 
   subscription.willRenew = event === 'resume';
   if (event === 'lapse' || event === 'revoke') subscription.expiresAt = new Date();
