@@ -11,13 +11,13 @@ import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { MAX_UNREAD_COUNT } from '@/domain/notification';
 import { useNotificationList } from '@/hooks/notifications/useNotificationList';
-import { useUnreadNotifications } from '@/hooks/notifications/useNotificationState';
+import { useUnreadNotificationQuery } from '@/hooks/notifications/useNotificationState';
 
 export default function NotificationListScreen() {
   const { translate } = useTranslation();
   const { writeQueue } = useSession();
   const listQuery = useNotificationList();
-  const unread = useUnreadNotifications().data ?? [];
+  const unread = useUnreadNotificationQuery().data ?? [];
   const unreadCount = unread.length < MAX_UNREAD_COUNT ? unread.length : `${MAX_UNREAD_COUNT - 1}+`;
   const [newestUnread] = unread;
 

@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { useUnreadNotifications } from '@/hooks/notifications/useNotificationState';
+import { useUnreadNotificationQuery } from '@/hooks/notifications/useNotificationState';
 
 import { CountBadge } from '../ui/CountBadge';
 import { IconButton } from '../ui/IconButton';
 
 export function NotificationsButton() {
   const { translate } = useTranslation();
-  const count = useUnreadNotifications().data?.length ?? 0;
+  const count = useUnreadNotificationQuery().data?.length ?? 0;
 
   return (
     <View>

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services';
 
-import { useUnreadNotifications } from './useNotificationState';
+import { useUnreadNotificationQuery } from './useNotificationState';
 
 /** Keeps the app icon's badge at the number of unread notifications. */
 export function useIconBadge(): void {
   const { crashReporter, pushService } = useServices();
-  const unreadCount = useUnreadNotifications().data?.length;
+  const unreadCount = useUnreadNotificationQuery().data?.length;
 
   useEffect(() => {
     if (unreadCount === undefined) return;

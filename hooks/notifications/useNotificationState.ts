@@ -11,7 +11,7 @@ import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
 /** The newest unread notifications, up to `MAX_UNREAD_COUNT`. */
-export function useUnreadNotifications() {
+export function useUnreadNotificationQuery() {
   const { notificationsRepository } = useServices().backend;
   const { userId } = useSession();
   const query = useLiveQuery({
@@ -24,7 +24,7 @@ export function useUnreadNotifications() {
 export function useUnreadNotificationsOfCategory(
   category: NotificationCategory,
 ): UserNotification[] {
-  const notifications = useUnreadNotifications().data ?? [];
+  const notifications = useUnreadNotificationQuery().data ?? [];
   return notifications.filter(({ kind }) => categoriesByKind[kind] === category);
 }
 

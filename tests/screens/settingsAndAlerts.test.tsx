@@ -33,7 +33,7 @@ test('the tap that launches the app opens its screen', async () => {
 
   await phone.launchApp({ user: seller });
 
-  await waitFor(() => expect(screen).toHavePathname('/settlements'));
+  await waitFor(() => expect(screen).toHavePathnameWithParams('/settlements'));
 });
 
 test.each(['/sell', '/settings'])('a tap on a refund leads from %s to the Library', async (url) => {
@@ -46,7 +46,7 @@ test.each(['/sell', '/settings'])('a tap on a refund leads from %s to the Librar
     phone.pushService.pressNotification({ ...createPress(user.userId), kind: 'purchase-refunded' });
   });
 
-  await waitFor(() => expect(screen).toHavePathname('/library'));
+  await waitFor(() => expect(screen).toHavePathnameWithParams('/library'));
 });
 
 test("a tap on another account's notification opens nothing", async () => {
@@ -55,7 +55,7 @@ test("a tap on another account's notification opens nothing", async () => {
 
   await launchSettings(phone);
 
-  expect(screen).toHavePathname('/settings');
+  expect(screen).toHavePathnameWithParams('/settings');
 });
 
 test('a message is displayed unless its thread is open', async () => {
@@ -104,7 +104,7 @@ test('the permission is not requested at launch', async () => {
 test('the denied banner goes when the user returns with alerts allowed', async () => {
   const phone = createTestPhone();
   phone.pushService.setPermission('denied');
-  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  const addEventListener = jest.spyOn(AppState, 'addEventListener').mockClear();
   await launchSettings(phone);
   await screen.findByText(DENIED_BANNER);
 
