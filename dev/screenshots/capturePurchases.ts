@@ -9,6 +9,7 @@ import { createTestContext, type TestContext } from '@/tests/support/server/crea
 import { listSlots } from '@/tests/support/server/storedDocuments';
 import { createUser, type TestUser } from '@/tests/support/server/userFactories';
 
+import { captureOrderPages } from './captureOrderPages';
 import type { storefrontScenes } from './storefrontScenes';
 import { getFakesUrl, LOOPBACK_HOST } from '../addresses';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
@@ -76,9 +77,13 @@ export async function capturePurchases(tools: StorefrontTools, context: TestCont
 
   const slots = await listSlots(context, productIds.booking);
   const slotId = slots.findLast(({ booked, capacity }) => booked < capacity)?.id;
+  const orderIds = { commission: '', lecture: '', booking: '', 'sheet-music': '' };
   for (const name of ['commission', 'lecture', 'booking', 'sheet-music'] as const) {
     const request = { buyerId: buyer.userId, productId: productIds[name], answers: ANSWERS };
-    await purchaseProduct(context, name === 'booking' ? { ...request, slotId } : request);
+    orderIds[name] = await purchaseProduct(
+      context,
+      name === 'booking' ? { ...request, slotId } : request,
+    );
     await openPath('/-/purchases');
     await page
       .locator('a.purchase', { hasNot: page.locator('.cancelled') })
@@ -88,4 +93,6 @@ export async function capturePurchases(tools: StorefrontTools, context: TestCont
   }
   await openPath('/-/purchases');
   await capture('purchases');
+
+  await captureOrderPages(tools, context, orderIds);
 }

@@ -104,7 +104,7 @@ test.each(PAGES)('a moved booking shows both times at %s', async (page) => {
   await callAction(context, seller, 'moveBooking', { orderId, slotId });
 
   expect(await storefront.readPageText(storefront[page])).toMatch(
-    /13:00–14:00.*Moved by the creator from 12 Jan 2027, 12:00/,
+    /13:00–14:00.*Moved from 12 Jan 2027, 12:00/,
   );
 });
 

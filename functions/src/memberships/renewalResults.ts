@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { getGracePeriodEnd, getRetryDate } from '@/domain/membership';
 import { EMPTY_FULFILLMENT, getOrderEntitlementId } from '@/domain/order';

@@ -8,6 +8,7 @@ import { renewMemberships } from '@/functions/src/memberships/renewMemberships';
 import { callAction } from '@/tests/support/server/callAction';
 
 import { createSale } from '../checkout/createSale';
+import { trackCaptures } from '../checkout/trackCaptures';
 
 /** 00:30 in Korea, when the date in UTC is the day before. */
 export function createTime(isoDate: string): Date {
@@ -22,13 +23,7 @@ export async function createMember() {
   const { entitlements, notifications } = getCollections(firestore);
   const entitlementReference = entitlements.doc(getEntitlementId(buyer.userId, product.id));
 
-  const capturedAmounts = new Map<string, number>();
-  const capturePayment = paymentGateway.capturePayment.bind(paymentGateway);
-  paymentGateway.capturePayment = async (checkoutId, amountKrw) => {
-    const result = await capturePayment(checkoutId, amountKrw);
-    if (result === 'captured') capturedAmounts.set(checkoutId, amountKrw);
-    return result;
-  };
+  const capturedAmounts = trackCaptures(context);
 
   clock.setCurrentTime(createTime('2027-01-31'));
   const orderId = await purchaseProduct(context, sale.request);

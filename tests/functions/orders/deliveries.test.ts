@@ -1,3 +1,4 @@
+import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import type { StoredFile } from '@/domain/files';
 import { getOpeningStatus } from '@/domain/orderRules';
 import type { Caller } from '@/functions/src/actions/runAction';
@@ -6,7 +7,6 @@ import { getCompletedUpload } from '@/functions/src/media/uploads';
 import { callAction } from '@/tests/support/server/callAction';
 import { uploadFile } from '@/tests/support/server/uploadFactories';
 import { createStaff, createUser } from '@/tests/support/server/userFactories';
-import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 
 import { createOrder, type TestOrder } from './createOrder';
 

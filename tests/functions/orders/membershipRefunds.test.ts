@@ -1,4 +1,5 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
+import { timestampSchema } from '@/domain/documents';
 import { renewMemberships } from '@/functions/src/memberships/renewMemberships';
 import { callAction } from '@/tests/support/server/callAction';
 
@@ -104,8 +105,7 @@ test('each month records its own opening', async () => {
 
   await callAction(context, buyer, 'recordOpening', input);
 
-  expect((await listDocuments('orders')).map(({ openedAt }) => openedAt.toDate())).toEqual([
-    createTime('2027-01-31'),
-    createTime('2027-02-28'),
-  ]);
+  expect(
+    (await listDocuments('orders')).map(({ openedAt }) => timestampSchema.parse(openedAt)),
+  ).toEqual([createTime('2027-01-31'), createTime('2027-02-28')]);
 });

@@ -1,4 +1,5 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
+import { timestampSchema } from '@/domain/documents';
 import { sendBookingReminders } from '@/functions/src/orders/sendBookingReminders';
 
 import { createOrder } from './createOrder';
@@ -22,7 +23,7 @@ async function createBooking(firstStart = FIRST_START) {
     },
     listReminderTimes: async (kind = 'booking-upcoming') =>
       (await order.listNotifications(kind)).map(({ createdAt }) =>
-        createdAt.toDate().toISOString().slice(0, 16),
+        timestampSchema.parse(createdAt).toISOString().slice(0, 16),
       ),
   };
 }

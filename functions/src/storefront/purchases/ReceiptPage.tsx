@@ -63,7 +63,7 @@ export function ReceiptPage(props: ReceiptPageProps) {
         <IdentityLink sellerPage={sellerPage} />
         <StatusMessage {...heading} />
         <div class="list">
-          <RefundRequestCard order={order} />
+          <RefundRequestCard order={order} hidesStatus={order.refundRequest?.status === 'open'} />
           <section class="card">
             <div class="row divided">
               <ProductSummary

@@ -11,7 +11,7 @@ import { getReceiptPath } from '../createStorefrontUrls';
 import { renderNotice } from '../notices/renderNotice';
 import type { RequestContext } from '../StorefrontEnv';
 
-/** Returns the visitor's checkout with its `order` if it is paid, or the response that ends the request. */
+/** Returns the visitor's checkout and its `order`, or the response that ends the request. */
 export async function loadReceipt(c: RequestContext, checkoutId: string) {
   const { server, catalog } = c.var;
   if (!documentIdSchema.safeParse(checkoutId).success) return { response: await c.notFound() };

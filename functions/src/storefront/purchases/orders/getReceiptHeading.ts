@@ -26,6 +26,10 @@ export function getReceiptHeading(
   const amount = formatKrw(order.amountKrw);
   switch (order.refund?.status) {
     case undefined:
+      if (order.refundRequest?.status === 'open') {
+        const { titles, notes } = text.refundRequest;
+        return { icon: 'time-outline', title: titles.open, body: notes.open };
+      }
       return {
         icon: 'checkmark',
         title: text.receipt.title,
