@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useTranslation } from '@/contexts/language';
 import type { InquirySummary } from '@/hooks/inquiries/inquirySummaries';
 
+import { CounterpartAvatar } from './CounterpartAvatar';
 import { openInquiry } from './openInquiry';
 import { AppText } from '../ui/AppText';
-import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { CountBadge } from '../ui/CountBadge';
 import { UnsentBadge } from '../ui/UnsentBadge';
@@ -23,7 +23,7 @@ export function InquiryRow({ summary, timeText }: { summary: InquirySummary; tim
       onPress={() => openInquiry(id, { counterpartName, productTitle })}
       className="flex-row items-center gap-3"
     >
-      <Avatar name={name} avatarKey={avatarKey} size={48} />
+      <CounterpartAvatar name={counterpartName} avatarKey={avatarKey} size={48} />
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <AppText variant={isUnread ? 'strong' : 'row'} numberOfLines={1} className="flex-1">

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { useAppearance } from '@/contexts/appearance';
+import { useTranslation } from '@/contexts/language';
 
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
@@ -15,6 +16,7 @@ const PILL_SPRING = { duration: 320, dampingRatio: 0.8 };
 
 export function FloatingTabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors, colorScheme } = useAppearance();
+  const { translate } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const pillOffset = state.index * TAB_SIZE.width;
   const pillStyle = useAnimatedStyle(() => ({
@@ -38,11 +40,15 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
               const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
               const isSelected = index === state.index;
               const color = isSelected ? 'accent' : 'secondary';
+              const count = Number(tabBarBadge ?? 0);
               return (
                 <ScalePressable
                   key={route.key}
                   role="tab"
                   aria-selected={isSelected}
+                  aria-valuetext={
+                    count > 0 ? translate('inquiries.tabBadge', { count }) : undefined
+                  }
                   onPress={() => navigation.navigate(route.name)}
                   className="flex-row items-center justify-center gap-2"
                   style={TAB_SIZE}
@@ -51,7 +57,9 @@ export function FloatingTabBar({ state, descriptors, navigation, insets }: Botto
                   <AppText variant="strong" color={color} maxFontSizeMultiplier={1.2}>
                     {title}
                   </AppText>
-                  <CountBadge count={Number(tabBarBadge ?? 0)} />
+                  <View className="absolute right-1 top-0">
+                    <CountBadge count={count} />
+                  </View>
                 </ScalePressable>
               );
             })}

@@ -19,6 +19,8 @@ test('check 7: an inquiry and its reply reach both phones, and the unread counts
   const [buyerPhone, sellerPhone] = [createTestPhone(), createTestPhone()];
   await buyerPhone.launchApp({ user: buyer });
   await pressControl(/^Autumn waltz/);
+  // The viewer replaces the download's header, so a press on that one would be lost.
+  await screen.findByLabelText('score.pdf');
   await pressControl('Contact creator');
   await sendText('Write a message', QUESTION);
 

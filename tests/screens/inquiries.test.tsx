@@ -132,7 +132,7 @@ test('on a shared phone, the next account sees nothing of the first, and sends n
   await screen.findByText('Unsent');
   act(() => router.push('/settings'));
   await pressControl('Sign out');
-  await screen.findByText(/1 change/);
+  await screen.findByText(/1 change.*will be lost/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
   await fillField('Email', nextUser.email);
   await fillField('Password', nextUser.password);

@@ -6,6 +6,7 @@ import { useTranslation } from '@/contexts/language';
 import type { InquiryHeading } from '@/domain/inquiry';
 import { limits } from '@/domain/limits';
 import { useMessageDraft } from '@/hooks/inquiries/useMessageDraft';
+import { usePushPermissionRequest } from '@/hooks/notifications/usePushPermission';
 import { FONT_FAMILY } from '@/theme/tokens';
 
 import { DraftPhoto } from './DraftPhoto';
@@ -25,6 +26,7 @@ export function Composer({ inquiryId, heading, isReply }: ComposerProps) {
   const { translate, translateError, language } = useTranslation();
   const { colors } = useAppearance();
   const draft = useMessageDraft(inquiryId, heading);
+  const requestPushPermission = usePushPermissionRequest();
   const { pickImage } = useImagePicker();
   const picker = useMutation({
     mutationFn: async () => {
@@ -45,6 +47,8 @@ export function Composer({ inquiryId, heading, isReply }: ComposerProps) {
   function sendMessage() {
     picker.reset();
     draft.sendDraft();
+    // The sender now expects a reply, which gives the prompt its reason.
+    requestPushPermission();
   }
 
   return (

@@ -15,11 +15,11 @@ import { BlockedNotice } from './BlockedNotice';
 import { Composer } from './Composer';
 import { ThreadContent } from './ThreadContent';
 import { ThreadMenu } from './ThreadMenu';
-import { Avatar } from '../../ui/Avatar';
 import { IconButton } from '../../ui/IconButton';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScreenHeader } from '../../ui/ScreenHeader';
+import { CounterpartAvatar } from '../CounterpartAvatar';
 
 interface ThreadScreenProps {
   inquiryId: string;
@@ -58,7 +58,9 @@ export function ThreadScreen({ inquiryId, userRole, initialHeading }: ThreadScre
       <ScreenHeader
         title={name}
         subtitle={productTitle || undefined}
-        leading={<Avatar name={name} avatarKey={summary?.avatarKey} size={40} />}
+        leading={
+          <CounterpartAvatar name={counterpartName} avatarKey={summary?.avatarKey} size={40} />
+        }
         actions={
           <IconButton
             icon="ellipsis-horizontal"

@@ -51,6 +51,8 @@ export const inquiryScenes: Scene[] = [
       const { page, capture, fill, press, waitForText } = tools;
       const { context, seller, buyer, inquiryId } = await createConversation();
       await signInToSell(tools, seller);
+      await waitForText('3 unread messages');
+      await capture('sell-unread-inquiries');
       await press(/Inquiries.*unread/);
       await waitForText('Jiwoo');
       await capture('inquiries');
@@ -129,6 +131,8 @@ export const inquiryScenes: Scene[] = [
     name: 'inquiries-seeded',
     login: accounts.buyer,
     async run({ capture, press, waitForText }) {
+      await waitForText(/purchases/);
+      await capture('library-unread-inquiry');
       await press(/My Inquiries/);
       await waitForText(/I recorded that bar/);
       await capture('my-inquiries');

@@ -4,7 +4,12 @@ import { getUploadReferenceByKey } from '@/functions/src/media/uploads';
 import { createTestStorefront } from '@/tests/storefront/createTestStorefront';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext, type TestContext } from '@/tests/support/server/createTestContext';
-import { createInquiryParties, sendMessage } from '@/tests/support/server/inquiryFactories';
+import {
+  createListing,
+  createVisitor,
+  type Listing,
+  sendMessage,
+} from '@/tests/support/server/inquiryFactories';
 import {
   createImageContent,
   uploadFile,
@@ -13,6 +18,11 @@ import {
 import { createStaff, createUser } from '@/tests/support/server/userFactories';
 
 const context = createTestContext();
+let listing: Listing;
+
+beforeAll(async () => {
+  listing = await createListing(context);
+});
 
 async function uploadMessageImage(serverContext: TestContext, owner: Caller) {
   const file = { fileName: 'photo.jpg', content: await createImageContent() };
@@ -20,7 +30,7 @@ async function uploadMessageImage(serverContext: TestContext, owner: Caller) {
 }
 
 async function sendImage() {
-  const parties = await createInquiryParties(context, { isPurchased: false });
+  const parties = await createVisitor(context, listing);
   const storageKey = await uploadMessageImage(context, parties.buyer);
   await sendMessage(context, parties.buyer, parties.inquiryId, { text: '', imageKey: storageKey });
   return { ...parties, storageKey };
@@ -49,7 +59,7 @@ test.each([
 
 test('a user cannot attach the image of another user', async () => {
   const { storageKey } = await sendImage();
-  const { buyer, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, inquiryId } = await createVisitor(context, listing);
 
   const result = sendMessage(context, buyer, inquiryId, { imageKey: storageKey });
 
@@ -57,7 +67,7 @@ test('a user cannot attach the image of another user', async () => {
 });
 
 test('a public image cannot be attached', async () => {
-  const { buyer, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, inquiryId } = await createVisitor(context, listing);
   const { storageKey } = await uploadImage(context, buyer);
 
   const result = sendMessage(context, buyer, inquiryId, { imageKey: storageKey });

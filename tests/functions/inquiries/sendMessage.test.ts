@@ -5,6 +5,9 @@ import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import {
   createInquiryParties,
+  createListing,
+  createVisitor,
+  type Listing,
   getInquiry,
   listMessages,
   sendMessage,
@@ -13,6 +16,11 @@ import { createProduct } from '@/tests/support/server/productFactories';
 import { createUser } from '@/tests/support/server/userFactories';
 
 const context = createTestContext();
+let listing: Listing;
+
+beforeAll(async () => {
+  listing = await createListing(context);
+});
 
 beforeEach(() => context.clock.setCurrentTime(new Date('2027-01-10T00:00:00Z')));
 
@@ -21,7 +29,7 @@ async function listTexts(inquiryId: string) {
 }
 
 test('a buyer opens a thread from a public product', async () => {
-  const { buyer, seller, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, seller, inquiryId } = await createVisitor(context, listing);
 
   await sendMessage(context, buyer, inquiryId, { text: ' Is it\nhard? ' });
 
@@ -62,7 +70,7 @@ test.each(['buyer', 'seller'] as const)(
 );
 
 test('a public product opens no thread with a user who does not own it', async () => {
-  const { buyer, productId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, productId } = await createVisitor(context, listing);
   const { userId: sellerId } = await createUser(context);
 
   const result = sendMessage(
@@ -75,7 +83,7 @@ test('a public product opens no thread with a user who does not own it', async (
 });
 
 test('a third user cannot send to a thread', async () => {
-  const { buyer, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, inquiryId } = await createVisitor(context, listing);
   await sendMessage(context, buyer, inquiryId);
 
   const result = sendMessage(context, await createUser(context), inquiryId);
@@ -84,7 +92,7 @@ test('a third user cannot send to a thread', async () => {
 });
 
 test('messages of the same millisecond keep their order', async () => {
-  const { buyer, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, inquiryId } = await createVisitor(context, listing);
 
   for (const messageId of ['c', 'a', 'b']) {
     await sendMessage(context, buyer, inquiryId, { messageId, text: messageId });
@@ -103,7 +111,7 @@ test.each([
 });
 
 test('the 61st message of a minute is refused', async () => {
-  const { buyer, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, inquiryId } = await createVisitor(context, listing);
   const sendSameMessage = () => sendMessage(context, buyer, inquiryId, { messageId: 'first' });
   await sendSameMessage();
   await Promise.all(Array.from({ length: 59 }, sendSameMessage));
@@ -115,7 +123,7 @@ test('the 61st message of a minute is refused', async () => {
 
 describe('after the seller blocks the buyer', () => {
   async function createBlockedThread() {
-    const parties = await createInquiryParties(context, { isPurchased: false });
+    const parties = await createVisitor(context, listing);
     const { buyer, seller, inquiryId } = parties;
     await sendMessage(context, buyer, inquiryId, { messageId: 'first' });
     await callAction(context, seller, 'setUserBlocked', { inquiryId, isBlocked: true });
@@ -168,7 +176,7 @@ describe('after the seller blocks the buyer', () => {
 });
 
 test('a message to a deleted account is refused', async () => {
-  const { buyer, seller, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, seller, inquiryId } = await createVisitor(context, listing);
   await sendMessage(context, buyer, inquiryId);
   await getCollections(context.firestore).users.doc(buyer.userId).update({ deletedAt: new Date() });
 
@@ -180,7 +188,7 @@ test('a message to a deleted account is refused', async () => {
 test.each(['buyer', 'seller'] as const)(
   'closing the threads of a %s removes their name',
   async (role) => {
-    const parties = await createInquiryParties(context, { isPurchased: false });
+    const parties = await createVisitor(context, listing);
     await sendMessage(context, parties.buyer, parties.inquiryId);
 
     await closeInquiries(context.firestore, parties[role].userId);

@@ -2,17 +2,24 @@ import { getCollections } from '@/functions/src/firestore/collections';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import {
-  createInquiryParties,
+  createListing,
+  createVisitor,
+  type Listing,
   getInquiry,
   sendMessage,
 } from '@/tests/support/server/inquiryFactories';
 import { createUser } from '@/tests/support/server/userFactories';
 
 const context = createTestContext();
+let listing: Listing;
+
+beforeAll(async () => {
+  listing = await createListing(context);
+});
 
 /** The buyer has sent one message for each of `texts`, which is also its id. */
 async function createThread(texts: string[]) {
-  const { buyer, seller, inquiryId } = await createInquiryParties(context, { isPurchased: false });
+  const { buyer, seller, inquiryId } = await createVisitor(context, listing);
   const sendAsBuyer = (text: string) =>
     sendMessage(context, buyer, inquiryId, { messageId: text, text });
   for (const text of texts) await sendAsBuyer(text);

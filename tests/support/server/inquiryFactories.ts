@@ -9,18 +9,32 @@ import { getInquiryCollection, getMessageCollection } from '@/functions/src/inqu
 
 import { callAction } from './callAction';
 import { createProduct } from './productFactories';
-import { createSeller, createUser } from './userFactories';
+import { createSeller, createUser, type TestSeller } from './userFactories';
+
+export interface Listing {
+  seller: TestSeller;
+  productId: string;
+}
+
+export async function createListing(context: ServerContext): Promise<Listing> {
+  const seller = await createSeller(context);
+  const { id: productId } = await createProduct(context, seller, { title: 'Autumn waltz' });
+  return { seller, productId };
+}
+
+/** Creates a buyer, without an order or a message. Tests share a `listing` to save time. */
+export async function createVisitor(context: ServerContext, { seller, productId }: Listing) {
+  const buyer = await createUser(context, { displayName: 'Jiwoo' });
+  const inquiryId = getInquiryId({ buyerId: buyer.userId, sellerId: seller.userId, productId });
+  return { seller, buyer, productId, inquiryId };
+}
 
 /** Creates the parties and the product of a thread that has no message yet. */
 export async function createInquiryParties(context: ServerContext, { isPurchased = true } = {}) {
-  const [seller, buyer] = await Promise.all([
-    createSeller(context),
-    createUser(context, { displayName: 'Jiwoo' }),
-  ]);
-  const { id: productId } = await createProduct(context, seller, { title: 'Autumn waltz' });
-  const key = { buyerId: buyer.userId, sellerId: seller.userId, productId };
+  const parties = await createVisitor(context, await createListing(context));
+  const { buyer, productId } = parties;
   if (isPurchased) await purchaseProduct(context, { buyerId: buyer.userId, productId });
-  return { seller, buyer, productId, inquiryId: getInquiryId(key) };
+  return parties;
 }
 
 export function sendMessage(
