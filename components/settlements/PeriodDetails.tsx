@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
+import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { getPeriodStatus, type PeriodSummary } from '@/domain/settlementOverview';
+import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 import { usePeriodEntries } from '@/hooks/settlements/useSettlements';
 
 import { EntryRow } from './EntryRow';
@@ -9,6 +11,7 @@ import { PeriodCard } from './PeriodCard';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { CardList } from '../ui/CardList';
+import { FailureNotice } from '../ui/FailureNotice';
 import { IconRow } from '../ui/IconRow';
 import { InlineQueryContent } from '../ui/InlineQueryContent';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -16,8 +19,9 @@ import { SectionTitle } from '../ui/SectionTitle';
 /** The totals of a period, above its orders and refunds. */
 export function PeriodDetails({ summary }: { summary: PeriodSummary }) {
   const { translate } = useTranslation();
+  const isOnline = useIsOnline();
   const entriesQuery = usePeriodEntries(summary.period);
-  const status = getPeriodStatus(summary, new Date());
+  const status = getPeriodStatus(summary, useCurrentTime());
 
   return (
     <CardList
@@ -34,6 +38,9 @@ export function PeriodDetails({ summary }: { summary: PeriodSummary }) {
             {summary.refundsKrw > 0 && ` ${translate('settlements.refundNote')}`}
           </AppText>
           <SectionTitle title={translate('settlements.entriesTitle')} />
+          {entriesQuery.data && isOnline && (
+            <FailureNotice error={entriesQuery.error} onRetry={entriesQuery.retry} />
+          )}
         </View>
       }
       ListEmptyComponent={

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { includeCurrentPeriod, type SettlementOverview } from '@/domain/settlementOverview';
+import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 
 import { BalanceCard } from './BalanceCard';
 import { PayoutAccountCard } from './PayoutAccountCard';
@@ -19,9 +20,11 @@ function openPeriod(period: string): void {
 }
 
 export function PeriodList({ overview, isLoadingMore, onEndReached }: PeriodListProps) {
+  const now = useCurrentTime();
+
   return (
     <CardList
-      data={includeCurrentPeriod(overview.periods, new Date())}
+      data={includeCurrentPeriod(overview.periods, now)}
       keyExtractor={({ period }) => period}
       isLoadingMore={isLoadingMore}
       onEndReached={onEndReached}

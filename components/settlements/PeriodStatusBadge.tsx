@@ -1,6 +1,7 @@
 import { useTranslation } from '@/contexts/language';
 import { formatSeoulDay } from '@/domain/dates';
 import { getPeriodStatus, type PeriodSummary } from '@/domain/settlementOverview';
+import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 
 import { StatusBadge } from '../ui/StatusBadge';
 
@@ -8,7 +9,7 @@ const STATUS_TONES = { inProgress: 'info', pending: 'warning', paid: 'accent' } 
 
 export function PeriodStatusBadge({ summary }: { summary: PeriodSummary }) {
   const { language, translate } = useTranslation();
-  const status = getPeriodStatus(summary, new Date());
+  const status = getPeriodStatus(summary, useCurrentTime());
   const day = summary.paidAt ? formatSeoulDay(summary.paidAt, language) : '';
 
   return (

@@ -26,7 +26,7 @@ export function useDuePayouts() {
     isRefreshing: query.isRefetching,
     isLoadingMore: query.isFetchingNextPage,
     retry: () => void query.refetch(),
-    loadMore() {
+    loadMore: () => {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
     },
   };

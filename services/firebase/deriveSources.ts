@@ -36,8 +36,7 @@ export function mapSource<Input, Output>(
     let latestVersion = 0;
     let isStopped = false;
 
-    async function reportOutput(input: Input, version: number) {
-      if (isStopped || version !== latestVersion) return;
+    async function reportOutput(input: Input) {
       try {
         const output = await transform(input);
         if (!isStopped) onValue(output);
@@ -49,7 +48,9 @@ export function mapSource<Input, Output>(
     const unsubscribe = source({
       onValue: (input) => {
         const version = ++latestVersion;
-        queue = queue.then(() => reportOutput(input, version));
+        queue = queue.then(async () => {
+          if (!isStopped && version === latestVersion) await reportOutput(input);
+        });
       },
       onError,
     });

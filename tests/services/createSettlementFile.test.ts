@@ -25,7 +25,10 @@ function createFile(
   return createSettlementFile(
     {
       countEntries: () => Promise.resolve(rowCount),
-      readAllEntries: (_sellerId, _period, { onPage }) => Promise.resolve(pages.forEach(onPage)),
+      readAllEntries: (_sellerId, _period, { onPage }) => {
+        pages.forEach((page) => onPage(page));
+        return Promise.resolve();
+      },
     },
     { sellerId: 'mira', period: '2027-02', getLabel: (label) => label, onProgress() {}, signal },
   );

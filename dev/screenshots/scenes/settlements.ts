@@ -1,4 +1,5 @@
 import { addSeoulMonths, getSettlementPeriod } from '@/domain/dates';
+import type { DuePayout } from '@/domain/settlementPayout';
 import { createTranslator } from '@/i18n/createTranslator';
 import { callAction } from '@/tests/support/server/callAction';
 import {
@@ -23,6 +24,19 @@ const ITEMS = [
   { productTitle: 'Left-hand voicings', buyerName: 'Emma Laurent', amountKrw: 49_000 },
   { productTitle: 'Your song, arranged', buyerName: '박민준', amountKrw: 320_000 },
 ];
+
+const OVERDRAWN_PAYOUT: DuePayout = {
+  sellerId: 'hana',
+  sellerName: '이하나',
+  handle: 'hana',
+  payoutAccount: null,
+  settlements: [
+    { id: 'november', period: '2026-11', netKrw: -18_000 },
+    { id: 'december', period: '2026-12', netKrw: 10_000_000 },
+  ],
+  amountKrw: 9_982_000,
+  pendingBalanceKrw: 982_000,
+};
 
 const getPastTime = (monthsAgo: number) => addSeoulMonths(new Date(), -monthsAgo);
 const getPastPeriod = (monthsAgo: number) => getSettlementPeriod(getPastTime(monthsAgo));
@@ -109,6 +123,29 @@ export const settlementScenes: Scene[] = [
       await press('Yes, mark as paid');
       await waitForText('Retry');
       await capture('payouts-failed');
+    },
+  },
+  {
+    name: 'settlements-payouts-refused',
+    language: 'ko',
+    width: 320,
+    async run(tools) {
+      const { page, capture, press, waitForText } = tools;
+      await signInToSell(tools, await createStaff(createSceneContext()), 'ko');
+      // The real list holds every seller of the shared project, so it is never empty.
+      let payouts = [OVERDRAWN_PAYOUT];
+      await page.route('**/dispatchAction', (route) =>
+        route.request().postData()?.includes('listDuePayouts')
+          ? route.fulfill({ json: { result: { payouts, nextCursor: null } } })
+          : route.fallback(),
+      );
+      await openPath(tools, '/payouts');
+      await waitForText('@hana');
+      await capture('payouts-refused');
+      payouts = [];
+      await press('새로고침');
+      await waitForText('모두 지급했어요');
+      await capture('payouts-empty');
     },
   },
 ];

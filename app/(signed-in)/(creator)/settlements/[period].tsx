@@ -8,11 +8,20 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
 import { periodSchema } from '@/domain/settlement';
+import {
+  useMarkNotificationsRead,
+  useUnreadNotificationsOfCategory,
+} from '@/hooks/notifications/useNotificationState';
 import { usePeriodSummary } from '@/hooks/settlements/useSettlements';
 
 function PeriodContent({ period }: { period: string }) {
   const { translate } = useTranslation();
   const summaryQuery = usePeriodSummary(period);
+  useMarkNotificationsRead(
+    useUnreadNotificationsOfCategory('settlements').filter(
+      (notification) => notification.kind === 'settlement-closed' && notification.period === period,
+    ),
+  );
 
   return (
     <>
