@@ -8,7 +8,7 @@ import { ViewerToolbar } from './ViewerToolbar';
 import { AppText } from '../ui/AppText';
 
 interface ChapterToolbarProps {
-  /** `null` while the book opens. The empty bar then keeps the document's height constant. */
+  /** `null` while the book opens. The bar is still shown, so the document's height is constant. */
   location: BookLocation | null;
   entries: ContentsEntry[];
   onGoToChapter: (chapterIndex: number) => void;
@@ -19,12 +19,16 @@ interface ChapterToolbarProps {
 export function ChapterToolbar(props: ChapterToolbarProps) {
   const { location, entries, onGoToChapter, onOpenContents, onOpenTextSize } = props;
   const { translate } = useTranslation();
-  if (!location) return <ViewerToolbar />;
+  const textSizeButton = (
+    <ToolbarButton icon="text" label={translate('reader.textSize')} onPress={onOpenTextSize} />
+  );
+  if (!location) return <ViewerToolbar>{textSizeButton}</ViewerToolbar>;
   const { position, chapterIndex, chapterCount, entryIndex } = location;
   const title = entries[entryIndex]?.title;
 
   return (
     <ViewerToolbar>
+      {textSizeButton}
       <ToolbarButton
         icon="list"
         label={translate('reader.contents')}
@@ -46,7 +50,6 @@ export function ChapterToolbar(props: ChapterToolbarProps) {
           {translate('reader.percentRead', { percent: Math.floor(position * 100) })}
         </AppText>
       </View>
-      <ToolbarButton icon="text" label={translate('reader.textSize')} onPress={onOpenTextSize} />
       <ToolbarButton
         icon="chevron-back"
         label={translate('reader.previousChapter')}

@@ -34,7 +34,10 @@ function listConstraints(filter: OrderFilter | null): QueryConstraint[] {
       ];
     case null:
       return [orderBy('createdAt', 'desc')];
-    default:
+    case 'paid':
+    case 'delivered':
+    case 'refunded':
+    case 'cancelled':
       return [where('status', '==', filter), orderBy('createdAt', 'desc')];
   }
 }
