@@ -15,7 +15,7 @@ export const englishNotices: Record<NoticeName, { title: string; body: string }>
   },
   'purchase-not-found': {
     title: 'This purchase isn’t in this account',
-    body: 'Change to the account that you paid with. There’s no need to pay again.',
+    body: 'If you paid with another account, change to it. If the purchase was refunded, its receipt is in My purchases.',
   },
   'download-refused': {
     title: 'You can’t download this file',

@@ -15,7 +15,7 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
   },
   'purchase-not-found': {
     title: '이 계정에 없는 구매 내역이에요',
-    body: '결제한 계정으로 변경해 주세요. 다시 결제하지 않아도 돼요.',
+    body: '다른 계정으로 결제했다면 계정을 변경해 주세요. 환불된 상품의 영수증은 구매 내역에서 볼 수 있어요.',
   },
   'download-refused': {
     title: '다운로드할 수 없는 파일이에요',
