@@ -9,7 +9,9 @@ import indexConfig from '@/firestore.indexes.json';
  */
 const EQUALITY_FIELDS = [
   'avatarKey',
+  'buyerId',
   'coverKey',
+  'inquiryId',
   'isRead',
   'ownerId',
   'productId',
