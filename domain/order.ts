@@ -42,7 +42,6 @@ export type Delivery = z.infer<typeof deliverySchema>;
 
 /** The seller or staff have `closed` a request without a refund, or `accepted` it with one. */
 const refundRequestSchema = z.object({
-  orderId: z.string(),
   status: z.enum(['open', 'closed', 'accepted']),
   reason: z.string(),
   requestedAt: timestampSchema,

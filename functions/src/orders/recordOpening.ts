@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+
 import type { ActionInput } from '@/domain/actions';
 import { type Entitlement, isEntitlementActive } from '@/domain/order';
 
@@ -5,7 +7,10 @@ import { getBuyerEntitlement, getCurrentOrderId } from './orderReads';
 import type { ServerContext, UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
 
-/** Dates the first opening of `entitlement` on its current order. A renewal resets it. */
+/**
+ * Dates the first opening of `entitlement` on its current order. A failed write is only logged,
+ * so that it never blocks a download, and the next opening repeats it.
+ */
 export async function markEntitlementOpened(
   { firestore, clock }: ServerContext,
   entitlement: Entitlement,
@@ -20,7 +25,10 @@ export async function markEntitlementOpened(
     .batch()
     .update(orders.doc(orderId), { openedAt })
     .update(entitlements.doc(entitlement.id), { openedAt })
-    .commit();
+    .commit()
+    .catch((error: unknown) =>
+      logger.warn(`The opening of order ${orderId} was not recorded.`, error),
+    );
 }
 
 export async function recordOpening(

@@ -54,7 +54,7 @@ export async function requestRefund(
       isSilent: true,
     });
 
-    const refundRequest = { orderId, status: 'open', reason, requestedAt } as const;
+    const refundRequest = { status: 'open', reason, requestedAt } as const;
     transaction.update(orders.doc(orderId), { refundRequest });
     if (entitlement) transaction.update(entitlements.doc(entitlement.id), { refundRequest });
     transaction.create(notifications.doc(requestId), {
