@@ -22,7 +22,10 @@ export function PlanPurchaseButton({ option, status, billing }: PlanPurchaseButt
   const change = getPlanChange(status, productId);
   const renewalDate = status.productId ? formatSeoulDate(status.periodEndsAt, language) : '';
   const isPurchasing = billing.runningKind === 'purchase';
-  const isAvailable = billing.canPurchase && change !== 'current' && change !== 'scheduled';
+  // The server's reply can arrive before the listener's update of `status`.
+  const isPurchased =
+    billing.outcome === 'granted' || change === 'current' || change === 'scheduled';
+  const isAvailable = billing.canPurchase && !isPurchased;
 
   return (
     <>

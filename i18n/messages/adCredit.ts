@@ -4,7 +4,7 @@ export const adCredit = defineMessages(
   {
     title: 'Ad Credit',
     tileDetail: 'Promote your products',
-    offline: 'Ad Credit needs a connection. This may be out of date.',
+    offline: 'You’re offline. Ad Credit needs a connection.',
     balance: 'Balance',
     purpose: 'Credit pays for advertising your products on Madang.',
     packs: 'Add credit',
@@ -20,7 +20,7 @@ export const adCredit = defineMessages(
   {
     title: '광고 크레딧',
     tileDetail: '내 상품 홍보하기',
-    offline: '광고 크레딧은 인터넷 연결이 필요해요. 최신 정보가 아닐 수 있어요.',
+    offline: '오프라인이에요. 충전하려면 인터넷에 연결해 주세요.',
     balance: '잔액',
     purpose: '크레딧으로 마당에 내 상품을 광고할 수 있어요.',
     packs: '크레딧 충전',

@@ -107,7 +107,7 @@ test('a purchase that the app died during is recorded at launch, on any screen',
 
 test('a purchase that lost the connection after the charge is recorded on reconnection', async () => {
   const phone = await launchAsSeller('/ad-credit');
-  const { purchase } = { ...phone.billing.service };
+  const purchase = phone.billing.service.purchase.bind(phone.billing.service);
   jest.spyOn(phone.billing.service, 'purchase').mockImplementation(async (...request) => {
     const result = await purchase(...request);
     phone.setOnline(false);

@@ -19,6 +19,7 @@ export const billingScenes: Scene[] = [
       await answerStore(tools, /^Subscribe/, 'Stall, then succeed', 'longer than usual');
       await capture('plan-slow');
       await waitForText('Your plan is updated');
+      await waitForText(/^Renews \d/);
       await capture('plan-premium');
       await selectOption(tools, /Basic monthly/);
       await capture('plan-downgrade');
@@ -52,6 +53,7 @@ export const billingScenes: Scene[] = [
       await page.unroute(/dispatchAction/);
       await waitForText('of ad credit added');
       await capture('ad-credit-recovered');
+      await page.getByText('of ad credit added').waitFor({ state: 'hidden' });
       await answerStore(tools, /^Buy for/, 'Await approval, then succeed', 'to be approved');
       await capture('ad-credit-pending');
     },
