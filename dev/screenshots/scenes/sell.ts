@@ -48,13 +48,13 @@ export const sellScenes: Scene[] = [
       await page.getByRole('button', { name: /Paid/ }).first().click();
       await capture('order');
       await press('Back');
-      await press('Refunded', 'tab');
+      await press('Cancelled', 'tab');
       await waitForText('No orders with this status');
       await capture('orders-no-match');
       await page.context().setOffline(true);
       await press('All', 'tab');
       await capture('orders-offline');
-      await press('Cancelled', 'tab');
+      await press('Delivered', 'tab');
       await capture('orders-failed');
     },
   },
