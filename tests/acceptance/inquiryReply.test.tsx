@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createTestPhone } from '../support/app/createTestPhone';
 import { fillField, pressControl } from '../support/app/interactions';
@@ -14,6 +14,11 @@ async function sendText(fieldLabel: string, text: string) {
   await screen.findByLabelText(/^You, \d\d:\d\d$/);
 }
 
+/** Leaves out the toast of a push message, which repeats the text. */
+async function findInThread(text: string) {
+  return within(await screen.findByTestId('message-list')).findByText(text);
+}
+
 test('check 7: an inquiry and its reply reach both phones, and the unread counts follow', async () => {
   const { buyer, seller, inquiryId } = await server.createInquiryParties();
   const [buyerPhone, sellerPhone] = [createTestPhone(), createTestPhone()];
@@ -26,18 +31,19 @@ test('check 7: an inquiry and its reply reach both phones, and the unread counts
 
   await sellerPhone.launchApp({ user: seller, url: '/inquiries' });
   expect(await screen.findByLabelText('1 unread message')).toBeOnTheScreen();
-  await pressControl(QUESTION);
+  await pressControl('Autumn waltz');
   await sendText('Write a reply', ANSWER);
-  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(await findInThread(QUESTION)).toBeOnTheScreen();
   await pressControl('Back');
   expect(await screen.findByText(`You: ${ANSWER}`)).toBeOnTheScreen();
   expect(screen.queryByLabelText('1 unread message')).toBeNull();
 
   await buyerPhone.launchApp();
   await pressControl('My Inquiries, 1 unread message');
-  await pressControl(ANSWER);
-  expect(await screen.findByText(QUESTION)).toBeOnTheScreen();
-  expect(screen.getByText(ANSWER)).toBeOnTheScreen();
+  await screen.findByLabelText('1 unread message');
+  await pressControl('Autumn waltz');
+  expect(await findInThread(QUESTION)).toBeOnTheScreen();
+  expect(await findInThread(ANSWER)).toBeOnTheScreen();
   await waitFor(async () =>
     expect(await server.getInquiry(inquiryId)).toMatchObject({
       unreadForBuyer: 0,

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/contexts/language';
 import { useAndroidBack } from '@/hooks/editor/useAndroidBack';
 
-const HEADER_HEIGHT = 60;
+const MENU_TOP_OFFSET = 60;
 
 /** Not a modal, because its items open one, which iOS cannot do while another closes. */
 export function MenuPopover({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
@@ -17,7 +17,7 @@ export function MenuPopover({ onClose, children }: PropsWithChildren<{ onClose: 
     <View
       aria-modal
       className="absolute inset-0 items-end px-5"
-      style={{ paddingTop: insets.top + HEADER_HEIGHT, paddingBottom: insets.bottom }}
+      style={{ paddingTop: insets.top + MENU_TOP_OFFSET, paddingBottom: insets.bottom }}
     >
       <Pressable
         role="button"

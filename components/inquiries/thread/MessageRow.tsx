@@ -4,9 +4,9 @@ import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import type { Message } from '@/domain/inquiry';
 
-import { DeliveryStatus } from './DeliveryStatus';
 import { MessagePhoto } from './MessagePhoto';
 import { MessageText } from './MessageText';
+import { UnsentMessageStatus } from './UnsentMessageStatus';
 import { AppText } from '../../ui/AppText';
 import { formatMessageTime } from '../useDayFormatter';
 
@@ -41,7 +41,7 @@ export function MessageRow(props: MessageRowProps) {
         <MessagePhoto storageKey={message.imageKey} bytes={message.imageBytes} />
       )}
       {message.text !== '' && <MessageText text={message.text} isOwn={isOwn} />}
-      {isUnsent && <DeliveryStatus message={message} />}
+      {isUnsent && <UnsentMessageStatus message={message} />}
       {!isUnsent && showsTime && (
         <AppText
           aria-label={`${senderName}, ${timeText}`}

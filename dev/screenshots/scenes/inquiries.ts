@@ -1,6 +1,6 @@
+import { getInquiryId } from '@/domain/inquiry';
 import { getCollections } from '@/functions/src/firestore/collections';
 import { closeInquiries } from '@/functions/src/inquiries/closeInquiries';
-import { getInquiryId } from '@/domain/inquiry';
 import { callAction } from '@/tests/support/server/callAction';
 import { createInquiryParties, sendMessage } from '@/tests/support/server/inquiryFactories';
 import { uploadFile } from '@/tests/support/server/uploadFactories';

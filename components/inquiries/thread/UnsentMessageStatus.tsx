@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { Message } from '@/domain/inquiry';
-import { useDeliveryStatus } from '@/hooks/inquiries/useDeliveryStatus';
+import { useUnsentMessageStatus } from '@/hooks/inquiries/useUnsentMessageStatus';
 
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -10,9 +10,9 @@ import { Notice } from '../../ui/Notice';
 import { StatusBadge } from '../../ui/StatusBadge';
 
 /** Replaces the time below a message that the server does not have yet. */
-export function DeliveryStatus({ message }: { message: Message }) {
+export function UnsentMessageStatus({ message }: { message: Message }) {
   const { translate } = useTranslation();
-  const { isSending, refusalCode, retryMessage, discardMessage } = useDeliveryStatus(message);
+  const { isSending, refusalCode, retryMessage, discardMessage } = useUnsentMessageStatus(message);
 
   if (refusalCode) {
     const reason = translate(`errors.${refusalCode}`);

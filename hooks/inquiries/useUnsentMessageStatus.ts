@@ -7,7 +7,7 @@ import { useUpload } from '../media/useUpload';
 import { useWriteStatus } from '../queries/useQueuedWrites';
 
 /** The status of a queued message, which follows that of the oldest one in its thread. */
-export function useDeliveryStatus({ id, inquiryId }: Message) {
+export function useUnsentMessageStatus({ id, inquiryId }: Message) {
   const { writeQueue, uploadQueue } = useSession();
   const isOnline = useIsOnline();
   const resource = `messages/${inquiryId}` as const;
