@@ -26,7 +26,7 @@ async function runScript(): Promise<void> {
   }
 }
 
-runScript().catch((error: Error) => {
-  console.error(error.message);
+runScript().catch((error: unknown) => {
+  console.error(String(error));
   process.exitCode = 1;
 });

@@ -12,7 +12,7 @@ export function CategoryField() {
   const { value, setValue, error } = useFormField<ReportCategory | null>();
 
   return (
-    <View>
+    <View className="gap-2">
       <ChoiceChips
         role="radio"
         label={translate('moderation.category')}

@@ -6,7 +6,7 @@ import { createUser } from '@/tests/support/server/userFactories';
 
 import { createBuyerStorefront } from './createBuyerStorefront';
 import { BASE_URL, createTestStorefront } from './createTestStorefront';
-import { listInputValues, readText } from './readHtml';
+import { findFormUrl, listInputValues, readText } from './readHtml';
 
 async function listMessageTexts({ firestore }: ServerContext): Promise<string[]> {
   const { docs } = await firestore.collectionGroup('messages').get();
@@ -71,6 +71,14 @@ describe('a question that was written before the sign-in', () => {
 
   test('is back in the form afterwards', async () => {
     const { client, formUrl } = await signInAfterWriting();
+
+    expect((await client.get(formUrl)).html).toContain(`>${text}</textarea>`);
+  });
+
+  test('outlasts a change of account', async () => {
+    const { client, formUrl } = await signInAfterWriting();
+
+    await client.post(findFormUrl((await client.get(formUrl)).html, 'Change'));
 
     expect((await client.get(formUrl)).html).toContain(`>${text}</textarea>`);
   });

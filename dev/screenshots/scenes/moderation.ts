@@ -44,11 +44,16 @@ function createStaffScene(suffix: string, appearance: Partial<Scene> = {}): Scen
       await capture(`moderation-report${suffix}`);
       await page.getByText(translate('staff.openPage')).scrollIntoViewIfNeeded();
       await capture(`moderation-report-end${suffix}`);
+      await press(translate('staff.dismiss'));
+      await capture(`moderation-dismiss${suffix}`);
+      await press(translate('common.cancel'));
       await press(translate('staff.takeDown'));
       await fill(translate('staff.reason'), REASON);
       await capture(`moderation-takedown${suffix}`);
       await press(translate('staff.productConfirmation'));
       await waitForText(translate('staff.oldestFirst'));
+      await press(translate('staff.dismissed'), 'tab');
+      await capture(`moderation-reports-filtered${suffix}`);
       await press(translate('common.back'));
 
       await press(new RegExp(translate('staff.takedownsDetail')));

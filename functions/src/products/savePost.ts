@@ -4,7 +4,6 @@ import { limits } from '@/domain/limits';
 import { isPostEmpty, type PostDraft } from '@/domain/post';
 
 import type { UserContext } from '../context';
-import { createPostAnnouncement } from '../notifications/announcePost';
 import { getProductSubcollections } from './collections';
 import { convertToMarkdown } from './convertToMarkdown';
 import { recordInsertion } from './insertionLock';
@@ -12,6 +11,7 @@ import { invalidateReview } from './invalidateReview';
 import { assertProductType, getCallerProduct } from './productChecks';
 import { sanitizeDescription } from './sanitizeDescription';
 import { verifyFiles } from './verifyFiles';
+import { createPostAnnouncement } from '../notifications/announcePost';
 
 /** Escapes and the prefixes of nested blocks expand the text, and a document holds 1 MiB. */
 const MAX_MARKDOWN_BYTES = 4 * limits.maxDescriptionBytes;

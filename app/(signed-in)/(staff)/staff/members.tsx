@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { AddStaffSheet } from '@/components/moderation/AddStaffSheet';
 import { StaffMemberRow } from '@/components/moderation/StaffMemberRow';
-import { AddButton } from '@/components/ui/AddButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -20,6 +20,13 @@ export default function StaffMembersScreen() {
       <ScreenHeader
         title={translate('staff.members')}
         offlineMessage={translate('staff.offline')}
+        actions={
+          <IconButton
+            icon="person-add-outline"
+            label={translate('staff.addMember')}
+            onPress={() => setIsAdding(true)}
+          />
+        }
       />
       <QueryContent query={membersQuery}>
         {(members) => (
@@ -27,7 +34,6 @@ export default function StaffMembersScreen() {
             {members.map((member) => (
               <StaffMemberRow key={member.id} member={member} />
             ))}
-            <AddButton label={translate('staff.addMember')} onPress={() => setIsAdding(true)} />
           </ScrollContent>
         )}
       </QueryContent>

@@ -16,7 +16,7 @@ import { type AccountAction, AccountPage } from './AccountPage';
 import { appleRoutes } from './apple/appleRoutes';
 import { signInAccount, signUpAccount } from './authentication';
 import { passwordResetRoutes } from './password-reset/passwordResetRoutes';
-import { findReturnListing, getReturnPath, isCheckoutPath } from './returnPaths';
+import { findReturnListing, getReturnPath, isCheckoutPath, isQuestionPath } from './returnPaths';
 import { endSession, redirectToSignIn } from './sessions';
 import { signInNoticeSchema } from './signInNotices';
 import { protectForm } from '../middleware';
@@ -70,7 +70,7 @@ export const accountRoutes = new Hono<StorefrontEnv>()
   .post('/sign-out', protectForm, (c) => {
     const returnPath = getReturnPath(c);
     endSession(c);
-    // A buyer who changes account at checkout still needs her answers.
-    if (!isCheckoutPath(returnPath)) discardBriefDrafts(c);
+    // A buyer who changes account at checkout, or to ask a question, still needs her text.
+    if (!isCheckoutPath(returnPath) && !isQuestionPath(returnPath)) discardBriefDrafts(c);
     return redirectToSignIn(c, returnPath);
   });

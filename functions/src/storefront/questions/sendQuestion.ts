@@ -17,18 +17,18 @@ interface Question {
   text: string;
 }
 
+const REFUSAL_CODES = [
+  'rate-limited',
+  'account-deleted',
+  'inquiry-blocked',
+  'inquiry-closed',
+] as const;
+
 function getSendFailure(error: unknown): SendFailure {
-  const code = getErrorCode(error);
-  switch (code) {
-    case 'rate-limited':
-    case 'account-deleted':
-    case 'inquiry-blocked':
-    case 'inquiry-closed':
-      return code;
-    default:
-      logError('A question from the web was not sent.', error);
-      return 'unexpected';
-  }
+  const refusalCode = REFUSAL_CODES.find((code) => code === getErrorCode(error));
+  if (refusalCode) return refusalCode;
+  logError('A question from the web was not sent.', error);
+  return 'unexpected';
 }
 
 /** Returns why the question was not sent, or `null` once it is in the buyer's thread. */

@@ -41,7 +41,7 @@ export const englishMessageText = {
     tooLong: (length: number) => formatLengthError(limits.maxMessageLength, length),
     submit: 'Send question',
     signIn: 'Sign in to send',
-    signInSubtitle: 'Your question is saved. Sign in to send it and get the reply.',
+    signInSubtitle: 'Sign in to send your question and get the reply.',
     sentTitle: 'Question sent',
     sentBody:
       'The reply arrives in the Madang app, under My Inquiries. Sign in there with the same account.',

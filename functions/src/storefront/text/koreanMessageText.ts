@@ -42,7 +42,7 @@ export const koreanMessageText: typeof englishMessageText = {
     tooLong: (length) => formatLengthError(limits.maxMessageLength, length),
     submit: '문의 보내기',
     signIn: '로그인하고 보내기',
-    signInSubtitle: '작성한 문의는 저장해 뒀어요. 로그인하면 보내고 답변을 받을 수 있어요.',
+    signInSubtitle: '로그인하면 문의를 보내고 답변을 받을 수 있어요.',
     sentTitle: '문의를 보냈어요',
     sentBody: '답변은 마당 앱의 내 문의로 도착해요. 앱에서도 같은 계정으로 로그인해 주세요.',
     openApp: '앱 열기',
