@@ -58,6 +58,7 @@ service cloud.firestore {
 
     match /plans/{userId} {
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.userId);
     }
 
     match /pages/{pageId} {
@@ -210,6 +211,7 @@ service cloud.firestore {
 
     match /adCreditBalances/{userId} {
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.userId);
     }
 
     match /adCreditLedger/{entryId} {

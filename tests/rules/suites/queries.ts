@@ -42,6 +42,8 @@ export function defineQueryTests(): void {
       'adCreditLedger',
       [where('userId', '==', 'seller')],
     ],
+    ["a seller's plan", ['seller'], 'plans', [where('userId', '==', 'seller')]],
+    ["a seller's balance", ['seller'], 'adCreditBalances', [where('userId', '==', 'seller')]],
     ["a seller's inquiries", ['seller'], 'inquiries', [bySeller]],
     ["a buyer's inquiries", ['buyer'], 'inquiries', [byBuyer]],
     ["a thread's messages", ['seller', 'buyer'], 'inquiries/buyer_seller_etudes/messages', []],
