@@ -1,7 +1,6 @@
 import { doc, type Firestore } from 'firebase/firestore';
 
 import { type User, userSchema } from '@/domain/account';
-import { planSchema } from '@/domain/plan';
 import { sellerDetailsSchema } from '@/domain/seller';
 
 import { commitWrites } from './commitWrites';
@@ -10,8 +9,6 @@ import { watchDocument } from './watchSnapshots';
 export function createUsersRepository(firestore: Firestore) {
   return {
     watchUser: (userId: string) => watchDocument(doc(firestore, 'users', userId), userSchema),
-
-    watchPlan: (userId: string) => watchDocument(doc(firestore, 'plans', userId), planSchema),
 
     watchSellerDetails: (userId: string) =>
       watchDocument(doc(firestore, 'sellerDetails', userId), sellerDetailsSchema),
