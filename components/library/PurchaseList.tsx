@@ -11,6 +11,7 @@ import { useEntitlementsQuery } from '@/hooks/library/useEntitlementsQuery';
 import { useLibrarySearch } from '@/hooks/library/useLibrarySearch';
 
 import { ContinueWatchingCard } from './ContinueWatchingCard';
+import { LibraryToolbar } from './LibraryToolbar';
 import { PurchaseRow } from './PurchaseRow';
 import { Button } from '../ui/Button';
 import { CardList } from '../ui/CardList';
@@ -21,10 +22,11 @@ interface PurchaseListProps {
   entitlements: Entitlement[];
   /** `null` while the search is closed. */
   query: string | null;
-  onClearSearch: () => void;
+  /** Opens the search, or empties its query. */
+  onStartSearch: () => void;
 }
 
-export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseListProps) {
+export function PurchaseList({ entitlements, query, onStartSearch }: PurchaseListProps) {
   const { colors } = useAppearance();
   const { translate } = useTranslation();
   const { status, error, refresh } = useEntitlementsQuery();
@@ -63,7 +65,7 @@ export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseLis
         <Button
           variant="secondary"
           label={translate('library.clearSearch')}
-          onPress={onClearSearch}
+          onPress={onStartSearch}
         />
       </MessageState>
     );
@@ -75,6 +77,7 @@ export function PurchaseList({ entitlements, query, onClearSearch }: PurchaseLis
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
       getItemType={getItemType}
       renderItem={renderItem}
+      ListHeaderComponent={query === null ? <LibraryToolbar onOpenSearch={onStartSearch} /> : null}
       keyboardDismissMode="on-drag"
       // A changed query must not anchor the list to a row of the previous results.
       maintainVisibleContentPosition={{ disabled: true }}

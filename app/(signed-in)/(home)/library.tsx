@@ -7,7 +7,6 @@ import { PurchaseList } from '@/components/library/PurchaseList';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 import { SettingsButton } from '@/components/settings/SettingsButton';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -38,21 +37,6 @@ export default function LibraryScreen() {
     </MessageState>
   );
 
-  const purchaseActions = (
-    <>
-      <IconButton
-        icon={isSearching ? 'close' : 'search-outline'}
-        label={translate(isSearching ? 'library.closeSearch' : 'library.search')}
-        onPress={() => setQuery(isSearching ? null : '')}
-      />
-      <IconButton
-        icon="download-outline"
-        label={translate('downloads.title')}
-        onPress={() => router.push('/downloads')}
-      />
-    </>
-  );
-
   return (
     <Screen>
       <ScreenHeader
@@ -61,7 +45,6 @@ export default function LibraryScreen() {
         subtitle={count > 0 ? translate('library.purchaseCount', { count }) : undefined}
         actions={
           <>
-            {count > 0 && purchaseActions}
             <MyInquiriesButton />
             <NotificationsButton />
             <SettingsButton />
@@ -69,7 +52,9 @@ export default function LibraryScreen() {
         }
         offlineMessage={translate('library.offlineMessage')}
       >
-        {isSearching && count > 0 && <LibrarySearchField value={query} onChange={setQuery} />}
+        {isSearching && count > 0 && (
+          <LibrarySearchField value={query} onChange={setQuery} onClose={() => setQuery(null)} />
+        )}
       </ScreenHeader>
       <QueryContent query={entitlementsQuery}>
         {(entitlements) =>
@@ -79,7 +64,7 @@ export default function LibraryScreen() {
             <PurchaseList
               entitlements={entitlements}
               query={deferredQuery}
-              onClearSearch={() => setQuery('')}
+              onStartSearch={() => setQuery('')}
             />
           )
         }

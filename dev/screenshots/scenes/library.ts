@@ -38,6 +38,7 @@ function createListScene(suffix: string, appearance: Partial<Scene> = {}): Scene
       await waitForText(translate('downloads.downloaded', { size: '' }));
       await capture('library-files');
       await press(translate('common.back'));
+      await press(translate('library.closeSearch'));
       await press(translate('downloads.title'));
       await capture('library-downloads');
       await press(translate('downloads.removeAll'));

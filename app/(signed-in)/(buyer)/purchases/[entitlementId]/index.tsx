@@ -11,6 +11,7 @@ import { NotDownloadedState } from '@/components/viewer/NotDownloadedState';
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useEntitlement, usePurchase } from '@/hooks/library/usePurchase';
+import { useMarkPurchaseNotificationsRead } from '@/hooks/notifications/usePurchaseNotifications';
 import { useReadingProgress } from '@/hooks/viewer/useReadingProgress';
 
 export default function PurchaseScreen() {
@@ -26,6 +27,7 @@ export default function PurchaseScreen() {
   const entitlement = useEntitlement(entitlementId).data;
   const product = purchaseQuery.data?.product;
   const onlyAsset = product?.assets.length === 1 ? product.assets[0] : undefined;
+  useMarkPurchaseNotificationsRead(entitlementId);
 
   if (entitlement?.productType === 'lecture') {
     return <Redirect href={`/purchases/${entitlementId}/lecture`} />;
