@@ -72,6 +72,10 @@ export const errorCodeSchema = z.enum([
   'inquiry-blocked',
   'inquiry-closed',
   'purchase-failed',
+  'sign-in-stale',
+  'account-mismatch',
+  'deletion-blocked',
+  'apple-email-in-use',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

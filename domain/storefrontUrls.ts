@@ -24,6 +24,8 @@ export function getPolicyUrl(baseUrl: string, policy: 'terms' | 'privacy'): stri
   return `${baseUrl}/-/${policy}`;
 }
 
+export const ACCOUNT_DELETION_PATH = '/-/delete-account';
+
 export function getContactUrl(baseUrl: string): string {
   return `${baseUrl}/-/contact`;
 }

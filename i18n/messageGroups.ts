@@ -8,6 +8,7 @@ import { inquiries } from './messages/inquiries';
 import { notifications } from './messages/notifications';
 import { moderation } from './messages/moderation';
 import { staff } from './messages/staff';
+import { accountDeletion } from './messages/accountDeletion';
 import { auth } from './messages/auth';
 import { billing } from './messages/billing';
 import { common } from './messages/common';
@@ -38,6 +39,7 @@ import { validation } from './messages/validation';
 import { viewer } from './messages/viewer';
 
 export const messageGroups = {
+  accountDeletion,
   auth,
   billing,
   common,

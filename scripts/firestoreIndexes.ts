@@ -15,7 +15,9 @@ const EQUALITY_FIELDS = [
   'isRead',
   'ownerId',
   'productId',
+  'productType',
   'recipientId',
+  'refund.status',
   'sellerId',
   'status',
 ];

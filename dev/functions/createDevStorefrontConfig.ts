@@ -5,7 +5,9 @@ export function createDevStorefrontConfig(host: string): StorefrontConfig {
   return {
     baseUrl: getStorefrontUrl(host),
     authApiUrl: `http://${host}:${ports.auth}/identitytoolkit.googleapis.com/v1`,
+    revokeTokenUrl: `${getFakesUrl(host)}/apple/revocations`,
     webApiKey: 'demo-api-key',
+    iosBundleId: 'example.madang',
     apple: {
       servicesId: 'example.madang.web',
       authorizeUrl: `${getFakesUrl(host)}/apple/authorize`,

@@ -1,12 +1,18 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+  onDocumentWritten,
+} from 'firebase-functions/v2/firestore';
 import { onCall, onRequest } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { FUNCTIONS_REGION } from '@/domain/actions';
 
+import { eraseAccountData } from './accounts/deletion/eraseAccountData';
+import { finishAccountDeletions } from './accounts/deletion/finishAccountDeletions';
 import { handleActionCall } from './actions/handleActionCall';
 import { reconcileBilling } from './billing/reconcileBilling';
 import { reconcileCheckouts } from './checkout/reconcileCheckouts';
@@ -58,6 +64,15 @@ export function createFunctions(
     announcePost: onDocumentCreated(
       { ...options, document: 'postAnnouncements/{id}', retry: true, timeoutSeconds: 540 },
       (event) => announcePost(getContext(), event.params.id),
+    ),
+    // The document's only update sets `isFinal`. After a failure, the job repeats the steps.
+    eraseAccountData: onDocumentUpdated(
+      { ...options, document: 'accountDeletions/{userId}', timeoutSeconds: 540 },
+      (event) => eraseAccountData({ ...getContext(), userId: event.params.userId }),
+    ),
+    finishAccountDeletions: onSchedule(
+      { ...options, schedule: 'every 5 minutes', timeoutSeconds: 1_800 },
+      () => finishAccountDeletions(getContext()),
     ),
     reconcileCheckouts: onSchedule({ ...options, schedule: 'every 5 minutes' }, async () => {
       await reconcileCheckouts(getContext());

@@ -17,6 +17,8 @@ export const {
   republishPage,
   sendPushNotification,
   announcePost,
+  eraseAccountData,
+  finishAccountDeletions,
   reconcileCheckouts,
   reconcileRefunds,
   sendBookingReminders,

@@ -86,6 +86,12 @@ export const errors = defineMessages<ErrorCode>(
     'inquiry-blocked': 'Messages between you and this person are blocked.',
     'inquiry-closed': 'This person has deleted their account.',
     'purchase-failed': 'The store declined the payment. Check your payment method and try again.',
+    'sign-in-stale': 'Confirm that it is you again.',
+    'account-mismatch':
+      'That Apple Account belongs to someone else here. Use the one you joined with.',
+    'deletion-blocked': "Your account can't be deleted while a balance or an order is open.",
+    'apple-email-in-use':
+      'The email of your Apple Account already has an account. Sign in with its password, or reset the password.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -165,5 +171,10 @@ export const errors = defineMessages<ErrorCode>(
     'inquiry-blocked': '차단되어 있어 메시지를 보낼 수 없어요.',
     'inquiry-closed': '탈퇴한 사용자예요.',
     'purchase-failed': '스토어에서 결제가 거절됐어요. 결제 수단을 확인하고 다시 시도해 주세요.',
+    'sign-in-stale': '본인 확인을 다시 해 주세요.',
+    'account-mismatch': '가입할 때 사용한 Apple 계정으로 확인해 주세요.',
+    'deletion-blocked': '정산 예정 금액이나 진행 중인 주문이 있어 계정을 삭제할 수 없어요.',
+    'apple-email-in-use':
+      'Apple 계정과 같은 이메일로 가입돼 있어요. 비밀번호로 로그인하거나 비밀번호를 재설정해 주세요.',
   },
 );

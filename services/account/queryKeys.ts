@@ -7,6 +7,7 @@ import type { ReportStatus } from '@/domain/report';
 export const queryKeys = {
   user: ['user'],
   staffClaim: ['staff-claim'],
+  deletionPreview: ['deletion-preview'],
   plan: ['plan'],
   storeProducts: ['store-products'],
   recentSales: ['recent-sales'],

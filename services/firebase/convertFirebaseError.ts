@@ -14,6 +14,7 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   'auth/timeout': 'unreachable',
   'auth/too-many-requests': 'rate-limited',
   'auth/user-disabled': 'account-disabled',
+  'auth/user-mismatch': 'account-mismatch',
   'auth/user-not-found': 'wrong-credentials',
   'auth/user-token-expired': 'unauthenticated',
   'auth/weak-password': 'weak-password',

@@ -4,6 +4,7 @@ const environment = {
   STOREFRONT_BASE_URL: 'https://madang.example/shop/',
   STOREFRONT_WEB_API_KEY: 'key',
   STOREFRONT_TRUSTED_PROXY_COUNT: '1',
+  APNS_BUNDLE_ID: 'com.example.madang',
   OPERATOR_NAME: 'Madang',
   OPERATOR_EMAIL: 'help@madang.example',
 };

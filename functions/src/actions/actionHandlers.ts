@@ -1,6 +1,6 @@
 import type { ActionInput, ActionName, ActionOutput } from '@/domain/actions';
 
-import { createUserProfile } from '../accounts/createUserProfile';
+import { accountHandlers } from '../accounts/accountHandlers';
 import type { UserContext } from '../context';
 import { orderHandlers } from '../orders/orderHandlers';
 import { settlementHandlers } from '../settlements/settlementHandlers';
@@ -20,9 +20,9 @@ type ActionHandler<Name extends ActionName> = (
 
 export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   cancelMembership,
-  createUserProfile,
   registerPushToken,
   unregisterPushToken,
+  ...accountHandlers,
   ...mediaHandlers,
   ...pageHandlers,
   ...productHandlers,

@@ -26,6 +26,12 @@ export async function moveBooking(
     if (!canMoveBooking(order)) throw createOrderNotOpenError(order);
     if (order.slotId === slotId) return;
 
+    const entitlementId = getOrderEntitlementId(order);
+    // The buyer of a past booking can have deleted her account.
+    if (!(await transaction.get(entitlements.doc(entitlementId))).exists) {
+      throw createOrderNotOpenError(order);
+    }
+
     const { productId } = order;
     const now = clock.getCurrentTime();
     const slot = (await transaction.get(getSlotReference(firestore, productId, slotId))).data();
@@ -36,7 +42,6 @@ export async function moveBooking(
     const meetingDetails = await readMeetingDetails(firestore, transaction, order);
 
     const { startsAt, minutes } = slot;
-    const entitlementId = getOrderEntitlementId(order);
     const changes = { slotId, slotTime: { startsAt, minutes }, previousSlotTime: order.slotTime };
     transaction.update(orders.doc(orderId), { ...changes, remindedAt: now });
     transaction.update(entitlements.doc(entitlementId), { ...changes, meetingDetails });

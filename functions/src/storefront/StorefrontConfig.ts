@@ -14,7 +14,11 @@ export interface StorefrontConfig {
   baseUrl: string;
   /** The root of the Firebase Auth REST API, including its version. */
   authApiUrl: string;
+  /** Firebase's `accounts:revokeToken`, which is in another version of that API. */
+  revokeTokenUrl: string;
   webApiKey: string;
+  /** The client to which Apple issues the app's authorization codes. */
+  iosBundleId: string;
   /** `null` turns Sign in with Apple off. */
   apple: { servicesId: string; authorizeUrl: string } | null;
   operatorName: string;
@@ -43,6 +47,7 @@ const environmentSchema = z.object({
   STOREFRONT_WEB_API_KEY: z.string().min(1),
   STOREFRONT_TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/).transform(Number),
   APPLE_SERVICES_ID: optionalTextSchema,
+  APNS_BUNDLE_ID: z.string().min(1),
   OPERATOR_NAME: z.string().min(1),
   OPERATOR_EMAIL: z.email(),
   OPERATOR_REPRESENTATIVE: optionalTextSchema,
@@ -65,7 +70,9 @@ export function readStorefrontConfig(
   return {
     baseUrl: result.data.STOREFRONT_BASE_URL,
     authApiUrl: 'https://identitytoolkit.googleapis.com/v1',
+    revokeTokenUrl: 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken',
     webApiKey: result.data.STOREFRONT_WEB_API_KEY,
+    iosBundleId: result.data.APNS_BUNDLE_ID,
     apple: servicesId ? { servicesId, authorizeUrl: APPLE_AUTHORIZE_URL } : null,
     operatorName: result.data.OPERATOR_NAME,
     operatorEmail: result.data.OPERATOR_EMAIL,

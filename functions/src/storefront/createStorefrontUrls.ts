@@ -1,5 +1,5 @@
 import { EMPTY_SELECTION, type Selection } from '@/domain/order';
-import { getContactUrl, getProductUrl } from '@/domain/storefrontUrls';
+import { ACCOUNT_DELETION_PATH, getContactUrl, getProductUrl } from '@/domain/storefrontUrls';
 
 import type { SignInNotice } from './accounts/signInNotices';
 import { formatSlotParameter } from './purchases/slotParameter';
@@ -12,6 +12,7 @@ export function createStorefrontUrls(baseUrl: string) {
     homeUrl: `${baseUrl}/`,
     contactUrl: getContactUrl(baseUrl),
     purchasesUrl: `${baseUrl}/-/purchases`,
+    accountDeletionUrl: `${baseUrl}${ACCOUNT_DELETION_PATH}`,
     logoImageUrl: `${baseUrl}/-/logo.png`,
     reportSentUrl: `${baseUrl}/-/report-sent`,
     appleCallbackUrl: `${baseUrl}/-/apple/callback`,
