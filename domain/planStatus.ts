@@ -20,7 +20,7 @@ type PlanPhase =
 export type PlanStatus = PlanPhase & { store: Store | null; hasPaymentIssue: boolean };
 
 /** What buying an option would do. `current` and `scheduled` leave nothing to buy. */
-export type PlanChange = 'subscribe' | 'upgrade' | 'switch' | 'keep' | 'current' | 'scheduled';
+type PlanChange = 'subscribe' | 'upgrade' | 'switch' | 'keep' | 'current' | 'scheduled';
 
 function getPaidPhase(plan: Plan, isPeriodOver: boolean): PaidPlanStatus['phase'] {
   if (plan.hasPaymentIssue) return 'payment-issue';

@@ -8,11 +8,11 @@ import { type LiveQuery, useLiveQuery } from '../queries/useLiveQuery';
 
 /** Also changes at the end of the paid period, which no write announces. */
 export function usePlanStatus(): LiveQuery<PlanStatus> {
-  const { usersRepository } = useServices().backend;
+  const { billingRepository } = useServices().backend;
   const { userId } = useSession();
   const query = useLiveQuery({
     queryKey: queryKeys.plan,
-    source: usersRepository.watchPlan(userId),
+    source: billingRepository.watchPlan(userId),
   });
   const now = useCurrentTime(query.data?.renewsAt);
 

@@ -1,6 +1,5 @@
 import {
   collection,
-  doc,
   type Firestore,
   getAggregateFromServer,
   orderBy,
@@ -8,16 +7,35 @@ import {
   sum,
   where,
 } from 'firebase/firestore';
+import type * as z from 'zod';
 
 import { adCreditBalanceSchema, adCreditEntrySchema } from '@/domain/adCredit';
+import { planSchema } from '@/domain/plan';
 
+import type { LiveSource } from '../LiveSource';
 import { throwActionError } from './convertFirebaseError';
-import { watchDocument, watchPagedQuery } from './watchSnapshots';
+import { watchPagedQuery, watchQuery } from './watchSnapshots';
 
 export function createBillingRepository(firestore: Firestore) {
+  /**
+   * Watches a document that the first purchase creates. It uses a query because, during concurrent
+   * commits, the emulator's listener on an absent document can miss its creation.
+   */
+  function watchUserDocument<Model>(
+    path: string,
+    userId: string,
+    schema: z.ZodType<Model>,
+  ): LiveSource<Model | null> {
+    const source = query(collection(firestore, path), where('userId', '==', userId));
+    return ({ onValue, onError }) =>
+      watchQuery(source, schema)({ onValue: ([model]) => onValue(model ?? null), onError });
+  }
+
   return {
+    watchPlan: (userId: string) => watchUserDocument('plans', userId, planSchema),
+
     watchAdCreditBalance: (userId: string) =>
-      watchDocument(doc(firestore, 'adCreditBalances', userId), adCreditBalanceSchema),
+      watchUserDocument('adCreditBalances', userId, adCreditBalanceSchema),
 
     watchAdCreditLedger(userId: string, itemCount: number) {
       const source = query(

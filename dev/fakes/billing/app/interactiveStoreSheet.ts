@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import type { PurchaseDecision, StoreSheet } from './StoreSheet';
 import type { SubscriptionEvent } from '../server/protocol';
 
-export interface StorePrompt {
+interface StorePrompt {
   message: string;
   choices: { label: string; onPress: () => void }[];
   onClose: () => void;
