@@ -7,17 +7,22 @@ import type { ServerContext } from '../context';
 /** The origins from which one page loads audio or video. */
 export type EmbedSources = { 'media-src'?: string[] };
 
-/** The policy of one HTML document, which allows its inline `stylesheet` by hash. */
+function getHashSource(content: string): string {
+  return `'sha256-${createHash('sha256').update(content).digest('base64')}'`;
+}
+
+/** The policy of one HTML document, which allows its inline `stylesheet` and `script` by hash. */
 export function createContentSecurityPolicy(
   { storefront, paymentGateway }: ServerContext,
-  stylesheet: string,
+  { stylesheet, script }: { stylesheet: string; script?: string },
   embedSources: EmbedSources = {},
 ): string {
   const { origin } = new URL(storefront.baseUrl);
   const appleOrigins = storefront.apple ? [new URL(storefront.apple.authorizeUrl).origin] : [];
   const directives = {
     'default-src': ["'none'"],
-    'style-src': [`'sha256-${createHash('sha256').update(stylesheet).digest('base64')}'`],
+    'style-src': [getHashSource(stylesheet)],
+    ...(script !== undefined && { 'script-src': [getHashSource(script)], 'connect-src': [origin] }),
     'img-src': [origin, 'data:'],
     ...embedSources,
     // Browsers apply form-action to the redirects that follow a submission.

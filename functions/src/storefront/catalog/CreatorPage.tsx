@@ -31,6 +31,7 @@ export function CreatorPage({ page }: { page: PublishedPage }) {
       hasProducts={products.length > 0}
       preview={preview}
       styles={[creatorPageStyles]}
+      hasBeacon
     >
       <div class="stack page">
         <ProfileHeader page={page} />

@@ -25,13 +25,13 @@ function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) 
   const productUrl = getProductUrl(baseUrl, handle, block.productId);
   if (block.cardSize === 'compact') {
     return (
-      <a class="card row block" href={productUrl}>
+      <a class="card row block" href={productUrl} data-block={block.id}>
         <ProductSummary {...block} type={type} detail={detail} isBelowFold={isBelowFold} />
       </a>
     );
   }
   return (
-    <a class="card large-card block" href={productUrl}>
+    <a class="card large-card block" href={productUrl} data-block={block.id}>
       <ProductImage type={type} coverKey={coverKey} variant="cover" isBelowFold={isBelowFold} />
       <div class="row">
         <div class="grow">
@@ -50,7 +50,7 @@ export function PageBlock({ block, ...cardProps }: PageBlockProps) {
   switch (block.kind) {
     case 'link':
       return (
-        <a class="card row block" href={block.url} rel="nofollow ugc">
+        <a class="card row block" href={block.url} rel="nofollow ugc" data-block={block.id}>
           <span class="tile">
             <Icon name={getLinkIconName(block.url)} />
           </span>

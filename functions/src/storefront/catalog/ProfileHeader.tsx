@@ -30,6 +30,7 @@ export function ProfileHeader({ page }: { page: PublishedPage }) {
             <a
               href={socialLinks[platform]}
               rel="me nofollow ugc"
+              data-social={platform}
               aria-label={text.page.socialPlatforms[platform]}
             >
               <Icon name={getSocialIconName(platform)} size={24} />

@@ -9,6 +9,7 @@ import { getImageUrl } from '@/domain/storefrontUrls';
 import { logoUrl } from './logoUrl';
 import { PageFooter, type PageFooterProps } from './PageFooter';
 import { createContentSecurityPolicy, type EmbedSources } from '../createSecurityHeaders';
+import { BEACON_PATH, beaconScript } from '../insights/beaconScript';
 import { type StorefrontEnv, useStorefront } from '../StorefrontEnv';
 import { baseStyles } from '../styles/baseStyles';
 import { createThemeStyles, storefrontThemes } from '../styles/themeStyles';
@@ -29,6 +30,8 @@ interface HtmlDocumentProps extends PageFooterProps {
   embedSources?: EmbedSources;
   /** Pinned to the bottom of the viewport. */
   bottomBar?: Child;
+  /** Counts the visit to `sellerPage`, the view of `productId`, and the taps on blocks. */
+  hasBeacon?: boolean;
   children: Child;
 }
 
@@ -50,19 +53,20 @@ function PreviewTags({ title, url, description, imageKey }: LinkPreview & { titl
   );
 }
 
-/** Also sets the response's Content-Security-Policy, which names the stylesheet by its hash. */
+/** Also sets the response's Content-Security-Policy, which names the inline content by its hash. */
 export function HtmlDocument(props: HtmlDocumentProps) {
   const { title, sellerPage, preview, styles = [], embedSources, bottomBar, children } = props;
   const c = useRequestContext<StorefrontEnv>();
-  const { language } = useStorefront();
+  const { language, baseUrl } = useStorefront();
   const themeName = sellerPage?.theme ?? 'platform';
   const theme = storefrontThemes[themeName];
   const stylesheet = [createThemeStyles(theme), baseStyles, ...styles]
     .join('')
     .replaceAll('\n', '');
+  const script = props.hasBeacon ? beaconScript : undefined;
   c.header(
     'Content-Security-Policy',
-    createContentSecurityPolicy(c.var.server, stylesheet, embedSources),
+    createContentSecurityPolicy(c.var.server, { stylesheet, script }, embedSources),
   );
   return (
     <html lang={language} data-theme={themeName}>
@@ -89,6 +93,15 @@ export function HtmlDocument(props: HtmlDocumentProps) {
           />
           {bottomBar}
         </div>
+        {script && (
+          <script
+            data-url={`${baseUrl}${BEACON_PATH}`}
+            data-handle={sellerPage?.handle}
+            data-product={props.productId}
+          >
+            {raw(script)}
+          </script>
+        )}
       </body>
     </html>
   );
