@@ -4,7 +4,7 @@ import { getSettlementPeriod } from './dates';
 import type { Language } from './language';
 
 /** A sale or a refund that was dated in the last moment of a month commits within this delay. */
-const CLOSING_DELAY_HOURS = 1;
+export const CLOSING_DELAY_HOURS = 1;
 
 const PERIOD_FORMATS: Record<Language, string> = { en: 'MMMM YYYY', ko: 'YYYY[년] M[월]' };
 

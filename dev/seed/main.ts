@@ -17,6 +17,7 @@ import { seedBilling } from './seedBilling';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
 import { seedReports } from './seedReports';
+import { seedTraffic } from './seedTraffic';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
 import { createDevAdapters } from '../functions/createDevAdapters';
 
@@ -56,6 +57,7 @@ async function seedEmulators(): Promise<void> {
   }
   await seedSalesHistory(context);
   await Promise.all(creators.map((creator) => publishPage(context, creator)));
+  await seedTraffic(context, 'mira');
   await seedInquiries(context);
   await seedReports(context);
   await markOldNotificationsRead(context);

@@ -6,6 +6,7 @@ import { settlementActions } from './settlementActions';
 import { billingActions } from './billingActions';
 import { inquiryActions } from './inquiryActions';
 import { moderationActions } from './moderationActions';
+import { insightActions } from './insightActions';
 import { mediaActions } from './mediaActions';
 import { membershipActions } from './membershipActions';
 import { pageActions } from './pageActions';
@@ -16,6 +17,7 @@ export const FUNCTIONS_REGION = 'asia-northeast3';
 /** The contract of the `dispatchAction` callable, which takes `{ action, input }`. */
 export const actions = {
   ...accountActions,
+  ...insightActions,
   ...mediaActions,
   ...membershipActions,
   ...pageActions,

@@ -7,6 +7,7 @@ import { settlementHandlers } from '../settlements/settlementHandlers';
 import { billingHandlers } from '../billing/billingHandlers';
 import { inquiryHandlers } from '../inquiries/inquiryHandlers';
 import { moderationHandlers } from '../moderation/moderationHandlers';
+import { insightHandlers } from '../insights/insightHandlers';
 import { mediaHandlers } from '../media/mediaHandlers';
 import { cancelMembership } from '../memberships/cancelMembership';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
@@ -23,6 +24,7 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   registerPushToken,
   unregisterPushToken,
   ...accountHandlers,
+  ...insightHandlers,
   ...mediaHandlers,
   ...pageHandlers,
   ...productHandlers,

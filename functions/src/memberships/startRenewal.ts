@@ -18,6 +18,11 @@ function getRenewalId({ orderId }: Entitlement, { nextChargeAt, failureCount }: 
   return `${orderId}-${getSettlementPeriod(nextChargeAt).replace('-', '')}-${failureCount + 1}`;
 }
 
+/** Whether `getRenewalId` produced `orderId`. An order has no other mark of a renewal. */
+export function isRenewalId(orderId: string): boolean {
+  return /-\d{6}-\d+$/.test(orderId);
+}
+
 function isRenewalDue({ nextChargeAt, retryAt }: Membership, now: Date): boolean {
   return (retryAt ?? nextChargeAt) <= now;
 }

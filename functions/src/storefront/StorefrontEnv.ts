@@ -5,6 +5,7 @@ import { languageSchema } from '@/domain/language';
 
 import type { Catalog } from './catalog/createCatalog';
 import { createStorefrontUrls } from './createStorefrontUrls';
+import type { EventCounter } from './insights/createEventCounter';
 import type { ServerContext } from '../context';
 import { englishText } from './text/englishText';
 import { koreanText } from './text/koreanText';
@@ -13,6 +14,7 @@ export interface StorefrontEnv {
   Variables: {
     server: ServerContext;
     catalog: Catalog;
+    eventCounter: EventCounter;
     language: string;
     /** Set by a route whose response depends only on the path and the language until this time. */
     reusableUntil?: Date;

@@ -15,6 +15,8 @@ import { catalogRoutes } from './catalog/catalogRoutes';
 import { createCatalog } from './catalog/createCatalog';
 import { createMediaRoutes } from './createMediaRoutes';
 import { createSecurityHeaders } from './createSecurityHeaders';
+import { beaconRoutes } from './insights/beaconRoutes';
+import { createEventCounter } from './insights/createEventCounter';
 import { renderNotice } from './notices/renderNotice';
 import { platformRoutes } from './platform/platformRoutes';
 import { productRoutes } from './products/productRoutes';
@@ -33,6 +35,7 @@ export function createStorefrontApp(
   responseCache = createResponseCache(context.clock),
 ) {
   const catalog = createCatalog(context);
+  const eventCounter = createEventCounter(context);
   const app = new Hono<StorefrontEnv>({ strict: false });
 
   // Images come first, because the headers of the HTML pages forbid use by another origin.
@@ -52,6 +55,7 @@ export function createStorefrontApp(
   app.use((c, next) => {
     c.set('server', context);
     c.set('catalog', catalog);
+    c.set('eventCounter', eventCounter);
     c.header('Cache-Control', 'no-store');
     c.header('Vary', 'Accept-Language, Accept-Encoding');
     return next();
@@ -65,6 +69,7 @@ export function createStorefrontApp(
   app.route('/-/receipts', receiptRoutes);
   app.route('/-/purchases', purchaseRoutes);
   app.route('/-/payments', paymentRoutes);
+  app.route('/', beaconRoutes);
   app.route('/', catalogRoutes);
   app.route('/', productRoutes);
 

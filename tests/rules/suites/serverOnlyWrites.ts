@@ -66,6 +66,10 @@ export function defineServerOnlyWriteTests(): void {
     ['takedowns/forged', initialDocuments['takedowns/etudes']],
     ['staffRevocations/staff', {}],
     ['rateLimits/forged', { count: 0 }],
+    ['trafficShards/seller_2027-01-10_0', { ownerId: 'seller', visitCount: 1 }],
+    ['dayRollups/seller_2027-01-10', { ownerId: 'seller' }],
+    ['salesRollups/seller', { days: {} }],
+    ['promotionShards/forged_0', { ownerId: 'seller', viewCount: 1 }],
   ])('nobody creates %s', async (path, data) => {
     expect(await listAllowedActors((client) => setDoc(doc(client, path), data))).toEqual([]);
   });

@@ -59,6 +59,7 @@ export function ProductPage(props: ProductPageProps) {
       sellerPage={sellerPage}
       productId={product.id}
       preview={preview}
+      hasBeacon
       styles={[
         productStyles,
         buyBarStyles,

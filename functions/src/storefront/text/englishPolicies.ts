@@ -68,8 +68,12 @@ export const englishPolicies = {
         body: 'Google Firebase runs our accounts and database and sends password reset emails. A storage provider holds uploaded files, a payment provider takes payments, Apple and Google deliver notifications, and Bugsnag receives crash reports.',
       },
       {
+        heading: 'Visit counts',
+        body: 'On a creator’s page and product pages we count visits, taps on links and product views, and we count views and taps of Featured products. We use the referring address, the link’s source tag and your browser’s name to tell which site or app you came from, and then discard them. Only totals are stored, and the creator sees them. Counting sets no cookie and stores no IP address or other identifier. Daily totals are deleted after 180 days.',
+      },
+      {
         heading: 'Cookies',
-        body: 'One cookie keeps you signed in for up to 14 days, one keeps your answers for a commission for a day, and one protects an Apple sign-in for 30 minutes. There are no advertising or tracking scripts. We use your IP address to limit repeated attempts.',
+        body: 'One cookie keeps you signed in for up to 14 days, one keeps your answers for a commission for a day, and one protects an Apple sign-in for 30 minutes. There are no advertising or analytics scripts from other companies. We use your IP address to limit repeated attempts.',
       },
       {
         heading: 'Your choices',
