@@ -17,6 +17,7 @@ import { editor } from './messages/editor';
 import { errors } from './messages/errors';
 import { handle } from './messages/handle';
 import { imageCrop } from './messages/imageCrop';
+import { insights } from './messages/insights';
 import { lecture } from './messages/lecture';
 import { library } from './messages/library';
 import { orders } from './messages/orders';
@@ -62,6 +63,7 @@ export const messageGroups = {
   slots,
   uploads,
   imageCrop,
+  insights,
   lecture,
   reader,
   downloads,

@@ -7,6 +7,7 @@ import { Share } from 'react-native';
 import type Svg from 'react-native-svg';
 
 import { useServices } from '@/contexts/services';
+import { useSetupFlag } from '@/hooks/insights/useSetupFlag';
 import type { SharedFile } from '@/services/FileSharer';
 
 import { exportQrCard } from './QrCard';
@@ -17,6 +18,7 @@ export type ShareActionName = 'copyAddress' | 'shareLink' | 'shareImage' | 'save
 export function useShareActions(handle: string, url: string) {
   const { shareFile, saveFile } = useServices().fileSharer;
   const qrCardRef = useRef<Svg>(null);
+  const { setFlag: recordShare } = useSetupFlag('has-shared');
 
   async function createImageFile(): Promise<SharedFile> {
     if (!qrCardRef.current) throw new Error('qrCardRef is not attached to a QrCard.');
@@ -38,7 +40,8 @@ export function useShareActions(handle: string, url: string) {
 
   const mutation = useMutation({
     mutationFn: (name: ShareActionName) => actions[name](),
-    onSuccess: (isConfirmed) => {
+    onSuccess: (isConfirmed, name) => {
+      if (name !== 'openPage') recordShare();
       if (isConfirmed) void notificationAsync(NotificationFeedbackType.Success);
     },
   });

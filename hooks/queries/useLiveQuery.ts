@@ -25,7 +25,7 @@ interface LiveQueryOptions<Data> {
   gcTime?: number;
 }
 
-const OFFLINE_ERROR = new ActionError('unreachable', 'The device has no connection.');
+export const OFFLINE_ERROR = new ActionError('unreachable', 'The device has no connection.');
 
 /** Returns cached data at once, and writes each value that `source` reports to the cache. */
 export function useLiveQuery<Data>(options: LiveQueryOptions<Data>): LiveQuery<Data> {

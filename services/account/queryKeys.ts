@@ -1,4 +1,5 @@
 import type { InquiryRole } from '@/domain/inquiry';
+import type { InsightDayCount } from '@/domain/insights';
 import type { OrderFilter } from '@/domain/orderQueues';
 import type { ProductStatus } from '@/domain/product';
 import type { ReportStatus } from '@/domain/report';
@@ -15,6 +16,10 @@ export const queryKeys = {
   adCreditLedger: ['ad-credit', 'ledger'],
   page: ['page'],
   blocks: ['blocks'],
+  setup: (name: 'has-link' | 'has-product' | 'has-shared' | 'is-dismissed') => ['setup', name],
+  salesOverview: ['insights', 'overview'],
+  insights: (dayCount: InsightDayCount) => ['insights', 'range', dayCount],
+  blockTaps: ['insights', 'block-taps'],
   unreadNotifications: ['notifications', 'unread'],
   notificationList: ['notifications', 'list'],
   notificationPrefs: ['notification-prefs'],

@@ -3,10 +3,12 @@ import {
   doc,
   type Firestore,
   getDocFromServer,
+  limit,
   orderBy,
   query,
   serverTimestamp,
   type Transaction,
+  where,
 } from 'firebase/firestore';
 
 import { type Block, type BlockChanges, blockSchema } from '@/domain/block';
@@ -33,6 +35,12 @@ export function createPagesRepository(firestore: Firestore) {
 
     watchBlocks: (pageId: string) =>
       watchQuery(query(getBlockCollection(pageId), orderBy('position')), blockSchema),
+
+    watchOneLinkBlock: (pageId: string) =>
+      watchQuery(
+        query(getBlockCollection(pageId), where('kind', '==', 'link'), limit(1)),
+        blockSchema,
+      ),
 
     async isHandleAvailable(handle: string, userId: string): Promise<boolean> {
       const reference = doc(firestore, 'handles', handle);
