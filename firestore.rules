@@ -209,6 +209,10 @@ service cloud.firestore {
       allow list: if isStaff() || isUser(resource.data.sellerId);
     }
 
+    match /discounts/{discountId} {
+      allow list: if isUser(resource.data.ownerId);
+    }
+
     match /adCreditBalances/{userId} {
       allow get: if isUser(userId);
       allow list: if isUser(resource.data.userId);

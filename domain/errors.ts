@@ -76,6 +76,10 @@ export const errorCodeSchema = z.enum([
   'account-mismatch',
   'deletion-blocked',
   'apple-email-in-use',
+  'discount-code-taken',
+  'discount-date-past',
+  'discount-product-missing',
+  'too-many-discounts',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -21,13 +21,14 @@ const CURRENCY_AND_SPACE_PATTERN = /[₩\\원\s]|krw|won/gi;
 /** A comma before only one or two final digits is a decimal comma, or a missing digit. */
 const DECIMAL_PATTERN = /\d\.\d|,\d{1,2}$/;
 
-/** Converts a price as typed, such as `15,000원`, to whole won. */
-export const priceInputSchema = z
+/** Converts an amount as typed, such as `15,000원`, to whole won. */
+export const krwInputSchema = z
   .string()
   .normalize('NFKC')
   .overwrite((input) => input.replace(CURRENCY_AND_SPACE_PATTERN, ''))
   .min(1, failWith('price-required'))
   .refine((input) => !DECIMAL_PATTERN.test(input), failWith('price-not-whole'))
   .regex(/^\d[\d,]*$/, failWith('price-not-a-number'))
-  .transform((input) => Number(input.replaceAll(',', '')))
-  .pipe(priceKrwSchema);
+  .transform((input) => Number(input.replaceAll(',', '')));
+
+export const priceInputSchema = krwInputSchema.pipe(priceKrwSchema);

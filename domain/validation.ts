@@ -58,6 +58,11 @@ const validationCodeSchema = z.enum([
   'address-required',
   'refund-reason-required',
   'note-too-long',
+  'discount-code-characters',
+  'discount-code-length',
+  'discount-percent',
+  'discount-amount',
+  'discount-use-limit',
 ]);
 export type ValidationCode = z.infer<typeof validationCodeSchema>;
 

@@ -12,6 +12,7 @@ import { accountDeletion } from './messages/accountDeletion';
 import { auth } from './messages/auth';
 import { billing } from './messages/billing';
 import { common } from './messages/common';
+import { discounts } from './messages/discounts';
 import { downloads } from './messages/downloads';
 import { editor } from './messages/editor';
 import { errors } from './messages/errors';
@@ -66,6 +67,7 @@ export const messageGroups = {
   insights,
   lecture,
   reader,
+  discounts,
   downloads,
   purchase,
   validation,

@@ -7,6 +7,7 @@ import { billingActions } from './billingActions';
 import { inquiryActions } from './inquiryActions';
 import { moderationActions } from './moderationActions';
 import { insightActions } from './insightActions';
+import { discountActions } from './discountActions';
 import { mediaActions } from './mediaActions';
 import { membershipActions } from './membershipActions';
 import { pageActions } from './pageActions';
@@ -18,6 +19,7 @@ export const FUNCTIONS_REGION = 'asia-northeast3';
 export const actions = {
   ...accountActions,
   ...insightActions,
+  ...discountActions,
   ...mediaActions,
   ...membershipActions,
   ...pageActions,

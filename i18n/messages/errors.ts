@@ -92,6 +92,10 @@ export const errors = defineMessages<ErrorCode>(
     'deletion-blocked': "Your account can't be deleted while a balance or an order is open.",
     'apple-email-in-use':
       'The email of your Apple Account already has an account. Sign in with its password, or reset the password.',
+    'discount-code-taken': 'You already have this code. Choose another.',
+    'discount-date-past': 'That last day is already over in Korea. Choose a later one.',
+    'discount-product-missing': 'That product was deleted or is not approved. Choose another.',
+    'too-many-discounts': `You can have up to ${limits.maxDiscountCount} codes. End one to add another.`,
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -176,5 +180,9 @@ export const errors = defineMessages<ErrorCode>(
     'deletion-blocked': '정산 예정 금액이나 진행 중인 주문이 있어 계정을 삭제할 수 없어요.',
     'apple-email-in-use':
       'Apple 계정과 같은 이메일로 가입돼 있어요. 비밀번호로 로그인하거나 비밀번호를 재설정해 주세요.',
+    'discount-code-taken': '이미 만든 코드예요. 다른 코드를 입력해 주세요.',
+    'discount-date-past': '한국 시간으로 이미 지난 날짜예요. 다른 종료일을 골라 주세요.',
+    'discount-product-missing': '삭제됐거나 승인되지 않은 상품이에요. 다른 상품을 골라 주세요.',
+    'too-many-discounts': `코드는 ${limits.maxDiscountCount}개까지 만들 수 있어요. 하나를 종료한 뒤 추가해 주세요.`,
   },
 );

@@ -63,6 +63,11 @@ export const validation = defineMessages<ValidationCode>(
     'address-required': 'Enter an address or a handle.',
     'refund-reason-required': "Say why you'd like a refund.",
     'note-too-long': 'Use up to 5,000 characters.',
+    'discount-code-characters': 'Use only letters, Hangul, digits, - and _.',
+    'discount-code-length': `Use ${limits.minDiscountCodeLength} to ${limits.maxDiscountCodeLength} characters.`,
+    'discount-percent': `Enter a whole number from 1 to ${limits.maxDiscountPercent}.`,
+    'discount-amount': `Enter whole won, from ${formatKrw(limits.minDiscountKrw)} to ${formatKrw(limits.maxPriceKrw)}.`,
+    'discount-use-limit': `Enter a whole number from 1 to ${limits.maxDiscountUseCount.toLocaleString('en')}, or leave it empty.`,
   },
   {
     invalid: '다시 확인해 주세요.',
@@ -122,5 +127,10 @@ export const validation = defineMessages<ValidationCode>(
     'address-required': '주소나 핸들을 입력해 주세요.',
     'refund-reason-required': '환불 사유를 입력해 주세요.',
     'note-too-long': '5,000자까지 쓸 수 있어요.',
+    'discount-code-characters': '영문, 한글, 숫자, -, _만 쓸 수 있어요.',
+    'discount-code-length': `${limits.minDiscountCodeLength}~${limits.maxDiscountCodeLength}자로 입력해 주세요.`,
+    'discount-percent': `1부터 ${limits.maxDiscountPercent}까지의 정수로 입력해 주세요.`,
+    'discount-amount': `${formatKrw(limits.minDiscountKrw)}부터 ${formatKrw(limits.maxPriceKrw)}까지 원 단위로 입력해 주세요.`,
+    'discount-use-limit': `1부터 ${limits.maxDiscountUseCount.toLocaleString('en')}까지 입력하거나 비워 두세요.`,
   },
 );

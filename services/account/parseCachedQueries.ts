@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { userSchema } from '@/domain/account';
 import { adCreditBalanceSchema, adCreditEntrySchema } from '@/domain/adCredit';
 import { blockSchema } from '@/domain/block';
+import { discountSchema } from '@/domain/discount';
 import { inquirySchema, messageSchema, userBlockSchema } from '@/domain/inquiry';
 import { notificationSchema } from '@/domain/notification';
 import { entitlementSchema, orderSchema } from '@/domain/order';
@@ -34,6 +35,7 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [queryKeys.plan, planSchema],
   [queryKeys.adCreditBalance, adCreditBalanceSchema],
   [queryKeys.adCreditLedger, createListSchema(adCreditEntrySchema)],
+  [queryKeys.discounts, z.array(discountSchema)],
   [queryKeys.page, pageSchema],
   [queryKeys.blocks, z.array(blockSchema)],
   [queryKeys.unreadNotifications, z.array(notificationSchema)],

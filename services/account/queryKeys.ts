@@ -16,6 +16,7 @@ export const queryKeys = {
   adCreditLedger: ['ad-credit', 'ledger'],
   page: ['page'],
   blocks: ['blocks'],
+  discounts: ['discounts'],
   setup: (name: 'has-link' | 'has-product' | 'has-shared' | 'is-dismissed') => ['setup', name],
   salesOverview: ['insights', 'overview'],
   insights: (dayCount: InsightDayCount) => ['insights', 'range', dayCount],

@@ -3,6 +3,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createActionDispatcher } from './createActionDispatcher';
 import { createAuthService } from './createAuthService';
 import type { FirebaseClient } from './createFirebaseClient';
+import { createDiscountsRepository } from './discountsRepository';
 import { createLibraryRepository } from './libraryRepository';
 import { createNotificationsRepository } from './notificationsRepository';
 import { createOrdersRepository } from './ordersRepository';
@@ -21,6 +22,7 @@ export function createBackend({ auth, firestore, functions }: FirebaseClient) {
   return {
     authService: createAuthService(auth),
     dispatchAction: createActionDispatcher(functions, auth),
+    discountsRepository: createDiscountsRepository(firestore),
     libraryRepository: createLibraryRepository(firestore),
     notificationsRepository: createNotificationsRepository(firestore),
     ordersRepository: createOrdersRepository(firestore),

@@ -8,6 +8,7 @@ import { billingHandlers } from '../billing/billingHandlers';
 import { inquiryHandlers } from '../inquiries/inquiryHandlers';
 import { moderationHandlers } from '../moderation/moderationHandlers';
 import { insightHandlers } from '../insights/insightHandlers';
+import { discountHandlers } from '../discounts/discountHandlers';
 import { mediaHandlers } from '../media/mediaHandlers';
 import { cancelMembership } from '../memberships/cancelMembership';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
@@ -25,6 +26,7 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   unregisterPushToken,
   ...accountHandlers,
   ...insightHandlers,
+  ...discountHandlers,
   ...mediaHandlers,
   ...pageHandlers,
   ...productHandlers,

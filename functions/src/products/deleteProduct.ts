@@ -11,6 +11,7 @@ import { findCallerProduct, getCallerPage } from './productChecks';
 import { writeVisibility } from './setProductVisibility';
 import { OPEN_CHECKOUT_STATUSES } from '../checkout/Checkout';
 import { getCheckoutCollection } from '../checkout/collections';
+import { queryOwnerDiscounts } from '../discounts/collections';
 import { getBlockCollection, getCollections } from '../firestore/collections';
 import { getTakedownReference } from '../moderation/collections';
 import { markPageChanged } from '../pages/markPageChanged';
@@ -65,7 +66,9 @@ async function deleteNextPage(
 
   const { slots, posts, postBodies } = getProductSubcollections(firestore, productId);
   const blocks = getBlockCollection(firestore, userId).where('productId', '==', productId);
+  const discounts = queryOwnerDiscounts(firestore, userId).where('productId', '==', productId);
   const pages = await Promise.all([
+    readPage(discounts, PAGE_SIZE),
     readPage(blocks, PAGE_SIZE),
     readPage(slots, PAGE_SIZE),
     readPage(posts, PAGE_SIZE),

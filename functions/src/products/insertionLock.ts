@@ -6,7 +6,7 @@ function getLockReference({ firestore, userId }: UserContext) {
   return firestore.doc(`productInsertionLocks/${userId}`);
 }
 
-/** Every transaction that creates a product, a slot or a post must call it. */
+/** Every transaction that creates a product, a slot or a post, or saves a discount, must call it. */
 export function recordInsertion(context: UserContext, transaction: Transaction): void {
   transaction.set(getLockReference(context), { insertedAt: context.clock.getCurrentTime() });
 }
