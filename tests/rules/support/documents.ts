@@ -83,6 +83,7 @@ export const initialDocuments = {
   'adCreditLedger/topup': { userId: 'seller', deltaKrw: 10_000 },
   'settlements/january': { sellerId: 'seller', netKrw: 18_000 },
   'settlementEntries/sale': { sellerId: 'seller', netKrw: 18_000 },
+  'discounts/spring': { ownerId: 'seller', useCount: 5 },
   'payouts/january': { sellerId: 'seller', amountKrw: 18_000 },
   'adCreditBalances/seller': { balanceKrw: 10_000 },
   'notificationPrefs/seller': { userId: 'seller', orders: false },
