@@ -11,6 +11,7 @@ import { SignInRedirect } from '@/components/shell/SignInRedirect';
 import { useStackOptions } from '@/components/shell/useStackOptions';
 import { ReceiptRecorderProvider } from '@/contexts/receiptRecorder';
 import { useOptionalSession } from '@/contexts/session';
+import { useDeletedAccountSignOut } from '@/hooks/account-deletion/useDeletedAccountSignOut';
 import { useUploadWakeLock } from '@/hooks/media/useUploadWakeLock';
 import { useWriteQueueFlush } from '@/hooks/queries/useWriteQueueFlush';
 
@@ -19,6 +20,7 @@ export const unstable_settings = { anchor: '(home)' };
 function AccountNavigator() {
   useWriteQueueFlush();
   useUploadWakeLock();
+  useDeletedAccountSignOut();
 
   return (
     <ProfileGate>

@@ -21,6 +21,7 @@ import { billingScenes } from './scenes/billing';
 import { inquiryScenes } from './scenes/inquiries';
 import { moderationScenes } from './scenes/moderation';
 import { webFormScenes } from './scenes/webForms';
+import { accountDeletionScenes } from './scenes/accountDeletion';
 
 const scenes = [
   ...accountScenes,
@@ -42,6 +43,7 @@ const scenes = [
   ...inquiryScenes,
   ...moderationScenes,
   ...webFormScenes,
+  ...accountDeletionScenes,
   firstSaleScene,
 ];
 

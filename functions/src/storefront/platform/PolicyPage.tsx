@@ -35,6 +35,11 @@ export function PolicyPage({ policy }: { policy: 'terms' | 'privacy' }) {
         <div class="card stacked">
           <OperatorDetails />
         </div>
+        {policy === 'privacy' && (
+          <a class="button secondary" href={urls.accountDeletionUrl}>
+            {text.deletion.link}
+          </a>
+        )}
         <a class="button secondary" href={urls.contactUrl}>
           {text.policies.contact.title}
         </a>

@@ -65,6 +65,11 @@ export function PurchaseListPage({ page, refundedOrders, email, now }: PurchaseL
             </div>
           </>
         )}
+        <div class="centered">
+          <a class="text-button detail" href={urls.accountDeletionUrl}>
+            {text.deletion.link}
+          </a>
+        </div>
       </div>
     </HtmlDocument>
   );
