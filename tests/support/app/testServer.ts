@@ -6,6 +6,7 @@ import { closeSettlement } from '@/functions/src/settlements/closeSettlement';
 
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
+import { deleteAccount, getRevokingClient } from '../server/deletionFactories';
 import {
   createInquiryParties,
   getInquiry,
@@ -79,6 +80,8 @@ export const server = {
   sendMessage: sendMessage.bind(null, context),
   getInquiry: getInquiry.bind(null, context),
   listMessages: listMessages.bind(null, context),
+  deleteAccount: deleteAccount.bind(null, context),
+  getRevokingClient,
   callAction,
 
   /** The Auth emulator records the emails that it would send. */
