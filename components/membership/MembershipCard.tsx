@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import { formatSeoulDate } from '@/domain/dates';
+import { getListPriceKrw } from '@/domain/discountRules';
 import type { MemberStatus } from '@/domain/library';
 import type { Entitlement } from '@/domain/order';
 import { formatKrw } from '@/domain/price';
@@ -29,7 +30,7 @@ interface MembershipCardProps {
 
 export function MembershipCard({ entitlement, status }: MembershipCardProps) {
   const { language, translate } = useTranslation();
-  const { renewal, coverKey, amountKrw } = entitlement;
+  const { renewal, coverKey } = entitlement;
 
   return (
     <Card className="gap-3">
@@ -40,7 +41,7 @@ export function MembershipCard({ entitlement, status }: MembershipCardProps) {
           <AppText variant="detail">
             {translate(`purchase.${status}Detail`, {
               date: formatSeoulDate(getStatusDate(entitlement, status), language),
-              price: formatKrw(renewal?.priceKrw ?? amountKrw),
+              price: formatKrw(renewal?.priceKrw ?? getListPriceKrw(entitlement)),
             })}
           </AppText>
         </View>

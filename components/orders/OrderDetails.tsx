@@ -46,6 +46,7 @@ export function OrderDetails({ order }: { order: Order }) {
         {slotTime && <OrderSlot slotTime={slotTime} previousSlotTime={previousSlotTime} />}
         <CommissionBreakdown
           split={order}
+          redemption={order.redemption}
           amountLabel={translate('orders.amount')}
           netLabel={translate('orders.net')}
         />

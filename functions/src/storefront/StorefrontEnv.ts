@@ -7,6 +7,7 @@ import type { Catalog } from './catalog/createCatalog';
 import { createStorefrontUrls } from './createStorefrontUrls';
 import type { EventCounter } from './insights/createEventCounter';
 import type { ServerContext } from '../context';
+import type { DiscountOffer } from './discounts/discountOffers';
 import { englishText } from './text/englishText';
 import { koreanText } from './text/koreanText';
 
@@ -18,6 +19,9 @@ export interface StorefrontEnv {
     language: string;
     /** Set by a route whose response depends only on the path and the language until this time. */
     reusableUntil?: Date;
+    /** The visitor's well-formed code, which the links of the response keep. */
+    discountCode?: string;
+    discountOffer?: DiscountOffer;
   };
 }
 
@@ -29,6 +33,11 @@ export function getLanguage(c: RequestContext) {
   return languageSchema.parse(c.var.language);
 }
 
+/** URLs that keep the discount code of the request. */
+export function getRequestUrls(c: RequestContext) {
+  return createStorefrontUrls(c.var.server.storefront.baseUrl, c.var.discountCode);
+}
+
 /** What every component needs from the request that it is rendered for. */
 export function useStorefront() {
   const c = useRequestContext<StorefrontEnv>();
@@ -37,7 +46,8 @@ export function useStorefront() {
   return {
     config,
     baseUrl: config.baseUrl,
-    urls: createStorefrontUrls(config.baseUrl),
+    urls: getRequestUrls(c),
+    discountCode: c.var.discountCode,
     language,
     text: translations[language],
   };

@@ -1,14 +1,30 @@
+import { appendDiscountCode, getDiscountPageUrl } from '@/domain/discountUrls';
 import { EMPTY_SELECTION, type Selection } from '@/domain/order';
-import { ACCOUNT_DELETION_PATH, getContactUrl, getProductUrl } from '@/domain/storefrontUrls';
+import {
+  ACCOUNT_DELETION_PATH,
+  getContactUrl,
+  getPageUrl,
+  getProductUrl,
+} from '@/domain/storefrontUrls';
 
 import type { SignInNotice } from './accounts/signInNotices';
 import { formatSlotParameter } from './purchases/slotParameter';
 
 type AccountRoute = 'sign-in' | 'sign-up' | 'sign-out' | 'reset-password' | 'apple';
 
-/** The platform's own routes. The routes that the app also uses are in `domain/storefrontUrls`. */
-export function createStorefrontUrls(baseUrl: string) {
+/**
+ * The platform's own routes. The routes that the app also uses are in `domain/storefrontUrls`.
+ * Each URL from a creator's page to checkout keeps `discountCode`.
+ */
+export function createStorefrontUrls(baseUrl: string, discountCode?: string) {
+  const appendCode = (url: string) => appendDiscountCode(url, discountCode);
   return {
+    getPageUrl: (handle: string) =>
+      discountCode
+        ? getDiscountPageUrl(baseUrl, handle, discountCode)
+        : getPageUrl(baseUrl, handle),
+    getProductUrl: (handle: string, productId: string) =>
+      appendCode(getProductUrl(baseUrl, handle, productId)),
     homeUrl: `${baseUrl}/`,
     contactUrl: getContactUrl(baseUrl),
     purchasesUrl: `${baseUrl}/-/purchases`,
@@ -19,11 +35,13 @@ export function createStorefrontUrls(baseUrl: string) {
     paymentWebhookUrl: `${baseUrl}/-/payments/webhook`,
     getPaymentReturnUrl: (checkoutId: string) => `${baseUrl}/-/payments/return/${checkoutId}`,
     getCheckoutUrl: (productId: string, selection?: Selection) =>
-      `${baseUrl}${getCheckoutPath(productId, selection)}`,
-    getBriefUrl: (productId: string) => `${baseUrl}${getCheckoutPath(productId)}/brief`,
+      `${baseUrl}${getCheckoutPath(productId, selection, discountCode)}`,
+    getBriefUrl: (productId: string) => appendCode(`${baseUrl}${getCheckoutPath(productId)}/brief`),
     /** The slots of a booking, from the day `isoDate` or from the earliest. */
-    getSlotsUrl: (handle: string, productId: string, isoDate?: string) =>
-      `${getProductUrl(baseUrl, handle, productId)}${isoDate ? `?date=${isoDate}` : ''}#slots`,
+    getSlotsUrl: (handle: string, productId: string, isoDate?: string) => {
+      const query = isoDate ? `?date=${isoDate}` : '';
+      return `${appendCode(`${getProductUrl(baseUrl, handle, productId)}${query}`)}#slots`;
+    },
     getReportUrl: (handle: string, productId?: string) =>
       `${baseUrl}/-/report/${handle}${productId ? `/${productId}` : ''}`,
     getQuestionUrl: (productId: string) => `${baseUrl}${getQuestionPath(productId)}`,
@@ -35,9 +53,13 @@ export function createStorefrontUrls(baseUrl: string) {
 }
 
 /** The path keeps the slot of a selection. Its answers are private, and stay in a brief draft. */
-export function getCheckoutPath(productId: string, { slotId, slotTime } = EMPTY_SELECTION): string {
+export function getCheckoutPath(
+  productId: string,
+  { slotId, slotTime } = EMPTY_SELECTION,
+  discountCode?: string,
+): string {
   const query = slotId && slotTime ? `?slot=${formatSlotParameter(slotId, slotTime)}` : '';
-  return `/-/checkout/${productId}${query}`;
+  return appendDiscountCode(`/-/checkout/${productId}${query}`, discountCode);
 }
 
 export function getQuestionPath(productId: string): string {

@@ -26,5 +26,5 @@ export const protectLongForm = createFormProtection(4 * BYTES_PER_MEGABYTE);
 /** For pages that are the same for every visitor. A cache revalidates them by their ETag. */
 export const allowPublicCaching = createMiddleware<StorefrontEnv>(async (c, next) => {
   await next();
-  if (c.res.ok) c.header('Cache-Control', 'public, no-cache');
+  if (c.res.ok && !c.var.discountOffer) c.header('Cache-Control', 'public, no-cache');
 });

@@ -8,6 +8,7 @@ import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
 import { ProductSummary } from '../components/ProductSummary';
+import { useRedemption } from '../discounts/discountOffers';
 
 interface AccountLayoutProps {
   title: string;
@@ -19,13 +20,14 @@ interface AccountLayoutProps {
 
 export function AccountLayout({ title, subtitle, listing, children }: AccountLayoutProps) {
   const sellerPage = listing?.sellerPage;
+  const redemption = useRedemption(listing?.product);
   return (
     <HtmlDocument title={title} sellerPage={sellerPage} styles={[formStyles, accountStyles]}>
       <div class="stack account">
         <IdentityLink sellerPage={sellerPage} />
         {listing && (
           <div class="card summary row">
-            <ProductSummary {...listing.product} />
+            <ProductSummary {...listing.product} redemption={redemption} />
           </div>
         )}
         <header>

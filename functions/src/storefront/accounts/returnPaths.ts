@@ -1,11 +1,13 @@
 import type { Listing } from '../catalog/createCatalog';
+import { loadDiscountOffer } from '../discounts/loadDiscountOffer';
 import type { RequestContext } from '../StorefrontEnv';
 
 const QUESTION_PATH_PATTERN = /^\/-\/ask\/([\w-]+)$/;
 const RETURN_PATH_PATTERNS = [
   QUESTION_PATH_PATTERN,
-  /^\/-\/(checkout|receipts)\/[\w-]+(\?slot=[\w.-]+)?$/,
+  /^\/-\/(checkout|receipts)\/[\w-]+(\?slot=[\w.-]+)?([?&]code=[\w%-]+)?$/,
   /^\/-\/purchases(\/[\w-]+)*$/,
+  /^\/-\/delete-account$/,
 ];
 const CHECKOUT_PATH_PATTERN = /^\/-\/checkout\/([\w-]+)/;
 
@@ -18,12 +20,15 @@ export function getReturnPath(c: RequestContext): string {
   return parseReturnPath(c.req.query('next'));
 }
 
-/** Returns the product that the visitor is signing in to buy or ask about. */
+/** Returns the product that the visitor is signing in to buy or ask about, and loads her code. */
 export async function findReturnListing(c: RequestContext): Promise<Listing | undefined> {
   const returnPath = getReturnPath(c);
   const match = CHECKOUT_PATH_PATTERN.exec(returnPath) ?? QUESTION_PATH_PATTERN.exec(returnPath);
   const productId = match?.[1];
-  return productId === undefined ? undefined : c.var.catalog.findListing(productId);
+  const listing = productId === undefined ? undefined : await c.var.catalog.findListing(productId);
+  const codeInput = new URLSearchParams(returnPath.split('?')[1]).get('code');
+  if (listing) await loadDiscountOffer(c, listing.product.ownerId, codeInput);
+  return listing;
 }
 
 export function isCheckoutPath(returnPath: string): boolean {

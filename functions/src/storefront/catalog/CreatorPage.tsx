@@ -9,6 +9,7 @@ import { PageBlock } from './PageBlock';
 import { ProfileHeader } from './ProfileHeader';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { Icon } from '../components/Icon';
+import { PageDiscountBanner } from '../discounts/DiscountBanner';
 import { useStorefront } from '../StorefrontEnv';
 
 /** About as many blocks as a phone shows under the profile. Later images load on demand. */
@@ -35,6 +36,7 @@ export function CreatorPage({ page }: { page: PublishedPage }) {
     >
       <div class="stack page">
         <ProfileHeader page={page} />
+        <PageDiscountBanner />
         {page.blocks.length === 0 ? (
           <div class="empty centered muted">
             <span class="tile">

@@ -2,12 +2,13 @@
 /** @jsxImportSource hono/jsx */
 import { getLinkIconName } from '@/domain/linkIcons';
 import type { PublishedBlock } from '@/domain/publishedPage';
-import { getProductUrl } from '@/domain/storefrontUrls';
 
 import { getTextLanguage } from './getTextLanguage';
 import { Icon } from '../components/Icon';
 import { ProductImage } from '../components/ProductImage';
+import { ProductPrice } from '../components/ProductPrice';
 import { ProductSummary } from '../components/ProductSummary';
+import { useRedemption } from '../discounts/discountOffers';
 import { useStorefront } from '../StorefrontEnv';
 
 interface PageBlockProps<Kind = PublishedBlock['kind']> {
@@ -17,16 +18,23 @@ interface PageBlockProps<Kind = PublishedBlock['kind']> {
 }
 
 function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) {
-  const { text, baseUrl } = useStorefront();
+  const { text, urls } = useStorefront();
   const { productType: type, title, priceKrw, coverKey, lessonCount } = block;
   const typeName = text.productTypes[type];
   const detail =
     lessonCount > 0 ? `${typeName} · ${text.product.lessonCount(lessonCount)}` : typeName;
-  const productUrl = getProductUrl(baseUrl, handle, block.productId);
+  const productUrl = urls.getProductUrl(handle, block.productId);
+  const redemption = useRedemption({ id: block.productId, priceKrw });
   if (block.cardSize === 'compact') {
     return (
       <a class="card row block" href={productUrl} data-block={block.id}>
-        <ProductSummary {...block} type={type} detail={detail} isBelowFold={isBelowFold} />
+        <ProductSummary
+          {...block}
+          type={type}
+          redemption={redemption}
+          detail={detail}
+          isBelowFold={isBelowFold}
+        />
       </a>
     );
   }
@@ -40,7 +48,9 @@ function ProductCard({ block, handle, isBelowFold }: PageBlockProps<'product'>) 
             {title}
           </p>
         </div>
-        <p class="price">{text.formatProductPrice(type, priceKrw)}</p>
+        <p class="price">
+          <ProductPrice type={type} priceKrw={priceKrw} redemption={redemption} />
+        </p>
       </div>
     </a>
   );

@@ -2,7 +2,6 @@
 /** @jsxImportSource hono/jsx */
 import { getPageTitle } from '@/domain/page';
 import { type PublishedPage } from '@/domain/publishedPage';
-import { getPageUrl } from '@/domain/storefrontUrls';
 
 import { Avatar } from './Avatar';
 import { logoUrl } from './logoUrl';
@@ -10,9 +9,9 @@ import { useStorefront } from '../StorefrontEnv';
 
 /** Says whose page this is, and links to it: the seller's, or otherwise the platform's. */
 export function IdentityLink({ sellerPage }: { sellerPage?: PublishedPage }) {
-  const { baseUrl, urls } = useStorefront();
+  const { urls } = useStorefront();
   return sellerPage ? (
-    <a class="identity row" href={getPageUrl(baseUrl, sellerPage.handle)}>
+    <a class="identity row" href={urls.getPageUrl(sellerPage.handle)}>
       <Avatar page={sellerPage} size="small" />
       {getPageTitle(sellerPage)}
     </a>

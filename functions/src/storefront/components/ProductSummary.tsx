@@ -1,8 +1,10 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import type { Redemption } from '@/domain/discount';
 import type { ProductType } from '@/domain/product';
 
 import { ProductImage } from './ProductImage';
+import { ProductPrice } from './ProductPrice';
 import { getTextLanguage } from '../catalog/getTextLanguage';
 import { useStorefront } from '../StorefrontEnv';
 
@@ -10,6 +12,7 @@ interface ProductSummaryProps {
   type: ProductType;
   title: string;
   priceKrw: number;
+  redemption?: Redemption | null;
   coverKey: string | null;
   /** The line above the title. The default is the name of `type`. */
   detail?: string;
@@ -18,7 +21,7 @@ interface ProductSummaryProps {
 
 /** The contents of a compact product card. The parent is a `row`. */
 export function ProductSummary(props: ProductSummaryProps) {
-  const { type, title, priceKrw, coverKey, detail, isBelowFold } = props;
+  const { type, title, priceKrw, redemption, coverKey, detail, isBelowFold } = props;
   const { text } = useStorefront();
   return (
     <>
@@ -28,7 +31,9 @@ export function ProductSummary(props: ProductSummaryProps) {
         <p class="strong" lang={getTextLanguage(title)}>
           {title}
         </p>
-        <p class="price">{text.formatProductPrice(type, priceKrw)}</p>
+        <p class="price">
+          <ProductPrice type={type} priceKrw={priceKrw} redemption={redemption} />
+        </p>
       </div>
     </>
   );

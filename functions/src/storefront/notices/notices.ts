@@ -31,6 +31,7 @@ const noticeTable = {
   'own-product': { status: 409, icon: 'bag-handle-outline' },
   'already-owned': { status: 409, icon: 'checkmark', action: 'openLibrary' },
   'price-changed': { status: 409, icon: 'alert-circle-outline', action: 'reviewPrice' },
+  'discount-unavailable': { status: 409, icon: 'pricetag-outline', action: 'reviewPrice' },
   'account-unavailable': { status: 403, icon: 'alert-circle-outline' },
   'duplicate-payment': { status: 409, icon: 'card-outline', action: 'openLibrary' },
   'slot-required': { status: 422, icon: 'calendar-outline', action: 'chooseTime' },

@@ -4,7 +4,6 @@
 import type { Child } from 'hono/jsx';
 
 import type { PublishedPage } from '@/domain/publishedPage';
-import { getPageUrl } from '@/domain/storefrontUrls';
 
 import { type NoticeName, notices } from './notices';
 import { HtmlDocument } from '../components/HtmlDocument';
@@ -23,7 +22,7 @@ interface NoticeOptions {
 }
 
 function NoticePage({ name, sellerPage, retryUrl, details }: NoticeOptions & { name: NoticeName }) {
-  const { text, baseUrl, urls } = useStorefront();
+  const { text, urls } = useStorefront();
   const { icon, action } = notices[name];
   const { title, body } = text.notices[name];
   return (
@@ -49,7 +48,7 @@ function NoticePage({ name, sellerPage, retryUrl, details }: NoticeOptions & { n
           )}
           <a
             class="button secondary"
-            href={sellerPage ? getPageUrl(baseUrl, sellerPage.handle) : urls.homeUrl}
+            href={sellerPage ? urls.getPageUrl(sellerPage.handle) : urls.homeUrl}
           >
             {sellerPage ? text.actions.backToPage : text.actions.goHome}
           </a>

@@ -50,6 +50,10 @@ export const englishNotices: Record<NoticeName, { title: string; body: string }>
     title: 'The price has changed',
     body: 'The creator changed it while you were checking out. You haven’t been charged.',
   },
+  'discount-unavailable': {
+    title: 'Your code no longer applies',
+    body: 'It expired, was used up or was withdrawn while you were checking out. You haven’t been charged.',
+  },
   'account-unavailable': {
     title: 'This account can’t make purchases',
     body: 'It has been deleted or isn’t set up yet. You haven’t been charged.',

@@ -50,6 +50,10 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
     title: '가격이 바뀌었어요',
     body: '결제하는 사이에 가격이 변경됐어요. 결제된 금액은 없어요.',
   },
+  'discount-unavailable': {
+    title: '할인 코드를 쓸 수 없게 됐어요',
+    body: '결제하는 사이에 코드가 만료, 소진 또는 중지됐어요. 결제된 금액은 없어요.',
+  },
   'account-unavailable': {
     title: '구매할 수 없는 계정이에요',
     body: '삭제됐거나 가입이 끝나지 않은 계정이에요. 결제된 금액은 없어요.',
