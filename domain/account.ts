@@ -5,6 +5,8 @@ import { languageSchema } from './language';
 import { limits } from './limits';
 import { createTextSchema, failWith } from './validation';
 
+export const APPLE_PROVIDER_ID = 'apple.com';
+
 export const emailSchema = z
   .string()
   .normalize('NFKC')
@@ -33,6 +35,8 @@ export const signUpSchema = z.object({
   hasAcceptedTerms: z.boolean().refine((hasAccepted) => hasAccepted, failWith('terms-required')),
 });
 
+export const appleSignInCheckSchema = z.object({ isEmailInUse: z.boolean() });
+
 export const pushPlatformSchema = z.enum(['ios', 'android']);
 export type PushPlatform = z.infer<typeof pushPlatformSchema>;
 
@@ -46,6 +50,9 @@ export const userSchema = z.object({
   pushToken: z.string().nullable(),
   pushPlatform: pushPlatformSchema.nullable(),
   createdAt: timestampSchema,
+  /** Stops the account's writes and sales. It is cleared if a racing sale blocks the deletion. */
   deletedAt: timestampSchema.nullable(),
+  /** When the deletion became final, and the personal fields were emptied. */
+  erasedAt: timestampSchema.nullable().default(null),
 });
 export type User = z.infer<typeof userSchema>;

@@ -2,8 +2,14 @@ import type { ComponentType } from 'react';
 
 export interface AppleIdentity {
   identityToken: string;
+  /** Valid once, for five minutes. Account deletion revokes Apple's token with it. */
+  authorizationCode: string;
   /** Apple provides the name only at the first authorization. */
   fullName: string | null;
+}
+
+export interface AppleAuthorization extends AppleIdentity {
+  rawNonce: string;
 }
 
 export interface AppleButtonProps {

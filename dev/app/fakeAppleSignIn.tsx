@@ -1,12 +1,14 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { randomUUID } from 'expo-crypto';
 import { Pressable, Text } from 'react-native';
 
 import type { AppleButtonProps, AppleSignIn } from '@/services/AppleSignIn';
 import { radii } from '@/theme/tokens';
 
 import { APPLE_TEST_USER } from '../fakes/apple/appleTestUser';
+import { createIdentityToken } from '../fakes/apple/createIdentityToken';
 
-const { sub, email, firstName, lastName } = APPLE_TEST_USER;
+const { firstName, lastName } = APPLE_TEST_USER;
 
 const BUTTON_LABEL = 'Sign in with Apple';
 
@@ -34,11 +36,11 @@ function FakeAppleButton({ colorScheme, onPress }: AppleButtonProps) {
   );
 }
 
-/** The Auth emulator accepts a JSON object of claims in place of a signed identity token. */
 export const fakeAppleSignIn: AppleSignIn = {
   requestIdentity: (nonce) =>
     Promise.resolve({
-      identityToken: JSON.stringify({ sub, email, nonce }),
+      identityToken: createIdentityToken(APPLE_TEST_USER, { clientId: 'example.madang', nonce }),
+      authorizationCode: randomUUID(),
       fullName: `${firstName} ${lastName}`,
     }),
   Button: FakeAppleButton,

@@ -1,19 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
-import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import { useServices } from '@/contexts/services';
+import { assertAppleSignInAllowed } from '@/services/account/accountApi';
+import { authorizeWithApple } from '@/services/account/authorizeWithApple';
 import type { AppleSignIn } from '@/services/AppleSignIn';
 
-/** Apple signs the nonce's hash and Firebase receives the nonce, so a stolen token is useless. */
 export function useAppleSignIn(appleSignIn: AppleSignIn) {
-  const { authService } = useServices().backend;
+  const { backend, storefrontUrl } = useServices();
 
   return useMutation({
     mutationFn: async () => {
-      const rawNonce = randomUUID();
-      const hashedNonce = await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce);
-      const identity = await appleSignIn.requestIdentity(hashedNonce);
-      if (identity) await authService.signInWithApple(identity, rawNonce);
+      const authorization = await authorizeWithApple(appleSignIn);
+      if (!authorization) return;
+      await assertAppleSignInAllowed(storefrontUrl, authorization.identityToken);
+      await backend.authService.signInWithApple(authorization);
     },
   });
 }

@@ -15,12 +15,18 @@ import { hasErrorCode } from './hasErrorCode';
 
 async function requestIdentity(hashedNonce: string): Promise<AppleIdentity | null> {
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       nonce: hashedNonce,
       requestedScopes: [AppleAuthenticationScope.FULL_NAME, AppleAuthenticationScope.EMAIL],
     });
-    if (!identityToken) throw new Error('The Apple credential has no identityToken.');
-    return { identityToken, fullName: (fullName && formatFullName(fullName)) || null };
+    if (!identityToken || !authorizationCode) {
+      throw new Error('The Apple credential has no identityToken or no authorizationCode.');
+    }
+    return {
+      identityToken,
+      authorizationCode,
+      fullName: (fullName && formatFullName(fullName)) || null,
+    };
   } catch (error) {
     if (hasErrorCode(error, 'ERR_REQUEST_CANCELED')) return null;
     throw error;

@@ -1,8 +1,11 @@
 import {
   type Auth,
+  type AuthCredential,
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   OAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
@@ -11,11 +14,12 @@ import {
   type UserCredential,
 } from 'firebase/auth';
 
+import { APPLE_PROVIDER_ID } from '@/domain/account';
 import { getErrorCode } from '@/domain/errors';
 import type { Language } from '@/domain/language';
 
 import { getSignedInUser } from './getSignedInUser';
-import type { AppleIdentity } from '../AppleSignIn';
+import type { AppleAuthorization } from '../AppleSignIn';
 import { throwActionError } from './convertFirebaseError';
 
 export interface Account {
@@ -28,6 +32,10 @@ interface EmailCredentials {
   password: string;
 }
 
+function createAppleCredential({ identityToken, rawNonce }: AppleAuthorization): AuthCredential {
+  return new OAuthProvider(APPLE_PROVIDER_ID).credential({ idToken: identityToken, rawNonce });
+}
+
 export function createAuthService(auth: Auth) {
   // Firebase reports a new account before its name is set, so listeners wait for this.
   let pendingSignIn: Promise<unknown> = Promise.resolve();
@@ -38,6 +46,13 @@ export function createAuthService(auth: Auth) {
     });
     pendingSignIn = Promise.allSettled([namedSignIn]);
     await namedSignIn.catch(throwActionError);
+  }
+
+  /** Returns an ID token whose `auth_time` is now. */
+  async function reauthenticate(credential: AuthCredential): Promise<string> {
+    const user = await getSignedInUser(auth);
+    await reauthenticateWithCredential(user, credential).catch(throwActionError);
+    return user.getIdToken().catch(throwActionError);
   }
 
   return {
@@ -58,11 +73,18 @@ export function createAuthService(auth: Auth) {
       return signInWithName(createUserWithEmailAndPassword(auth, email, password), displayName);
     },
 
-    signInWithApple({ identityToken, fullName }: AppleIdentity, rawNonce: string) {
-      const provider = new OAuthProvider('apple.com');
-      const credential = provider.credential({ idToken: identityToken, rawNonce });
-      return signInWithName(signInWithCredential(auth, credential), fullName);
+    signInWithApple(authorization: AppleAuthorization) {
+      const signIn = signInWithCredential(auth, createAppleCredential(authorization));
+      return signInWithName(signIn, authorization.fullName);
     },
+
+    async reauthenticateWithPassword(password: string): Promise<string> {
+      const { email } = await getSignedInUser(auth);
+      return reauthenticate(EmailAuthProvider.credential(email ?? '', password));
+    },
+
+    reauthenticateWithApple: (authorization: AppleAuthorization): Promise<string> =>
+      reauthenticate(createAppleCredential(authorization)),
 
     /** Also succeeds for an unknown `email`, so that it does not reveal who has an account. */
     async sendPasswordReset(email: string, language: Language): Promise<void> {

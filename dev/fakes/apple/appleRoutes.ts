@@ -7,6 +7,7 @@ import {
   createCallbackFields,
 } from './createCallbackFields';
 import { renderAuthorizePage, renderCallbackPage } from './renderApplePages';
+import { revocationRoutes } from './revocationRoutes';
 
 const formSchema = z.object({
   decision: appleDecisionSchema,
@@ -18,6 +19,7 @@ const formSchema = z.object({
 
 /** Stands in for `https://appleid.apple.com/auth/authorize`. */
 export const appleRoutes = new Hono()
+  .route('/revocations', revocationRoutes)
   .get('/authorize', (c) => {
     const { error } = authorizationRequestSchema.safeParse(c.req.query());
     return error ? c.text(z.prettifyError(error), 400) : c.html(renderAuthorizePage());

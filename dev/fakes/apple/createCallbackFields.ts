@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 
 import type { AppleUser } from './appleTestUser';
+import { createIdentityToken } from './createIdentityToken';
 
 /** The parameters that Apple requires of a request for a name, an email and an identity token. */
 export const authorizationRequestSchema = z.object({
@@ -19,12 +20,8 @@ type AuthorizationRequest = z.infer<typeof authorizationRequestSchema>;
 export const appleDecisionSchema = z.enum(['authorize', 'cancel', 'invalid-token']);
 export type AppleDecision = z.infer<typeof appleDecisionSchema>;
 
-function encodeTokenPart(part: object): string {
-  return Buffer.from(JSON.stringify(part)).toString('base64url');
-}
-
 /**
- * Returns the form that Apple posts to `redirect_uri`. The Auth emulator accepts an unsigned token.
+ * Returns the form that Apple posts to `redirect_uri`.
  * A user without a name represents a later authorization, which has no `user` field.
  */
 export function createCallbackFields(
@@ -34,18 +31,11 @@ export function createCallbackFields(
 ): Record<string, string> {
   if (decision === 'cancel') return { state, error: 'user_cancelled_authorize' };
   if (decision === 'invalid-token') return { state, code: randomUUID(), id_token: 'invalid' };
-  const claims = {
-    iss: 'https://appleid.apple.com',
-    aud: client_id,
-    sub,
-    nonce,
-    ...(email && { email, email_verified: true }),
-  };
   const user = JSON.stringify({ name: { firstName, lastName }, email });
   return {
     state,
     code: randomUUID(),
-    id_token: `${encodeTokenPart({ alg: 'none' })}.${encodeTokenPart(claims)}.`,
+    id_token: createIdentityToken({ sub, email }, { clientId: client_id, nonce }),
     ...((firstName || lastName) && { user }),
   };
 }

@@ -32,6 +32,7 @@ export async function createUserProfile(
       pushPlatform: null,
       createdAt: clock.getCurrentTime(),
       deletedAt: null,
+      erasedAt: null,
     });
   });
 }

@@ -1,5 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import { ACCOUNT_DELETION_PATH } from '@/domain/storefrontUrls';
+
 import type { FormErrors, FormValues } from './accountForm';
 import { AccountLayout } from './AccountLayout';
 import { AppleSignInForm } from './apple/AppleSignInForm';
@@ -23,6 +25,7 @@ interface AccountPageProps {
 
 function useSubtitle(returnPath: string): string {
   const { text } = useStorefront();
+  if (returnPath === ACCOUNT_DELETION_PATH) return text.deletion.signInSubtitle;
   if (isQuestionPath(returnPath)) return text.question.signInSubtitle;
   return isReceiptPath(returnPath) ? text.account.receiptSubtitle : text.account.subtitle;
 }

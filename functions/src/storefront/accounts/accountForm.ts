@@ -16,7 +16,7 @@ export const formValuesSchema = z.object({
 });
 export type FormValues = z.infer<typeof formValuesSchema>;
 
-export type FormErrorCode = ValidationCode | ErrorCode | 'reset-unreachable';
+export type FormErrorCode = ValidationCode | ErrorCode | 'reset-unreachable' | 'password-wrong';
 export type FormErrors = Partial<Record<keyof FormValues | 'form', FormErrorCode>>;
 
 export interface FormFailure {

@@ -13,8 +13,10 @@ import {
   getValidationFailure,
 } from './accountForm';
 import { type AccountAction, AccountPage } from './AccountPage';
+import { appApiRoutes } from './appApiRoutes';
 import { appleRoutes } from './apple/appleRoutes';
 import { signInAccount, signUpAccount } from './authentication';
+import { deletionRoutes } from './deletion/deletionRoutes';
 import { passwordResetRoutes } from './password-reset/passwordResetRoutes';
 import { findReturnListing, getReturnPath, isCheckoutPath, isQuestionPath } from './returnPaths';
 import { endSession, redirectToSignIn } from './sessions';
@@ -61,7 +63,9 @@ async function submitForm<Input>(
 }
 
 export const accountRoutes = new Hono<StorefrontEnv>()
+  .route('/api', appApiRoutes)
   .route('/apple', appleRoutes)
+  .route('/delete-account', deletionRoutes)
   .route('/reset-password', passwordResetRoutes)
   .get('/sign-in', (c) => renderForm(c, 'sign-in'))
   .post('/sign-in', protectForm, (c) => submitForm(c, 'sign-in', signInSchema, signInAccount))

@@ -9,6 +9,7 @@ const AUTH_API_TIMEOUT_MS = 10_000;
 const REFUSAL_CODES: Record<string, ErrorCode> = {
   EMAIL_NOT_FOUND: 'wrong-credentials',
   INVALID_PASSWORD: 'wrong-credentials',
+  MISSING_PASSWORD: 'wrong-credentials',
   INVALID_LOGIN_CREDENTIALS: 'wrong-credentials',
   INVALID_IDP_RESPONSE: 'wrong-credentials',
   MISSING_OR_INVALID_NONCE: 'wrong-credentials',

@@ -16,7 +16,7 @@ const INVALID_SESSION_CODES = new Set([
   'auth/user-not-found',
 ]);
 
-interface Session {
+export interface Session {
   userId: string;
   email: string;
 }

@@ -1,6 +1,9 @@
 import { limits } from '@/domain/limits';
 
+import { englishDeletionText } from './englishDeletionText';
+
 export const englishAccountText = {
+  deletion: englishDeletionText,
   account: {
     'sign-in': { title: 'Sign in', submit: 'Sign in', alternative: 'Create an account' },
     'sign-up': {
@@ -66,6 +69,7 @@ export const englishAccountText = {
     invalid: 'Check this field and try again.',
     'email-invalid': 'Enter an email address like name@example.com.',
     'password-required': 'Enter your password.',
+    'password-wrong': 'Wrong password.',
     'password-too-short': `Use at least ${limits.minPasswordLength} characters.`,
     'password-too-long': `Use at most ${limits.maxPasswordLength} characters.`,
     'display-name-required': 'Enter the name that creators will see.',

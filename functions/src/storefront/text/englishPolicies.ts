@@ -45,7 +45,7 @@ export const englishPolicies = {
     sections: [
       {
         heading: 'What we keep',
-        body: 'To run your account: your email, display name and language, and your device’s notification token if you allow alerts. To deliver what you buy: your orders, booked times, answers to a commission’s questions, and how far you have watched or read. The app sends a crash report when it fails.',
+        body: 'To run your account: your email, display name and language, and your device’s notification token if you allow alerts. To deliver what you buy: your orders, booked times, answers to a commission’s questions, and how far you have watched or read. To let you talk to a creator or buyer: your messages and their images. The app sends a crash report when it fails.',
       },
       {
         heading: 'If you sell',
@@ -76,8 +76,16 @@ export const englishPolicies = {
         body: 'One cookie keeps you signed in for up to 14 days, one keeps your answers for a commission for a day, and one protects an Apple sign-in for 30 minutes. There are no advertising or analytics scripts from other companies. We use your IP address to limit repeated attempts.',
       },
       {
+        heading: 'Deleting your account',
+        body: 'You can delete your account in the app’s Settings, or with the link below, once no payout, order, payment or refund is open. Your sign-in, email, profile and page are removed at once. Within minutes we also delete your Library, notifications, settings, seller details, payout account, unsold products and unused files, stop every membership that you pay or are paid for, and disconnect Sign in with Apple. Unused ad credit is lost. A plan keeps renewing until you cancel it in the App Store or Google Play.',
+      },
+      {
+        heading: 'What remains afterwards',
+        body: 'For accounting and disputes, we keep the records of orders, payments, settlements, payouts and ad credit, with the names and answers on each order, and reports that you sent or that are about you. Buyers keep the products, posts and files that they bought from you. People you wrote to keep the conversation, without your name, until they delete their account too. Your page’s address is reserved for 30 days, and we keep your account’s random identifier.',
+      },
+      {
         heading: 'Your choices',
-        body: 'To see, correct or delete your data, write to the address below. We keep order records for accounting.',
+        body: 'To see or correct your data, or for help deleting it, write to the address below.',
       },
     ],
   },

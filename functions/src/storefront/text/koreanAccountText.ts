@@ -1,8 +1,10 @@
 import { limits } from '@/domain/limits';
 
 import type { englishAccountText } from './englishAccountText';
+import { koreanDeletionText } from './koreanDeletionText';
 
 export const koreanAccountText: typeof englishAccountText = {
+  deletion: koreanDeletionText,
   account: {
     'sign-in': { title: '로그인', submit: '로그인', alternative: '계정 만들기' },
     'sign-up': { title: '계정 만들기', submit: '가입하기', alternative: '이미 계정이 있어요' },
@@ -64,6 +66,7 @@ export const koreanAccountText: typeof englishAccountText = {
     invalid: '입력한 내용을 확인해 주세요.',
     'email-invalid': 'name@example.com 형식으로 입력해 주세요.',
     'password-required': '비밀번호를 입력해 주세요.',
+    'password-wrong': '비밀번호가 맞지 않아요.',
     'password-too-short': `${limits.minPasswordLength}자 이상 입력해 주세요.`,
     'password-too-long': `${limits.maxPasswordLength}자 이하로 입력해 주세요.`,
     'display-name-required': '크리에이터에게 보일 이름을 입력해 주세요.',

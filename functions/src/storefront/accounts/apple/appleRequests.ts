@@ -25,15 +25,18 @@ export function hashNonce(rawNonce: string): string {
 /**
  * Stores a raw nonce in the browser and returns Apple's authorization URL. `state` has the form
  * `{hashedNonce}.{returnPath in base64url}`, so that the path outlasts the cookie.
+ * With `deletionUserId`, the callback deletes that account. The nonce's cookie carries the id,
+ * because the session cookie is not sent with Apple's POST.
  */
 export function startAppleRequest(
   c: RequestContext,
   { authorizeUrl, servicesId }: NonNullable<StorefrontConfig['apple']>,
   returnPath: string,
+  deletionUserId = '',
 ): string {
   const rawNonce = randomUUID();
   const nonce = hashNonce(rawNonce);
-  setCookie(c, NONCE_COOKIE_NAME, rawNonce, {
+  setCookie(c, NONCE_COOKIE_NAME, `${rawNonce}.${deletionUserId}`, {
     ...getNonceCookieOptions(c),
     maxAge: REQUEST_LIFETIME_SECONDS,
   });
@@ -54,8 +57,8 @@ export function startAppleRequest(
 export function consumeAppleRequest(c: RequestContext, state: string) {
   const [nonce, encodedPath = ''] = state.split('.');
   const returnPath = parseReturnPath(Buffer.from(encodedPath, 'base64url').toString());
-  const rawNonce = getCookie(c, NONCE_COOKIE_NAME);
+  const [rawNonce, deletionUserId] = (getCookie(c, NONCE_COOKIE_NAME) ?? '').split('.');
   if (!rawNonce || hashNonce(rawNonce) !== nonce) return { returnPath, rawNonce: null };
   deleteCookie(c, NONCE_COOKIE_NAME, getNonceCookieOptions(c));
-  return { returnPath, rawNonce };
+  return { returnPath, rawNonce, deletionUserId };
 }

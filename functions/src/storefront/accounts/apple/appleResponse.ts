@@ -6,6 +6,7 @@ import { displayNameSchema } from '@/domain/account';
 export const appleResponseSchema = z.object({
   state: z.string().catch(''),
   error: z.string().catch(''),
+  code: z.string().catch(''),
   id_token: z.string().catch(''),
   /** JSON, and present only at the first authorization. */
   user: z.string().catch(''),
@@ -33,8 +34,8 @@ function parseJson(json: string): unknown {
 }
 
 /** Does not verify the signature, so the claims can justify a refusal and nothing else. */
-export function readUnverifiedClaims({ id_token }: AppleResponse): AppleClaims | undefined {
-  const [, payload = ''] = id_token.split('.');
+export function readUnverifiedClaims(identityToken: string): AppleClaims | undefined {
+  const [, payload = ''] = identityToken.split('.');
   return claimsSchema.safeParse(parseJson(Buffer.from(payload, 'base64url').toString())).data;
 }
 

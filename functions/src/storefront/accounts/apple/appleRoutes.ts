@@ -9,6 +9,7 @@ import { appleResponseSchema } from './appleResponse';
 import { signInWithApple } from './signInWithApple';
 import { protectForm } from '../../middleware';
 import type { StorefrontEnv } from '../../StorefrontEnv';
+import { submitAppleDeletion } from '../deletion/submitDeletion';
 import { getReturnPath } from '../returnPaths';
 import { redirectToSignIn } from '../sessions';
 import type { SignInNotice } from '../signInNotices';
@@ -37,7 +38,10 @@ export const appleRoutes = new Hono<StorefrontEnv>()
     const { apple, baseUrl } = c.var.server.storefront;
     if (!apple) return c.notFound();
     const response = appleResponseSchema.parse(await c.req.parseBody());
-    const { returnPath, rawNonce } = consumeAppleRequest(c, response.state);
+    const { returnPath, rawNonce, deletionUserId } = consumeAppleRequest(c, response.state);
+    if (rawNonce && deletionUserId) {
+      return submitAppleDeletion(c, response, { userId: deletionUserId, rawNonce });
+    }
     if (response.error === 'user_cancelled_authorize') {
       return redirectToSignIn(c, returnPath, 'apple-cancelled');
     }

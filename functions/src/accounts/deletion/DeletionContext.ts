@@ -1,0 +1,6 @@
+import type { ServerContext } from '../../context';
+
+export interface DeletionContext extends ServerContext {
+  /** The account to delete. */
+  userId: string;
+}
