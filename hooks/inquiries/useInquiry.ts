@@ -14,7 +14,7 @@ export function useInquiry(inquiryId: string, role: InquiryRole): Inquiry | null
   const { queryClient } = useSession();
   const query = useLiveQuery<Inquiry | null>({
     queryKey: queryKeys.inquiry(inquiryId),
-    source: inquiriesRepository.watchInquiry(inquiryId),
+    source: inquiriesRepository.watchInquiry(inquiryId, role),
     getCachedData: () => findCachedItem<Inquiry>(queryClient, queryKeys.inquiryLists, inquiryId),
   });
   const { data } = useQueryWithWrites(

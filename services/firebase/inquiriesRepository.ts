@@ -11,7 +11,7 @@ import {
 } from '@/domain/inquiry';
 import { orderSchema } from '@/domain/order';
 
-import { watchDocument, watchPagedQuery, watchQuery } from './watchSnapshots';
+import { watchDocument, watchFirstResult, watchPagedQuery, watchQuery } from './watchSnapshots';
 
 /** A badge shows "99+" above 99, so more threads would never change it. */
 const MAX_UNREAD_INQUIRY_COUNT = 100;
@@ -20,7 +20,15 @@ export function createInquiriesRepository(firestore: Firestore) {
   const inquiries = collection(firestore, 'inquiries');
 
   return {
-    watchInquiry: (inquiryId: string) => watchDocument(doc(inquiries, inquiryId), inquirySchema),
+    /** `role` is that of the signed-in user, whom the rules require the query to name. */
+    watchInquiry(inquiryId: string, role: InquiryRole) {
+      const source = query(
+        inquiries,
+        where('id', '==', inquiryId),
+        where(`${role}Id`, '==', parseInquiryId(inquiryId)[`${role}Id`]),
+      );
+      return watchFirstResult(source, inquirySchema);
+    },
 
     watchInquiries(userId: string, role: InquiryRole, itemCount: number) {
       const source = query(

@@ -66,7 +66,7 @@ function createLiveSource<Result extends Snapshot, Value>(
   };
 }
 
-/** The value is `null` while the document does not exist. */
+/** The value is `null` while the document does not exist. To await one, use `watchFirstResult`. */
 export function watchDocument<Model>(reference: DocumentReference, schema: z.ZodType<Model>) {
   return createLiveSource<DocumentSnapshot, Model | null>(
     (onNext, onError) => onSnapshot(reference, LISTEN_OPTIONS, onNext, onError),
@@ -83,6 +83,22 @@ export function watchQuery<Model>(source: Query, schema: z.ZodType<Model>) {
     {
       isEmpty: (snapshot) => snapshot.empty,
       readValue: (snapshot) => snapshot.docs.map((document) => schema.parse(document.data())),
+    },
+  );
+}
+
+/**
+ * Watches the one document that `source` selects, or `null`. Use it for a document whose creation
+ * the app awaits. The SDK dates an absent `watchDocument` target with each snapshot's read time,
+ * and during concurrent commits the emulator sends an earlier creation late, which the SDK then
+ * discards as outdated. A query records no absence.
+ */
+export function watchFirstResult<Model>(source: Query, schema: z.ZodType<Model>) {
+  return createLiveSource<QuerySnapshot, Model | null>(
+    (onNext, onError) => onSnapshot(source, LISTEN_OPTIONS, onNext, onError),
+    {
+      isEmpty: (snapshot) => snapshot.empty,
+      readValue: ({ docs: [document] }) => (document ? schema.parse(document.data()) : null),
     },
   );
 }
