@@ -191,6 +191,7 @@ service cloud.firestore {
 
     match /publishedProducts/{productId} {
       allow get: if isStaff() || isUser(resource.data.ownerId) || isEntitled(productId);
+      allow list: if isUser(resource.data.ownerId);
     }
 
     match /sellerDetails/{userId} {
@@ -216,6 +217,10 @@ service cloud.firestore {
     match /adCreditBalances/{userId} {
       allow get: if isUser(userId);
       allow list: if isUser(resource.data.userId);
+    }
+
+    match /promotions/{promotionId} {
+      allow list: if isUser(resource.data.ownerId);
     }
 
     match /adCreditLedger/{entryId} {

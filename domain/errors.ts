@@ -80,6 +80,8 @@ export const errorCodeSchema = z.enum([
   'discount-date-past',
   'discount-product-missing',
   'too-many-discounts',
+  'product-not-public',
+  'promotion-running',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

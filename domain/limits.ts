@@ -42,6 +42,7 @@ export const limits = {
   minDiscountKrw: 100,
   maxDiscountUseCount: 100_000,
   maxDiscountGuessesPerMinute: 10,
+  maxPromotionDayCount: 30,
   maxExportRowCount: 100_000,
   maxDescriptionBytes: 100 * 1024,
   maxDescriptionDepth: 20,

@@ -27,6 +27,7 @@ import { productContent } from './messages/productContent';
 import { productForm } from './messages/productForm';
 import { products } from './messages/products';
 import { productTypes } from './messages/productTypes';
+import { promotions } from './messages/promotions';
 import { purchase } from './messages/purchase';
 import { reader } from './messages/reader';
 import { review } from './messages/review';
@@ -69,6 +70,7 @@ export const messageGroups = {
   reader,
   discounts,
   downloads,
+  promotions,
   purchase,
   validation,
   viewer,

@@ -1,37 +1,10 @@
-import { View } from 'react-native';
-
 import { useTranslation } from '@/contexts/language';
 import { type CommissionSplit, formatCommissionRate } from '@/domain/commission';
 import type { Redemption } from '@/domain/discount';
 import { getListPriceKrw } from '@/domain/discountRules';
-import { formatKrw } from '@/domain/price';
 
-import { AmountText } from '../ui/AmountText';
-import { AppText } from '../ui/AppText';
+import { AmountRow } from '../ui/AmountRow';
 import { Card, CardDivider } from '../ui/Card';
-
-interface AmountRowProps {
-  label: string;
-  amountKrw: number;
-  isTotal?: boolean;
-}
-
-function AmountRow({ label, amountKrw, isTotal = false }: AmountRowProps) {
-  return (
-    <View
-      accessible
-      aria-label={`${label}, ${formatKrw(amountKrw)}`}
-      className="flex-row flex-wrap items-center justify-between gap-x-3"
-    >
-      <AppText color="secondary">{label}</AppText>
-      <AmountText
-        amountKrw={amountKrw}
-        variant={isTotal ? 'total' : 'row'}
-        color={isTotal ? 'accent' : 'primary'}
-      />
-    </View>
-  );
-}
 
 interface CommissionBreakdownProps {
   split: CommissionSplit;

@@ -60,6 +60,15 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
           onPress={() => void openURL(getProductUrl(storefrontUrl, page.handle, productId))}
         />
       )}
+      {page?.takedownReason === null && isProductPublic(product) && (
+        <MenuItem
+          icon="megaphone-outline"
+          title={translate('promotions.promote')}
+          detail={translate('promotions.menuDetail')}
+          disabledReason={offlineReason}
+          onPress={() => openScreen(`/promotions/new/${productId}`)}
+        />
+      )}
       {product.hasPublishedCopy && (
         <MenuItem
           icon={isHidden ? 'eye-outline' : 'eye-off-outline'}

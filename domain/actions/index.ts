@@ -12,6 +12,7 @@ import { mediaActions } from './mediaActions';
 import { membershipActions } from './membershipActions';
 import { pageActions } from './pageActions';
 import { productActions } from './productActions';
+import { promotionActions } from './promotionActions';
 
 export const FUNCTIONS_REGION = 'asia-northeast3';
 
@@ -24,6 +25,7 @@ export const actions = {
   ...membershipActions,
   ...pageActions,
   ...productActions,
+  ...promotionActions,
   ...moderationActions,
   ...inquiryActions,
   ...billingActions,

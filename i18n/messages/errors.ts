@@ -96,6 +96,8 @@ export const errors = defineMessages<ErrorCode>(
     'discount-date-past': 'That last day is already over in Korea. Choose a later one.',
     'discount-product-missing': 'That product was deleted or is not approved. Choose another.',
     'too-many-discounts': `You can have up to ${limits.maxDiscountCount} codes. End one to add another.`,
+    'product-not-public': 'Only a product that is on sale can be promoted.',
+    'promotion-running': 'This product is already being promoted.',
   },
   {
     unreachable: '마당에 연결할 수 없어요. 인터넷 연결을 확인하고 다시 시도해 주세요.',
@@ -184,5 +186,7 @@ export const errors = defineMessages<ErrorCode>(
     'discount-date-past': '한국 시간으로 이미 지난 날짜예요. 다른 종료일을 골라 주세요.',
     'discount-product-missing': '삭제됐거나 승인되지 않은 상품이에요. 다른 상품을 골라 주세요.',
     'too-many-discounts': `코드는 ${limits.maxDiscountCount}개까지 만들 수 있어요. 하나를 종료한 뒤 추가해 주세요.`,
+    'product-not-public': '판매 중인 상품만 홍보할 수 있어요.',
+    'promotion-running': '이미 홍보 중인 상품이에요.',
   },
 );

@@ -13,6 +13,7 @@ import { pageSchema } from '@/domain/page';
 import { planSchema } from '@/domain/plan';
 import { postBodySchema, postSchema } from '@/domain/post';
 import { productSchema, publishedProductSchema } from '@/domain/product';
+import { promotionSchema } from '@/domain/promotion';
 import { settlementEntrySchema } from '@/domain/settlement';
 import { reportSchema } from '@/domain/report';
 import { slotSchema } from '@/domain/slot';
@@ -36,6 +37,8 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [queryKeys.adCreditBalance, adCreditBalanceSchema],
   [queryKeys.adCreditLedger, createListSchema(adCreditEntrySchema)],
   [queryKeys.discounts, z.array(discountSchema)],
+  [queryKeys.promotionList, createListSchema(promotionSchema)],
+  [queryKeys.publicProductList, createListSchema(publishedProductSchema)],
   [queryKeys.page, pageSchema],
   [queryKeys.blocks, z.array(blockSchema)],
   [queryKeys.unreadNotifications, z.array(notificationSchema)],

@@ -10,6 +10,7 @@ import { createOrdersRepository } from './ordersRepository';
 import { createPagesRepository } from './pagesRepository';
 import { createPostsRepository } from './postsRepository';
 import { createProductsRepository } from './productsRepository';
+import { createPromotionsRepository } from './promotionsRepository';
 import { createSettlementsRepository } from './settlementsRepository';
 import { createBillingRepository } from './billingRepository';
 import { createInquiriesRepository } from './inquiriesRepository';
@@ -29,6 +30,7 @@ export function createBackend({ auth, firestore, functions }: FirebaseClient) {
     pagesRepository: createPagesRepository(firestore),
     postsRepository: createPostsRepository(firestore),
     productsRepository: createProductsRepository(firestore),
+    promotionsRepository: createPromotionsRepository(firestore),
     slotsRepository: createSlotsRepository(firestore),
     settlementsRepository: createSettlementsRepository(firestore),
     billingRepository: createBillingRepository(firestore),

@@ -1,5 +1,5 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
-import { appendAdCreditEntry } from '@/functions/src/billing/appendAdCreditEntry';
+import { appendAdCreditEntries } from '@/functions/src/billing/appendAdCreditEntries';
 import { createTranslator } from '@/i18n/createTranslator';
 import { createProduct } from '@/tests/support/server/productFactories';
 import { createSeller, createUser } from '@/tests/support/server/userFactories';
@@ -10,9 +10,9 @@ import { createSceneContext, signInToSell } from '../sceneAccounts';
 const DAY_MS = 86_400_000;
 
 const LEDGER = [
-  { reason: 'topup', deltaKrw: 50_000, ageDays: 20 },
-  { reason: 'spend', deltaKrw: -14_000, ageDays: 12 },
-  { reason: 'spend', deltaKrw: 4_000, ageDays: 2 },
+  { reason: 'topup', deltaKrw: 50_000, productTitle: null, ageDays: 20 },
+  { reason: 'spend', deltaKrw: -14_000, productTitle: 'Spring Etudes', ageDays: 12 },
+  { reason: 'spend', deltaKrw: 4_000, productTitle: 'Spring Etudes', ageDays: 2 },
 ] as const;
 
 interface SellerOptions {
@@ -36,9 +36,9 @@ export async function signInAsNewSeller(tools: SceneTools, options: SellerOption
   }
   for (const { ageDays, ...change } of hasLedger ? LEDGER : []) {
     const createdAt = new Date(Date.now() - ageDays * DAY_MS);
-    const entry = { ...change, id: `${userId}_${ageDays}`, userId, createdAt };
+    const entry = { ...change, id: `${userId}_${ageDays}`, createdAt };
     await firestore.runTransaction((transaction) =>
-      appendAdCreditEntry(firestore, transaction, entry),
+      appendAdCreditEntries(firestore, transaction, userId, [entry]),
     );
   }
   await signInToSell(tools, seller, language);

@@ -14,6 +14,7 @@ import { cancelMembership } from '../memberships/cancelMembership';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
 import { pageHandlers } from '../pages/pageHandlers';
 import { productHandlers } from '../products/productHandlers';
+import { promotionHandlers } from '../promotions/promotionHandlers';
 
 type ActionHandler<Name extends ActionName> = (
   context: UserContext,
@@ -30,6 +31,7 @@ export const actionHandlers: { [Name in ActionName]: ActionHandler<Name> } = {
   ...mediaHandlers,
   ...pageHandlers,
   ...productHandlers,
+  ...promotionHandlers,
   ...moderationHandlers,
   ...inquiryHandlers,
   ...billingHandlers,

@@ -9,7 +9,7 @@ import {
   queueAcknowledgement,
   sendAcknowledgement,
 } from './acknowledgements';
-import { appendAdCreditEntry } from './appendAdCreditEntry';
+import { appendAdCreditEntries } from './appendAdCreditEntries';
 import { getPurchaseKey } from './collections';
 import { consumeStoreRateLimit } from './consumeStoreRateLimit';
 import type { StoreRequest } from './planUpdates';
@@ -22,13 +22,15 @@ import type { ServerContext, UserContext } from '../context';
 function savePack({ firestore }: ServerContext, request: StoreRequest, pack: VerifiedPack) {
   const { userId, receipt, verifiedAt } = request;
   return firestore.runTransaction(async (transaction) => {
-    await appendAdCreditEntry(firestore, transaction, {
-      id: getPurchaseKey(receipt.store, pack.id),
-      userId,
-      deltaKrw: PACK_VALUES_KRW[pack.productId] * pack.quantity,
-      reason: 'topup',
-      createdAt: verifiedAt,
-    });
+    await appendAdCreditEntries(firestore, transaction, userId, [
+      {
+        id: getPurchaseKey(receipt.store, pack.id),
+        deltaKrw: PACK_VALUES_KRW[pack.productId] * pack.quantity,
+        reason: 'topup',
+        productTitle: null,
+        createdAt: verifiedAt,
+      },
+    ]);
     queueAcknowledgement(firestore, transaction, receipt, pack);
   });
 }

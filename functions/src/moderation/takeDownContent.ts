@@ -10,6 +10,7 @@ import { readTarget, type TargetDocuments } from './readTarget';
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { writeVisibility } from '../products/setProductVisibility';
+import { stopRunningPromotions } from '../promotions/stopPromotions';
 
 function notifyOwner(
   { clock, firestore }: UserContext,
@@ -69,6 +70,7 @@ export async function takeDownContent(
 
     // A retry, or a second report of the same target, leaves the first takedown as it is.
     if ((documents.product ?? documents.page).takedownReason === null) {
+      await stopRunningPromotions(context, transaction, target, 'takedown');
       writeTakedown(context, transaction, documents, reason);
       notifyOwner(context, transaction, documents, reason);
     }

@@ -15,6 +15,7 @@ import { queryOwnerDiscounts } from '../discounts/collections';
 import { getBlockCollection, getCollections } from '../firestore/collections';
 import { getTakedownReference } from '../moderation/collections';
 import { markPageChanged } from '../pages/markPageChanged';
+import { stopRunningPromotions } from '../promotions/stopPromotions';
 
 const PAGE_SIZE = 500;
 /** Deleted documents count toward a transaction's 10 MiB, and a post body can have 700 KB. */
@@ -60,6 +61,7 @@ async function deleteNextPage(
   // A checkout can start after that check, but none is charged once the product is hidden. The
   // next transaction therefore sees every checkout that could still be.
   if (isProductPublic(product)) {
+    await stopRunningPromotions(context, transaction, { ownerId: userId, productId }, 'hidden');
     writeVisibility(context, transaction, product, { type: 'hide' });
     return false;
   }

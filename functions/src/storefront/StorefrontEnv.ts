@@ -6,6 +6,7 @@ import { languageSchema } from '@/domain/language';
 import type { Catalog } from './catalog/createCatalog';
 import { createStorefrontUrls } from './createStorefrontUrls';
 import type { EventCounter } from './insights/createEventCounter';
+import type { FeaturedRotation } from './platform/featured/createFeaturedRotation';
 import type { ServerContext } from '../context';
 import type { DiscountOffer } from './discounts/discountOffers';
 import { englishText } from './text/englishText';
@@ -16,6 +17,7 @@ export interface StorefrontEnv {
     server: ServerContext;
     catalog: Catalog;
     eventCounter: EventCounter;
+    featuredRotation: FeaturedRotation;
     language: string;
     /** Set by a route whose response depends only on the path and the language until this time. */
     reusableUntil?: Date;

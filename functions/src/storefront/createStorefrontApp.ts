@@ -18,6 +18,7 @@ import { createSecurityHeaders } from './createSecurityHeaders';
 import { beaconRoutes } from './insights/beaconRoutes';
 import { createEventCounter } from './insights/createEventCounter';
 import { renderNotice } from './notices/renderNotice';
+import { createFeaturedRotation } from './platform/featured/createFeaturedRotation';
 import { platformRoutes } from './platform/platformRoutes';
 import { productRoutes } from './products/productRoutes';
 import { checkoutRoutes } from './purchases/checkoutRoutes';
@@ -36,6 +37,7 @@ export function createStorefrontApp(
 ) {
   const catalog = createCatalog(context);
   const eventCounter = createEventCounter(context);
+  const featuredRotation = createFeaturedRotation(context, catalog);
   const app = new Hono<StorefrontEnv>({ strict: false });
 
   // Images come first, because the headers of the HTML pages forbid use by another origin.
@@ -56,6 +58,7 @@ export function createStorefrontApp(
     c.set('server', context);
     c.set('catalog', catalog);
     c.set('eventCounter', eventCounter);
+    c.set('featuredRotation', featuredRotation);
     c.header('Cache-Control', 'no-store');
     c.header('Vary', 'Accept-Language, Accept-Encoding');
     return next();

@@ -45,6 +45,7 @@ export function createStorefrontUrls(baseUrl: string, discountCode?: string) {
     getReportUrl: (handle: string, productId?: string) =>
       `${baseUrl}/-/report/${handle}${productId ? `/${productId}` : ''}`,
     getQuestionUrl: (productId: string) => `${baseUrl}${getQuestionPath(productId)}`,
+    getFeaturedUrl: (promotionId: string) => `${baseUrl}/-/featured/${promotionId}`,
     getSampleUrl: (productId: string) => `${baseUrl}/-/samples/${productId}`,
     getReceiptUrl: (checkoutId: string) => `${baseUrl}${getReceiptPath(checkoutId)}`,
     getAccountUrl: (action: AccountRoute, returnPath: string, notice?: SignInNotice) =>

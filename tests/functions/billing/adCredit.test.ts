@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { appendAdCreditEntry } from '@/functions/src/billing/appendAdCreditEntry';
+import { appendAdCreditEntries } from '@/functions/src/billing/appendAdCreditEntries';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 
@@ -117,13 +117,9 @@ test('a purchase in a store that is not configured is refused before the charge'
 describe('a spend', () => {
   function spendCredit(amountKrw: number, id = randomUUID()) {
     return context.firestore.runTransaction((transaction) =>
-      appendAdCreditEntry(context.firestore, transaction, {
-        id,
-        userId: customer.user.userId,
-        deltaKrw: -amountKrw,
-        reason: 'spend',
-        createdAt: new Date(),
-      }),
+      appendAdCreditEntries(context.firestore, transaction, customer.user.userId, [
+        { id, deltaKrw: -amountKrw, reason: 'spend', productTitle: null, createdAt: new Date() },
+      ]),
     );
   }
 

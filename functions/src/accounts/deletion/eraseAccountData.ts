@@ -5,6 +5,7 @@ import { deletePersonalData } from './steps/deletePersonalData';
 import { deleteUploads } from './steps/deleteUploads';
 import { endMemberships } from './steps/endMemberships';
 import { withdrawProducts } from './steps/withdrawProducts';
+import { deletePromotions } from '../../promotions/deletePromotions';
 
 /**
  * Each step is idempotent. A membership ends before its entitlement is deleted, and uploads go
@@ -12,6 +13,7 @@ import { withdrawProducts } from './steps/withdrawProducts';
  */
 export const ERASURE_STEPS = [
   deletePage,
+  deletePromotions,
   endMemberships,
   withdrawProducts,
   closeThreads,

@@ -10,6 +10,7 @@ import { useStorefront } from '../StorefrontEnv';
 const variants = {
   // A 76 px square shows the middle of a 16:9 image that is 135 px wide.
   thumbnail: { widths: [288, 480], sizes: '135px', iconSize: 30 },
+  'card-cover': { widths: [480, 800], sizes: '(min-width:640px) 344px,50vw', iconSize: 40 },
   cover: { widths: [480, 800, 1200], sizes: '(min-width:600px) 600px,100vw', iconSize: 64 },
 } satisfies Record<string, { widths: ImageWidth[]; sizes: string; iconSize: number }>;
 
