@@ -84,6 +84,7 @@ export const initialDocuments = {
   'settlements/january': { sellerId: 'seller', netKrw: 18_000 },
   'settlementEntries/sale': { sellerId: 'seller', netKrw: 18_000 },
   'discounts/spring': { ownerId: 'seller', useCount: 5 },
+  'promotions/etudes': { ownerId: 'seller', endsAt: CREATED_AT },
   'payouts/january': { sellerId: 'seller', amountKrw: 18_000 },
   'adCreditBalances/seller': { balanceKrw: 10_000 },
   'notificationPrefs/seller': { userId: 'seller', orders: false },
