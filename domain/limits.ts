@@ -48,6 +48,7 @@ export const limits = {
   maxDescriptionDepth: 20,
   maxImageBytes: 50 * BYTES_PER_MEGABYTE,
   maxFileBytes: 500 * BYTES_PER_MEGABYTE,
+  maxStampedFileBytes: 50 * BYTES_PER_MEGABYTE,
   maxVideoBytes: 4 * 1024 * BYTES_PER_MEGABYTE,
   maxBriefsPerMinute: 20,
   maxReportsPerMinute: 5,

@@ -1,3 +1,4 @@
+import type { ActionOutput } from '@/domain/actions';
 import type { StoredFile, UploadRequest } from '@/domain/files';
 
 import type { TransferProgress } from './FileStorage';
@@ -21,5 +22,7 @@ export interface MediaStore {
   /** Continues a failed upload of this launch, and reports to its original `onProgress`. */
   resume(id: string): UploadTask;
   getDownloadUrl(key: string): Promise<string>;
+  /** Also reports whether the URL serves a stamped copy, which has another size than the file. */
+  signDownload(key: string): Promise<ActionOutput<'signDownloadUrl'>>;
   remove(key: string): Promise<void>;
 }
