@@ -45,6 +45,7 @@ service cloud.firestore {
 
     match /users/{userId} {
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.id);
       allow update: if isActiveUser(userId)
         && changesOnly(['displayName', 'language'])
         && isText(request.resource.data.displayName, 100)
@@ -89,6 +90,7 @@ service cloud.firestore {
       }
 
       allow get: if isUser(pageId);
+      allow list: if isUser(resource.data.ownerId);
       allow update: if isActiveUser(pageId)
         && changesOnly(['title', 'bio', 'avatarKey', 'theme', 'socialLinks', 'updatedAt'])
         && request.resource.data.updatedAt == request.time
@@ -158,10 +160,7 @@ service cloud.firestore {
     }
 
     match /products/{productId} {
-      // The app listens to a new product while its first save is still queued.
-      allow get: if isStaff()
-        || (isSignedIn() && resource == null)
-        || isUser(resource.data.ownerId);
+      allow get: if isStaff() || isUser(resource.data.ownerId);
       allow list: if (isStaff() && resource.data.status == 'in_review')
         || isUser(resource.data.ownerId);
 

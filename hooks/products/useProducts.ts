@@ -56,7 +56,7 @@ export function useProduct(productId: string): LiveQuery<Product | null> {
   const writes = useProductWrites().filter((write) => write.productId === productId);
   const query = useLiveQuery({
     queryKey: queryKeys.product(productId),
-    source: productsRepository.watchProduct(productId),
+    source: productsRepository.watchOwnProduct(userId, productId),
     getCachedData: () => findCachedItem<Product>(queryClient, queryKeys.productLists, productId),
   });
   if (query.data === undefined && writes.length === 0) return query;
@@ -64,8 +64,7 @@ export function useProduct(productId: string): LiveQuery<Product | null> {
   const data = writes.reduce(
     (product, write) =>
       applyProductWrite(product, write, { ownerId: userId, createdAt: new Date() }),
-    // The rules also let staff read the products of other creators.
-    query.data?.ownerId === userId ? query.data : null,
+    query.data ?? null,
   );
   return { ...query, data };
 }

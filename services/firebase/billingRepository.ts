@@ -7,35 +7,22 @@ import {
   sum,
   where,
 } from 'firebase/firestore';
-import type * as z from 'zod';
 
 import { adCreditBalanceSchema, adCreditEntrySchema } from '@/domain/adCredit';
 import { planSchema } from '@/domain/plan';
 
-import type { LiveSource } from '../LiveSource';
 import { throwActionError } from './convertFirebaseError';
-import { watchPagedQuery, watchQuery } from './watchSnapshots';
+import { watchFirstResult, watchPagedQuery } from './watchSnapshots';
 
 export function createBillingRepository(firestore: Firestore) {
-  /**
-   * Watches a document that the first purchase creates. It uses a query because, during concurrent
-   * commits, the emulator's listener on an absent document can miss its creation.
-   */
-  function watchUserDocument<Model>(
-    path: string,
-    userId: string,
-    schema: z.ZodType<Model>,
-  ): LiveSource<Model | null> {
-    const source = query(collection(firestore, path), where('userId', '==', userId));
-    return ({ onValue, onError }) =>
-      watchQuery(source, schema)({ onValue: ([model]) => onValue(model ?? null), onError });
-  }
+  const createUserQuery = (path: string, userId: string) =>
+    query(collection(firestore, path), where('userId', '==', userId));
 
   return {
-    watchPlan: (userId: string) => watchUserDocument('plans', userId, planSchema),
+    watchPlan: (userId: string) => watchFirstResult(createUserQuery('plans', userId), planSchema),
 
     watchAdCreditBalance: (userId: string) =>
-      watchUserDocument('adCreditBalances', userId, adCreditBalanceSchema),
+      watchFirstResult(createUserQuery('adCreditBalances', userId), adCreditBalanceSchema),
 
     watchAdCreditLedger(userId: string, itemCount: number) {
       const source = query(

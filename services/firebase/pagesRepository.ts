@@ -17,7 +17,7 @@ import { type PageProfile, pageSchema } from '@/domain/page';
 
 import { commitWrites } from './commitWrites';
 import { throwActionError } from './convertFirebaseError';
-import { watchDocument, watchQuery } from './watchSnapshots';
+import { watchFirstResult, watchQuery } from './watchSnapshots';
 
 export function createPagesRepository(firestore: Firestore) {
   const getPageReference = (pageId: string) => doc(firestore, 'pages', pageId);
@@ -31,7 +31,10 @@ export function createPagesRepository(firestore: Firestore) {
   }
 
   return {
-    watchPage: (pageId: string) => watchDocument(getPageReference(pageId), pageSchema),
+    watchPage(ownerId: string) {
+      const source = query(collection(firestore, 'pages'), where('ownerId', '==', ownerId));
+      return watchFirstResult(source, pageSchema);
+    },
 
     watchBlocks: (pageId: string) =>
       watchQuery(query(getBlockCollection(pageId), orderBy('position')), blockSchema),

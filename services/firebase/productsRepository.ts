@@ -11,7 +11,7 @@ import {
 import { productSchema, type ProductStatus } from '@/domain/product';
 
 import { throwActionError } from './convertFirebaseError';
-import { watchDocument, watchPagedQuery } from './watchSnapshots';
+import { watchDocument, watchFirstResult, watchPagedQuery } from './watchSnapshots';
 
 export function createProductsRepository(firestore: Firestore) {
   const products = collection(firestore, 'products');
@@ -23,6 +23,11 @@ export function createProductsRepository(firestore: Firestore) {
 
   return {
     watchProduct: (productId: string) => watchDocument(doc(products, productId), productSchema),
+
+    watchOwnProduct(ownerId: string, productId: string) {
+      const source = query(queryOwnProducts(ownerId, null), where('id', '==', productId));
+      return watchFirstResult(source, productSchema);
+    },
 
     watchOwnProducts: (ownerId: string, status: ProductStatus | null, itemCount: number) =>
       watchPagedQuery(

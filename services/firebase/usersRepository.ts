@@ -1,14 +1,18 @@
-import { doc, type Firestore } from 'firebase/firestore';
+import { collection, doc, type Firestore, query, where } from 'firebase/firestore';
 
 import { type User, userSchema } from '@/domain/account';
 import { sellerDetailsSchema } from '@/domain/seller';
 
 import { commitWrites } from './commitWrites';
-import { watchDocument } from './watchSnapshots';
+import { watchDocument, watchFirstResult } from './watchSnapshots';
 
 export function createUsersRepository(firestore: Firestore) {
   return {
-    watchUser: (userId: string) => watchDocument(doc(firestore, 'users', userId), userSchema),
+    watchUser: (userId: string) =>
+      watchFirstResult(
+        query(collection(firestore, 'users'), where('id', '==', userId)),
+        userSchema,
+      ),
 
     watchSellerDetails: (userId: string) =>
       watchDocument(doc(firestore, 'sellerDetails', userId), sellerDetailsSchema),

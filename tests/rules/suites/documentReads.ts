@@ -40,25 +40,23 @@ export function defineDocumentReadTests(): void {
     },
   );
 
-  test.each([
-    'handles/mira',
-    'handles/unclaimed',
-    'products/unsaved',
-    'products/unsaved/postBodies/first',
-  ])('%s is readable when signed in', async (path) => {
-    const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
+  test.each(['handles/mira', 'handles/unclaimed', 'products/unsaved/postBodies/first'])(
+    '%s is readable when signed in',
+    async (path) => {
+      const actors = await listAllowedActors((client) => getDocFromServer(doc(client, path)));
 
-    expect(actors).toEqual([
-      'seller',
-      'buyer',
-      'expiredMember',
-      'stranger',
-      'staff',
-      'staffWithoutClaim',
-      'revokedStaff',
-      'deletedUser',
-    ]);
-  });
+      expect(actors).toEqual([
+        'seller',
+        'buyer',
+        'expiredMember',
+        'stranger',
+        'staff',
+        'staffWithoutClaim',
+        'revokedStaff',
+        'deletedUser',
+      ]);
+    },
+  );
 
   test.each([
     'publishedPages/mira',

@@ -24,6 +24,8 @@ const newestFirst = orderBy('createdAt', 'desc');
 
 export function defineQueryTests(): void {
   test.each<QueryCase>([
+    ["a seller's profile", ['seller'], 'users', [where('id', '==', 'seller')]],
+    ["a seller's page", ['seller'], 'pages', [byOwner]],
     ["a page's blocks", ['seller'], 'pages/seller/blocks', [orderBy('position')]],
     ["a seller's products", ['seller'], 'products', [byOwner, newestFirst]],
     ["a seller's drafts", ['seller'], 'products', [byOwner, isDraft, newestFirst]],

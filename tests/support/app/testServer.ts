@@ -12,6 +12,7 @@ import {
   getInquiry,
   listMessages,
   sendMessage,
+  sendMessages,
 } from '../server/inquiryFactories';
 import {
   askQuestion,
@@ -78,6 +79,7 @@ export const server = {
   takeDownContent: takeDownContent.bind(null, context),
   createInquiryParties: createInquiryParties.bind(null, context),
   sendMessage: sendMessage.bind(null, context),
+  sendMessages: sendMessages.bind(null, context),
   getInquiry: getInquiry.bind(null, context),
   listMessages: listMessages.bind(null, context),
   deleteAccount: deleteAccount.bind(null, context),
