@@ -2,14 +2,14 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { useUnreadNotificationQuery } from '@/hooks/notifications/useNotificationState';
+import { useBadge } from '@/hooks/notifications/useBadge';
 
 import { CountBadge } from '../ui/CountBadge';
 import { IconButton } from '../ui/IconButton';
 
 export function NotificationsButton() {
   const { translate } = useTranslation();
-  const count = useUnreadNotificationQuery().data?.length ?? 0;
+  const { count = 0 } = useBadge('all');
 
   return (
     <View>

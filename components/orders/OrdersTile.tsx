@@ -1,5 +1,5 @@
 import { useTranslation } from '@/contexts/language';
-import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
+import { useBadge } from '@/hooks/notifications/useBadge';
 import { useOrderQueueCounts } from '@/hooks/orders/useOrderQueueCounts';
 
 import { OverviewTile } from '../sell/OverviewTile';
@@ -10,8 +10,7 @@ const MAX_QUEUE_COUNT = 2;
 export function OrdersTile() {
   const { translate } = useTranslation();
   const counts = useOrderQueueCounts().data ?? [];
-  const notifications = useUnreadOrderNotifications();
-  const newOrderCount = notifications.filter(({ kind }) => kind === 'order-paid').length;
+  const newOrderCount = useBadge('newOrders').count ?? 0;
   const lines = counts
     .slice(0, MAX_QUEUE_COUNT)
     .map(({ queue, count }) => translate(`orders.${queue}Count`, { count }));

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { Page } from '@/domain/page';
-import { useUnreadProductNotifications } from '@/hooks/notifications/useProductNotifications';
+import { useBadge } from '@/hooks/notifications/useBadge';
 import { usePushPermissionRequest } from '@/hooks/notifications/usePushPermission';
 import { useProductCounts } from '@/hooks/products/useProductCounts';
 
 import { LatestOrders } from './LatestOrders';
 import { OverviewTile } from './OverviewTile';
 import { PageCard } from './PageCard';
+import { SalesSummary } from './SalesSummary';
 import { AdCreditTile } from '../billing/AdCreditTile';
 import { PlanTile } from '../billing/PlanTile';
 import { InquiriesTile } from '../inquiries/InquiriesTile';
@@ -19,7 +20,7 @@ import { SettlementsTile } from '../settlements/SettlementsTile';
 export function CreatorOverview({ page }: { page: Page }) {
   const { translate } = useTranslation();
   const productCounts = useProductCounts();
-  const newResultCount = useUnreadProductNotifications().length;
+  const newResultCount = useBadge('reviews').count ?? 0;
   const hasSubmittedProducts =
     productCounts && productCounts.approvedCount + productCounts.inReviewCount > 0;
   const requestPermission = usePushPermissionRequest();
@@ -32,6 +33,7 @@ export function CreatorOverview({ page }: { page: Page }) {
   return (
     <>
       <PageCard page={page} />
+      <SalesSummary page={page} />
       <View className="flex-row flex-wrap gap-3">
         <OverviewTile
           href="/products"
@@ -53,6 +55,13 @@ export function CreatorOverview({ page }: { page: Page }) {
         <OrdersTile />
         <InquiriesTile />
         <SettlementsTile />
+        <OverviewTile
+          href="/insights"
+          icon="stats-chart-outline"
+          tone="accent"
+          title={translate('insights.title')}
+          detail={translate('insights.tileDetail')}
+        />
         <PlanTile />
         <AdCreditTile />
       </View>

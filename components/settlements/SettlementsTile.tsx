@@ -1,6 +1,6 @@
 import { useTranslation } from '@/contexts/language';
 import { formatKrw } from '@/domain/price';
-import { useUnreadNotificationsOfCategory } from '@/hooks/notifications/useNotificationState';
+import { useBadge } from '@/hooks/notifications/useBadge';
 import { useSettlementBalance } from '@/hooks/settlements/useSettlements';
 
 import { OverviewTile } from '../sell/OverviewTile';
@@ -8,7 +8,7 @@ import { OverviewTile } from '../sell/OverviewTile';
 export function SettlementsTile() {
   const { translate } = useTranslation();
   const balance = useSettlementBalance().data;
-  const unreadCount = useUnreadNotificationsOfCategory('settlements').length;
+  const unreadCount = useBadge('settlements').count;
 
   return (
     <OverviewTile

@@ -1,3 +1,4 @@
+import { useBadgeListeners } from '@/hooks/notifications/useBadgeListeners';
 import { useIconBadge } from '@/hooks/notifications/useIconBadge';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
 import { useTokenRegistration } from '@/hooks/notifications/useTokenRegistration';
@@ -6,6 +7,7 @@ import { useTokenRegistration } from '@/hooks/notifications/useTokenRegistration
 export function PushMessageHandler() {
   useTokenRegistration();
   usePushMessages();
+  useBadgeListeners();
   useIconBadge();
   return null;
 }

@@ -1,22 +1,24 @@
-import { useServices } from '@/contexts/services';
-import { useSession } from '@/contexts/session';
-import { type InquiryRole, unreadFields } from '@/domain/inquiry';
+import { skipToken, useQuery } from '@tanstack/react-query';
+
+import type { InquiryRole } from '@/domain/inquiry';
+import { sumUnreadMessages, type UnreadInquirySummary } from '@/domain/unreadSummary';
 import { queryKeys } from '@/services/account/queryKeys';
-import { applyReadWrite } from '@/services/write-queue/applyInquiryWrites';
+import { applyInquirySummaryWrite } from '@/services/write-queue/applySummaryWrites';
 
-import { useLiveQuery } from '../queries/useLiveQuery';
-import { useQueryWithWrites } from '../queries/useQueuedWrites';
+import { useQueueEntries } from '../queries/useQueuedWrites';
 
-/** Sums the unread messages of the threads in which the user has `role`. */
+/** The unread messages of the user's threads as `role`, which `useBadgeListeners` keeps current. */
 export function useUnreadMessageCount(role: InquiryRole): number {
-  const { inquiriesRepository } = useServices().backend;
-  const { userId } = useSession();
-  const query = useLiveQuery({
+  const entries = useQueueEntries();
+  const { data } = useQuery<UnreadInquirySummary>({
     queryKey: queryKeys.unreadInquiries(role),
-    source: inquiriesRepository.watchUnreadInquiries(userId, role),
+    queryFn: skipToken,
   });
-  const { data = [] } = useQueryWithWrites(query, (inquiries, write) =>
-    inquiries.map((inquiry) => applyReadWrite(inquiry, write, role)),
+  if (!data) return 0;
+
+  const { inquiries, unlistedCount } = entries.reduce(
+    (summary, { write }) => applyInquirySummaryWrite(summary, write, role),
+    data,
   );
-  return data.reduce((count, inquiry) => count + inquiry[unreadFields[role]], 0);
+  return sumUnreadMessages(inquiries, role) + unlistedCount;
 }

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/contexts/services';
 
-import { useUnreadNotificationQuery } from './useNotificationState';
+import { useBadge } from './useBadge';
 
 /** Keeps the app icon's badge at the number of unread notifications. */
 export function useIconBadge(): void {
   const { crashReporter, pushService } = useServices();
-  const unreadCount = useUnreadNotificationQuery().data?.length;
+  const unreadCount = useBadge('all').count;
 
   useEffect(() => {
     if (unreadCount === undefined) return;

@@ -10,7 +10,7 @@ import { applyUnreadWrite } from '@/services/write-queue/applyNotificationWrites
 import { useLiveQuery } from '../queries/useLiveQuery';
 import { useQueryWithWrites } from '../queries/useQueuedWrites';
 
-/** The newest unread notifications, up to `MAX_UNREAD_COUNT`. */
+/** The newest unread notifications, up to `MAX_UNREAD_COUNT`. A badge uses `useBadge` instead. */
 export function useUnreadNotificationQuery() {
   const { notificationsRepository } = useServices().backend;
   const { userId } = useSession();

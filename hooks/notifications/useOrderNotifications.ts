@@ -1,6 +1,6 @@
 import { useMarkNotificationsRead, useUnreadNotificationsOfCategory } from './useNotificationState';
 
-export function useUnreadOrderNotifications() {
+function useUnreadOrderNotifications() {
   return useUnreadNotificationsOfCategory('orders').filter(
     (notification) => 'orderId' in notification,
   );

@@ -1,7 +1,7 @@
 import { useMarkNotificationsRead, useUnreadNotificationsOfCategory } from './useNotificationState';
 
 /** The review decisions that the creator has not seen. */
-export function useUnreadProductNotifications() {
+function useUnreadProductNotifications() {
   return useUnreadNotificationsOfCategory('products').filter(
     (notification) => 'productId' in notification,
   );

@@ -1,14 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
-
-import { useIsOnline } from '@/contexts/connectivity';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { orderQueueSchema } from '@/domain/orderQueues';
 import { queryKeys } from '@/services/account/queryKeys';
 
-import { useUnreadOrderNotifications } from '../notifications/useOrderNotifications';
+import { useBadge } from '../notifications/useBadge';
+import { useFocusQuery } from '../queries/useFocusQuery';
 
 /**
  * The data lists each queue that has an order. Firestore has no listener for counts, so they are
@@ -17,12 +13,9 @@ import { useUnreadOrderNotifications } from '../notifications/useOrderNotificati
 export function useOrderQueueCounts() {
   const { ordersRepository } = useServices().backend;
   const { userId } = useSession();
-  const isFocused = useIsFocused();
-  const isOnline = useIsOnline();
-  const newestNotificationId = useUnreadOrderNotifications()[0]?.id;
-  const { data, error, refetch } = useQuery({
+  return useFocusQuery({
     queryKey: queryKeys.orderQueueCounts,
-    enabled: false,
+    revision: useBadge('orders').newestId,
     queryFn: async () => {
       const counts = await Promise.all(
         orderQueueSchema.options.map(async (queue) => ({
@@ -33,10 +26,4 @@ export function useOrderQueueCounts() {
       return counts.filter(({ count }) => count > 0);
     },
   });
-
-  useEffect(() => {
-    if (isFocused && isOnline) void refetch();
-  }, [isFocused, isOnline, newestNotificationId, refetch]);
-
-  return { data, error, retry: () => void refetch() };
 }

@@ -18,7 +18,7 @@ interface LiveQueryOptions<Data> {
   queryKey: QueryKey;
   source: LiveSource<Data>;
   /** Restarts the listener when it changes, for a parameter of `source` that is not in the key. */
-  sourceVersion?: number;
+  sourceVersion?: number | string;
   /** Finds the value in another cached query, for use until this one has its own. */
   getCachedData?: () => Data | undefined;
   /** A finite value keeps the data out of the cache file. */

@@ -14,6 +14,7 @@ import {
   applyUnreadWrite,
 } from '../write-queue/applyNotificationWrites';
 import { applyPostWrite, applySlotWrite } from '../write-queue/applyProductWrites';
+import { applyNotificationSummaryWrite } from '../write-queue/applySummaryWrites';
 import {
   applyBlockWrite,
   applyPageWrite,
@@ -36,6 +37,7 @@ export function cacheSentWrite(queryClient: QueryClient, userId: string, write: 
   updateQuery(queryKeys.page, applyPageWrite);
   updateQuery(queryKeys.blocks, applyBlockWrite);
   updateQuery(queryKeys.unreadNotifications, applyUnreadWrite);
+  updateQuery(queryKeys.notificationSummary, applyNotificationSummaryWrite);
   updateQuery(queryKeys.notificationList, applyNotificationListWrite);
   updateQuery(queryKeys.notificationPrefs, applyNotificationPrefsWrite);
   if (write.type === 'saveProgress') updateQuery(queryKeys.entitlements, applyProgressWrite);

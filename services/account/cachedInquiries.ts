@@ -1,10 +1,12 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { getInquiryRole, type Inquiry, type Message } from '@/domain/inquiry';
+import type { UnreadInquirySummary } from '@/domain/unreadSummary';
 
 import type { PagedList } from '../LiveSource';
 import { queryKeys } from './queryKeys';
 import { applyMessageWrite, applyReadWrite } from '../write-queue/applyInquiryWrites';
+import { applyInquirySummaryWrite } from '../write-queue/applySummaryWrites';
 import type { MessageWrite, ReadWrite } from '../write-queue/queuedWrites';
 
 export function cacheMessageWrite(queryClient: QueryClient, userId: string, write: MessageWrite) {
@@ -23,8 +25,9 @@ export function cacheReadWrite(queryClient: QueryClient, userId: string, write: 
     queryKeys.inquiry(write.inquiryId),
     (inquiry) => inquiry && markRead(inquiry),
   );
-  queryClient.setQueryData<Inquiry[]>(queryKeys.unreadInquiries(role), (inquiries) =>
-    inquiries?.map(markRead),
+  queryClient.setQueryData<UnreadInquirySummary>(
+    queryKeys.unreadInquiries(role),
+    (summary) => summary && applyInquirySummaryWrite(summary, write, role),
   );
   queryClient.setQueryData<PagedList<Inquiry>>(
     queryKeys.inquiryList(role),

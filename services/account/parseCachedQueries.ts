@@ -18,6 +18,7 @@ import { settlementEntrySchema } from '@/domain/settlement';
 import { reportSchema } from '@/domain/report';
 import { slotSchema } from '@/domain/slot';
 import { takedownSchema } from '@/domain/takedown';
+import { notificationSummarySchema, unreadInquirySummarySchema } from '@/domain/unreadSummary';
 
 import { queryKeys } from './queryKeys';
 
@@ -42,6 +43,7 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [queryKeys.page, pageSchema],
   [queryKeys.blocks, z.array(blockSchema)],
   [queryKeys.unreadNotifications, z.array(notificationSchema)],
+  [queryKeys.notificationSummary, notificationSummarySchema],
   [queryKeys.notificationList, createListSchema(notificationSchema)],
   [queryKeys.productLists, createListSchema(productSchema)],
   [queryKeys.reviewQueue, createListSchema(productSchema)],
@@ -55,8 +57,8 @@ const DATA_SCHEMAS: [QueryKey, z.ZodType][] = [
   [getKeyPrefix(queryKeys.settlementEntries), createListSchema(settlementEntrySchema)],
   [queryKeys.postBodies, postBodySchema],
   [queryKeys.inquiryLists, createListSchema(inquirySchema)],
-  [queryKeys.unreadInquiries('buyer'), z.array(inquirySchema)],
-  [queryKeys.unreadInquiries('seller'), z.array(inquirySchema)],
+  [queryKeys.unreadInquiries('buyer'), unreadInquirySummarySchema],
+  [queryKeys.unreadInquiries('seller'), unreadInquirySummarySchema],
   [getKeyPrefix(queryKeys.inquiry), inquirySchema],
   [getKeyPrefix(queryKeys.inquiryOrders), z.array(orderSchema)],
   [getKeyPrefix(queryKeys.messages), createListSchema(messageSchema)],

@@ -25,6 +25,7 @@ export const queryKeys = {
   insights: (dayCount: InsightDayCount) => ['insights', 'range', dayCount],
   blockTaps: ['insights', 'block-taps'],
   unreadNotifications: ['notifications', 'unread'],
+  notificationSummary: ['notifications', 'summary'],
   notificationList: ['notifications', 'list'],
   notificationPrefs: ['notification-prefs'],
   productLists: ['products', 'list'],

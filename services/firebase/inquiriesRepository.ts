@@ -12,9 +12,7 @@ import {
 import { orderSchema } from '@/domain/order';
 
 import { watchDocument, watchFirstResult, watchPagedQuery, watchQuery } from './watchSnapshots';
-
-/** A badge shows "99+" above 99, so more threads would never change it. */
-const MAX_UNREAD_INQUIRY_COUNT = 100;
+import { watchInquirySummary } from './watchUnreadSummaries';
 
 export function createInquiriesRepository(firestore: Firestore) {
   const inquiries = collection(firestore, 'inquiries');
@@ -39,14 +37,13 @@ export function createInquiriesRepository(firestore: Firestore) {
       return watchPagedQuery(source, inquirySchema, itemCount);
     },
 
-    watchUnreadInquiries(userId: string, role: InquiryRole) {
+    watchUnreadSummary(userId: string, role: InquiryRole) {
       const source = query(
         inquiries,
         where(`${role}Id`, '==', userId),
         where(unreadFields[role], '>', 0),
-        limit(MAX_UNREAD_INQUIRY_COUNT),
       );
-      return watchQuery(source, inquirySchema);
+      return watchInquirySummary(source, role);
     },
 
     /** Newest first. */

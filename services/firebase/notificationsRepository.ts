@@ -9,12 +9,13 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { MAX_UNREAD_COUNT, notificationSchema } from '@/domain/notification';
+import { MAX_UNREAD_COUNT, receivedNotificationSchema } from '@/domain/notification';
 import { type NotificationPrefs, notificationPrefsSchema } from '@/domain/notificationCategories';
 
 import { commitWrites } from './commitWrites';
 import { throwActionError } from './convertFirebaseError';
 import { watchDocument, watchPagedQuery, watchQuery } from './watchSnapshots';
+import { watchNotificationSummary } from './watchUnreadSummaries';
 
 export function createNotificationsRepository(firestore: Firestore) {
   const notifications = collection(firestore, 'notifications');
@@ -35,10 +36,15 @@ export function createNotificationsRepository(firestore: Firestore) {
 
   return {
     watchNotifications: (recipientId: string, itemCount: number) =>
-      watchPagedQuery(createListQuery(recipientId), notificationSchema, itemCount),
+      watchPagedQuery(createListQuery(recipientId), receivedNotificationSchema, itemCount),
 
     watchUnreadNotifications: (recipientId: string) =>
-      watchQuery(createUnreadQuery(recipientId), notificationSchema),
+      watchQuery(createUnreadQuery(recipientId), receivedNotificationSchema),
+
+    watchUnreadSummary: (recipientId: string) =>
+      watchNotificationSummary(
+        query(notifications, where('recipientId', '==', recipientId), where('isRead', '==', false)),
+      ),
 
     markNotificationsRead,
 

@@ -4,7 +4,7 @@ import { FloatingTabBar } from '@/components/ui/FloatingTabBar';
 import { Icon } from '@/components/ui/Icon';
 import { useTranslation } from '@/contexts/language';
 import { useUnreadMessageCount } from '@/hooks/inquiries/useUnreadMessageCount';
-import { useUnreadOrderNotifications } from '@/hooks/notifications/useOrderNotifications';
+import { useBadge } from '@/hooks/notifications/useBadge';
 
 function createTabIcon(name: 'storefront' | 'library') {
   return function renderTabIcon({ focused }: { focused: boolean }) {
@@ -16,7 +16,7 @@ function createTabIcon(name: 'storefront' | 'library') {
 
 export default function HomeTabs() {
   const { translate } = useTranslation();
-  const newOrderCount = useUnreadOrderNotifications().length;
+  const newOrderCount = useBadge('orders').count ?? 0;
   const sellerMessageCount = useUnreadMessageCount('seller');
   const buyerMessageCount = useUnreadMessageCount('buyer');
 
