@@ -11,6 +11,7 @@ import type { Editor } from '@/hooks/editor/useEditorState';
 
 import { AddBlockButton } from './AddBlockButton';
 import { BlockList } from './BlockList';
+import { BlockTapsProvider } from './BlockTapsProvider';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
 import { OpenSheet } from './sheets/OpenSheet';
 import { useBlockActions } from './useBlockActions';
@@ -38,13 +39,15 @@ export function PageEditor({ page, blocks, editor }: PageEditorProps) {
       style={{ flex: 1 }}
     >
       <LinearGradient colors={pageThemes[page.theme].background} style={StyleSheet.absoluteFill} />
-      <BlockList
-        page={page}
-        blocks={blocks}
-        sheet={editor.sheet}
-        onOpenSheet={editor.setSheet}
-        onAddBlock={openAddSheet}
-      />
+      <BlockTapsProvider>
+        <BlockList
+          page={page}
+          blocks={blocks}
+          sheet={editor.sheet}
+          onOpenSheet={editor.setSheet}
+          onAddBlock={openAddSheet}
+        />
+      </BlockTapsProvider>
       <OpenSheet page={page} blocks={blocks} editor={editor} />
       {!editor.sheet && <AddBlockButton onPress={openAddSheet} />}
       {editor.isConfirmingDiscard && (

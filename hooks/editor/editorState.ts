@@ -26,6 +26,12 @@ export type EditorAction =
 
 export const INITIAL_EDITOR_STATE: EditorState = { sheet: null, drafts: [], blockedChange: null };
 
+/** `sheetName` is the route's `sheet` parameter, with which the Sell tab's checklist opens a step. */
+export function createInitialState(sheetName: string | undefined): EditorState {
+  const isKnownSheet = sheetName === 'profile' || sheetName === 'add';
+  return { ...INITIAL_EDITOR_STATE, sheet: isKnownSheet ? { type: sheetName } : null };
+}
+
 export function getSelectedBlockId(sheet: Sheet | null): string | null {
   return sheet && 'blockId' in sheet ? sheet.blockId : null;
 }

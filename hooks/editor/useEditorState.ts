@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { createStore, useStore } from 'zustand';
@@ -7,11 +7,11 @@ import type { Block } from '@/domain/block';
 import { getLengthErrorCode, type PageTextField } from '@/domain/pageText';
 
 import {
+  createInitialState,
   type EditorAction,
   getParentSheet,
   getSelectedBlockId,
   hasDraftOverLimit,
-  INITIAL_EDITOR_STATE,
   reduceEditorState,
   type Sheet,
 } from './editorState';
@@ -39,7 +39,8 @@ export type BindDraft = (
 export function useEditorState(blocks: Block[] | undefined) {
   const navigation = useNavigation();
   const { deleteBlockIfEmpty } = usePageWrites();
-  const [store] = useState(() => createStore(() => INITIAL_EDITOR_STATE));
+  const { sheet: sheetName } = useLocalSearchParams<{ sheet?: string }>();
+  const [store] = useState(() => createStore(() => createInitialState(sheetName)));
   const state = useStore(store);
   const { sheet, drafts, blockedChange } = state;
 

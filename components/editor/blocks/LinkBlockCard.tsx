@@ -2,21 +2,23 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import type { LinkBlock } from '@/domain/block';
-import { getLinkLabel, linkUrlSchema } from '@/domain/link';
+import { linkUrlSchema } from '@/domain/link';
 import type { PageTheme } from '@/domain/pageThemes';
 
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { StatusBadge } from '../../ui/StatusBadge';
+import { getLinkBlockLabel } from '../getLinkBlockLabel';
 import { getLinkIcon } from '../getLinkIcon';
 import { BlockBadges } from './BlockBadges';
 import { BlockCard } from './BlockCard';
+import { TapCount } from './TapCount';
 
 export function LinkBlockCard({ block, theme }: { block: LinkBlock; theme: PageTheme }) {
   const { translate } = useTranslation();
   const url = linkUrlSchema.safeParse(block.url).data;
   const typedUrl = block.url.trim();
-  const label = url ? getLinkLabel(block.label, url) : block.label.trim();
+  const label = getLinkBlockLabel(block);
 
   return (
     <BlockCard theme={theme} isVisible={block.visible}>
@@ -41,6 +43,7 @@ export function LinkBlockCard({ block, theme }: { block: LinkBlock; theme: PageT
           />
         )}
         <BlockBadges block={block} />
+        <TapCount blockId={block.id} theme={theme} />
       </View>
       {url && <Icon name="chevron-forward" size={16} style={{ color: theme.secondaryText }} />}
     </BlockCard>

@@ -11,16 +11,18 @@ import type { Translate } from '@/i18n/createTranslator';
 import { BlockBadges } from './BlockBadges';
 import { BlockCard } from './BlockCard';
 import { ProductBlockPrice } from './ProductBlockPrice';
+import { TapCount } from './TapCount';
 import { ProductCover } from '../../products/ProductCover';
 import { AppText } from '../../ui/AppText';
 import { StatusBadge } from '../../ui/StatusBadge';
+import { getProductAbsenceKey } from '../getProductAbsenceKey';
 
 const THUMBNAIL_SIZE = 76;
 
 /** Returns the line above the title, which explains the absence of a product that has no data. */
-function formatDetail(translate: Translate, { data, error }: ReturnType<typeof useProduct>) {
-  if (data === null) return translate('editor.productMissing');
-  if (!data) return translate(error ? 'editor.productUnavailable' : 'common.loading');
+function formatDetail(translate: Translate, productQuery: ReturnType<typeof useProduct>) {
+  const { data } = productQuery;
+  if (!data) return translate(getProductAbsenceKey(productQuery));
   const typeName = translate(`productTypes.${data.type}`);
   const count = countLessons(data);
   return count > 0 ? `${typeName} · ${translate('editor.lessonCount', { count })}` : typeName;
@@ -60,6 +62,7 @@ export function ProductBlockCard({ block, theme }: { block: ProductBlock; theme:
             <StatusBadge tone="warning" label={translate('editor.notPublic')} />
           )}
           <BlockBadges block={block} />
+          <TapCount blockId={block.id} theme={theme} />
         </View>
         {product && (
           <AppText variant="row" style={{ color: theme.text }}>
