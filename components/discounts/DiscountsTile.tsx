@@ -1,15 +1,10 @@
 import { useTranslation } from '@/contexts/language';
-import { getDiscountStatus } from '@/domain/discountRules';
-import { useDiscounts } from '@/hooks/discounts/useDiscounts';
-import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 
 import { OverviewTile } from '../sell/OverviewTile';
 
+/** Shows no count, which would need every discount and exceed the Sell tab's read budget. */
 export function DiscountsTile() {
   const { translate } = useTranslation();
-  const now = useCurrentTime();
-  const discounts = useDiscounts().data ?? [];
-  const count = discounts.filter((item) => getDiscountStatus(item, now) === 'active').length;
 
   return (
     <OverviewTile
@@ -17,11 +12,7 @@ export function DiscountsTile() {
       icon="pricetag-outline"
       tone="warning"
       title={translate('discounts.title')}
-      detail={
-        count > 0
-          ? translate('discounts.activeCount', { count })
-          : translate('discounts.tileDetail')
-      }
+      detail={translate('discounts.tileDetail')}
     />
   );
 }

@@ -22,6 +22,7 @@ import { inquiryScenes } from './scenes/inquiries';
 import { moderationScenes } from './scenes/moderation';
 import { webFormScenes } from './scenes/webForms';
 import { accountDeletionScenes } from './scenes/accountDeletion';
+import { insightScenes } from './scenes/insights';
 
 const scenes = [
   ...accountScenes,
@@ -44,6 +45,7 @@ const scenes = [
   ...moderationScenes,
   ...webFormScenes,
   ...accountDeletionScenes,
+  ...insightScenes,
   firstSaleScene,
 ];
 

@@ -14,6 +14,7 @@ import {
   sendMessage,
   sendMessages,
 } from '../server/inquiryFactories';
+import { addTraffic } from '../server/insightFactories';
 import {
   askQuestion,
   listReports,
@@ -64,6 +65,7 @@ export const server = {
   uploadFile: uploadFile.bind(null, context),
   uploadVideo: uploadVideo.bind(null, context),
   purchaseProduct: purchaseProduct.bind(null, context),
+  addTraffic: addTraffic.bind(null, context),
   addSales: addSales.bind(null, context),
   addReleasedSale: addReleasedSale.bind(null, context),
   closePeriods: closePeriods.bind(null, context),
