@@ -69,8 +69,19 @@ export const notificationSchema = z.discriminatedUnion('kind', [
     activeUntil: timestampSchema,
   }),
   purchaseNotificationSchema.extend({ kind: z.literal('membership-ended') }),
+  // Never stored in Firestore. It is the app's substitute for a kind that a later server added.
+  notificationBaseSchema.extend({ kind: z.literal('unknown') }),
 ]);
 export type UserNotification = z.infer<typeof notificationSchema>;
+
+function setUnknownKind<Fields>(fields: Fields) {
+  return { ...fields, kind: 'unknown' as const };
+}
+
+/** For the app, which can be older than the server. */
+export const receivedNotificationSchema = notificationSchema.or(
+  notificationBaseSchema.transform(setUnknownKind),
+);
 
 export interface NotificationText {
   title: string;
@@ -83,7 +94,7 @@ export const MAX_UNREAD_COUNT = 100;
 const pushDataBaseSchema = z.object({ notificationId: z.string(), recipientId: z.string() });
 
 /** What a tap needs to open its screen. FCM accepts only strings as values. */
-export const pushDataSchema = z.discriminatedUnion('kind', [
+const pushDataSchema = z.discriminatedUnion('kind', [
   pushDataBaseSchema.extend({
     kind: z.literal(['order-paid', 'refund-requested', 'order-refunded', 'order-upcoming']),
     orderId: z.string(),
@@ -106,10 +117,14 @@ export const pushDataSchema = z.discriminatedUnion('kind', [
   pushDataBaseSchema.extend({ kind: z.literal('settlement-closed'), period: z.string() }),
   pushDataBaseSchema.extend({ kind: z.literal('inquiry-message'), inquiryId: z.string() }),
   pushDataBaseSchema.extend({
-    kind: z.literal(['purchase-refunded', 'payout-recorded', 'page-taken-down']),
+    kind: z.literal(['purchase-refunded', 'payout-recorded', 'page-taken-down', 'unknown']),
   }),
 ]);
 export type PushData = z.infer<typeof pushDataSchema>;
+
+export const receivedPushDataSchema = pushDataSchema.or(
+  pushDataBaseSchema.transform(setUnknownKind),
+);
 
 export function getPushData(notification: UserNotification): PushData {
   return pushDataSchema.parse({ ...notification, notificationId: notification.id });
@@ -118,6 +133,6 @@ export function getPushData(notification: UserNotification): PushData {
 export const pushMessageSchema = z.object({
   title: z.string(),
   body: z.string(),
-  data: pushDataSchema,
+  data: receivedPushDataSchema,
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;

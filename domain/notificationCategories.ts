@@ -34,6 +34,7 @@ export const categoriesByKind: Record<UserNotification['kind'], NotificationCate
   'settlement-closed': 'settlements',
   'payout-recorded': 'settlements',
   'inquiry-message': 'inquiries',
+  unknown: 'orders',
 };
 
 export const NOTIFICATION_TOGGLES = ['orders', 'settlements', 'inquiries'] as const;

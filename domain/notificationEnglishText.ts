@@ -87,5 +87,7 @@ export function getEnglishText(notification: UserNotification): NotificationText
       };
     case 'inquiry-message':
       return { title: notification.senderName, body: notification.preview || 'Sent a photo' };
+    case 'unknown':
+      return { title: 'New notification', body: 'Update Madang to see it' };
   }
 }

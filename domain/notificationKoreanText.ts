@@ -90,5 +90,7 @@ export function getKoreanText(notification: UserNotification): NotificationText 
       };
     case 'inquiry-message':
       return { title: notification.senderName, body: notification.preview || '사진을 보냈어요' };
+    case 'unknown':
+      return { title: '새 알림', body: '앱을 업데이트하면 내용을 볼 수 있어요' };
   }
 }

@@ -22,4 +22,5 @@ export const notificationIcons: Record<UserNotification['kind'], { icon: IconNam
   'settlement-closed': { icon: 'wallet-outline', tone: 'accent' },
   'payout-recorded': { icon: 'cash-outline', tone: 'accent' },
   'inquiry-message': { icon: 'chatbubble-outline', tone: 'info' },
+  unknown: { icon: 'notifications-outline', tone: 'neutral' },
 };

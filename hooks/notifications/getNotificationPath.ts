@@ -17,5 +17,7 @@ export function getNotificationPath(data: PushData) {
       return '/library';
     case 'page-taken-down':
       return '/editor';
+    case 'unknown':
+      return '/notifications';
   }
 }

@@ -71,7 +71,7 @@ export const devicePushService: PushService = {
 
   onMessage(listener) {
     const subscription = Notifications.addNotificationReceivedListener(({ request }) => {
-      // A newer server can send kinds of message that this version does not know.
+      // A message from elsewhere, such as the Firebase console, names no notification.
       const message = pushMessageSchema.safeParse(request.content).data;
       if (message) listener(message);
     });

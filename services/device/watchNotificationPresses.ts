@@ -1,7 +1,7 @@
 import notifee, { type Event, EventType } from '@notifee/react-native';
 import * as Notifications from 'expo-notifications';
 
-import { type PushData, pushDataSchema } from '@/domain/notification';
+import { type PushData, receivedPushDataSchema } from '@/domain/notification';
 
 /**
  * expo-notifications reports taps on the alerts that the system displayed, and notifee those on its
@@ -11,8 +11,8 @@ export function watchNotificationPresses(onPress: (data: PushData) => void): voi
   let lastNotificationId: string | undefined;
 
   function handlePress(payload: unknown) {
-    // A newer server can send kinds that this version does not know.
-    const data = pushDataSchema.safeParse(payload).data;
+    // Android also reports a launch intent that did not come from a push message.
+    const data = receivedPushDataSchema.safeParse(payload).data;
     // The tap that launched the app can arrive both as the initial notification and as an event.
     if (!data || data.notificationId === lastNotificationId) return;
     lastNotificationId = data.notificationId;

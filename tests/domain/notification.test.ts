@@ -1,4 +1,10 @@
-import { getPushData, notificationSchema, type UserNotification } from '@/domain/notification';
+import {
+  getPushData,
+  notificationSchema,
+  pushMessageSchema,
+  receivedNotificationSchema,
+  type UserNotification,
+} from '@/domain/notification';
 import { getToggle } from '@/domain/notificationCategories';
 import { getNotificationText } from '@/domain/notificationText';
 import { getNotificationPath } from '@/hooks/notifications/getNotificationPath';
@@ -52,6 +58,7 @@ const expectations: Record<Kind, [path: string, toggle: string]> = {
   'settlement-closed': ['/settlements/2027-01', 'settlements'],
   'payout-recorded': ['/settlements', 'settlements'],
   'inquiry-message': ['/inquiries/thread', 'inquiries'],
+  unknown: ['/notifications', 'orders'],
 };
 
 describe.each(Object.keys(expectations) as Kind[])('%s', (kind) => {
@@ -82,4 +89,20 @@ test.each([
   const notification = createNotification('inquiry-message', { preview: '' });
 
   expect(getNotificationText(notification, language)).toEqual({ title: 'Jun', body });
+});
+
+test('a notification of a later kind is received as unknown', () => {
+  const fields = { id: 'id', recipientId: 'mira', isRead: false, createdAt: new Date(0) };
+
+  const notification = receivedNotificationSchema.parse({ ...fields, kind: 'tip', orderId: 'a' });
+
+  expect(notification).toEqual({ ...fields, kind: 'unknown' });
+});
+
+test('a push message of a later kind keeps its text', () => {
+  const data = { kind: 'tip', notificationId: 'id', recipientId: 'mira' };
+
+  const message = pushMessageSchema.parse({ title: 'New tip', body: 'From Jun', data });
+
+  expect(message).toMatchObject({ title: 'New tip', body: 'From Jun', data: { kind: 'unknown' } });
 });
