@@ -50,6 +50,8 @@ export function useChangeDiscard(): (change: UnsentChange) => void {
   return ({ write, errorCode }) => {
     if (isMergeable(write)) session.writeQueue.discard(getResource(write));
     else session.writeQueue.discardFirst(getResource(write));
+    if (write.type === 'sendMessage' && write.image)
+      session.uploadQueue.cancel(write.image.storageKey);
     if (write.type === 'saveProduct') removeAbsentProduct(session, write.productId, errorCode);
   };
 }

@@ -162,15 +162,17 @@ export class WriteQueue {
       this.replaceEntries([entry], null);
       if (!this.timers.has(resource)) this.scheduleSend(resource, 0);
     } catch (error) {
-      this.recordFailure(resource, error, failureCount);
+      this.recordFailure(entry, error, failureCount);
     } finally {
       this.inFlightIds.delete(entry.id);
     }
   }
 
-  private recordFailure(resource: Resource, error: unknown, failureCount: number): void {
+  private recordFailure(sentEntry: QueueEntry, error: unknown, failureCount: number): void {
+    const resource = getResource(sentEntry.write);
     const [failedEntry, laterEntry] = this.getEntries(resource);
-    if (!failedEntry) return;
+    // `sentEntry` can have been discarded while it was in flight.
+    if (failedEntry?.id !== sentEntry.id) return;
     const errorCode = getErrorCode(error);
     if (errorCode === 'unexpected') this.options.reportError(error);
 

@@ -262,3 +262,16 @@ test('a discarded resource is not idle until its request in flight has ended', a
   await jest.advanceTimersByTimeAsync(1);
   expect(onIdle).toHaveBeenCalled();
 });
+
+test('the refusal of a discarded write does not hold back the next write', async () => {
+  const { queue, sendWrite, listEntries } = createQueue();
+  sendWrite.mockImplementationOnce(() => resolveAfter(1_000).then(() => Promise.reject(FORBIDDEN)));
+  queue.enqueue(createLinkWrite('Shop'));
+  await jest.advanceTimersByTimeAsync(1);
+  queue.discard('block/block-1');
+
+  queue.enqueue(createLinkWrite('Store'), 2_000);
+
+  await jest.runAllTimersAsync();
+  expect(listEntries()).toEqual([]);
+});
