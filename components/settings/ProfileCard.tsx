@@ -11,6 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card, CardDivider } from '../ui/Card';
+import { LeaveConfirmation } from '../ui/LeaveConfirmation';
 import { RefusedWriteNotice } from '../ui/RefusedWriteNotice';
 import { UnsentBadge } from '../ui/UnsentBadge';
 import { useAppForm } from '../ui/useAppForm';
@@ -63,9 +64,15 @@ export function ProfileCard({ user }: { user: User }) {
       </form.AppField>
       <RefusedWriteNotice resource="user" />
       <form.Subscribe selector={(state) => state.isDefaultValue}>
-        {(isUnchanged) =>
-          !isUnchanged && <Button label={translate('common.save')} onPress={submitForm} />
-        }
+        {(isUnchanged) => (
+          <>
+            {!isUnchanged && <Button label={translate('common.save')} onPress={submitForm} />}
+            <LeaveConfirmation
+              isRequired={!isUnchanged}
+              message={translate('settings.leaveMessage')}
+            />
+          </>
+        )}
       </form.Subscribe>
     </Card>
   );

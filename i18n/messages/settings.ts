@@ -4,6 +4,7 @@ export const settings = defineMessages(
   {
     title: 'Settings',
     saved: 'Name saved',
+    leaveMessage: 'The name that you typed will be lost.',
     sellerDetails: 'Seller details',
     sellerDetailsSummary: 'Legal details and payout account',
     downloadsSummary: '%{size} on this phone',
@@ -57,6 +58,7 @@ export const settings = defineMessages(
   {
     title: '설정',
     saved: '이름을 저장했어요',
+    leaveMessage: '입력한 이름이 사라져요.',
     sellerDetails: '판매자 정보',
     sellerDetailsSummary: '판매자 신원과 정산 계좌',
     downloadsSummary: '이 휴대폰에서 %{size} 사용 중',

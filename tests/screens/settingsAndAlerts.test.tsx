@@ -135,3 +135,12 @@ test('an unsent change can be discarded from its list', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Everything is sent' })).toBeOnTheScreen();
 });
+
+test('leaving with an unsaved name asks first', async () => {
+  await launchSettings();
+  await fillField('Display name', 'Jun');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('The name that you typed will be lost.')).toBeOnTheScreen();
+});
