@@ -107,12 +107,11 @@ test('blocking replaces the composer with Unblock', async () => {
 });
 
 test('older messages load at the end of the list', async () => {
-  const { buyer, inquiryId } = await openThread();
-  for (let index = 1; index <= 30; index++) {
-    await server.sendMessage(buyer, inquiryId, { text: `Message ${index}` });
-  }
-  await screen.findByText('Message 30');
+  const { buyer, seller, inquiryId } = await server.createInquiryParties({ isPurchased: false });
+  await server.sendMessages(buyer, inquiryId, 31);
+  await createTestPhone().launchApp({ user: seller, url: `/inquiries/${inquiryId}` });
   const getList = () => screen.getByTestId('message-list');
+  await waitFor(() => expect(getList().props.data).toHaveLength(30));
 
   fireEvent(getList(), 'endReached');
 

@@ -11,6 +11,8 @@ import { callAction } from './callAction';
 import { createProduct } from './productFactories';
 import { createSeller, createUser, type TestSeller } from './userFactories';
 
+const BATCH_SIZE = 500;
+
 export interface Listing {
   seller: TestSeller;
   productId: string;
@@ -55,4 +57,32 @@ export async function getInquiry({ firestore }: ServerContext, inquiryId: string
 export async function listMessages({ firestore }: ServerContext, inquiryId: string) {
   const { docs } = await getMessageCollection(firestore, inquiryId).orderBy('sentAt').get();
   return docs.map((snapshot) => snapshot.data());
+}
+
+/** Fills an empty thread quickly: it sends one message, and stores copies of it. */
+export async function sendMessages(
+  context: ServerContext,
+  buyer: Caller,
+  inquiryId: string,
+  messageCount: number,
+): Promise<void> {
+  const { firestore } = context;
+  await sendMessage(context, buyer, inquiryId);
+  const [message] = await listMessages(context, inquiryId);
+  if (!message) throw new Error(`Inquiry ${inquiryId} has no message.`);
+
+  for (let start = 1; start < messageCount; start += BATCH_SIZE) {
+    const batch = firestore.batch();
+    for (let index = start; index < Math.min(start + BATCH_SIZE, messageCount); index++) {
+      batch.create(getMessageCollection(firestore, inquiryId).doc(`message-${index}`), {
+        ...message,
+        id: `message-${index}`,
+        sentCounts: { buyer: index + 1, seller: 0 },
+        sentAt: new Date(message.sentAt.getTime() + index),
+      });
+    }
+    await batch.commit();
+  }
+  const sentCounts = { buyer: messageCount, seller: 0 };
+  await getInquiryCollection(firestore).doc(inquiryId).update({ sentCounts });
 }
