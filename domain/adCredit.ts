@@ -5,16 +5,19 @@ import { timestampSchema } from './documents';
 /** `adCreditBalances/{userId}`, the sum of the account's ledger. Without it the balance is 0. */
 export const adCreditBalanceSchema = z.object({
   userId: z.string(),
-  balanceKrw: z.int().nonnegative(),
+  /** Negative after the store refunds a pack that was already spent. */
+  balanceKrw: z.int(),
 });
 export type AdCreditBalance = z.infer<typeof adCreditBalanceSchema>;
 
-/** `adCreditLedger/{id}`. Immutable. A `spend` entry is positive when it returns unused credit. */
+/** `adCreditLedger/{id}`. Immutable. A positive `spend` returns unused credit, and a negative `topup` is a store refund. */
 export const adCreditEntrySchema = z.object({
   id: z.string(),
   userId: z.string(),
   deltaKrw: z.int(),
   reason: z.enum(['topup', 'spend']),
+  /** The promoted product of a `spend` entry. */
+  productTitle: z.string().nullable().default(null),
   createdAt: timestampSchema,
 });
 export type AdCreditEntry = z.infer<typeof adCreditEntrySchema>;

@@ -11,13 +11,19 @@ const APPEARANCES = {
   topup: { icon: 'add', tone: 'accent' },
   spend: { icon: 'megaphone-outline', tone: 'warning' },
   returned: { icon: 'return-down-back', tone: 'info' },
+  refunded: { icon: 'remove', tone: 'warning' },
 } as const;
+
+function getEntryKind({ reason, deltaKrw }: AdCreditEntry) {
+  if (reason === 'topup') return deltaKrw > 0 ? 'topup' : 'refunded';
+  return deltaKrw > 0 ? 'returned' : 'spend';
+}
 
 export function AdCreditEntryRow({ entry }: { entry: AdCreditEntry }) {
   const { language, translate } = useTranslation();
-  const { deltaKrw, reason, createdAt } = entry;
+  const { deltaKrw, createdAt } = entry;
   const isCredit = deltaKrw > 0;
-  const kind = reason === 'spend' && isCredit ? 'returned' : reason;
+  const kind = getEntryKind(entry);
 
   return (
     <Card isDense>

@@ -74,11 +74,13 @@ export function createFunctions(
       { ...options, schedule: 'every 5 minutes', timeoutSeconds: 1_800 },
       () => finishAccountDeletions(getContext()),
     ),
-    reconcileCheckouts: onSchedule({ ...options, schedule: 'every 5 minutes' }, async () => {
-      await reconcileCheckouts(getContext());
-    }),
-    reconcileRefunds: onSchedule({ ...options, schedule: 'every 5 minutes' }, () =>
-      reconcileRefunds(getContext()),
+    reconcileCheckouts: onSchedule(
+      { ...options, schedule: 'every 5 minutes', timeoutSeconds: 300 },
+      () => reconcileCheckouts(getContext()),
+    ),
+    reconcileRefunds: onSchedule(
+      { ...options, schedule: 'every 5 minutes', timeoutSeconds: 300 },
+      () => reconcileRefunds(getContext()),
     ),
     sendBookingReminders: onSchedule(
       { ...options, schedule: 'every 5 minutes', timeoutSeconds: 300 },

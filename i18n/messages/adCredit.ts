@@ -16,6 +16,7 @@ export const adCredit = defineMessages(
     topup: 'Top-up',
     spend: 'Advertising',
     returned: 'Unused credit returned',
+    refunded: 'Top-up refunded by the store',
   },
   {
     title: '광고 크레딧',
@@ -32,5 +33,6 @@ export const adCredit = defineMessages(
     topup: '충전',
     spend: '광고비',
     returned: '남은 광고비 반환',
+    refunded: '스토어 환불로 충전 취소',
   },
 );

@@ -1,10 +1,11 @@
 import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 const PAGE_SIZE = 25;
 
 /**
  * Runs `processDocument` on every result of `query`, one page at a time. A failure does not stop
- * the others. Returns an error for each failure.
+ * the others. Logs and returns each failure: a scheduled function logs only its error's message.
  */
 export async function processDocuments<Model extends DocumentData>(
   query: Query<Model, Model>,
@@ -17,9 +18,11 @@ export async function processDocuments<Model extends DocumentData>(
   while (docs.length > 0) {
     await Promise.all(
       docs.map((snapshot) =>
-        processDocument(snapshot).catch((cause: unknown) =>
-          errors.push(new Error(`Processing of ${snapshot.ref.path} failed.`, { cause })),
-        ),
+        processDocument(snapshot).catch((cause: unknown) => {
+          const message = `Processing of ${snapshot.ref.path} failed.`;
+          logger.error(message, cause);
+          errors.push(new Error(message, { cause }));
+        }),
       ),
     );
     ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());

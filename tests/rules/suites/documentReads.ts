@@ -77,6 +77,7 @@ export function defineDocumentReadTests(): void {
     'accountDeletions/deletedUser',
     'replacedSubscriptions/basic',
     'purchaseAcknowledgements/pack',
+    'packChecks/pack',
     'staffRevocations/revokedStaff',
     'postAnnouncements/welcome',
     'uploads/seller:score',

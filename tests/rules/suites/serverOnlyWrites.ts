@@ -70,6 +70,7 @@ export function defineServerOnlyWriteTests(): void {
     ['accountDeletions/buyer', {}],
     ['replacedSubscriptions/forged', {}],
     ['purchaseAcknowledgements/forged', {}],
+    ['packChecks/forged', {}],
     ['postAnnouncements/forged', {}],
     ['promotions/forged', initialDocuments['promotions/etudes']],
     ['staffRevocations/staff', {}],

@@ -19,6 +19,7 @@ export async function deletePersonalData({ firestore, userId }: DeletionContext)
     getBlockCollection(firestore, userId),
     getOwnDocuments('entitlements', 'buyerId'),
     getOwnDocuments('notifications', 'recipientId'),
+    getOwnDocuments('packChecks', 'userId'),
     getOwnDocuments('takedowns', 'ownerId'),
     // A paid checkout is part of its order's record.
     getOwnDocuments('checkouts', 'buyerId').where('status', '==', 'failed'),
