@@ -7,12 +7,10 @@ import { AppToaster } from '@/components/shell/AppToaster';
 import { useStackOptions } from '@/components/shell/useStackOptions';
 import { PendingPurchaseProvider } from '@/contexts/pendingPurchase';
 import { useOptionalSession } from '@/contexts/session';
-import { useDeletedAccountCleanup } from '@/hooks/account-deletion/useDeletedAccountCleanup';
 
 export default function RootNavigator() {
   const isSignedIn = useOptionalSession() !== null;
 
-  useDeletedAccountCleanup();
   useEffect(() => SplashScreen.hide(), []);
 
   return (

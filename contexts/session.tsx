@@ -1,8 +1,17 @@
-import { createContext, type PropsWithChildren, use, useEffect, useState } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+} from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
+import { toast } from 'sonner-native';
 
 import { type Session, watchSession } from '@/services/account/watchSession';
 
+import { useTranslation } from './language';
 import { useServices } from './services';
 import { useRequiredContext } from './useRequiredContext';
 
@@ -12,10 +21,19 @@ const SessionContext = createContext<Session | null>(null);
 export function SessionProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const { showBoundary } = useErrorBoundary();
+  const { translate } = useTranslation();
   const [session, setSession] = useState<Session | null>();
+  const announceDeletion = useEffectEvent(() =>
+    toast.success(translate('accountDeletion.deleted')),
+  );
 
   useEffect(
-    () => watchSession(services, { onSession: setSession, onError: showBoundary }),
+    () =>
+      watchSession(services, {
+        onSession: setSession,
+        onAccountDeleted: () => announceDeletion(),
+        onError: showBoundary,
+      }),
     [services, showBoundary],
   );
 

@@ -1,5 +1,8 @@
+import { getErrorCode } from '@/domain/errors';
+
 import type { AppServices } from '../AppServices';
 import { type AccountStore, openAccountStore } from './openAccountStore';
+import { removeDataIfDeleted } from './removeDataIfDeleted';
 import type { Account } from '../firebase/createAuthService';
 
 export type Session = Account & AccountStore;
@@ -7,6 +10,8 @@ export type Session = Account & AccountStore;
 interface SessionObserver {
   /** Receives `null` while nobody is signed in. */
   onSession: (session: Session | null) => void;
+  /** A session has ended because its account is deleted, and its data has been removed. */
+  onAccountDeleted: () => void;
   onError: (error: unknown) => void;
 }
 
@@ -31,9 +36,18 @@ export function watchSession(services: AppServices, observer: SessionObserver): 
     return session;
   }
 
+  async function checkEndedSession({ userId }: Session): Promise<void> {
+    try {
+      if (await removeDataIfDeleted(services, userId)) observer.onAccountDeleted();
+    } catch (error) {
+      if (getErrorCode(error) !== 'unreachable') crashReporter.reportError(error);
+    }
+  }
+
   async function switchSession(session: Session | null, account: Account | null) {
     if (session && session.userId === account?.userId) return session;
     await session?.close();
+    if (session) void checkEndedSession(session);
     await fileStorage
       .writeText(USER_ID_PATH, account?.userId ?? '')
       .catch(crashReporter.reportError);
