@@ -12,7 +12,9 @@ import { closeSettlement } from '@/functions/src/settlements/closeSettlement';
 import { getSettlementCollections } from '@/functions/src/settlements/collections';
 import { listPendingSettlements } from '@/functions/src/settlements/listPendingSettlements';
 
-export interface Sale extends Partial<Pick<Order, 'amountKrw' | 'productTitle' | 'buyerName'>> {
+export interface Sale extends Partial<
+  Pick<Order, 'amountKrw' | 'productId' | 'productTitle' | 'buyerName'>
+> {
   createdAt: Date | string;
   refundedAt?: Date | string;
   tier?: PlanTier;
@@ -20,6 +22,7 @@ export interface Sale extends Partial<Pick<Order, 'amountKrw' | 'productTitle' |
 
 function createOrder(sellerId: string, { tier = 'free', amountKrw = 20_000, ...sale }: Sale) {
   return orderSchema.parse({
+    productId: 'settled-product',
     productTitle: 'Autumn waltz',
     buyerName: 'Jiwoo',
     ...sale,
@@ -27,7 +30,6 @@ function createOrder(sellerId: string, { tier = 'free', amountKrw = 20_000, ...s
     id: randomUUID(),
     sellerId,
     buyerId: 'settled-buyer',
-    productId: 'settled-product',
     productType: 'pdf',
     coverKey: null,
     status: sale.refundedAt ? 'refunded' : 'paid',
