@@ -23,6 +23,7 @@ import { moderationScenes } from './scenes/moderation';
 import { webFormScenes } from './scenes/webForms';
 import { accountDeletionScenes } from './scenes/accountDeletion';
 import { insightScenes } from './scenes/insights';
+import { promotionScenes } from './scenes/promotions';
 
 const scenes = [
   ...accountScenes,
@@ -46,6 +47,7 @@ const scenes = [
   ...webFormScenes,
   ...accountDeletionScenes,
   ...insightScenes,
+  ...promotionScenes,
   firstSaleScene,
 ];
 

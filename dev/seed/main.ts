@@ -16,6 +16,7 @@ import { seedSalesHistory } from './salesHistory';
 import { seedBilling } from './seedBilling';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
+import { seedPromotions } from './seedPromotions';
 import { seedReports } from './seedReports';
 import { seedTraffic } from './seedTraffic';
 import { purchaseProduct } from '../fakes/payment/purchaseProduct';
@@ -58,6 +59,7 @@ async function seedEmulators(): Promise<void> {
   await seedSalesHistory(context);
   await Promise.all(creators.map((creator) => publishPage(context, creator)));
   await seedTraffic(context, 'mira');
+  await seedPromotions(context);
   await seedInquiries(context);
   await seedReports(context);
   await markOldNotificationsRead(context);

@@ -22,6 +22,7 @@ import {
   takeDownContent,
 } from '../server/moderationFactories';
 import { createProduct, editProduct, getProduct, savePost } from '../server/productFactories';
+import { addAdCredit, startPromotion } from '../server/promotionFactories';
 import {
   addReleasedSale,
   addSales,
@@ -71,6 +72,8 @@ export const server = {
   closePeriods: closePeriods.bind(null, context),
   createPayoutInput: createPayoutInput.bind(null, context),
   closeSettlement: closeSettlement.bind(null, context),
+  addAdCredit: addAdCredit.bind(null, context),
+  startPromotion: startPromotion.bind(null, context),
   addBlocks: addBlocks.bind(null, context),
   listBlocks: listBlocks.bind(null, context),
   listSlots: listSlots.bind(null, context),
