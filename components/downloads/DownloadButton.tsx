@@ -8,6 +8,7 @@ import {
   type DownloadFile,
   getDownloadTitle,
   getStoredBytes,
+  getTotalBytes,
   needsRetry,
 } from '@/services/downloads/Download';
 
@@ -38,7 +39,7 @@ export function DownloadButton({ file, productId }: { file: DownloadFile; produc
   if (download.status !== 'complete') {
     return (
       <CancelRing
-        fraction={getStoredBytes(download) / latestFile.bytes}
+        fraction={getStoredBytes(download) / getTotalBytes(download)}
         label={translate('downloads.cancelFile', { title })}
         onPress={() => downloadManager.remove([latestFile.storageKey])}
       />

@@ -36,7 +36,12 @@ function DownloadedDocument(props: FileScreenProps) {
       </>
     );
   }
-  const viewerProps = { ...props, uri: download.uri, onRetry: () => setRetryCount(retryCount + 1) };
+  const viewerProps = {
+    ...props,
+    file: { ...file, bytes: download.bytes },
+    uri: download.uri,
+    onRetry: () => setRetryCount(retryCount + 1),
+  };
   if (file.contentType === 'application/pdf')
     return <PdfReader key={retryCount} {...viewerProps} />;
   if (file.contentType === 'application/epub+zip')

@@ -24,6 +24,7 @@ import { webFormScenes } from './scenes/webForms';
 import { accountDeletionScenes } from './scenes/accountDeletion';
 import { insightScenes } from './scenes/insights';
 import { promotionScenes } from './scenes/promotions';
+import { stampScenes } from './scenes/stamps';
 
 const scenes = [
   ...accountScenes,
@@ -48,6 +49,7 @@ const scenes = [
   ...accountDeletionScenes,
   ...insightScenes,
   ...promotionScenes,
+  ...stampScenes,
   firstSaleScene,
 ];
 

@@ -20,7 +20,7 @@ interface SeedPost {
 export interface SeedProduct
   extends
     Pick<ProductDraft, 'type' | 'title' | 'descriptionHtml' | 'priceKrw'>,
-    Partial<Pick<ProductDraft, 'videoUrl' | 'questions' | 'meetingDetails'>> {
+    Partial<Pick<ProductDraft, 'videoUrl' | 'questions' | 'meetingDetails' | 'isStampEnabled'>> {
   productId: string;
   coverSvg: string;
   assets?: SeedFile[];

@@ -42,6 +42,7 @@ export const miraProducts = {
       '<p>A slow ballad written on the last train home. The left hand stays simple, so the melody can <em>take its time</em>.</p><p>Four pages in C major, with chord symbols.</p>',
     priceKrw: 5_500,
     coverSvg: covers.citySkyline,
+    isStampEnabled: true,
     assets: [createScoreFile('Seoul after dark.pdf', 'Seoul After Dark', 4)],
     createdDaysAgo: 103,
     outcome: { status: 'approved' },

@@ -25,6 +25,7 @@ import { reconcileRefunds } from './orders/reconcileRefunds';
 import { sendBookingReminders } from './orders/sendBookingReminders';
 import { republishPage } from './pages/republishPage';
 import { closeSettlements } from './settlements/closeSettlements';
+import { deleteIdleStampedCopies } from './stamps/deleteStampedCopies';
 import { createStorefrontListener } from './storefront/createStorefrontListener';
 
 /**
@@ -45,7 +46,7 @@ export function createFunctions(
     (storefrontListener ??= createStorefrontListener(getContext()));
 
   const options = { region: FUNCTIONS_REGION, secrets };
-  // These functions decode uploaded images.
+  // These functions decode uploaded images or stamp PDFs.
   const imageOptions = { ...options, memory: '1GiB' } as const;
 
   return {
@@ -97,6 +98,10 @@ export function createFunctions(
     reconcileBilling: onSchedule(
       { ...options, schedule: 'every 15 minutes', timeoutSeconds: 840 },
       () => reconcileBilling(getContext()),
+    ),
+    deleteIdleStampedCopies: onSchedule(
+      { ...options, schedule: 'every day 04:30', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },
+      () => deleteIdleStampedCopies(getContext()),
     ),
     cleanUpUploads: onSchedule(
       { ...options, schedule: 'every day 04:00', timeZone: 'Asia/Seoul', timeoutSeconds: 1_800 },

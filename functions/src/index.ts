@@ -24,6 +24,7 @@ export const {
   sendBookingReminders,
   reconcileBilling,
   cleanUpUploads,
+  deleteIdleStampedCopies,
   renewMemberships,
   closeSettlements,
 } = createFunctions(

@@ -1,7 +1,10 @@
+import * as logger from 'firebase-functions/logger';
+
 import { recordRefund } from './recordRefund';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { getDocument } from '../firestore/getDocument';
+import { deleteOrderStampedCopies } from '../stamps/deleteStampedCopies';
 
 async function clearRefund({ firestore }: ServerContext, orderId: string): Promise<void> {
   const reference = getCollections(firestore).orders.doc(orderId);
@@ -21,5 +24,9 @@ export async function completeRefund(
     return 'refused';
   }
   await recordRefund(context, orderId);
+  // No link to a remaining copy can be signed, and `deleteIdleStampedCopies` deletes it later.
+  await deleteOrderStampedCopies(context, orderId).catch((error: unknown) =>
+    logger.warn(`The stamped copies of order ${orderId} were not deleted.`, error),
+  );
   return 'completed';
 }

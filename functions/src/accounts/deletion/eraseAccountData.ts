@@ -6,6 +6,7 @@ import { deleteUploads } from './steps/deleteUploads';
 import { endMemberships } from './steps/endMemberships';
 import { withdrawProducts } from './steps/withdrawProducts';
 import { deletePromotions } from '../../promotions/deletePromotions';
+import { deleteBuyerStampedCopies } from '../../stamps/deleteStampedCopies';
 
 /**
  * Each step is idempotent. A membership ends before its entitlement is deleted, and uploads go
@@ -18,6 +19,7 @@ export const ERASURE_STEPS = [
   withdrawProducts,
   closeThreads,
   deletePersonalData,
+  deleteBuyerStampedCopies,
   deleteUploads,
 ];
 

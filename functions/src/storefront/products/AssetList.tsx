@@ -3,6 +3,7 @@
 import { formatFileSize } from '@/domain/files';
 import { formatDuration } from '@/domain/formatDuration';
 import type { Asset, PublishedProduct } from '@/domain/product';
+import { listStampedAssets } from '@/domain/stamp';
 
 import { Icon } from '../components/Icon';
 import { useStorefront } from '../StorefrontEnv';
@@ -59,6 +60,7 @@ export function AssetList({ product }: { product: PublishedProduct }) {
         )}
       </ol>
       <p class="detail">{isLecture ? text.product.lessonDelivery : text.product.fileDelivery}</p>
+      {listStampedAssets(product).length > 0 && <p class="detail">{text.product.stampNotice}</p>}
     </section>
   );
 }

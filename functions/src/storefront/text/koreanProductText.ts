@@ -14,6 +14,7 @@ export const koreanProductText: typeof englishProductText = {
     files: '상품 구성',
     lessons: '강의 목록',
     fileDelivery: '결제하면 마당 앱에서 바로 볼 수 있어요.',
+    stampNotice: 'PDF의 모든 페이지 아래에 구매자 이름과 주문 번호가 표시돼요.',
     lessonDelivery: '결제하면 마당 앱에서 바로 수강할 수 있어요.',
     sample: '무료 샘플',
     watchSample: '무료로 보기',
