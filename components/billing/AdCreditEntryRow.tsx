@@ -21,16 +21,18 @@ function getEntryKind({ reason, deltaKrw }: AdCreditEntry) {
 
 export function AdCreditEntryRow({ entry }: { entry: AdCreditEntry }) {
   const { language, translate } = useTranslation();
-  const { deltaKrw, createdAt } = entry;
+  const { deltaKrw, productTitle, createdAt } = entry;
   const isCredit = deltaKrw > 0;
   const kind = getEntryKind(entry);
+  const kindLabel = translate(`adCredit.${kind}`);
+  const time = formatSeoulDateTime(createdAt, language);
 
   return (
     <Card isDense>
       <IconRow
         {...APPEARANCES[kind]}
-        title={translate(`adCredit.${kind}`)}
-        detail={formatSeoulDateTime(createdAt, language)}
+        title={productTitle ?? kindLabel}
+        detail={productTitle === null ? time : `${kindLabel}\n${time}`}
       >
         <AppText
           variant="strong"

@@ -9,6 +9,7 @@ import { AdCreditBalanceCard } from './AdCreditBalanceCard';
 import { AdCreditHistory } from './AdCreditHistory';
 import { BillingNotice } from './BillingNotice';
 import { CreditPackGrid } from './CreditPackGrid';
+import { PromotionsRow } from '../promotions/PromotionsRow';
 import { Button } from '../ui/Button';
 import { PinnedFooter } from '../ui/PinnedFooter';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -32,6 +33,7 @@ export function AdCreditOverview({ balanceKrw }: { balanceKrw: number }) {
     <>
       <AdCreditHistory>
         <AdCreditBalanceCard balanceKrw={balanceKrw} />
+        <PromotionsRow />
         <SectionTitle title={translate('adCredit.packs')} />
         <CreditPackGrid
           query={packsQuery}

@@ -3,6 +3,7 @@
 import { Hono } from 'hono';
 
 import { ContactPage } from './ContactPage';
+import { redirectToPromotedProduct, takeFeaturedListings } from './featured/featuredRequests';
 import { HomePage } from './home/HomePage';
 import { PolicyPage } from './PolicyPage';
 import { logoSvg } from '../components/logoUrl';
@@ -31,8 +32,14 @@ async function sendLogoImage(c: RequestContext, width: number) {
   });
 }
 
+/** It sets no `reusableUntil`, because each response has its own Featured order and counts views. */
+async function renderHomePage(c: RequestContext) {
+  return c.render(<HomePage featuredListings={await takeFeaturedListings(c)} />);
+}
+
 export const platformRoutes = new Hono<StorefrontEnv>()
-  .get('/', allowPublicCaching, (c) => c.render(<HomePage />))
+  .get('/', allowPublicCaching, renderHomePage)
+  .get('/-/featured/:promotionId', redirectToPromotedProduct)
   .get('/-/terms', allowPublicCaching, (c) => c.render(<PolicyPage policy="terms" />))
   .get('/-/privacy', allowPublicCaching, (c) => c.render(<PolicyPage policy="privacy" />))
   .get('/-/contact', allowPublicCaching, (c) => c.render(<ContactPage />))

@@ -30,6 +30,11 @@ export const englishHomeText = {
     forest: 'Forest',
     ink: 'Ink',
   },
+  featured: {
+    title: 'Featured',
+    subtitle: 'Advertising. Creators pay to show these products here.',
+    adLabel: 'Ad',
+  },
   products: {
     title: 'Sell what you’re good at',
     subtitle: 'Seven kinds of product, beside your links, with one checkout.',

@@ -32,6 +32,11 @@ export const koreanHomeText: typeof englishHomeText = {
     forest: '숲',
     ink: '먹',
   },
+  featured: {
+    title: '추천 상품',
+    subtitle: '크리에이터가 광고비를 내고 소개하는 광고 상품이에요.',
+    adLabel: '광고',
+  },
   products: {
     title: '잘하는 것을 그대로 파세요',
     subtitle: '일곱 가지 상품을 링크 옆에 나란히, 결제는 한 곳에서.',

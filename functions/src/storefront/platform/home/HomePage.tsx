@@ -11,11 +11,14 @@ import { HtmlDocument } from '../../components/HtmlDocument';
 import { IdentityLink } from '../../components/IdentityLink';
 import { StoreLinks } from '../../components/StoreLinks';
 import { useStorefront } from '../../StorefrontEnv';
+import type { FeaturedListing } from '../featured/createFeaturedRotation';
+import { FeaturedSection } from '../featured/FeaturedSection';
+import { featuredStyles } from '../featured/featuredStyles';
 import { OperatorDetails } from '../OperatorDetails';
 
-const STYLES = [creatorPageStyles, homeStyles, exampleStyles];
+const STYLES = [creatorPageStyles, homeStyles, exampleStyles, featuredStyles];
 
-export function HomePage() {
+export function HomePage({ featuredListings }: { featuredListings: FeaturedListing[] }) {
   const { text, urls } = useStorefront();
   const { home } = text;
   const preview = { url: urls.homeUrl, description: home.subtitle, imageKey: null };
@@ -28,6 +31,7 @@ export function HomePage() {
         </a>
       </nav>
       <HomeHero />
+      <FeaturedSection listings={featuredListings} />
       <HomeSection id="products" {...home.products}>
         <ProductTypeList />
       </HomeSection>
