@@ -24,6 +24,8 @@ export const discountSchema = reductionSchema.extend({
 });
 export type Discount = z.infer<typeof discountSchema>;
 
+export const INITIAL_DISCOUNT_STATE = { useCount: 0, isPaused: false };
+
 /** The use of a discount by one checkout, which its order and entitlement keep. */
 export const redemptionSchema = z.object({
   discountId: z.string(),

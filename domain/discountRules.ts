@@ -56,7 +56,10 @@ export function getAmountDueKrw(priceKrw: number, redemption: Redemption | null)
 }
 
 /** The product's price at the time of `sale`, which is also what a membership renews at. */
-export function getListPriceKrw(sale: { amountKrw: number; redemption: Redemption | null }) {
+export function getListPriceKrw(sale: {
+  amountKrw: number;
+  redemption: Pick<Redemption, 'discountKrw'> | null;
+}): number {
   return sale.amountKrw + (sale.redemption?.discountKrw ?? 0);
 }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { answerSchema } from './brief';
+import { redemptionSchema } from './discount';
 import { timestampSchema } from './documents';
 import { storedFileSchema } from './files';
 import { isBoughtRepeatedly, type ProductType, productTypeSchema } from './product';
@@ -29,7 +30,9 @@ export const purchasedItemSchema = selectionSchema.extend({
   coverKey: z.string().nullable(),
   sellerId: z.string(),
   buyerId: z.string(),
+  /** The amount paid, after the discount of `redemption`. */
   amountKrw: z.int(),
+  redemption: redemptionSchema.nullable().default(null),
   createdAt: timestampSchema,
 });
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { redemptionSchema } from '@/domain/discount';
 import { timestampSchema } from '@/domain/documents';
 import { selectionSchema } from '@/domain/order';
 import { productTypeSchema } from '@/domain/product';
@@ -11,6 +12,7 @@ const checkoutFailureSchema = z.enum([
   'own-product',
   'already-owned',
   'price-changed',
+  'discount-unavailable',
   'account-unavailable',
   'duplicate-payment',
   'slot-required',
@@ -41,6 +43,7 @@ export const checkoutSchema = selectionSchema.extend({
   productTitle: z.string(),
   coverKey: z.string().nullable(),
   amountKrw: z.int(),
+  redemption: redemptionSchema.nullable().default(null),
   /** The month of membership that a renewal pays for. `null` for a purchase by the buyer. */
   renewedPeriod: z
     .object({ start: timestampSchema, end: timestampSchema })

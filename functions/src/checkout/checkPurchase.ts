@@ -1,6 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { User } from '@/domain/account';
+import type { Redemption } from '@/domain/discount';
+import { getAmountDueKrw } from '@/domain/discountRules';
 import { getEntitlementId, isEntitlementActive, type Selection } from '@/domain/order';
 import type { Page } from '@/domain/page';
 import type { PublishedProduct } from '@/domain/product';
@@ -8,27 +10,29 @@ import type { PublishedProduct } from '@/domain/product';
 import type { CheckoutFailure } from './Checkout';
 import { checkSlot } from './checkSlot';
 import type { ServerContext } from '../context';
+import { checkRedemption } from '../discounts/redemptions';
 import { getCollections } from '../firestore/collections';
 
 export interface Purchase extends Selection {
   buyerId: string;
   productId: string;
-  /** The price that the buyer was shown. */
+  /** The total that the buyer was shown, after the discount of `redemption`. */
   amountKrw: number;
+  redemption: Redemption | null;
 }
 
 type PurchaseCheck =
   | { failure: CheckoutFailure }
   | { failure: null; product: PublishedProduct; buyer: User; sellerPage: Page };
 
-/** Reads the product, the slot and both accounts, and decides whether `purchase` is allowed now. */
+/** Decides whether the product, the slot, the discount and both accounts allow `purchase` now. */
 export async function checkPurchase(
   context: ServerContext,
   transaction: Transaction,
   purchase: Purchase,
 ): Promise<PurchaseCheck> {
   const { firestore, clock } = context;
-  const { buyerId, productId, amountKrw } = purchase;
+  const { buyerId, productId, amountKrw, redemption } = purchase;
   const { publishedProducts, users, pages, entitlements } = getCollections(firestore);
   const [product, buyer, entitlement] = await Promise.all([
     transaction.get(publishedProducts.doc(productId)).then((snapshot) => snapshot.data()),
@@ -54,7 +58,13 @@ export async function checkPurchase(
     const failure = await checkSlot(context, transaction, product, purchase);
     if (failure) return { failure };
   }
-  if (product.priceKrw !== amountKrw) return { failure: 'price-changed' };
+  if (redemption) {
+    const failure = await checkRedemption(context, transaction, product, redemption);
+    if (failure) return { failure };
+  }
+  if (getAmountDueKrw(product.priceKrw, redemption) !== amountKrw) {
+    return { failure: 'price-changed' };
+  }
   return { failure: null, product, buyer, sellerPage };
 }
 

@@ -37,7 +37,7 @@ export async function createCheckout(
   const brief = checkBrief(product.questions, purchase.answers);
   if (product.type === 'commission' && !brief.isValid) return { failure: 'brief-invalid' };
 
-  const { slotId, slotTime } = purchase;
+  const { slotId, slotTime, amountKrw, redemption } = purchase;
   const checkoutId = createCheckoutId();
   await getCheckoutCollection(context.firestore)
     .doc(checkoutId)
@@ -55,14 +55,15 @@ export async function createCheckout(
       productType: product.type,
       productTitle: product.title,
       coverKey: product.coverKey,
-      amountKrw: product.priceKrw,
+      amountKrw,
+      redemption,
       renewedPeriod: null,
     });
 
   const urls = createStorefrontUrls(context.storefront.baseUrl);
   const { paymentUrl } = await context.paymentGateway.createPayment({
     checkoutId,
-    amountKrw: product.priceKrw,
+    amountKrw,
     productTitle: product.title,
     isRecurring: product.type === 'membership',
     language,

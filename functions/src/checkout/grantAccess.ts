@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { getListPriceKrw } from '@/domain/discountRules';
 import { getNextRenewalDate } from '@/domain/membership';
 import {
   EMPTY_FULFILLMENT,
@@ -61,7 +62,7 @@ async function startMembership(
     buyerId: checkout.buyerId,
     sellerId: checkout.sellerId,
     productId: checkout.productId,
-    priceKrw: checkout.amountKrw,
+    priceKrw: getListPriceKrw(checkout),
     billingKey,
     joinedAt: createdAt,
     nextChargeAt: getNextRenewalDate(createdAt, createdAt),

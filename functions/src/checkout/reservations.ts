@@ -4,6 +4,7 @@ import { checkPurchase, previewPurchase } from './checkPurchase';
 import { getReservationReference } from './collections';
 import { abortCheckout, transitionCheckout } from './transitionCheckout';
 import type { ServerContext } from '../context';
+import { releaseUse, reserveUse } from '../discounts/redemptions';
 import { checkRenewal } from '../memberships/checkRenewal';
 import { recordRenewalFailure } from '../memberships/renewalResults';
 
@@ -13,8 +14,8 @@ export async function reservePurchase(
   checkout: Checkout,
 ): Promise<Checkout> {
   const { firestore } = context;
-  // The buyers of a slot that is already full fail without waiting for its lock.
-  if (checkout.slotId !== null) {
+  // The buyers of a full slot or a used-up discount fail without waiting for its lock.
+  if (checkout.slotId !== null || checkout.redemption !== null) {
     const { failure } = await previewPurchase(context, checkout);
     if (failure) return abortCheckout(context, checkout, failure);
   }
@@ -29,6 +30,7 @@ export async function reservePurchase(
 
     transaction.create(reservationReference, { checkoutId: checkout.id });
     changeBookedCount(firestore, transaction, checkout, 1);
+    if (checkout.redemption) reserveUse(firestore, transaction, checkout.redemption);
     return { status: 'reserved' };
   });
 }
@@ -41,6 +43,7 @@ export function releasePurchase(context: ServerContext, checkout: Checkout): Pro
     const reservation = (await transaction.get(reservationReference)).data();
     if (checkout.renewedPeriod) await recordRenewalFailure(context, transaction, checkout);
     if (reservation?.checkoutId === checkout.id) {
+      if (checkout.redemption) await releaseUse(firestore, transaction, checkout.redemption);
       transaction.delete(reservationReference);
       changeBookedCount(firestore, transaction, checkout, -1);
     }

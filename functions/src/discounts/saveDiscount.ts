@@ -1,6 +1,7 @@
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { ActionInput } from '@/domain/actions';
+import { INITIAL_DISCOUNT_STATE } from '@/domain/discount';
 import { isPastDate } from '@/domain/discountRules';
 import { ActionError } from '@/domain/errors';
 import { limits } from '@/domain/limits';
@@ -48,9 +49,8 @@ export async function saveDiscount(
       throw new ActionError('discount-code-taken', `User ${userId} already has the code ${code}.`);
     }
 
-    const initialState = { useCount: 0, isPaused: false, createdAt: now };
     transaction.set(getDiscountCollection(firestore).doc(discountId), {
-      ...(storedDiscount ?? initialState),
+      ...(storedDiscount ?? { ...INITIAL_DISCOUNT_STATE, createdAt: now }),
       ...draft,
       id: discountId,
       ownerId: userId,

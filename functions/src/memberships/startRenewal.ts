@@ -88,6 +88,7 @@ export function startRenewal(context: ServerContext, membershipId: string): Prom
       productTitle: product.title,
       coverKey: product.coverKey,
       amountKrw: membership.priceKrw,
+      redemption: null,
       renewedPeriod: { start: nextChargeAt, end: getNextRenewalDate(joinedAt, nextChargeAt) },
     });
     return reference.id;

@@ -2,7 +2,8 @@
 /** @jsxImportSource hono/jsx */
 import type { PublishedProduct } from '@/domain/product';
 
-import { useStorefront } from '../StorefrontEnv';
+import { ProductPrice } from '../components/ProductPrice';
+import { useRedemption } from '../discounts/discountOffers';
 
 /** The form with the slots or the questions, which the bar's button submits from outside it. */
 export const BUY_FORM_ID = 'buy-form';
@@ -16,10 +17,12 @@ interface BuyBarProps {
 }
 
 export function BuyBar({ product, label, href, isDisabled }: BuyBarProps) {
-  const { text } = useStorefront();
+  const redemption = useRedemption(product);
   return (
     <aside class="stack buy-bar">
-      <p>{text.formatProductPrice(product.type, product.priceKrw)}</p>
+      <p>
+        <ProductPrice type={product.type} priceKrw={product.priceKrw} redemption={redemption} />
+      </p>
       {href ? (
         <a class="button" href={href} rel="nofollow">
           {label}

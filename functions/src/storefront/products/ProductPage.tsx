@@ -21,6 +21,7 @@ import type { Listing } from '../catalog/createCatalog';
 import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
 import { ProductImage } from '../components/ProductImage';
+import { ProductDiscountBanner } from '../discounts/DiscountBanner';
 import { BriefFields } from '../purchases/briefs/BriefFields';
 import { briefStyles } from '../purchases/briefs/briefStyles';
 import { useStorefront } from '../StorefrontEnv';
@@ -78,6 +79,7 @@ export function ProductPage(props: ProductPageProps) {
             {[typeName, ...listProductFacts(product, slotPage, text)].join(' · ')}
           </p>
         </header>
+        <ProductDiscountBanner product={product} />
         {/* saveProduct sanitizes descriptionHtml before it is stored. */}
         {product.descriptionHtml && <div class="prose">{raw(product.descriptionHtml)}</div>}
         <ProductMedia product={product} />

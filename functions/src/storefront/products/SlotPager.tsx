@@ -4,6 +4,7 @@ import { getSeoulIsoDate } from '@/domain/dates';
 
 import type { SlotPage } from './slotPage';
 import type { Listing } from '../catalog/createCatalog';
+import { HiddenDiscountCode } from '../discounts/HiddenDiscountCode';
 import { useStorefront } from '../StorefrontEnv';
 
 export function SlotPager({ product, sellerPage, slotPage }: Listing & { slotPage: SlotPage }) {
@@ -40,6 +41,7 @@ export function SlotPager({ product, sellerPage, slotPage }: Listing & { slotPag
             required
           />
         </div>
+        <HiddenDiscountCode />
         <button class="button secondary">{text.slots.showDate}</button>
       </form>
     </nav>

@@ -8,6 +8,7 @@ import { getCommonMinutes, isSlotOpen, type SlotPage } from './slotPage';
 import { SlotPager } from './SlotPager';
 import type { Listing } from '../catalog/createCatalog';
 import { Icon } from '../components/Icon';
+import { HiddenDiscountCode } from '../discounts/HiddenDiscountCode';
 import { formatSlotParameter } from '../purchases/slotParameter';
 import { useStorefront } from '../StorefrontEnv';
 
@@ -73,6 +74,7 @@ export function SlotPicker({ product, sellerPage, slotPage }: Listing & { slotPa
             </div>
           </fieldset>
         ))}
+        <HiddenDiscountCode />
       </form>
       {(fromDate ?? nextDate) && (
         <SlotPager product={product} sellerPage={sellerPage} slotPage={slotPage} />

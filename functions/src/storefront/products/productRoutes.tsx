@@ -11,6 +11,8 @@ import { SellerDetailsPage } from './SellerDetailsPage';
 import type { ServerContext } from '../../context';
 import { signSampleUrl } from '../../media/signSampleUrl';
 import { getSellerDetailsCollection } from '../../products/collections';
+import { discountRoutes } from '../discounts/discountRoutes';
+import { loadDiscountOffer } from '../discounts/loadDiscountOffer';
 import { allowPublicCaching } from '../middleware';
 import { renderNotice } from '../notices/renderNotice';
 import type { StorefrontEnv } from '../StorefrontEnv';
@@ -27,6 +29,7 @@ async function getVideoOrigins(server: ServerContext, product: PublishedProduct)
 }
 
 export const productRoutes = new Hono<StorefrontEnv>()
+  .route('/', discountRoutes)
   .get('/-/samples/:productId', async (c) => {
     const listing = await c.var.catalog.findListing(c.req.param('productId'));
     const signedUrl = listing && (await signSampleUrl(c.var.server, listing.product));
@@ -46,6 +49,7 @@ export const productRoutes = new Hono<StorefrontEnv>()
       catalog.findProduct(c.req.param('productId')),
     ]);
     if (!sellerPage) return c.notFound();
+    await loadDiscountOffer(c, sellerPage.ownerId, c.req.query('code'));
     if (product?.ownerId !== sellerPage.ownerId) {
       return renderNotice(c, 'not-for-sale', { sellerPage });
     }

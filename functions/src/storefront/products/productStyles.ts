@@ -22,6 +22,7 @@ html{scroll-padding-bottom:6rem}
 .buy-bar{position:sticky;z-index:1;bottom:0;flex-flow:row wrap;align-items:center;gap:8px 16px;
 padding:12px 20px max(12px,env(safe-area-inset-bottom));border-top:1px solid var(--border);background:var(--card)}
 .buy-bar p{flex:1 0 auto;font-size:1.375rem;font-weight:700}
+.buy-bar small{display:block;font-size:.8125rem;font-weight:400;line-height:1.1;color:var(--muted)}
 .buy-bar .button{flex:1 1 auto}
 .buy-bar .button:disabled{border-color:var(--border);background:none;color:var(--muted);cursor:default}
 @media (min-width:720px){.stack.buy-bar{padding:16px 40px}}`;

@@ -1,14 +1,13 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
+import { getAmountDueKrw } from '@/domain/discountRules';
 import { getNextRenewalDate } from '@/domain/membership';
 import type { Selection } from '@/domain/order';
-import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
-import type { ProductType } from '@/domain/product';
-import { getSellerDetailsUrl } from '@/domain/storefrontUrls';
 
 import { AccountCard } from './AccountCard';
 import { HiddenAnswers } from './briefs/BriefFields';
+import { CheckoutTerms } from './CheckoutTerms';
 import { type Fact, FactList } from './FactList';
 import { formatNextCharge } from './formatNextCharge';
 import { purchaseStyles } from './purchaseStyles';
@@ -18,67 +17,53 @@ import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
 import { ProductSummary } from '../components/ProductSummary';
 import { getCheckoutPath } from '../createStorefrontUrls';
+import { DiscountField, discountFieldStyles } from '../discounts/DiscountField';
+import { getRedemption, type OfferQuote } from '../discounts/discountOffers';
+import { listRedemptionFacts } from '../discounts/listRedemptionFacts';
 import { buyBarStyles } from '../products/productStyles';
 import { useStorefront } from '../StorefrontEnv';
 
-function getRefundTermsName(type: ProductType) {
-  if (type === 'booking') return 'bookingRefund';
-  return type === 'commission' ? 'commissionRefund' : 'contentRefund';
-}
-
-function CheckoutTerms({ product, sellerPage }: Listing) {
-  const { text, baseUrl } = useStorefront();
-  return (
-    <section>
-      <h2>{text.checkout.termsTitle}</h2>
-      <ul class="terms detail group">
-        {product.type === 'membership' && (
-          <li>{text.checkout.renewal(formatKrw(product.priceKrw))}</li>
-        )}
-        <li>{text.checkout.delivery}</li>
-        <li>{text.checkout[getRefundTermsName(product.type)]}</li>
-        <li>
-          {text.checkout.intermediary(getPageTitle(sellerPage))}{' '}
-          <a href={getSellerDetailsUrl(baseUrl, sellerPage.handle)}>{text.sellerDetails.title}</a>
-        </li>
-      </ul>
-    </section>
-  );
-}
-
 interface CheckoutPageProps extends Listing {
   selection: Selection;
+  quote: OfferQuote | undefined;
+  codeInput: string | undefined;
   email: string;
   now: Date;
 }
 
-export function CheckoutPage({ product, sellerPage, selection, email, now }: CheckoutPageProps) {
-  const { text, urls, language } = useStorefront();
-  const price = formatKrw(product.priceKrw);
+export function CheckoutPage(props: CheckoutPageProps) {
+  const { product, sellerPage, selection, quote, codeInput, email, now } = props;
+  const { text, baseUrl, urls, language, discountCode } = useStorefront();
+  const redemption = getRedemption(quote);
+  const amountKrw = getAmountDueKrw(product.priceKrw, redemption);
+  const total = formatKrw(amountKrw);
   const firstRenewal = { nextChargeAt: getNextRenewalDate(now, now), priceKrw: product.priceKrw };
   const facts: Fact[] =
     product.type === 'membership'
       ? [
-          [text.checkout.dueToday, price],
+          [text.checkout.dueToday, total],
           [text.checkout.nextCharge, formatNextCharge(firstRenewal, language)],
         ]
-      : [[text.checkout.total, price]];
+      : [[text.checkout.total, total]];
+  if (redemption) facts.unshift(...listRedemptionFacts(text.discount, product, redemption));
   const changeUrl =
     product.type === 'booking'
       ? urls.getSlotsUrl(sellerPage.handle, product.id)
       : urls.getBriefUrl(product.id);
+  // A refused code is left out, so that the buyer can pay the full price that she sees.
+  const payPath = getCheckoutPath(product.id, selection, redemption?.code);
   const payBar = (
-    <form class="stack buy-bar" method="post" action={urls.getCheckoutUrl(product.id, selection)}>
-      <input type="hidden" name="amountKrw" value={product.priceKrw} />
+    <form class="stack buy-bar" method="post" action={`${baseUrl}${payPath}`}>
+      <input type="hidden" name="amountKrw" value={amountKrw} />
       <HiddenAnswers answers={selection.answers} />
-      <button class="button">{text.checkout.pay(price)}</button>
+      <button class="button">{text.checkout.pay(total)}</button>
     </form>
   );
   return (
     <HtmlDocument
       title={text.checkout.title}
       sellerPage={sellerPage}
-      styles={[purchaseStyles, buyBarStyles]}
+      styles={[purchaseStyles, buyBarStyles, discountFieldStyles]}
       bottomBar={payBar}
     >
       <div class="stack">
@@ -87,14 +72,27 @@ export function CheckoutPage({ product, sellerPage, selection, email, now }: Che
         <div class="list">
           <section class="card">
             <div class="row divided">
-              <ProductSummary {...product} />
+              <ProductSummary {...product} redemption={redemption} />
             </div>
             <FactList facts={facts} />
           </section>
+          <DiscountField
+            productId={product.id}
+            selection={selection}
+            quote={quote}
+            codeInput={codeInput}
+          />
           <SelectionDetails selection={selection} changeUrl={changeUrl} now={now} />
-          <AccountCard email={email} returnPath={getCheckoutPath(product.id, selection)} />
+          <AccountCard
+            email={email}
+            returnPath={getCheckoutPath(product.id, selection, discountCode)}
+          />
         </div>
-        <CheckoutTerms product={product} sellerPage={sellerPage} />
+        <CheckoutTerms
+          product={product}
+          sellerPage={sellerPage}
+          isDiscounted={redemption !== null}
+        />
       </div>
     </HtmlDocument>
   );

@@ -1,7 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { formatSeoulDateTime, formatSeoulDay } from '@/domain/dates';
+import { getListPriceKrw } from '@/domain/discountRules';
 import type { Entitlement, Order } from '@/domain/order';
+import { formatKrw } from '@/domain/price';
 import type { PublishedPage } from '@/domain/publishedPage';
 
 import { type Fact, FactList } from './FactList';
@@ -20,6 +22,7 @@ import { HtmlDocument } from '../components/HtmlDocument';
 import { IdentityLink } from '../components/IdentityLink';
 import { ProductSummary } from '../components/ProductSummary';
 import { StatusMessage } from '../components/StatusMessage';
+import { listRedemptionFacts } from '../discounts/listRedemptionFacts';
 import { useStorefront } from '../StorefrontEnv';
 import { statusStyles } from '../styles/statusStyles';
 
@@ -36,12 +39,20 @@ export function ReceiptPage(props: ReceiptPageProps) {
   const { checkout, order, email, entitlement, sellerPage, invalidReason } = props;
   const { text, language } = useStorefront();
   const heading = getReceiptHeading(text, order, checkout.renewedPeriod !== null);
+  const { redemption } = order;
+  const product = { type: order.productType, priceKrw: getListPriceKrw(order) };
   const facts: Fact[] = [
     [text.checkout.account, email],
     [text.receipt.seller, checkout.sellerName],
     [text.receipt.paidAt, `${formatSeoulDateTime(order.createdAt, language)} KST`],
     [text.receipt.orderNumber, checkout.id],
   ];
+  if (redemption) {
+    facts.unshift(...listRedemptionFacts(text.discount, product, redemption), [
+      text.discount.amountPaid,
+      formatKrw(order.amountKrw),
+    ]);
+  }
   if (checkout.renewedPeriod) {
     const { start, end } = checkout.renewedPeriod;
     const period = `${formatSeoulDay(start, language)} – ${formatSeoulDay(end, language)}`;
@@ -67,9 +78,9 @@ export function ReceiptPage(props: ReceiptPageProps) {
           <section class="card">
             <div class="row divided">
               <ProductSummary
-                type={checkout.productType}
+                {...product}
                 title={checkout.productTitle}
-                priceKrw={checkout.amountKrw}
+                redemption={redemption}
                 coverKey={checkout.coverKey}
               />
             </div>

@@ -15,6 +15,7 @@ import { loadCheckoutRequest } from './loadCheckoutRequest';
 import { previewPurchase } from '../../checkout/checkPurchase';
 import { createCheckout } from '../../checkout/createCheckout';
 import { consumeRateLimit } from '../consumeRateLimit';
+import { getRedemption } from '../discounts/discountOffers';
 import { protectLongForm } from '../middleware';
 import { getLanguage, type StorefrontEnv } from '../StorefrontEnv';
 
@@ -26,12 +27,13 @@ export const checkoutRoutes = new Hono<StorefrontEnv>()
     const request = await loadCheckoutRequest(c, productId, draft?.answers ?? []);
     if (request.response) return request.response;
 
-    const { listing, session, selection, refuse } = request;
+    const { listing, session, selection, quote, refuse } = request;
     const { failure } = await previewPurchase(c.var.server, {
       ...selection,
       buyerId: session.userId,
       productId,
       amountKrw: listing.product.priceKrw,
+      redemption: null,
     });
     if (failure) return refuse(failure);
 
@@ -41,7 +43,14 @@ export const checkoutRoutes = new Hono<StorefrontEnv>()
     }
     const now = c.var.server.clock.getCurrentTime();
     return c.render(
-      <CheckoutPage {...listing} selection={selection} email={session.email} now={now} />,
+      <CheckoutPage
+        {...listing}
+        selection={selection}
+        quote={quote}
+        codeInput={c.req.query('code')}
+        email={session.email}
+        now={now}
+      />,
     );
   })
   .post('/:productId', protectLongForm, async (c) => {
@@ -50,11 +59,14 @@ export const checkoutRoutes = new Hono<StorefrontEnv>()
     const request = await loadCheckoutRequest(c, productId, await readSubmittedAnswers(c));
     if (request.response) return request.response;
 
-    const { session, selection, refuse } = request;
+    const { session, selection, quote, refuse } = request;
     const rateLimitKey = `checkout:${session.userId}`;
     if (!(await consumeRateLimit(server, rateLimitKey, limits.maxCheckoutsPerMinute))) {
       return refuse('too-many-attempts');
     }
+    if (quote?.refusal === 'rate-limited') return refuse('too-many-attempts');
+    if (quote?.refusal) return refuse('discount-unavailable');
+
     const { amountKrw } = await c.req.parseBody();
     try {
       const result = await createCheckout(server, {
@@ -62,6 +74,7 @@ export const checkoutRoutes = new Hono<StorefrontEnv>()
         buyerId: session.userId,
         productId,
         amountKrw: Number(amountKrw),
+        redemption: getRedemption(quote),
         language: getLanguage(c),
       });
       return result.failure ? await refuse(result.failure) : c.redirect(result.paymentUrl, 303);

@@ -37,7 +37,8 @@ export const receiptRoutes = new Hono<StorefrontEnv>()
       return c.redirect(`${baseUrl}${getPurchasePath(getOrderEntitlementId(checkout))}`, 303);
     }
     if (checkout.failure) {
-      const { productId, failure } = checkout;
+      const { productId, failure, redemption } = checkout;
+      c.set('discountCode', redemption?.code);
       return refusePurchase(c, failure, { productId, sellerPage, selection: checkout, email });
     }
     const retryUrl = createStorefrontUrls(baseUrl).getPaymentReturnUrl(checkout.id);

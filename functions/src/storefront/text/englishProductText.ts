@@ -30,7 +30,10 @@ export const englishProductText = {
     billing: 'Billed monthly',
     title: 'How it works',
     posts: { title: 'All member posts', body: 'Read past and new posts in the Madang app.' },
-    renewal: { title: 'Renews on the day you join', body: 'You keep today’s monthly price.' },
+    renewal: {
+      title: 'Renews on the day you join',
+      body: 'Your regular monthly price never goes up.',
+    },
     cancellation: { title: 'Cancel any time', body: 'Access lasts until your paid month ends.' },
     join: 'Join now',
   },

@@ -1,3 +1,4 @@
+import { englishDiscountText } from './englishDiscountText';
 import { englishLibraryText } from './englishLibraryText';
 import { englishOrderText } from './englishOrderText';
 import { englishProductText } from './englishProductText';
@@ -6,6 +7,7 @@ export const englishPurchaseText = {
   ...englishProductText,
   ...englishLibraryText,
   ...englishOrderText,
+  discount: englishDiscountText,
   actions: {
     openLibrary: 'Open my Library in the app',
     openPurchase: 'Open in the app',

@@ -28,7 +28,7 @@ export const koreanProductText: typeof englishProductText = {
     billing: '매달 결제',
     title: '이용 안내',
     posts: { title: '멤버 전용 글', body: '지난 글과 새 글을 마당 앱에서 모두 볼 수 있어요.' },
-    renewal: { title: '매달 가입한 날에 결제', body: '가입할 때의 가격이 계속 유지돼요.' },
+    renewal: { title: '매달 가입한 날에 결제', body: '가입할 때의 정가가 계속 유지돼요.' },
     cancellation: {
       title: '언제든 해지 가능',
       body: '결제한 기간이 끝날 때까지 이용할 수 있어요.',

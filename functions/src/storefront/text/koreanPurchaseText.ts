@@ -1,4 +1,5 @@
 import type { englishPurchaseText } from './englishPurchaseText';
+import { koreanDiscountText } from './koreanDiscountText';
 import { koreanLibraryText } from './koreanLibraryText';
 import { koreanOrderText } from './koreanOrderText';
 import { koreanProductText } from './koreanProductText';
@@ -7,6 +8,7 @@ export const koreanPurchaseText: typeof englishPurchaseText = {
   ...koreanProductText,
   ...koreanLibraryText,
   ...koreanOrderText,
+  discount: koreanDiscountText,
   actions: {
     openLibrary: '앱에서 보관함 열기',
     openPurchase: '앱에서 열기',

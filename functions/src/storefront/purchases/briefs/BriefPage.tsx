@@ -10,6 +10,7 @@ import { HtmlDocument } from '../../components/HtmlDocument';
 import { Icon } from '../../components/Icon';
 import { IdentityLink } from '../../components/IdentityLink';
 import { ProductSummary } from '../../components/ProductSummary';
+import { useRedemption } from '../../discounts/discountOffers';
 import { BuyBar } from '../../products/BuyBar';
 import { buyBarStyles } from '../../products/productStyles';
 import { useStorefront } from '../../StorefrontEnv';
@@ -30,6 +31,7 @@ function getAlertName({ brief, isRateLimited }: BriefPageProps) {
 export function BriefPage(props: BriefPageProps) {
   const { product, sellerPage, brief } = props;
   const { text } = useStorefront();
+  const redemption = useRedemption(product);
   const alertName = getAlertName(props);
   return (
     <HtmlDocument
@@ -41,7 +43,7 @@ export function BriefPage(props: BriefPageProps) {
       <div class="stack">
         <IdentityLink sellerPage={sellerPage} />
         <div class="card summary row">
-          <ProductSummary {...product} />
+          <ProductSummary {...product} redemption={redemption} />
         </div>
         <header>
           <h1>{text.brief.title}</h1>

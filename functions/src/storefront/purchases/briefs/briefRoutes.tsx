@@ -10,11 +10,11 @@ import { findBriefDraft, saveBriefDraft } from './briefDrafts';
 import { BriefPage } from './BriefPage';
 import { readSubmittedAnswers } from './readSubmittedAnswers';
 import { consumeRateLimit } from '../../consumeRateLimit';
-import { createStorefrontUrls } from '../../createStorefrontUrls';
+import { loadDiscountOffer } from '../../discounts/loadDiscountOffer';
 import { getClientAddress } from '../../getClientAddress';
 import { protectLongForm } from '../../middleware';
 import { renderNotice } from '../../notices/renderNotice';
-import type { RequestContext, StorefrontEnv } from '../../StorefrontEnv';
+import { getRequestUrls, type RequestContext, type StorefrontEnv } from '../../StorefrontEnv';
 
 /** Shows `answers` back, so that the visitor can copy what she wrote. */
 export function refuseUnlistedProduct(c: RequestContext, answers: Answer[] = []) {
@@ -35,6 +35,7 @@ export const briefRoutes = new Hono<StorefrontEnv>()
       findBriefDraft(c, productId),
     ]);
     if (listing?.product.type !== 'commission') return refuseUnlistedProduct(c, draft?.answers);
+    await loadDiscountOffer(c, listing.product.ownerId, c.req.query('code'));
     const brief = draft && checkBrief(listing.product.questions, draft.answers);
     return c.render(<BriefPage {...listing} brief={brief} />);
   })
@@ -43,6 +44,7 @@ export const briefRoutes = new Hono<StorefrontEnv>()
     const answers = await readSubmittedAnswers(c);
     const listing = await catalog.findListing(c.req.param('productId'));
     if (listing?.product.type !== 'commission') return refuseUnlistedProduct(c, answers);
+    await loadDiscountOffer(c, listing.product.ownerId, c.req.query('code'));
 
     const brief = checkBrief(listing.product.questions, answers);
     if (!brief.isValid) {
@@ -55,6 +57,5 @@ export const briefRoutes = new Hono<StorefrontEnv>()
       return c.render(<BriefPage {...listing} brief={brief} isRateLimited />);
     }
     await saveBriefDraft(c, listing.product.id, brief.answers);
-    const urls = createStorefrontUrls(server.storefront.baseUrl);
-    return c.redirect(urls.getCheckoutUrl(listing.product.id), 303);
+    return c.redirect(getRequestUrls(c).getCheckoutUrl(listing.product.id), 303);
   });

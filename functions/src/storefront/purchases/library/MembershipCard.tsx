@@ -1,6 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { formatSeoulDate, formatSeoulDateTime } from '@/domain/dates';
+import { getListPriceKrw } from '@/domain/discountRules';
 import { getMembershipStatus } from '@/domain/membership';
 import { formatKrw } from '@/domain/price';
 
@@ -13,11 +14,11 @@ import { type Fact, FactList } from '../FactList';
 export function MembershipCard(props: PurchaseProps & { isForSale: boolean }) {
   const { entitlement, now, isForSale } = props;
   const { text, baseUrl, urls, language } = useStorefront();
-  const { id, productId, createdAt, renewal, activeUntil, amountKrw } = entitlement;
+  const { id, productId, createdAt, renewal, activeUntil } = entitlement;
   const status = getMembershipStatus(entitlement, now);
 
   const facts: Fact[] = [
-    [text.purchases.monthlyPrice, formatKrw(amountKrw)],
+    [text.purchases.monthlyPrice, formatKrw(getListPriceKrw(entitlement))],
     [text.purchases.joinedAt, formatSeoulDate(createdAt, language)],
   ];
   if (status === 'renewing' && renewal) {
