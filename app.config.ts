@@ -15,7 +15,7 @@ export default {
   name: 'Madang',
   slug: 'madang',
   scheme: 'madang',
-  version: '0.2.0',
+  version: '0.3.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
