@@ -68,6 +68,8 @@ const productContentSchema = z.object({
   noticeMinutes: z.int().default(DEFAULT_NOTICE_MINUTES),
   /** A booking's meeting link or address. It is copied to the entitlement, and never public. */
   meetingDetails: z.string().default(''),
+  /** Whether each PDF is stamped with its buyer's name; see `listStampedAssets`. */
+  isStampEnabled: z.boolean().default(false),
   /** Increments with each change that makes a review stale; see `isProductUnderReview`. */
   revision: z.int(),
 });

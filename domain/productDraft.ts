@@ -7,6 +7,7 @@ import { linkUrlSchema } from './link';
 import { priceKrwSchema } from './price';
 import { DEFAULT_NOTICE_MINUTES, hasAssets, type Product, productTypeSchema } from './product';
 import { richTextSchema } from './richText';
+import { supportsStamps } from './stamp';
 import { createTextSchema, failWith, type ValidationCode } from './validation';
 
 const titleSchema = createTextSchema(limits.maxTitleLength, 'title-too-long');
@@ -51,6 +52,7 @@ export const productDraftSchema = z.object({
     .default([]),
   noticeMinutes: z.int().min(0).max(limits.maxNoticeMinutes).default(DEFAULT_NOTICE_MINUTES),
   meetingDetails: createTextSchema(limits.maxTextLength, 'text-too-long').default(''),
+  isStampEnabled: z.boolean().default(false),
 });
 export type ProductDraft = z.infer<typeof productDraftSchema>;
 
@@ -75,6 +77,7 @@ export function toProductContent(draft: ProductDraft): ProductContent {
     questions: type === 'commission' ? draft.questions : [],
     noticeMinutes: type === 'booking' ? draft.noticeMinutes : DEFAULT_NOTICE_MINUTES,
     meetingDetails: type === 'booking' ? draft.meetingDetails : '',
+    isStampEnabled: supportsStamps(type) && draft.isStampEnabled,
   };
 }
 

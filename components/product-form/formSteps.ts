@@ -18,6 +18,7 @@ const FIELD_STEPS: Record<FormProblem['field'], FormStep> = {
   slots: 'content',
   noticeMinutes: 'content',
   meetingDetails: 'content',
+  isStampEnabled: 'content',
 };
 
 export function getFieldStep(field: FormProblem['field']): FormStep {

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { type ActionTable, noOutput } from './actionContract';
 import { documentIdSchema } from '../documents';
 import { storageKeySchema, storedFileSchema, uploadRequestSchema } from '../files';
+import { stampedCopyInfoSchema } from '../stamp';
 
 const uploadInput = z.object({ uploadId: documentIdSchema });
 const storageKeyInput = z.object({ storageKey: storageKeySchema });
@@ -30,6 +31,6 @@ export const mediaActions = {
   signDownloadUrl: {
     access: 'user',
     input: storageKeyInput,
-    output: z.object({ url: z.string() }),
+    output: z.object({ url: z.string(), stampedCopy: stampedCopyInfoSchema.nullable() }),
   },
 } as const satisfies ActionTable;

@@ -2,7 +2,7 @@ import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { formatFileSize, type StoredFile } from '@/domain/files';
 import { formatTransferProgress } from '@/i18n/formatTransferProgress';
-import { needsRetry } from '@/services/downloads/Download';
+import { getCopyBytes, needsRetry } from '@/services/downloads/Download';
 
 import { useLatestDownload } from './useDownload';
 
@@ -11,7 +11,7 @@ export function useDownloadDetail(file: StoredFile): { text: string; isFailure: 
   const { translate, translateError } = useTranslation();
   const isOnline = useIsOnline();
   const { download, isUpdate } = useLatestDownload(file);
-  const size = formatFileSize(file.bytes);
+  const size = formatFileSize(download?.uri ? getCopyBytes(download) : file.bytes);
   const isFailure = download !== undefined && needsRetry(download, isOnline);
 
   function getText() {

@@ -1,7 +1,7 @@
 import { useIsOnline } from '@/contexts/connectivity';
 import { useSession } from '@/contexts/session';
 import type { PublishedProduct } from '@/domain/product';
-import { needsRetry, sumFileBytes, sumStoredBytes } from '@/services/downloads/Download';
+import { getTotalBytes, needsRetry, sumStoredBytes } from '@/services/downloads/Download';
 
 import { useDownloadsOf } from './useDownload';
 
@@ -12,7 +12,7 @@ export function useProductDownloads(product: PublishedProduct | null) {
   const assets = product?.assets ?? [];
   const downloads = useDownloadsOf(assets).filter((download) => download !== undefined);
   const unfinished = downloads.filter(({ status }) => status !== 'complete');
-  const totalBytes = sumFileBytes(downloads.map(({ file }) => file));
+  const totalBytes = downloads.reduce((sum, download) => sum + getTotalBytes(download), 0);
 
   function getStatus() {
     if (unfinished.some((download) => !needsRetry(download, isOnline))) return 'pending';

@@ -5,6 +5,7 @@ import { formatKrw, priceInputSchema } from '@/domain/price';
 import { DEFAULT_NOTICE_MINUTES, type ProductType, productTypeSchema } from '@/domain/product';
 import { isAssetAllowed } from '@/domain/productAssets';
 import { type AssetDraft, type ProductDraft, productDraftSchema } from '@/domain/productDraft';
+import { supportsStamps } from '@/domain/stamp';
 import { getValidationCode } from '@/domain/validation';
 
 const assetValuesSchema = storedFileSchema.extend({
@@ -26,6 +27,7 @@ export const productValuesSchema = z.object({
   questions: z.array(z.object({ id: z.string(), prompt: z.string(), required: z.boolean() })),
   noticeMinutes: z.int(),
   meetingDetails: z.string(),
+  isStampEnabled: z.boolean(),
 });
 export type ProductValues = z.infer<typeof productValuesSchema>;
 export type ProductField = keyof ProductValues;
@@ -61,6 +63,7 @@ export function getFormValues(draft: Partial<ProductDraft>): ProductValues {
     questions: draft.questions ?? [],
     noticeMinutes: draft.noticeMinutes ?? DEFAULT_NOTICE_MINUTES,
     meetingDetails: draft.meetingDetails ?? '',
+    isStampEnabled: draft.isStampEnabled ?? false,
   };
 }
 
@@ -115,5 +118,6 @@ export function convertValues(values: ProductValues, type: ProductType): Product
     questions: type === 'commission' ? values.questions : [],
     noticeMinutes: type === 'booking' ? values.noticeMinutes : DEFAULT_NOTICE_MINUTES,
     meetingDetails: type === 'booking' ? values.meetingDetails : '',
+    isStampEnabled: supportsStamps(type) && values.isStampEnabled,
   };
 }

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useSession } from '@/contexts/session';
 import type { StoredFile } from '@/domain/files';
+import { getCopyBytes } from '@/services/downloads/Download';
 import { findPurchasedFile, listPurchasedFiles } from '@/services/downloads/purchasedFiles';
 
 import { useDownload } from '../downloads/useDownload';
@@ -32,6 +33,8 @@ export function useFileDownload(file: StoredFile) {
 
   return {
     uri: download?.uri ?? undefined,
+    /** The size of the file at `uri`, which for a stamped copy is not `file.bytes`. */
+    bytes: download ? getCopyBytes(download) : file.bytes,
     progress: download?.progress ?? null,
     error: download?.error ?? null,
     retry: startDownload,

@@ -1,5 +1,6 @@
 import { getErrorCode } from '@/domain/errors';
 import { fileExtensions, getUploadPurpose, type StoredFile } from '@/domain/files';
+import type { StampedCopyInfo } from '@/domain/stamp';
 
 import { getAccountDirectory, type TransferProgress } from '../FileStorage';
 
@@ -19,6 +20,8 @@ export interface DownloadEntry {
   isTemporary: boolean;
   /** The file that has superseded this one. This one is deleted once that is complete. */
   replacement: DownloadFile | null;
+  /** Set if the device has received the buyer's stamped copy instead of the original. */
+  stampedCopy: StampedCopyInfo | null;
 }
 
 export interface Download extends DownloadEntry {
@@ -64,9 +67,23 @@ export function needsRetry({ error }: Download, isOnline: boolean): boolean {
   return error !== null && (isOnline || getErrorCode(error) !== 'unreachable');
 }
 
+/** Returns the size of the complete file on the device. */
+export function getCopyBytes({
+  file,
+  stampedCopy,
+}: Pick<DownloadEntry, 'file' | 'stampedCopy'>): number {
+  return (stampedCopy ?? file).bytes;
+}
+
+/** During a transfer, only its progress has the size of a stamped copy. */
+export function getTotalBytes(download: Download): number {
+  return download.progress?.totalBytes ?? getCopyBytes(download);
+}
+
 /** Returns the bytes that are on the device. */
-export function getStoredBytes({ status, file, progress }: Download): number {
-  return status === 'complete' ? file.bytes : (progress?.transferredBytes ?? 0);
+export function getStoredBytes(download: Download): number {
+  const { status, progress } = download;
+  return status === 'complete' ? getCopyBytes(download) : (progress?.transferredBytes ?? 0);
 }
 
 export function sumStoredBytes(downloads: Download[]): number {

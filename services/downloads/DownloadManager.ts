@@ -46,6 +46,7 @@ export class DownloadManager {
         productId,
         isTemporary,
         replacement: null,
+        stampedCopy: null,
         ...QUEUED_STATE,
       };
       this.put({
@@ -163,14 +164,14 @@ export class DownloadManager {
     update({ status: 'active' });
     try {
       const onProgress = (progress: Download['progress']) => update({ progress });
-      const uri = await transferFile(this.services, {
+      const { uri, stampedCopy } = await transferFile(this.services, {
         userId: this.userId,
         file,
         signal,
         onProgress,
       });
       if (signal.aborted) this.removeFile(uri);
-      update({ status: 'complete', uri, progress: null });
+      update({ status: 'complete', uri, stampedCopy, progress: null });
     } catch (error) {
       const isUnexpected = !signal.aborted && getErrorCode(error) === 'unexpected';
       if (isUnexpected) this.services.crashReporter.reportError(error);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { getContentTypeByName, storageKeySchema, storedFileSchema } from '@/domain/files';
+import { stampedCopyInfoSchema } from '@/domain/stamp';
 
 import { getAccountDirectory, type ListedFile } from '../FileStorage';
 import { readJsonFile, type StorageServices } from '../readJsonFile';
@@ -8,6 +9,7 @@ import {
   type DownloadEntry,
   type Downloads,
   type DownloadsState,
+  getCopyBytes,
   getDownloadDirectory,
   QUEUED_STATE,
 } from './Download';
@@ -23,6 +25,7 @@ const indexSchema = z.object({
       productId: z.string().nullable(),
       isTemporary: z.boolean(),
       replacement: fileSchema.nullable(),
+      stampedCopy: stampedCopyInfoSchema.nullable().default(null),
     }),
   ),
   versions: z.record(z.string(), z.array(z.string())),
@@ -50,6 +53,7 @@ function createEntry(storageKey: string, listed: ListedFile, purchased?: Purchas
     productId: purchased?.productId ?? null,
     isTemporary: false,
     replacement: null,
+    stampedCopy: null,
   } satisfies DownloadEntry;
 }
 
@@ -75,7 +79,7 @@ export async function restoreDownloads(
       entries.get(storageKey) ??
       createEntry(storageKey, listed, findPurchasedFile(purchasedFiles, storageKey));
     const isComplete =
-      storageKeySchema.safeParse(storageKey).success && listed.bytes === entry.file.bytes;
+      storageKeySchema.safeParse(storageKey).success && listed.bytes === getCopyBytes(entry);
     if (!isComplete || listed.bytes === 0 || entry.isTemporary) {
       await fileStorage.removeFile(listed.uri).catch(crashReporter.reportError);
       continue;

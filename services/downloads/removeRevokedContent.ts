@@ -4,6 +4,7 @@ import type { PostBody } from '@/domain/post';
 
 import type { Download } from './Download';
 import { findPurchasedFile, listPurchasedFiles } from './purchasedFiles';
+import { replaceOutdatedStamps } from './replaceOutdatedStamps';
 import { queryKeys } from '../account/queryKeys';
 import type { Session } from '../account/watchSession';
 import type { MediaStore } from '../MediaStore';
@@ -60,9 +61,7 @@ export async function removeRevokedContent(
   removeCachedPosts(account, getProductIds(retained));
 
   const downloads = listUnretainedDownloads(downloadManager.list(), retained);
-  if (downloads.length === 0) return;
-
-  const purchasedFiles = listPurchasedFiles(queryClient, retained);
+  const purchasedFiles = downloads.length > 0 ? listPurchasedFiles(queryClient, retained) : [];
   const expiredIds = getProductIds(entitlements.filter((item) => !retained.includes(item)));
   const refundedKeys: string[] = [];
   const expiredKeys: string[] = [];
@@ -73,7 +72,8 @@ export async function removeRevokedContent(
     else if (productId !== null && expiredIds.has(productId)) expiredKeys.push(file.storageKey);
     else refundedKeys.push(file.storageKey);
   }
-  downloadManager.remove(refundedKeys);
+  if (refundedKeys.length > 0) downloadManager.remove(refundedKeys);
+  replaceOutdatedStamps(downloadManager, entitlements);
 
   // The device's clock may be ahead, so the server confirms each expiry.
   for (const storageKey of expiredKeys) {

@@ -1,8 +1,10 @@
+import type { ActionOutput } from '@/domain/actions';
 import { ActionError, getErrorCode } from '@/domain/errors';
 import type { StoredFile } from '@/domain/files';
+import type { StampedCopyInfo } from '@/domain/stamp';
 
 import type { AppServices } from '../AppServices';
-import { type DownloadState, getDownloadPath } from './Download';
+import { type DownloadState, getCopyBytes, getDownloadPath } from './Download';
 import { estimateSecondsLeft } from '../media/estimateSecondsLeft';
 
 export type DownloadServices = Pick<AppServices, 'crashReporter' | 'fileStorage' | 'mediaStore'>;
@@ -14,11 +16,11 @@ interface TransferRequest {
   onProgress: (progress: DownloadState) => void;
 }
 
-/** Downloads the account's copy of a file, and returns its uri. */
+/** Downloads the account's copy of a file, which is the original or a stamped copy. */
 export async function transferFile(
   { fileStorage, mediaStore }: DownloadServices,
   { userId, file, signal, onProgress }: TransferRequest,
-): Promise<string> {
+): Promise<{ uri: string; stampedCopy: StampedCopyInfo | null }> {
   const { storageKey, bytes } = file;
   const path = getDownloadPath(userId, file);
 
@@ -30,18 +32,20 @@ export async function transferFile(
     );
   }
 
-  async function downloadFrom(url: string) {
+  async function downloadFrom({ url, stampedCopy }: ActionOutput<'signDownloadUrl'>) {
     if (signal.aborted) throw new Error(`The download of ${storageKey} was cancelled.`);
+    const totalBytes = getCopyBytes({ file, stampedCopy });
     const startTime = Date.now();
     await fileStorage.downloadFile(url, path, {
-      expectedBytes: bytes,
+      expectedBytes: totalBytes,
       signal,
       onProgress: (transferredBytes) => {
-        const progress = { transferredBytes, totalBytes: bytes };
+        const progress = { transferredBytes, totalBytes };
         const secondsLeft = estimateSecondsLeft(progress, Date.now() - startTime);
         onProgress({ ...progress, secondsLeft });
       },
     });
+    return stampedCopy;
   }
 
   function throwTransferError(cause: unknown): never {
@@ -50,12 +54,13 @@ export async function transferFile(
   }
 
   // expo-file-system has no status code in its errors, so any failure may be an expired URL.
-  await downloadFrom(await mediaStore.getDownloadUrl(storageKey)).catch(async (error: unknown) => {
+  const firstLink = await mediaStore.signDownload(storageKey);
+  const stampedCopy = await downloadFrom(firstLink).catch(async (error: unknown) => {
     if (signal.aborted || getErrorCode(error) === 'storage-full') throw error;
-    await downloadFrom(await mediaStore.getDownloadUrl(storageKey)).catch(throwTransferError);
+    return downloadFrom(await mediaStore.signDownload(storageKey)).catch(throwTransferError);
   });
 
   const uri = await fileStorage.getFileUri(path);
   if (uri === null) throw new Error(`${path} does not exist after its download.`);
-  return uri;
+  return { uri, stampedCopy };
 }

@@ -17,6 +17,10 @@ export function createMediaStore(services: UploadServices): MediaStore {
     return { result, abort: () => abortController.abort() };
   }
 
+  function signDownload(storageKey: string) {
+    return dispatchAction('signDownloadUrl', { storageKey });
+  }
+
   return {
     upload(file, onProgress) {
       const upload: Upload = { file, onProgress, transferredBytes: 0 };
@@ -31,9 +35,10 @@ export function createMediaStore(services: UploadServices): MediaStore {
     },
 
     async getDownloadUrl(storageKey) {
-      const { url } = await dispatchAction('signDownloadUrl', { storageKey });
-      return url;
+      return (await signDownload(storageKey)).url;
     },
+
+    signDownload,
 
     async remove(storageKey) {
       unfinishedUploads.delete(getUploadId(storageKey));

@@ -133,6 +133,20 @@ describe('object', () => {
     expect(await readText(range)).toBe(expectedText);
   });
 
+  test('can be written in one request', async () => {
+    await store.putObject(upload.storageKey, Buffer.from('score'));
+
+    expect(await readText()).toBe('score');
+  });
+
+  test('is replaced by a later write', async () => {
+    await storeObject('first score');
+
+    await store.putObject(upload.storageKey, Buffer.from('second'));
+
+    expect(await readText()).toBe('second');
+  });
+
   test('can be deleted twice', async () => {
     await storeObject('score');
 

@@ -4,10 +4,12 @@ import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { formatFileSize } from '@/domain/files';
 import { limits } from '@/domain/limits';
+import { supportsStamps } from '@/domain/stamp';
 
 import { AddButton } from '../../ui/AddButton';
 import { FieldMessage } from '../../ui/FieldMessage';
 import { Notice } from '../../ui/Notice';
+import { StampField } from '../fields/StampField';
 import { AssetRow } from '../lists/AssetRow';
 import { AssetSheet } from '../lists/AssetSheet';
 import { ListStep } from '../lists/ListStep';
@@ -58,6 +60,7 @@ export function AssetsStep({ type }: { type: 'lecture' | 'pdf' | 'sheet_music' |
           onPress={() => assetImport.mutate(pickFiles)}
         />
         <FieldMessage error={error} hint={values.assets.length > 1 ? tip : undefined} />
+        {supportsStamps(type) && <StampField />}
       </ListStep>
       {editedKey && <AssetSheet storageKey={editedKey} onClose={() => setEditedKey(null)} />}
     </>

@@ -27,7 +27,7 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
     return response;
   }
 
-  return {
+  const store: ObjectStore = {
     async createMultipartUpload(storageKey) {
       const response = await sendRequest('POST', uploadsUrl);
       return { storageKey, multipartId: await response.text() };
@@ -47,6 +47,16 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
     async abortMultipartUpload({ multipartId }) {
       await sendRequest('DELETE', `${uploadsUrl}/${multipartId}`);
     },
+    async putObject(storageKey, content) {
+      const upload = await store.createMultipartUpload(storageKey);
+      const part = {
+        partNumber: 1,
+        bytes: content.length,
+        expiresInSeconds: REQUEST_EXPIRY_SECONDS,
+      };
+      await fetchOrThrow(await store.signPartUrl(upload, part), { method: 'PUT', body: content });
+      await store.completeMultipartUpload(upload, await store.listParts(upload));
+    },
     async getObjectSize(storageKey) {
       const response = await findResource('HEAD', getObjectUrl(storageKey));
       return response && Number(response.headers.get('Content-Length'));
@@ -64,4 +74,5 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
       await sendRequest('DELETE', getObjectUrl(storageKey));
     },
   };
+  return store;
 }

@@ -35,6 +35,8 @@ export interface ObjectStore {
   completeMultipartUpload(upload: MultipartUpload, parts: UploadedPart[]): Promise<void>;
   /** Succeeds if the upload is already completed or aborted, and then changes nothing. */
   abortMultipartUpload(upload: MultipartUpload): Promise<void>;
+  /** Creates or replaces the object atomically. */
+  putObject(storageKey: string, content: Uint8Array): Promise<void>;
   /** Returns `null` if the object does not exist. */
   getObjectSize(storageKey: string): Promise<number | null>;
   /** Returns the whole object, or as much of `range` as the object has. */

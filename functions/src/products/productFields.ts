@@ -11,7 +11,7 @@ export function pickReviewedFields<Content extends ProductContent>(
 /** The fields whose edits reach the approved copy at once. */
 export function pickLiveFields(content: ProductContent) {
   const { descriptionHtml, coverKey, previewKeys, videoUrl } = content;
-  const { questions, noticeMinutes, meetingDetails } = content;
+  const { questions, noticeMinutes, meetingDetails, isStampEnabled } = content;
   return {
     descriptionHtml,
     coverKey,
@@ -20,5 +20,6 @@ export function pickLiveFields(content: ProductContent) {
     questions,
     noticeMinutes,
     meetingDetails,
+    isStampEnabled,
   };
 }

@@ -2,6 +2,7 @@ import type { Asset, PublishedProduct } from '@/domain/product';
 import { restoreDownloads } from '@/services/downloads/downloadIndex';
 import { DownloadManager } from '@/services/downloads/DownloadManager';
 import type { PurchasedFile } from '@/services/downloads/purchasedFiles';
+import type { MediaStore } from '@/services/MediaStore';
 
 import { waitUntil } from './waitUntil';
 import { createMemoryFileStorage } from '../app/createMemoryFileStorage';
@@ -37,15 +38,25 @@ export function createVersion(assets: Asset[], id = 'etudes'): PublishedProduct 
 export function createDownloadingDevice() {
   const fileStorage = createMemoryFileStorage();
   const getDownloadUrl = jest.fn((_storageKey: string) => Promise.resolve(`data:,${CONTENT}`));
+  const signDownload = jest.fn<ReturnType<MediaStore['signDownload']>, [string]>(
+    async (storageKey) => ({ url: await getDownloadUrl(storageKey), stampedCopy: null }),
+  );
   const services = {
     fileStorage,
     crashReporter: { reportError: jest.fn() },
-    mediaStore: { getDownloadUrl, upload: jest.fn(), resume: jest.fn(), remove: jest.fn() },
+    mediaStore: {
+      getDownloadUrl,
+      signDownload,
+      upload: jest.fn(),
+      resume: jest.fn(),
+      remove: jest.fn(),
+    },
   };
 
   return {
     fileStorage,
     getDownloadUrl,
+    signDownload,
     mediaStore: services.mediaStore,
 
     launch: async (purchasedFiles: PurchasedFile[] = [], userId = 'buyer') => {

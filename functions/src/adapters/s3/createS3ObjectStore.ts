@@ -58,6 +58,9 @@ export function createS3ObjectStore(config: S3Config): ObjectStore {
     async abortMultipartUpload({ storageKey, multipartId }) {
       await sendRequest({ method: 'DELETE', storageKey, query: { uploadId: multipartId } }, 404);
     },
+    async putObject(storageKey, content) {
+      await sendRequest({ method: 'PUT', storageKey, body: content });
+    },
     async getObjectSize(storageKey) {
       const response = await sendRequest({ method: 'HEAD', storageKey }, 404);
       return response.ok ? Number(response.headers.get('Content-Length')) : null;
