@@ -1,4 +1,6 @@
+import { deleteDiscounts } from '../../../discounts/deleteDiscounts';
 import { getBlockCollection } from '../../../firestore/collections';
+import { deleteInsights } from '../../../insights/deleteInsights';
 import { getModerationCollections } from '../../../moderation/collections';
 import type { DeletionContext } from '../DeletionContext';
 import { deleteDocuments, forEachDocument } from '../forEachDocument';
@@ -12,7 +14,8 @@ const COLLECTIONS_BY_USER_ID = [
   'sellerDetails',
 ];
 
-export async function deletePersonalData({ firestore, userId }: DeletionContext): Promise<void> {
+export async function deletePersonalData(context: DeletionContext): Promise<void> {
+  const { firestore, userId } = context;
   const getOwnDocuments = (path: string, field: string) =>
     firestore.collection(path).where(field, '==', userId);
   const queries = [
@@ -27,6 +30,8 @@ export async function deletePersonalData({ firestore, userId }: DeletionContext)
   ];
   for (const query of queries) await deleteDocuments(query);
   for (const path of COLLECTIONS_BY_USER_ID) await firestore.doc(`${path}/${userId}`).delete();
+  await deleteDiscounts(firestore, userId);
+  await deleteInsights(firestore, userId);
 
   // A report stays as evidence, but must not lead staff to the handle's next owner.
   const { reports } = getModerationCollections(firestore);
