@@ -17,7 +17,8 @@ const verifiedPurchaseSchema = z.object({
 const verifiedPackSchema = verifiedPurchaseSchema.extend({
   kind: z.literal('pack'),
   productId: packProductIdSchema,
-  quantity: z.int().positive(),
+  /** The units that are paid for: 0 after a cancellation or a full refund. */
+  quantity: z.int().nonnegative(),
 });
 export type VerifiedPack = z.infer<typeof verifiedPackSchema>;
 
@@ -42,7 +43,7 @@ export const verificationSchema = z.discriminatedUnion('kind', [
   verifiedSubscriptionSchema,
   /** The store still awaits the payment. */
   z.object({ kind: z.literal('pending') }),
-  /** Unknown to the store, of another app, or a refunded pack. */
+  /** Unknown to the store, or of another app. */
   z.object({ kind: z.literal('invalid'), reason: z.string() }),
 ]);
 export type Verification = z.infer<typeof verificationSchema>;

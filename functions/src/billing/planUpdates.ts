@@ -6,7 +6,7 @@ import type { Plan } from '@/domain/plan';
 import type { VerifiedSubscription } from '../adapters/PurchaseVerifier';
 
 /** A daily check finds the refunds and cancellations that happen in the store. */
-const CHECK_INTERVAL_HOURS = 24;
+export const CHECK_INTERVAL_HOURS = 24;
 /** An expired subscription can return after a billing retry (60 days) or a pause (3 months). */
 const CHECKED_DAYS_AFTER_EXPIRY = 120;
 

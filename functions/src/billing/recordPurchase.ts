@@ -1,39 +1,14 @@
 import * as logger from 'firebase-functions/logger';
 
 import type { ActionInput, ActionOutput } from '@/domain/actions';
-import { PACK_VALUES_KRW } from '@/domain/billing';
 import { ActionError } from '@/domain/errors';
 
-import {
-  getAcknowledgementReference,
-  queueAcknowledgement,
-  sendAcknowledgement,
-} from './acknowledgements';
-import { appendAdCreditEntries } from './appendAdCreditEntries';
-import { getPurchaseKey } from './collections';
+import { getAcknowledgementReference, sendAcknowledgement } from './acknowledgements';
 import { consumeStoreRateLimit } from './consumeStoreRateLimit';
-import type { StoreRequest } from './planUpdates';
+import { savePack } from './savePack';
 import { saveSubscription } from './saveSubscription';
 import { verifyReceipt } from './verifyReceipt';
-import type { VerifiedPack } from '../adapters/PurchaseVerifier';
-import type { ServerContext, UserContext } from '../context';
-
-/** The entry's id comes from the store's transaction, which therefore counts once. */
-function savePack({ firestore }: ServerContext, request: StoreRequest, pack: VerifiedPack) {
-  const { userId, receipt, verifiedAt } = request;
-  return firestore.runTransaction(async (transaction) => {
-    await appendAdCreditEntries(firestore, transaction, userId, [
-      {
-        id: getPurchaseKey(receipt.store, pack.id),
-        deltaKrw: PACK_VALUES_KRW[pack.productId] * pack.quantity,
-        reason: 'topup',
-        productTitle: null,
-        createdAt: verifiedAt,
-      },
-    ]);
-    queueAcknowledgement(firestore, transaction, receipt, pack);
-  });
-}
+import type { UserContext } from '../context';
 
 export async function recordPurchase(
   context: UserContext,
@@ -55,6 +30,9 @@ export async function recordPurchase(
       if (!(await saveSubscription(context, request, purchase))) return { status: 'inactive' };
       break;
     case 'pack':
+      if (purchase.quantity === 0) {
+        throw new ActionError('receipt-invalid', `Pack ${purchase.id} was cancelled or refunded.`);
+      }
       await savePack(context, request, purchase);
   }
 

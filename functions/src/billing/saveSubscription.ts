@@ -1,5 +1,6 @@
 import { queueAcknowledgement } from './acknowledgements';
 import { getBillingCollections, getPurchaseKey } from './collections';
+import { deferEarlyRenewal } from './deferEarlyRenewal';
 import { createPlan, endPlan, shouldReplacePlan, type StoreRequest } from './planUpdates';
 import type { VerifiedSubscription } from '../adapters/PurchaseVerifier';
 import type { ServerContext } from '../context';
@@ -21,7 +22,11 @@ export function saveSubscription(
   return firestore.runTransaction(async (transaction) => {
     const currentPlan = (await transaction.get(planReference)).data();
     const replacement = (await transaction.get(getReplacementReference(subscription.id))).data();
-    const storePlan = createPlan(request, subscription);
+    const storePlan = deferEarlyRenewal(
+      currentPlan,
+      createPlan(request, subscription),
+      subscription.productId,
+    );
     const plan = replacement ? endPlan(storePlan, replacement.replacedAt, verifiedAt) : storePlan;
     const isActive = plan.renewsAt > verifiedAt;
     const { replacedId, purchasedAt } = subscription;

@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import type * as z from 'zod';
 
 import { settlementEntrySchema } from '@/domain/settlement';
@@ -44,6 +45,7 @@ export async function closeSettlements(context: ServerContext): Promise<void> {
     if (errorsBySellerId.has(sellerId)) continue;
     await closeSettlement(context, { period, sellerId }).catch((cause: unknown) => {
       const message = `Closing period ${period} of seller ${sellerId} failed.`;
+      logger.error(message, cause);
       errorsBySellerId.set(sellerId, new Error(message, { cause }));
     });
     if (errorsBySellerId.size === 0) await cursorReference.set({ period, sellerId });

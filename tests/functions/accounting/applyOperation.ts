@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { inspect } from 'node:util';
 
 import { purchaseInFakeStore } from '@/dev/fakes/billing/server/purchaseInFakeStore';
 import { createPurchase } from '@/dev/fakes/payment/createPurchase';
@@ -80,9 +81,16 @@ function reachMonthEnd(marketplace: Marketplace, offsetMinutes: number): void {
   advanceClock(marketplace, shiftFromSeoul(monthEnd.add(offsetMinutes, 'minute')));
 }
 
+/** Jest does not print the `errors` of an `AggregateError`. */
+function throwWithCauses(error: unknown): never {
+  throw new Error(inspect(error, { depth: 4 }));
+}
+
 async function runJobs({ context }: Marketplace, runCount: number): Promise<void> {
   for (const runJob of [reconcileCheckouts, reconcileRefunds, renewMemberships, closeSettlements]) {
-    for (let runIndex = 0; runIndex < runCount; runIndex += 1) await runJob(context);
+    for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
+      await runJob(context).catch(throwWithCauses);
+    }
   }
 }
 

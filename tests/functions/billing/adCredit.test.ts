@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
-
-import { appendAdCreditEntries } from '@/functions/src/billing/appendAdCreditEntries';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 
 import { createCustomer } from './createCustomer';
+
+jest.mock('firebase-functions/logger');
 
 const context = createTestContext();
 let customer: Awaited<ReturnType<typeof createCustomer>>;
@@ -115,28 +114,22 @@ test('a purchase in a store that is not configured is refused before the charge'
 });
 
 describe('a spend', () => {
-  function spendCredit(amountKrw: number, id = randomUUID()) {
-    return context.firestore.runTransaction((transaction) =>
-      appendAdCreditEntries(context.firestore, transaction, customer.user.userId, [
-        { id, deltaKrw: -amountKrw, reason: 'spend', productTitle: null, createdAt: new Date() },
-      ]),
-    );
-  }
-
   beforeEach(() => customer.purchaseProduct('ad_credit_10000'));
 
   test('can use the whole balance', async () => {
-    await spendCredit(10_000);
+    await customer.spendCredit(10_000);
 
     expect(await customer.getBalanceKrw()).toBe(0);
   });
 
   test('above the balance is refused', async () => {
-    await expect(spendCredit(10_001)).rejects.toMatchObject({ code: 'ad-credit-insufficient' });
+    await expect(customer.spendCredit(10_001)).rejects.toMatchObject({
+      code: 'ad-credit-insufficient',
+    });
   });
 
   test('cannot overdraw the balance together with a concurrent one', async () => {
-    await Promise.allSettled([spendCredit(6_000), spendCredit(6_000)]);
+    await Promise.allSettled([customer.spendCredit(6_000), customer.spendCredit(6_000)]);
 
     expect(await customer.getBalanceKrw()).toBe(4_000);
   });

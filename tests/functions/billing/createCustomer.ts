@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import dayjs from 'dayjs';
 
 import { getFakesUrl, LOOPBACK_HOST } from '@/dev/addresses';
@@ -5,6 +7,7 @@ import { createFakeStoreClient } from '@/dev/fakes/billing/server/createFakeStor
 import { purchaseInFakeStore } from '@/dev/fakes/billing/server/purchaseInFakeStore';
 import type { BillingProductId, Receipt } from '@/domain/billing';
 import { getActiveTier } from '@/domain/plan';
+import { appendAdCreditEntries } from '@/functions/src/billing/appendAdCreditEntries';
 import { getBillingCollections } from '@/functions/src/billing/collections';
 import { getAccountToken } from '@/functions/src/billing/getAccountToken';
 import { getCollections } from '@/functions/src/firestore/collections';
@@ -36,6 +39,18 @@ export async function createCustomer(context: TestContext, existingUser?: TestUs
     recordReceipt: (receipt: Receipt) => callAction(context, user, 'recordPurchase', { receipt }),
     getTier: async () => getActiveTier(await getPlan(), context.clock.getCurrentTime()),
     getBalanceKrw: async () => (await adCreditBalances.doc(userId).get()).data()?.balanceKrw ?? 0,
+    spendCredit: (amountKrw: number) =>
+      context.firestore.runTransaction((transaction) =>
+        appendAdCreditEntries(context.firestore, transaction, userId, [
+          {
+            id: randomUUID(),
+            deltaKrw: -amountKrw,
+            reason: 'spend',
+            productTitle: null,
+            createdAt: context.clock.getCurrentTime(),
+          },
+        ]),
+      ),
     async listLedgerEntries() {
       const { docs } = await adCreditLedger.where('userId', '==', userId).get();
       return docs.map((snapshot) => snapshot.data());

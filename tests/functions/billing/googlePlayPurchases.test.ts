@@ -6,16 +6,20 @@ import { verifyInStore } from '@/tests/adapters/stores/purchaseVerifierContract'
 import { startGooglePlay } from '@/tests/adapters/stores/startGooglePlay';
 import { callAction } from '@/tests/support/server/callAction';
 import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
-import type { TestContext } from '@/tests/support/server/createTestContext';
+import { createTestContext, type TestContext } from '@/tests/support/server/createTestContext';
 
 import { createCustomer } from './createCustomer';
 
+jest.mock('firebase-functions/logger');
+
+const { firestore } = createTestContext();
 let googlePlay: Awaited<ReturnType<typeof startGooglePlay>>;
 let context: TestContext;
 let customer: Awaited<ReturnType<typeof createCustomer>>;
 
 beforeEach(async () => {
-  [googlePlay, context] = await Promise.all([startGooglePlay(), createEmptyTestContext()]);
+  googlePlay = await startGooglePlay();
+  context = createTestContext({ firestore });
   context.billing.verifiers['google-play'] = googlePlay.verifier;
   customer = await createCustomer(context);
 });
@@ -83,6 +87,8 @@ test('a granted plan is acknowledged', async () => {
 });
 
 test('reconcileBilling retries an acknowledgement that failed', async () => {
+  context.firestore = (await createEmptyTestContext()).firestore;
+  customer = await createCustomer(context);
   const receipt = payForPack();
   jest
     .spyOn(googlePlay.verifier, 'acknowledgePurchase')

@@ -3,18 +3,20 @@ import dayjs from 'dayjs';
 import { reconcileBilling } from '@/functions/src/billing/reconcileBilling';
 import { callAction } from '@/tests/support/server/callAction';
 import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
-import type { TestContext } from '@/tests/support/server/createTestContext';
+import { createTestContext, type TestContext } from '@/tests/support/server/createTestContext';
 
 import { createCustomer } from './createCustomer';
+
+jest.mock('firebase-functions/logger');
 
 let context: TestContext;
 let customer: Awaited<ReturnType<typeof createCustomer>>;
 
-beforeEach(async () => {
-  context = await createEmptyTestContext();
-});
-
 describe('in the app', () => {
+  beforeAll(() => {
+    context = createTestContext();
+  });
+
   beforeEach(async () => {
     customer = await createCustomer(context);
   });
@@ -86,6 +88,7 @@ describe('in the app', () => {
 
 describe('reconcileBilling', () => {
   beforeEach(async () => {
+    context = await createEmptyTestContext();
     customer = await createCustomer(context);
     await customer.purchaseProduct('premium_monthly');
   });

@@ -1,32 +1,39 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import { getCollections } from '@/functions/src/firestore/collections';
-import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
-import type { TestContext } from '@/tests/support/server/createTestContext';
+import { startAppStore } from '@/tests/adapters/stores/startAppStore';
+import { createTestContext, type TestContext } from '@/tests/support/server/createTestContext';
 import { createProduct } from '@/tests/support/server/productFactories';
 import { createSeller, createUser } from '@/tests/support/server/userFactories';
 
 import { createCustomer } from './createCustomer';
 
+jest.mock('firebase-functions/logger');
+
+const { firestore } = createTestContext();
 let context: TestContext;
 let customer: Awaited<ReturnType<typeof createCustomer>>;
+let productId: string;
+
+beforeEach(async () => {
+  context = createTestContext({ firestore });
+  const seller = await createSeller(context);
+  productId = (await createProduct(context, seller)).id;
+  customer = await createCustomer(context, seller);
+});
+
+async function sellProduct() {
+  const { userId: buyerId } = await createUser(context);
+  const orderId = await purchaseProduct(context, { buyerId, productId });
+  return (await getCollections(firestore).orders.doc(orderId).get()).data();
+}
+
+async function sellAfterRenewal(hourCount: number) {
+  await customer.setClockAfterRenewal(hourCount);
+  return sellProduct();
+}
 
 describe('a sale after the renewal time of a Premium plan', () => {
-  let productId: string;
-
-  beforeEach(async () => {
-    context = await createEmptyTestContext();
-    const seller = await createSeller(context);
-    productId = (await createProduct(context, seller)).id;
-    customer = await createCustomer(context, seller);
-    await customer.purchaseProduct('premium_monthly');
-  });
-
-  async function sellAfterRenewal(hourCount: number) {
-    await customer.setClockAfterRenewal(hourCount);
-    const { userId: buyerId } = await createUser(context);
-    const orderId = await purchaseProduct(context, { buyerId, productId });
-    return (await getCollections(context.firestore).orders.doc(orderId).get()).data();
-  }
+  beforeEach(() => customer.purchaseProduct('premium_monthly'));
 
   test('keeps the rate if the store renewed while the app was closed', async () => {
     await customer.store.applySubscriptionEvent('renew');
@@ -58,4 +65,34 @@ describe('a sale after the renewal time of a Premium plan', () => {
       expect(await sellAfterRenewal(hourCount)).toMatchObject({ commissionKrw });
     },
   );
+});
+
+describe('when the App Store charges the renewal of a downgrade an hour early', () => {
+  let appStore: Awaited<ReturnType<typeof startAppStore>>;
+
+  beforeEach(async () => {
+    appStore = await startAppStore();
+    context.billing.verifiers['app-store'] = appStore.verifier;
+    const appAccountToken = customer.accountToken;
+    const receipt = appStore.purchasePlan('premium_monthly', { appAccountToken });
+    await customer.recordReceipt(receipt);
+    await customer.setClockAfterRenewal(-1);
+
+    const { subscription } = appStore.state;
+    const purchaseDate = subscription.transaction.expiresDate;
+    appStore.downgradePlan('basic_monthly');
+    appStore.applySubscriptionEvent('renew');
+    subscription.transaction.purchaseDate = purchaseDate;
+    await customer.recordReceipt(receipt);
+  });
+
+  afterEach(() => appStore.stop());
+
+  test('a sale in that hour has the Premium rate', async () => {
+    expect(await sellProduct()).toMatchObject({ commissionKrw: 0 });
+  });
+
+  test('a sale at the renewal time has the Basic rate', async () => {
+    expect(await sellAfterRenewal(0)).toMatchObject({ commissionKrw: 1_400 });
+  });
 });

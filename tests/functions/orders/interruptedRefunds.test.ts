@@ -54,6 +54,17 @@ test('a gateway failure is logged, and the refund is reported as pending', async
   );
 });
 
+test('a failed reconciliation logs the order and the cause', async () => {
+  const order = await createOrder();
+  await refundWithInterruption(order, 'before', 'refundPayment');
+  const cause = new Error('Gateway timeout.');
+  jest.spyOn(order.context.paymentGateway, 'refundPayment').mockRejectedValue(cause);
+
+  await expect(reconcileRefunds(order.context)).rejects.toThrow('1 refunds');
+
+  expect(logger.error).toHaveBeenCalledWith(expect.stringContaining(order.orderId), cause);
+});
+
 test('a refund that reconciliation finishes is entered in that month', async () => {
   const order = await createOrder();
   await refundWithInterruption(order, 'after', 'refundPayment');

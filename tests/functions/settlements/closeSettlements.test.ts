@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+
 import { getCollections } from '@/functions/src/firestore/collections';
 import { closeSettlements } from '@/functions/src/settlements/closeSettlements';
 import { getPendingBalanceKrw } from '@/functions/src/settlements/getPendingBalanceKrw';
@@ -10,6 +12,8 @@ import {
   listSettlements,
   type Sale,
 } from '../../support/server/settlementFactories';
+
+jest.mock('firebase-functions/logger');
 
 const JANUARY_SALE = { createdAt: '2027-01-15T00:00:00Z' };
 const FEBRUARY_SALE = { createdAt: '2027-02-15T00:00:00Z' };
@@ -160,6 +164,15 @@ describe("when a seller's January fails", () => {
     await expect(runJobAt(context, FEBRUARY_CLOSING_TIME)).rejects.toThrow('1 sellers');
     return { context, restoreOrder: () => orderReference.create(order) };
   }
+
+  test('the log names the seller and the cause', async () => {
+    await runFailingJob();
+
+    expect(logger.error).toHaveBeenCalledWith(
+      'Closing period 2027-01 of seller mira failed.',
+      expect.objectContaining({ message: expect.stringContaining('NOT_FOUND') }),
+    );
+  });
 
   test('the other sellers are settled', async () => {
     const { context } = await runFailingJob();

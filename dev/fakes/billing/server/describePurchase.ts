@@ -16,8 +16,8 @@ export function describePurchase(
   const common = { isAcknowledged: transaction.isAcknowledged, isTest: false };
 
   if (!isPlanProductId(productId)) {
-    if (transaction.isRefunded) return { kind: 'invalid', reason: 'The pack was refunded.' };
-    return { ...common, kind: 'pack', id: transactionId, productId, accountToken, quantity: 1 };
+    const quantity = transaction.isRefunded ? 0 : 1;
+    return { ...common, kind: 'pack', id: transactionId, productId, accountToken, quantity };
   }
 
   const { subscription } = customer;

@@ -56,14 +56,12 @@ function getCommonFields({ appAccountToken, environment }: Transaction) {
 /** Reads a response of Get Transaction Info. */
 export function parseAppStorePack(response: unknown, bundleId: string): Verification {
   const transaction = transactionResponseSchema.parse(response).signedTransactionInfo;
-  const { transactionId: id, quantity } = transaction;
+  const { transactionId: id } = transaction;
   const productId = packProductIdSchema.safeParse(transaction.productId).data;
   if (transaction.bundleId !== bundleId || !productId) {
     return { kind: 'invalid', reason: `Transaction ${id} is not a pack of ${bundleId}.` };
   }
-  if (transaction.revocationDate) {
-    return { kind: 'invalid', reason: `Transaction ${id} was refunded.` };
-  }
+  const quantity = transaction.revocationDate ? 0 : transaction.quantity;
   return { ...getCommonFields(transaction), kind: 'pack', id, productId, quantity };
 }
 

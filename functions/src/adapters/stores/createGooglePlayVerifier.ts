@@ -36,6 +36,7 @@ export function createGooglePlayVerifier(config: GooglePlayConfig, clock: Clock)
       const response = await fetchPurchase(receipt, signal);
       const purchase = parsePurchase(response, receipt);
       if (!('isAcknowledged' in purchase) || purchase.isAcknowledged) return;
+      if (purchase.kind === 'pack' && purchase.quantity === 0) return;
 
       const path = `${purchase.productId}/${getTokenPath(receipt)}`;
       // Consuming a pack also acknowledges it, and lets the customer buy it again.

@@ -67,15 +67,12 @@ export function parseGooglePlayPack(response: unknown, token: string): Verificat
   const productId = packProductIdSchema.safeParse(item?.productId).data;
   if (!item || !productId) return { kind: 'invalid', reason: 'The product is not a pack.' };
   const { quantity, refundableQuantity = quantity, consumptionState } = item.productOfferDetails;
-  if (purchaseState === 'CANCELLED' || refundableQuantity === 0) {
-    return { kind: 'invalid', reason: 'The pack was cancelled or refunded.' };
-  }
   return {
     kind: 'pack',
     // A purchase with a promo code has no order.
     id: purchase.orderId ?? token,
     productId,
-    quantity: refundableQuantity,
+    quantity: purchaseState === 'CANCELLED' ? 0 : refundableQuantity,
     accountToken: purchase.obfuscatedExternalAccountId ?? null,
     isAcknowledged: consumptionState === 'CONSUMPTION_STATE_CONSUMED',
     isTest: purchase.testPurchaseContext !== undefined,
