@@ -41,7 +41,8 @@ export async function createBeaconStorefront() {
     ...storefront,
     blockIds: { link: findBlockId('link'), product: findBlockId('product') },
     createBeaconSender,
-    sendBeacon: createBeaconSender(),
+    advanceClock: (durationMs: number) =>
+      context.clock.setCurrentTime(new Date(context.clock.getCurrentTime().getTime() + durationMs)),
     getTraffic: () => getTodaysTraffic(context, seller.userId),
   };
 }

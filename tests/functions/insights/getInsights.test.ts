@@ -127,6 +127,15 @@ test('an order from before the first counted visit is no conversion', async () =
   expect((await getInsights()).products).toMatchObject([{ orderCount: 1, conversionRate: 0 }]);
 });
 
+test('a conversion rate is at most 1', async () => {
+  const { id } = await createProduct(context, seller);
+  await addCounts(TODAY, { viewsByProduct: { [id]: 1 } });
+  await buyProduct(id, TODAY);
+  await buyProduct(id, TODAY);
+
+  expect((await getInsights()).products).toMatchObject([{ conversionRate: 1 }]);
+});
+
 test('a product without views has no conversion rate', async () => {
   await buyProduct((await createProduct(context, seller)).id, TODAY);
 
