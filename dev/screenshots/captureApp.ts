@@ -25,6 +25,7 @@ import { accountDeletionScenes } from './scenes/accountDeletion';
 import { insightScenes } from './scenes/insights';
 import { promotionScenes } from './scenes/promotions';
 import { stampScenes } from './scenes/stamps';
+import { discountScenes } from './scenes/discounts';
 
 const scenes = [
   ...accountScenes,
@@ -50,6 +51,7 @@ const scenes = [
   ...insightScenes,
   ...promotionScenes,
   ...stampScenes,
+  ...discountScenes,
   firstSaleScene,
 ];
 

@@ -6,6 +6,7 @@ import { createTestContext } from '@/tests/support/server/createTestContext';
 import { publishProfile } from '@/tests/support/server/pageFactories';
 import { startStorefrontServer } from '@/tests/support/server/startStorefrontServer';
 
+import { captureDiscountPages } from './captureDiscountPages';
 import { capturePurchases } from './capturePurchases';
 import { createStorefrontProducts } from './createStorefrontProducts';
 import { renderStorefrontNotices } from './renderStorefrontNotices';
@@ -63,6 +64,7 @@ export async function captureStorefront(browser: Browser, outputDirectory: strin
       const tools = { ...catalog, page, openPath, capture };
       for (const runScene of storefrontScenes) await runScene(tools);
       await capturePurchases(tools, context);
+      await captureDiscountPages(tools, context);
       // The policy of the last page would block the stylesheet of a notice.
       await page.goto('about:blank');
       for (const notice of await renderStorefrontNotices(context, catalog.seller.handle, locale)) {

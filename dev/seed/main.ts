@@ -14,6 +14,7 @@ import { seedInquiries } from './inquiries';
 import { purchases } from './purchases';
 import { seedSalesHistory } from './salesHistory';
 import { seedBilling } from './seedBilling';
+import { seedDiscounts } from './seedDiscounts';
 import { backdateContext, getTimeInDays, runActionAs } from './seedContext';
 import { publishPage, seedPage } from './seedPage';
 import { seedPromotions } from './seedPromotions';
@@ -53,6 +54,7 @@ async function seedEmulators(): Promise<void> {
   await Promise.all(users.map((user) => seedUser(signUpContext, user)));
   await Promise.all(creators.map((creator) => seedPage(signUpContext, creator)));
   await seedBilling(context);
+  await seedDiscounts(context);
   for (const [daysAgo, { userId: buyerId }, { productId }, selection] of purchases) {
     await purchaseProduct(backdateContext(context, daysAgo), { buyerId, productId, ...selection });
   }

@@ -6,6 +6,7 @@ import { closeSettlement } from '@/functions/src/settlements/closeSettlement';
 
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
+import { saveDiscount } from '../server/discountFactories';
 import { deleteAccount, getRevokingClient } from '../server/deletionFactories';
 import {
   createInquiryParties,
@@ -62,6 +63,7 @@ export const server = {
   createProduct: createProduct.bind(null, context),
   editProduct: editProduct.bind(null, context),
   getProduct: getProduct.bind(null, context),
+  saveDiscount: saveDiscount.bind(null, context),
   savePost: savePost.bind(null, context),
   uploadFile: uploadFile.bind(null, context),
   uploadVideo: uploadVideo.bind(null, context),
