@@ -1,6 +1,8 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import { timestampSchema } from '@/domain/documents';
 import { renewMemberships } from '@/functions/src/memberships/renewMemberships';
+import { reconcileRefunds } from '@/functions/src/orders/reconcileRefunds';
+import { startRefund } from '@/functions/src/orders/startRefund';
 import { callAction } from '@/tests/support/server/callAction';
 
 import { interruptStep } from '../checkout/interruptStep';
@@ -108,4 +110,14 @@ test('each month records its own opening', async () => {
   expect(
     (await listDocuments('orders')).map(({ openedAt }) => timestampSchema.parse(openedAt)),
   ).toEqual([createTime('2027-01-31'), createTime('2027-02-28')]);
+});
+
+test('the interrupted refunds of two months are reconciled in one run', async () => {
+  const member = await createRenewedMember();
+  const { context, seller, orderId, renewalId } = member;
+  for (const id of [orderId, renewalId]) await startRefund({ ...context, ...seller }, id);
+
+  await reconcileRefunds(context);
+
+  expect(await member.countRecords()).toMatchObject({ entitlements: 0, settlementEntries: 4 });
 });
