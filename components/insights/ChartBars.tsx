@@ -25,7 +25,7 @@ export function ChartBars({ values, selectedIndex, height }: ChartBarsProps) {
     const color = isSelected ? colors.accent : colors.highlight;
     const style = {
       height: Math.max(Math.abs(value) * unitHeight, minHeight),
-      opacity: isSelected ? 1 : UNSELECTED_OPACITY,
+      opacity: isSelected || value < 0 ? 1 : UNSELECTED_OPACITY,
     };
     return value < 0
       ? { ...style, top: height - baseline, backgroundColor: colors.danger }

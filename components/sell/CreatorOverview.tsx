@@ -13,6 +13,7 @@ import { PageCard } from './PageCard';
 import { SalesSummary } from './SalesSummary';
 import { AdCreditTile } from '../billing/AdCreditTile';
 import { PlanTile } from '../billing/PlanTile';
+import { DiscountsTile } from '../discounts/DiscountsTile';
 import { InquiriesTile } from '../inquiries/InquiriesTile';
 import { OrdersTile } from '../orders/OrdersTile';
 import { SettlementsTile } from '../settlements/SettlementsTile';
@@ -62,6 +63,7 @@ export function CreatorOverview({ page }: { page: Page }) {
           title={translate('insights.title')}
           detail={translate('insights.tileDetail')}
         />
+        <DiscountsTile />
         <PlanTile />
         <AdCreditTile />
       </View>

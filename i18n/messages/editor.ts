@@ -56,7 +56,7 @@ export const editor = defineMessages(
     notApprovedReason: 'Visitors will see this product once it is approved.',
     hiddenProductReason: "You've hidden this product, so visitors don't see it.",
     gestureHint: 'Hold a block to move it.\nSwipe left to delete.',
-    tapsHint: 'Taps are of the last %{dayCount} days.',
+    tapsHint: 'Taps cover the last %{dayCount} days.',
     moveUp: 'Move up',
     moveDown: 'Move down',
     moved: 'Moved to position %{position} of %{total}',
