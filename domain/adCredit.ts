@@ -5,8 +5,7 @@ import { timestampSchema } from './documents';
 /** `adCreditBalances/{userId}`, the sum of the account's ledger. Without it the balance is 0. */
 export const adCreditBalanceSchema = z.object({
   userId: z.string(),
-  /** Negative after the store refunds a pack that was already spent. */
-  balanceKrw: z.int(),
+  balanceKrw: z.int().nonnegative(),
 });
 export type AdCreditBalance = z.infer<typeof adCreditBalanceSchema>;
 

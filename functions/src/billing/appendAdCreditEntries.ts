@@ -25,9 +25,7 @@ export async function appendAdCreditEntries(
 
   const deltaKrw = newEntries.reduce((sum, entry) => sum + entry.deltaKrw, 0);
   const balanceKrw = (balance?.balanceKrw ?? 0) + deltaKrw;
-  // The store can refund a pack that is already spent, so only a debit for a spend is refused.
-  const hasDebit = newEntries.some((entry) => entry.reason === 'spend' && entry.deltaKrw < 0);
-  if (hasDebit && balanceKrw < 0) {
+  if (balanceKrw < 0) {
     throw new ActionError(
       'ad-credit-insufficient',
       `deltaKrw ${deltaKrw} would leave user ${userId} with balanceKrw ${balanceKrw}.`,

@@ -4,7 +4,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { PACK_VALUES_KRW } from '@/domain/billing';
 
 import { appendAdCreditEntries } from './appendAdCreditEntries';
-import type { PackCheck } from './collections';
+import { getBillingCollections, type PackCheck } from './collections';
 import { CHECK_INTERVAL_HOURS, type StoreRequest } from './planUpdates';
 import { verifyReceipt } from './verifyReceipt';
 import type { VerifiedPack } from '../adapters/PurchaseVerifier';
@@ -48,9 +48,13 @@ export async function verifyPack(
     const check = (await transaction.get(snapshot.ref)).data();
     if (!check) return;
 
-    const creditedKrw =
+    const { adCreditBalances } = getBillingCollections(firestore);
+    const balance = (await transaction.get(adCreditBalances.doc(check.userId))).data();
+    const valueKrw =
       verification.kind === 'pack' ? getPackValueKrw(verification) : check.creditedKrw;
-    const deltaKrw = creditedKrw - check.creditedKrw;
+    // The balance never goes negative, so later checks deduct what is already spent.
+    const deltaKrw = Math.max(valueKrw - check.creditedKrw, -(balance?.balanceKrw ?? 0));
+    const creditedKrw = check.creditedKrw + deltaKrw;
     if (deltaKrw !== 0) {
       const id = `${snapshot.id}_${verifiedAt.getTime()}`;
       await appendAdCreditEntries(firestore, transaction, check.userId, [
