@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { formatSeoulDate, formatSeoulDay } from '@/domain/dates';
+import { formatSeoulDate } from '@/domain/dates';
 import { formatKrw } from '@/domain/price';
 import type { Promotion, StopReason } from '@/domain/promotion';
 import type { MessageKey } from '@/i18n/createTranslator';
@@ -18,7 +18,7 @@ const STOP_EXPLANATIONS: Partial<Record<StopReason, MessageKey>> = {
 };
 
 export function PastPromotionCard({ promotion }: { promotion: Promotion }) {
-  const { productType, productTitle, coverKey, startsAt, endsAt } = promotion;
+  const { productType, productTitle, coverKey, endsAt } = promotion;
   const { costKrw, returnedKrw, stopReason } = promotion;
   const { language, translate } = useTranslation();
   const explanationKey = stopReason && STOP_EXPLANATIONS[stopReason];
@@ -29,7 +29,7 @@ export function PastPromotionCard({ promotion }: { promotion: Promotion }) {
         type={productType}
         coverKey={coverKey}
         title={productTitle}
-        caption={`${formatSeoulDay(startsAt, language)} – ${formatSeoulDate(endsAt, language)}`}
+        caption={translate('promotions.endedOn', { date: formatSeoulDate(endsAt, language) })}
       >
         <StatusBadge
           tone={stopReason ? 'neutral' : 'info'}

@@ -178,8 +178,8 @@ describe('counting', () => {
 });
 
 test('the home page is served when the promotions cannot be read', async () => {
-  const { context, client } = await createPromotedStorefront();
-  await context.firestore.terminate();
+  const { context, client, promotionId } = await createPromotedStorefront();
+  await context.firestore.doc(`promotions/${promotionId}`).update({ dayCount: 'invalid' });
 
   expect((await client.get('/')).status).toBe(200);
 });

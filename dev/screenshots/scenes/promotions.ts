@@ -77,6 +77,8 @@ export const promotionScenes: Scene[] = [
       await capture('promotion-no-products');
       await Promise.all([shop.addProduct('jazzPiano'), shop.addProduct('practiceClub')]);
       await press(/Jazz piano from zero/);
+      await waitForText('The practice club passed review');
+      await page.waitForFunction(() => !document.body.innerText.includes('passed review'));
       await capture('promotion-form');
       await page.getByRole('radio', { name: '14 days' }).click();
       await capture('promotion-form-short');

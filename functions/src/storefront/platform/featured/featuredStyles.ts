@@ -3,7 +3,7 @@ export const featuredStyles = `
 #featured{background:var(--card)}
 #featured ul{display:flex;flex-wrap:wrap;justify-content:center;gap:12px}
 #featured li{width:calc(50% - 6px);display:flex}
-#featured li:first-child:nth-last-child(odd){width:100%;max-width:420px}
+#featured li:first-child:nth-last-child(odd){width:100%}
 #featured a{flex:1;min-width:0;padding:0;display:flex;flex-direction:column;overflow:hidden}
 .card-cover{width:100%;aspect-ratio:16/9}
 img.card-cover{background:var(--tint)}
