@@ -1,31 +1,11 @@
-import { type Href, router } from 'expo-router';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
 import { blockerIcons, type DeletionBlockers, getBlockerRoute } from '@/domain/accountDeletion';
 import { formatKrw } from '@/domain/price';
 
+import { WarningCard } from './WarningCard';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
-import { IconRow } from '../ui/IconRow';
-
-interface BlockerCardProps {
-  href: Href;
-  icon: IconName;
-  title: string;
-  detail: string;
-}
-
-function BlockerCard({ href, ...rowProps }: BlockerCardProps) {
-  return (
-    <Card onPress={() => router.navigate(href)}>
-      <IconRow tone="warning" {...rowProps}>
-        <Icon name="chevron-forward" size={18} color="secondary" />
-      </IconRow>
-    </Card>
-  );
-}
 
 export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlockers) {
   const { translate } = useTranslation();
@@ -33,13 +13,15 @@ export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlocke
   return (
     <>
       <View className="px-1">
-        <AppText role="heading" variant="total">
+        <AppText role="heading" variant="heading">
           {translate('accountDeletion.blockedTitle')}
         </AppText>
-        <AppText color="secondary">{translate('accountDeletion.blockedMessage')}</AppText>
+        <AppText variant="detail" color="secondary">
+          {translate('accountDeletion.blockedMessage')}
+        </AppText>
       </View>
       {pendingBalanceKrw > 0 && (
-        <BlockerCard
+        <WarningCard
           href="/settlements"
           icon="wallet-outline"
           title={translate('accountDeletion.balanceTitle', {
@@ -49,7 +31,7 @@ export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlocke
         />
       )}
       {orderBlockers.map((blocker) => (
-        <BlockerCard
+        <WarningCard
           key={`${blocker.kind}-${blocker.orderId}`}
           href={getBlockerRoute(blocker)}
           icon={blockerIcons[blocker.kind]}

@@ -1,15 +1,12 @@
-import { router } from 'expo-router';
-
 import { useTranslation } from '@/contexts/language';
 import { type DeletionPreview, listConsequences } from '@/domain/accountDeletion';
 import { limits } from '@/domain/limits';
 import { formatKrw } from '@/domain/price';
 
+import { WarningCard } from './WarningCard';
 import { SettingsSection } from '../settings/SettingsSection';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconRow } from '../ui/IconRow';
-import { Notice } from '../ui/Notice';
 
 export function DeletionConsequences({ preview }: { preview: DeletionPreview }) {
   const { translate } = useTranslation();
@@ -17,26 +14,25 @@ export function DeletionConsequences({ preview }: { preview: DeletionPreview }) 
 
   return (
     <>
-      {hasRenewingSubscription && (
-        <Notice
-          tone="warning"
-          icon="warning"
-          message={translate('accountDeletion.subscriptionWarning')}
-        >
-          <Button
-            isCompact
-            variant="on-tint"
-            label={translate('accountDeletion.openPlan')}
-            onPress={() => router.push('/plan')}
-          />
-        </Notice>
-      )}
-      {adCreditKrw > 0 && (
-        <Notice
-          tone="warning"
-          icon="warning"
-          message={translate('accountDeletion.adCreditWarning', { amount: formatKrw(adCreditKrw) })}
-        />
+      {(hasRenewingSubscription || adCreditKrw > 0) && (
+        <SettingsSection title={translate('accountDeletion.warnings')}>
+          {hasRenewingSubscription && (
+            <WarningCard
+              href="/plan"
+              icon="repeat-outline"
+              title={translate('accountDeletion.subscriptionTitle')}
+              detail={translate('accountDeletion.subscriptionDetail')}
+            />
+          )}
+          {adCreditKrw > 0 && (
+            <WarningCard
+              href="/ad-credit"
+              icon="megaphone-outline"
+              title={translate('accountDeletion.adCreditTitle', { amount: formatKrw(adCreditKrw) })}
+              detail={translate('accountDeletion.adCreditDetail')}
+            />
+          )}
+        </SettingsSection>
       )}
       <SettingsSection title={translate('accountDeletion.consequences')}>
         <Card className="gap-4">

@@ -23,7 +23,7 @@ interface DeletionSheetProps {
 export function DeletionSheet({ hasAppleSignIn, onClose }: DeletionSheetProps) {
   const { translate } = useTranslation();
   const services = useServices();
-  const email = useUser().data?.email;
+  const email = useUser().data?.email ?? '';
   const { mutate: deleteAccount, data: isDeleted, isPending, error } = useAccountDeletion();
   const form = useAppForm({
     defaultValues: { password: '' },

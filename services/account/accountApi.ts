@@ -2,12 +2,12 @@ import { appleSignInCheckSchema } from '@/domain/account';
 import { accountStatusSchema } from '@/domain/accountDeletion';
 import { ActionError } from '@/domain/errors';
 
-const REQUEST_TIMEOUT_MS = 30_000;
+const ACCOUNT_API_TIMEOUT_MS = 30_000;
 
 async function requestJson(url: string, init: RequestInit = {}): Promise<unknown> {
   // React Native has no `AbortSignal.timeout`.
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), ACCOUNT_API_TIMEOUT_MS);
   const response = await fetch(url, { ...init, signal: controller.signal })
     .catch((cause: unknown) => {
       throw new ActionError('unreachable', `The request to ${url} failed.`, { cause });

@@ -52,7 +52,7 @@ test('a pending balance links to the settlements', async () => {
 
   await pressControl(/₩18,000 to be paid out/);
 
-  await waitFor(() => expect(screen).toHavePathname('/settlements'));
+  await waitFor(() => expect(screen).toHavePathnameWithParams('/settlements'));
 });
 
 test('deleting an Apple account revokes its token', async () => {

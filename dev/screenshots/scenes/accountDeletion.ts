@@ -93,6 +93,9 @@ export const accountDeletionScenes: Scene[] = [
     run: async (tools) => {
       const creator = await createCreator({ isBlocked: true });
       await openDeletion(tools, creator, language);
+      // The fake gateway delivers the pushes of the scene's sales as toasts.
+      await tools.page.reload();
+      await tools.waitForText(createTranslator(language)('accountDeletion.blockedTitle'));
       await tools.capture(`deletion-blocked-${language}`);
       await openWebDeletion(tools, creator);
       await tools.page.setViewportSize({ width: language === 'ko' ? 320 : 390, height: 1_500 });

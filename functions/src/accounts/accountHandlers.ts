@@ -1,9 +1,9 @@
 import type { ActionInput } from '@/domain/actions';
 
 import { createUserProfile } from './createUserProfile';
+import type { UserContext } from '../context';
 import { deleteAccount } from './deletion/deleteAccount';
 import { previewAccountDeletion } from './deletion/previewAccountDeletion';
-import type { UserContext } from '../context';
 
 export const accountHandlers = {
   createUserProfile,

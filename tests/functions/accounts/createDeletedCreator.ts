@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { purchaseInFakeStore } from '@/dev/fakes/billing/server/purchaseInFakeStore';
 import { callAction } from '@/tests/support/server/callAction';
 import { deleteAccount } from '@/tests/support/server/deletionFactories';
+import { addTraffic } from '@/tests/support/server/insightFactories';
 import {
   askQuestion,
   getProductTarget,
@@ -37,8 +40,32 @@ export async function createDeletedCreator() {
   await savePost(context, membership.product, { attachments: [postFile] });
   await takeDownContent(context, getProductTarget(unsold));
   await purchaseInFakeStore(context, seller.userId, 'basic_monthly');
+  await callAction(context, seller, 'saveDiscount', {
+    discountId: randomUUID(),
+    draft: {
+      kind: 'percent',
+      value: 20,
+      code: 'SPRING',
+      productId: null,
+      lastDate: null,
+      maxUseCount: null,
+    },
+  });
+  await addTraffic(context, seller.userId, { viewsByProduct: { [sold.product.id]: 3 } });
+  await context.firestore.collection('stampedCopies').add({
+    status: 'ready',
+    buyerId: seller.userId,
+    orderId: joined.orderId,
+    objectKey: randomUUID(),
+    requestedAt: new Date(),
+  });
   await addBlocks(context, seller.userId, [{}]);
   await publishProfile(context, seller, { avatarKey: avatar.storageKey });
+  await callAction(context, seller, 'startPromotion', {
+    promotionId: randomUUID(),
+    productId: sold.product.id,
+    dayCount: 7,
+  });
   const handle = createHandle();
   await callAction(context, seller, 'changeHandle', { handle });
   const inquiryId = await askQuestion(context, buyer, sold.product);

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
+import { getSettlementPeriod } from '@/domain/dates';
 import { finishAccountDeletions } from '@/functions/src/accounts/deletion/finishAccountDeletions';
 import type { ServerContext } from '@/functions/src/context';
 import { callAction } from '@/tests/support/server/callAction';
@@ -14,7 +15,6 @@ import {
   createUser,
   type TestUser,
 } from '@/tests/support/server/userFactories';
-import { getSettlementPeriod } from '@/domain/dates';
 
 /** Runs the job as it runs five minutes later. */
 export function runDeletionJob(context: ServerContext): Promise<void> {

@@ -77,7 +77,7 @@ export const englishPolicies = {
       },
       {
         heading: 'Deleting your account',
-        body: 'You can delete your account in the app’s Settings, or with the link below, once no payout, order, payment or refund is open. Your sign-in, email, profile and page are removed at once. Within minutes we also delete your Library, notifications, settings, seller details, payout account, unsold products and unused files, stop every membership that you pay or are paid for, and disconnect Sign in with Apple. Unused ad credit is lost. A plan keeps renewing until you cancel it in the App Store or Google Play.',
+        body: 'You can delete your account in the app’s Settings, or with the link below, once no payout, order, payment or refund is open. Your sign-in, email, profile and page are removed at once. Within minutes we also delete your Library, notifications, settings, seller details, payout account, unsold products, discount codes, promotions, visit counts and unused files, stop every membership that you pay or are paid for, and disconnect Sign in with Apple. Unused ad credit is lost. A plan keeps renewing until you cancel it in the App Store or Google Play.',
       },
       {
         heading: 'What remains afterwards',

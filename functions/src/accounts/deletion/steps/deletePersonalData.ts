@@ -14,8 +14,7 @@ const COLLECTIONS_BY_USER_ID = [
   'sellerDetails',
 ];
 
-export async function deletePersonalData(context: DeletionContext): Promise<void> {
-  const { firestore, userId } = context;
+export async function deletePersonalData({ firestore, userId }: DeletionContext): Promise<void> {
   const getOwnDocuments = (path: string, field: string) =>
     firestore.collection(path).where(field, '==', userId);
   const queries = [
