@@ -18,11 +18,14 @@ export function isPastDate(isoDate: string | null, now: Date): boolean {
   return isoDate !== null && isoDate < getSeoulIsoDate(now);
 }
 
+export function isUsedUp({ maxUseCount, useCount }: Discount): boolean {
+  return maxUseCount !== null && useCount >= maxUseCount;
+}
+
 export function getDiscountStatus(discount: Discount, now: Date): DiscountStatus {
-  const { lastDate, maxUseCount, useCount, isPaused } = discount;
-  if (isPastDate(lastDate, now)) return 'expired';
-  if (maxUseCount !== null && useCount >= maxUseCount) return 'used-up';
-  return isPaused ? 'paused' : 'active';
+  if (isPastDate(discount.lastDate, now)) return 'expired';
+  if (isUsedUp(discount)) return 'used-up';
+  return discount.isPaused ? 'paused' : 'active';
 }
 
 /** `isCapped` if `discountKrw` is less than `reduction`, to leave `limits.minPriceKrw` to pay. */

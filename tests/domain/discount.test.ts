@@ -27,11 +27,11 @@ test.each([
   ['Spring 20\u200b', 'SPRING20'],
   ['봄할인'.normalize('NFD'), '봄할인'],
   ['early-bird_1', 'EARLY-BIRD_1'],
-  ['20%OFF', 'discount-code-characters'],
-  ['AB', 'discount-code-length'],
-  ['A'.repeat(21), 'discount-code-length'],
-])('the code %j is read as %s', (input, expected) => {
-  expect(getParseResult(discountCodeSchema, input)).toBe(expected);
+  ['20%OFF', { code: 'discount-code-characters' }],
+  ['AB', { code: 'discount-code-length' }],
+  ['A'.repeat(21), { code: 'discount-code-length' }],
+])('the code %j is read as %j', (input, expected) => {
+  expect(getParseResult(discountCodeSchema, input)).toEqual(expected);
 });
 
 test.each([
@@ -51,8 +51,8 @@ test.each([
   [{ kind: 'amount', value: '99' }, 'discount-amount'],
   [{ maxUseCount: '0' }, 'discount-use-limit'],
   [{ maxUseCount: 'ten' }, 'discount-use-limit'],
-])('the form refuses %j with %s', (values, expected) => {
-  expect(getParseResult(discountFormSchema, { ...FORM_VALUES, ...values })).toBe(expected);
+])('the form refuses %j with %s', (values, code) => {
+  expect(getParseResult(discountFormSchema, { ...FORM_VALUES, ...values })).toEqual({ code });
 });
 
 test.each([

@@ -59,7 +59,7 @@ export async function checkPurchase(
     if (failure) return { failure };
   }
   if (redemption) {
-    const failure = await checkRedemption(context, transaction, product, redemption);
+    const failure = await checkRedemption(context, product, redemption);
     if (failure) return { failure };
   }
   if (getAmountDueKrw(product.priceKrw, redemption) !== amountKrw) {
