@@ -4,7 +4,7 @@ import { useTranslation } from '@/contexts/language';
 import { formatLocalDate } from '@/domain/dates';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 
-/** Messages are dated in the phone's time zone, unlike orders. */
+/** Messages and notifications are dated in the phone's time zone, unlike orders. */
 export function useDayFormatter() {
   const { language, translate } = useTranslation();
   const now = useCurrentTime();

@@ -1,12 +1,10 @@
 import { View } from 'react-native';
 
-import { useTranslation } from '@/contexts/language';
-import { formatSeoulDate } from '@/domain/dates';
 import { getPushData, type UserNotification } from '@/domain/notification';
-import { useCurrentTime } from '@/hooks/library/useCurrentTime';
 import { useNotificationOpener } from '@/hooks/notifications/useNotificationOpener';
 
 import { NotificationRow } from './NotificationRow';
+import { useDayFormatter } from '../inquiries/useDayFormatter';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/CardList';
 
@@ -18,13 +16,11 @@ interface NotificationListProps {
 
 /** `notifications` are newest first. The first one of each day carries the date heading. */
 export function NotificationList({ notifications, ...listProps }: NotificationListProps) {
-  const { language, translate } = useTranslation();
+  const { formatDay } = useDayFormatter();
   const openNotification = useNotificationOpener();
-  const today = formatSeoulDate(useCurrentTime(), language);
 
   function getHeading(notification: UserNotification | undefined) {
-    const date = notification && formatSeoulDate(notification.createdAt, language);
-    return date === today ? translate('notifications.today') : date;
+    return notification && formatDay(notification.createdAt);
   }
 
   return (

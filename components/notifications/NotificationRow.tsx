@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { formatSeoulTime } from '@/domain/dates';
 import type { UserNotification } from '@/domain/notification';
 import { getNotificationText } from '@/domain/notificationText';
 
 import { notificationIcons } from './notificationIcons';
+import { formatMessageTime } from '../inquiries/useDayFormatter';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -29,7 +29,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
             {title}
           </AppText>
           <AppText variant="caption" color="secondary" maxFontSizeMultiplier={1.5}>
-            {formatSeoulTime(createdAt)}
+            {formatMessageTime(createdAt)}
           </AppText>
         </View>
         <View className="flex-row gap-2">

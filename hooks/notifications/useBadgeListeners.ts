@@ -32,7 +32,12 @@ export function useBadgeListeners(): void {
   const { data } = useLiveQuery({
     queryKey: queryKeys.notificationSummary,
     source: notificationsRepository.watchUnreadSummary(userId),
-    sourceVersion: useQueuedWriteCount('markNotificationsRead', 'markAllNotificationsRead'),
+    // Reading a thread also marks its notifications.
+    sourceVersion: useQueuedWriteCount(
+      'markNotificationsRead',
+      'markAllNotificationsRead',
+      'markInquiryRead',
+    ),
   });
   // A refund request adds a message without a notification of that kind.
   const newestMessageId = data?.notifications.find(

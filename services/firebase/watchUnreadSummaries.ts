@@ -11,7 +11,7 @@ import {
 } from 'firebase/firestore';
 
 import { type InquiryRole, inquirySchema, unreadFields } from '@/domain/inquiry';
-import { MAX_UNREAD_COUNT, notificationSchema } from '@/domain/notification';
+import { MAX_UNREAD_COUNT, receivedNotificationSchema } from '@/domain/notification';
 import {
   type BadgeName,
   badgeNameSchema,
@@ -44,7 +44,7 @@ export function watchNotificationSummary(unreadQuery: Query): LiveSource<Notific
     limit(LISTED_NOTIFICATION_COUNT),
   );
 
-  return mapSource(watchQuery(listQuery, notificationSchema), async (notifications) => {
+  return mapSource(watchQuery(listQuery, receivedNotificationSchema), async (notifications) => {
     const unlistedCounts: NotificationSummary['unlistedCounts'] = {};
     if (notifications.length < LISTED_NOTIFICATION_COUNT) return { notifications, unlistedCounts };
 

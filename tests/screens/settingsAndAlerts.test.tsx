@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import type { PushMessage } from '@/domain/notification';
+import { LISTED_NOTIFICATION_COUNT } from '@/domain/unreadSummary';
 
 import { createTestPhone } from '../support/app/createTestPhone';
 import { fillField, pressControl } from '../support/app/interactions';
@@ -20,6 +21,18 @@ async function launchSettings(phone = createTestPhone()) {
 function createMessage({ userId }: TestUser, inquiryId: string): PushMessage {
   const data = { notificationId: inquiryId, recipientId: userId, inquiryId };
   return { title: 'Mira', body: `In ${inquiryId}`, data: { kind: 'inquiry-message', ...data } };
+}
+
+/** Bypasses the schema, as a later server can. */
+async function addNotification(recipientId: string, fields: object) {
+  const reference = server.context.firestore.collection('notifications').doc();
+  await reference.set({
+    id: reference.id,
+    recipientId,
+    isRead: false,
+    createdAt: server.context.clock.getCurrentTime(),
+    ...fields,
+  });
 }
 
 function createPress(recipientId: string) {
@@ -84,6 +97,34 @@ test('"Mark all as read" clears the icon badge', async () => {
   await pressControl('Mark all as read');
 
   await waitFor(() => expect(phone.pushService.getBadgeCount()).toBe(0));
+});
+
+test('a notification of a later kind is listed and counted', async () => {
+  const user = await server.createUser();
+  await addNotification(user.userId, { kind: 'tip-received' });
+  const phone = createTestPhone();
+
+  await phone.launchApp({ user, url: '/notifications' });
+
+  expect(await screen.findByText('Update Madang to see it')).toBeOnTheScreen();
+  await waitFor(() => expect(phone.pushService.getBadgeCount()).toBe(1));
+});
+
+test('reading a thread lowers the icon badge, also behind newer notifications', async () => {
+  const { buyer, seller, inquiryId } = await server.createInquiryParties({ isPurchased: false });
+  await server.sendMessage(buyer, inquiryId);
+  for (let index = 0; index < LISTED_NOTIFICATION_COUNT; index++) {
+    await addNotification(seller.userId, { kind: 'payout-recorded', amountKrw: 1_000 });
+  }
+  // The message and the product's approval are the two older notifications.
+  const unreadCount = LISTED_NOTIFICATION_COUNT + 2;
+  const phone = createTestPhone();
+  await phone.launchApp({ user: seller, url: '/inquiries' });
+  await waitFor(() => expect(phone.pushService.getBadgeCount()).toBe(unreadCount));
+
+  await pressControl('Autumn waltz');
+
+  await waitFor(() => expect(phone.pushService.getBadgeCount()).toBe(unreadCount - 1));
 });
 
 test('a toggle that is switched off reaches the server', async () => {
