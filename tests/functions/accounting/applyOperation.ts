@@ -46,6 +46,7 @@ async function sellProduct({ context, buyers, products }: Marketplace, sale: Ope
     buyerId: selectItem(buyers, sale.buyerIndex).userId,
     productId: selectItem(products, sale.productIndex).id,
     answers: { song: 'Moon River' },
+    discountCode: sale.discountCode,
   });
   const result = await createCheckout(context, { ...purchase, language: 'en' });
   if (result.failure === 'already-owned') return;

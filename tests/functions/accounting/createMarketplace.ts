@@ -1,4 +1,5 @@
 import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
+import { saveDiscount } from '@/tests/support/server/discountFactories';
 import { createProduct } from '@/tests/support/server/productFactories';
 import { createSeller, createStaff, createUser } from '@/tests/support/server/userFactories';
 
@@ -7,7 +8,7 @@ import { trackCaptures } from '../checkout/trackCaptures';
 /** Far enough ahead that the fake store, which follows the system time, renews no plan. */
 const START_TIME = new Date('2099-12-01T03:00:00Z');
 
-/** Two sellers and three buyers. The commission of each price needs rounding. */
+/** Two sellers with two codes each, and three buyers. The commission of each price needs rounding. */
 export async function createMarketplace() {
   const context = await createEmptyTestContext();
   context.clock.setCurrentTime(START_TIME);
@@ -25,6 +26,10 @@ export async function createMarketplace() {
     await createProduct(context, secondSeller, { type: 'membership', priceKrw: 4_999 }),
     await createProduct(context, secondSeller, { type: 'commission', priceKrw: 123_457 }),
   ];
+  for (const seller of [firstSeller, secondSeller]) {
+    await saveDiscount(context, seller, { code: 'PERCENT', kind: 'percent', value: 33 });
+    await saveDiscount(context, seller, { code: 'AMOUNT', kind: 'amount', value: 4_567 });
+  }
 
   const { paymentGateway } = context;
   const capturedAmounts = trackCaptures(context);

@@ -17,6 +17,7 @@ const sale = fc.record({
   kind: fc.constant('sale'),
   buyerIndex: index,
   productIndex: index,
+  discountCode: fc.constantFrom(undefined, 'PERCENT', 'AMOUNT'),
   crash: createCrash('commit 1', 'capturePayment', 'commit 2'),
 });
 
