@@ -82,8 +82,8 @@ export function getEnglishText(notification: UserNotification): NotificationText
       };
     case 'payout-recorded':
       return {
-        title: `Payout sent · ${formatKrw(notification.amountKrw)}`,
-        body: 'Madang sent it to your payout account',
+        title: `Payout on its way · ${formatKrw(notification.amountKrw)}`,
+        body: 'Madang is sending it to your payout account',
       };
     case 'inquiry-message':
       return { title: notification.senderName, body: notification.preview || 'Sent a photo' };

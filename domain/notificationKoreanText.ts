@@ -86,7 +86,7 @@ export function getKoreanText(notification: UserNotification): NotificationText 
     case 'payout-recorded':
       return {
         title: `정산금 지급 · ${formatKrw(notification.amountKrw)}`,
-        body: '등록하신 정산 계좌로 보내 드렸어요',
+        body: '등록하신 정산 계좌로 곧 입금돼요',
       };
     case 'inquiry-message':
       return { title: notification.senderName, body: notification.preview || '사진을 보냈어요' };

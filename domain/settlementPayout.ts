@@ -4,7 +4,7 @@ import { timestampSchema } from './documents';
 import { sellerDetailsSchema } from './seller';
 import { type Settlement, settlementSchema, sumTotals } from './settlement';
 
-/** `payouts/{id}`: the record of one bank transfer, which pays all pending settlements. */
+/** `payouts/{id}`: pays all pending settlements of a seller. It precedes its bank transfer. */
 export const payoutSchema = z.object({
   id: z.string(),
   sellerId: z.string(),
@@ -13,14 +13,33 @@ export const payoutSchema = z.object({
   /** The user id of the staff member. */
   recordedBy: z.string(),
   recordedAt: timestampSchema,
+  /** The one staff member who makes the transfer. Initially `recordedBy`. */
+  assigneeId: z.string(),
+  transferredAt: timestampSchema.nullable(),
 });
+export type Payout = z.infer<typeof payoutSchema>;
 
-/** What staff need to pay one seller. */
-export const duePayoutSchema = z.object({
+const payeeSchema = z.object({
   sellerId: z.string(),
   sellerName: z.string(),
   handle: z.string().nullable(),
+});
+export type Payee = z.infer<typeof payeeSchema>;
+
+/** A recorded payout whose bank transfer is not complete. */
+export const pendingTransferSchema = payeeSchema.extend({
+  payoutId: z.string(),
+  amountKrw: z.int(),
+  assigneeId: z.string(),
+  assigneeName: z.string(),
+  /** `null` for everyone but the assignee, so that two staff members cannot both transfer. */
   payoutAccount: sellerDetailsSchema.shape.payoutAccount.nullable(),
+});
+export type PendingTransfer = z.infer<typeof pendingTransferSchema>;
+
+/** A seller's unpaid settlements. It omits the bank account, so no transfer precedes its record. */
+export const duePayoutSchema = payeeSchema.extend({
+  hasPayoutAccount: z.boolean(),
   /** The seller's pending settlements, oldest first. */
   settlements: z.array(settlementSchema.pick({ id: true, period: true, netKrw: true })),
   amountKrw: z.int(),

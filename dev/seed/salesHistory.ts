@@ -68,12 +68,10 @@ async function seedSettlements(context: ServerContext): Promise<void> {
     await closeSettlements(stopClock(context, period, 1));
     const input = await createPayoutInput(context, accounts.mira.userId);
     if (monthsAgo === 0 || input.amountKrw <= 0) continue;
-    await runActionAs(
-      stopClock(context, period, PAYOUT_DAY),
-      accounts.staff,
-      'recordPayout',
-      input,
-    );
+    const payoutContext = stopClock(context, period, PAYOUT_DAY);
+    const { payoutId } = input;
+    await runActionAs(payoutContext, accounts.staff, 'recordPayout', input);
+    await runActionAs(payoutContext, accounts.staff, 'completeTransfer', { payoutId });
   }
 }
 

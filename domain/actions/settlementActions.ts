@@ -2,14 +2,21 @@ import * as z from 'zod';
 
 import { type ActionTable, noOutput } from './actionContract';
 import { documentIdSchema } from '../documents';
-import { duePayoutSchema } from '../settlementPayout';
+import { duePayoutSchema, pendingTransferSchema } from '../settlementPayout';
+
+const payoutReferenceSchema = z.object({ payoutId: documentIdSchema });
 
 export const settlementActions = {
   /** Returns a page of the sellers with pending settlements. `cursor` is the last `nextCursor`. */
   listDuePayouts: {
     access: 'staff',
     input: z.object({ cursor: documentIdSchema.nullable() }),
-    output: z.object({ payouts: z.array(duePayoutSchema), nextCursor: z.string().nullable() }),
+    output: z.object({
+      /** The first page has all of them. */
+      transfers: z.array(pendingTransferSchema),
+      payouts: z.array(duePayoutSchema),
+      nextCursor: z.string().nullable(),
+    }),
   },
   /** Marks the settlements as paid. The client generates `payoutId`, so a replay is harmless. */
   recordPayout: {
@@ -22,4 +29,7 @@ export const settlementActions = {
     }),
     output: noOutput,
   },
+  /** Makes the caller the assignee of a recorded payout's bank transfer. */
+  takeOverTransfer: { access: 'staff', input: payoutReferenceSchema, output: noOutput },
+  completeTransfer: { access: 'staff', input: payoutReferenceSchema, output: noOutput },
 } as const satisfies ActionTable;

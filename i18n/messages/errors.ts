@@ -65,11 +65,11 @@ export const errors = defineMessages<ErrorCode>(
       'Your plan is billed by another app store. Change it on the phone you subscribed with.',
     'ad-credit-insufficient': 'You don’t have enough ad credit. Top up and try again.',
     'payout-stale':
-      "This seller's settlements have changed, or someone else has recorded this payout. Check the list again, and don't send any amount twice.",
+      "This seller's settlements have changed, or someone else has recorded this payout. Check the list again.",
     'payout-not-positive': 'Nothing to pay. This amount carries over to the next settlement.',
     'payout-above-balance':
-      'Recent refunds have lowered the balance below this amount. Wait for more sales or the next settlement. If you have already sent it, record it then without sending it again.',
-    'own-payout': 'Another staff member must record your own payout.',
+      'Recent refunds have lowered the balance below this amount. Wait for more sales or the next settlement.',
+    'own-payout': 'Another staff member must handle your own payout.',
     'export-too-large':
       'A file can hold up to 100,000 orders and refunds, and this month has more.',
     'product-taken-down':
@@ -157,11 +157,11 @@ export const errors = defineMessages<ErrorCode>(
       '다른 앱 스토어에서 결제 중인 요금제예요. 구독한 휴대폰에서 변경해 주세요.',
     'ad-credit-insufficient': '광고 크레딧이 부족해요. 충전한 뒤 다시 시도해 주세요.',
     'payout-stale':
-      '정산 내역이 바뀌었거나 다른 담당자가 이미 지급을 기록했어요. 목록을 다시 확인하고, 이미 이체한 금액은 다시 보내지 마세요.',
+      '정산 내역이 바뀌었거나 다른 담당자가 이미 지급을 기록했어요. 목록을 다시 확인해 주세요.',
     'payout-not-positive': '지급할 금액이 없어요. 이 금액은 다음 정산으로 이월돼요.',
     'payout-above-balance':
-      '최근 환불로 잔액이 이 금액보다 적어요. 판매가 더 생기거나 다음 정산이 마감된 뒤에 지급해 주세요. 이미 이체했다면 다시 보내지 말고 그때 기록만 해 주세요.',
-    'own-payout': '본인의 지급은 다른 담당자가 기록해야 해요.',
+      '최근 환불로 잔액이 이 금액보다 적어요. 판매가 더 생기거나 다음 정산이 마감된 뒤에 지급해 주세요.',
+    'own-payout': '본인의 지급은 다른 담당자가 처리해야 해요.',
     'export-too-large':
       '파일 하나에 주문과 환불을 100,000건까지 담을 수 있는데, 이 달은 그보다 많아요.',
     'product-taken-down': '마당이 게시를 중단한 상품이라 복구되기 전에는 할 수 없어요.',

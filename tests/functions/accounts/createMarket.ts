@@ -43,7 +43,9 @@ export async function createMarket() {
       getSettlementPeriod(context.clock.getCurrentTime()),
     ]);
     const input = await createPayoutInput(context, seller.userId);
-    await callAction(context, await createStaff(context), 'recordPayout', input);
+    const staff = await createStaff(context);
+    await callAction(context, staff, 'recordPayout', input);
+    await callAction(context, staff, 'completeTransfer', { payoutId: input.payoutId });
   }
 
   const readDocument = async (path: string) => (await context.firestore.doc(path).get()).data();

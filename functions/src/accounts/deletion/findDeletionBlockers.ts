@@ -10,6 +10,7 @@ import { OPEN_CHECKOUT_STATUSES } from '../../checkout/Checkout';
 import { getCheckoutCollection } from '../../checkout/collections';
 import { getCollections } from '../../firestore/collections';
 import { getPendingBalanceKrw } from '../../settlements/getPendingBalanceKrw';
+import { getUntransferredKrw } from '../../settlements/pendingTransfers';
 
 const MAX_BLOCKERS_PER_KIND = 3;
 
@@ -66,6 +67,9 @@ export async function findDeletionBlockers(context: DeletionContext): Promise<De
     listOrderBlockers(context, 'seller'),
     listOrderBlockers(context, 'buyer'),
   ]);
-  const pendingBalanceKrw = await getPendingBalanceKrw(context, context.userId);
+  const balanceKrw = await getPendingBalanceKrw(context, context.userId);
+  // A recorded payout still needs the bank account, even if the balance has since become negative.
+  const untransferredKrw = await getUntransferredKrw(context, context.userId);
+  const pendingBalanceKrw = untransferredKrw > 0 ? untransferredKrw : balanceKrw;
   return { pendingBalanceKrw, orderBlockers: blockersByRole.flat() };
 }
