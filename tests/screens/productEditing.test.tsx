@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, pressControl } from '../support/app/interactions';
 import { server } from '../support/app/nodeBridge';
@@ -22,6 +22,16 @@ describe('a reviewed product', () => {
     await pressControl('Save changes');
 
     await expectStoredProduct(seller, { status: 'in_review', title: 'Summer Etudes' });
+  });
+
+  test('stays approved when stamps are switched on', async () => {
+    const { seller } = await launchProductForm({ status: 'approved' });
+    await pressControl('Files', 'tab');
+    fireEvent(await screen.findByRole('switch', { name: 'Stamp PDFs' }), 'valueChange', true);
+
+    await pressControl('Save changes');
+
+    await expectStoredProduct(seller, { status: 'approved', isStampEnabled: true });
   });
 
   test('cannot be saved without a file', async () => {

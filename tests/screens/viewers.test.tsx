@@ -189,3 +189,15 @@ describe('the reading position', () => {
     expect(goToPosition).not.toHaveBeenCalled();
   });
 });
+
+test('a stamped PDF opens with the size of the stamped copy', async () => {
+  const { phone, buyer, product } = await launchPdf(1, { isStampEnabled: true });
+
+  const { stampedCopy } = await server.callAction(server.context, buyer, 'signDownloadUrl', {
+    storageKey: product.assetKeys[0]!,
+  });
+
+  expect(phone.webView.getPostedMessages('pdf-viewer')).toContainEqual(
+    expect.objectContaining({ type: 'open', totalBytes: stampedCopy!.bytes }),
+  );
+});

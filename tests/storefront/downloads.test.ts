@@ -1,5 +1,6 @@
 import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import { callAction } from '@/tests/support/server/callAction';
+import { extractPdfText } from '@/tests/support/server/extractPdfText';
 import {
   createProduct,
   editProduct,
@@ -101,6 +102,15 @@ test('a link downloads the latest approved file under its Korean name in NFC', a
     "attachment; filename*=UTF-8''%EC%95%85%EB%B3%B4.pdf",
   );
   expect(Buffer.from(await response.arrayBuffer())).toEqual(PDF_CONTENT);
+});
+
+test('a download of a product with stamps has the order number', async () => {
+  const { client, product, orderId } = await createPurchasesStorefront({ isStampEnabled: true });
+
+  const { location } = await client.get(`/-/purchases/downloads/${product.assetKeys[0]}`);
+
+  const [page] = await extractPdfText(new Uint8Array(await (await fetch(location)).arrayBuffer()));
+  expect(page?.text).toContain(orderId);
 });
 
 test('a download without a session leads through sign-in to the list', async () => {

@@ -126,3 +126,14 @@ test('markup in the title of a lesson stays text', async () => {
 
   expect((await client.get(productPath)).html).toContain('>&quot;&gt;&lt;img src=x&gt;</p>');
 });
+
+test.each([
+  ['announces the stamp if stamps are on', true],
+  ['has no notice of a stamp if stamps are off', false],
+])('a product page %s', async (_name, isStampEnabled) => {
+  const { client, productPath } = await createProductStorefront({ isStampEnabled });
+
+  const { html } = await client.get(productPath);
+
+  expect(html.includes('Your name and order number are printed')).toBe(isStampEnabled);
+});

@@ -30,6 +30,7 @@ export function StampField() {
       {values.isStampEnabled && largeFiles[0] && (
         <Notice
           tone="warning"
+          icon="alert-circle"
           message={translate('productContent.tooLargeToStamp', {
             count: largeFiles.length,
             fileName: largeFiles[0].fileName,

@@ -54,7 +54,8 @@ export function createFakeObjectStore(fakesUrl: string): ObjectStore {
         bytes: content.length,
         expiresInSeconds: REQUEST_EXPIRY_SECONDS,
       };
-      await fetchOrThrow(await store.signPartUrl(upload, part), { method: 'PUT', body: content });
+      const body = new Uint8Array(content);
+      await fetchOrThrow(await store.signPartUrl(upload, part), { method: 'PUT', body });
       await store.completeMultipartUpload(upload, await store.listParts(upload));
     },
     async getObjectSize(storageKey) {

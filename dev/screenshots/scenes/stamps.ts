@@ -43,7 +43,7 @@ async function captureForm(tools: SceneTools, { name, language = 'en' }: Variant
   const translate = createTranslator(language);
   const context = createSceneContext();
   const seller = await createSeller(context);
-  const scan = Buffer.concat([PDF_CONTENT, Buffer.alloc(limits.maxStampedFileBytes)]);
+  const scan = Buffer.concat([PDF_CONTENT, Buffer.alloc(limits.maxStampedFileBytes * 1.25)]);
   const { id: productId } = await createProduct(context, seller, {
     assets: [
       await uploadFile(context, seller, { fileName: 'Spring etudes.pdf' }),

@@ -4,14 +4,16 @@ import type { StampedCopy } from './stampedCopies';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 
-/** An instance has 1 GiB and one CPU, and a file of the maximum size needs about a quarter. */
+/** An instance has 1 GiB and one CPU, and a file of the maximum size needs about 150 MB. */
 const MAX_RUNNING_COUNT = 2;
 /** A longer queue of the largest files would outlast the request's timeout. */
 const MAX_QUEUED_COUNT = 16;
 
+type CopyTarget = Pick<StampedCopy, 'buyerId' | 'orderId' | 'objectKey'>;
+
 const limitConcurrency = pLimit(MAX_RUNNING_COUNT);
 
-async function getStampContent({ firestore }: ServerContext, { buyerId, orderId }: StampedCopy) {
+async function getStampContent({ firestore }: ServerContext, { buyerId, orderId }: CopyTarget) {
   const { orders, users } = getCollections(firestore);
   const [order, buyer] = await Promise.all([orders.doc(orderId).get(), users.doc(buyerId).get()]);
   const [buyerName, language] = [order.data()?.buyerName, buyer.data()?.language];
@@ -25,7 +27,7 @@ async function getStampContent({ firestore }: ServerContext, { buyerId, orderId 
 export async function writeStampedCopy(
   context: ServerContext,
   originalKey: string,
-  copy: StampedCopy,
+  copy: CopyTarget,
 ): Promise<number | null> {
   const { objectStore } = context;
   const stampContent = await getStampContent(context, copy);

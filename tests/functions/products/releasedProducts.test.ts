@@ -67,6 +67,12 @@ test('a product without takedownReason is not taken down', async () => {
   expect(await storeReleasedProduct()).toMatchObject({ status: 'approved', takedownReason: null });
 });
 
+test('a product without isStampEnabled has stamps off', async () => {
+  const { id } = await storeReleasedProduct();
+
+  expect(await getPublishedProduct(context, id)).toMatchObject({ isStampEnabled: false });
+});
+
 test('a new field goes live', async () => {
   const product = await storeReleasedProduct();
 

@@ -15,10 +15,15 @@ const EPUB = {
 type DocumentName = 'pdf-viewer' | 'epub-viewer';
 
 /** Launches the app at a purchased file, whose saved position is `position`. */
-async function launchViewer(file: { fileName: string; content: Uint8Array }, position: number) {
+async function launchViewer(
+  file: { fileName: string; content: Uint8Array },
+  position: number,
+  isStampEnabled = false,
+) {
   const [seller, buyer] = await Promise.all([server.createSeller(), server.createUser()]);
   const product = await server.createProduct(seller, {
     type: 'ebook',
+    isStampEnabled,
     assets: [await server.uploadFile(seller, file)],
   });
   await server.purchaseProduct({ buyerId: buyer.userId, productId: product.id });
@@ -31,7 +36,7 @@ async function launchViewer(file: { fileName: string; content: Uint8Array }, pos
   const url = `/purchases/${ref.id}/files/${assetId}`;
   await phone.launchApp({ user: buyer, url });
   const getProgress = async () => (await ref.get()).data()?.progress;
-  return { phone, url, assetId, getProgress };
+  return { phone, url, assetId, getProgress, buyer, product };
 }
 
 export function waitForCommand({ webView }: TestPhone, document: DocumentName, command: object) {
@@ -43,8 +48,8 @@ export function reportPage({ webView }: TestPhone, pageNumber: number) {
 }
 
 /** Waits until the app asks for `pageNumber`, and answers as the document does. */
-export async function launchPdf(pageNumber: number) {
-  const viewer = await launchViewer(PDF, pageNumber);
+export async function launchPdf(pageNumber: number, { isStampEnabled = false } = {}) {
+  const viewer = await launchViewer(PDF, pageNumber, isStampEnabled);
   await waitForCommand(viewer.phone, 'pdf-viewer', { type: 'open', pageNumber });
   reportPage(viewer.phone, pageNumber);
   return viewer;

@@ -4,6 +4,8 @@ import type * as Pdfjs from 'pdfjs-dist';
 const requireWithNode = process.getBuiltinModule('node:module').createRequire(__filename);
 const pdfjs = requireWithNode('pdfjs-dist/legacy/build/pdf.mjs') as typeof Pdfjs;
 
+type Matrix = [number, number, number, number, number, number];
+
 /** A run of text on a page as displayed, in points from its top left corner. */
 interface TextRun {
   text: string;
@@ -20,7 +22,8 @@ async function readPage(document: Pdfjs.PDFDocumentProxy, pageNumber: number) {
   const runs = items
     .filter((item) => 'str' in item)
     .map((item): TextRun => {
-      const [scaleX, skewY, , , left, baseline] = pdfjs.Util.transform(transform, item.transform);
+      const matrix = pdfjs.Util.transform(transform, item.transform) as Matrix;
+      const [scaleX, skewY, , , left, baseline] = matrix;
       const isUpright = scaleX > 0 && Math.abs(skewY) < 0.001;
       return { text: item.str, left, right: left + item.width, baseline, isUpright };
     });
