@@ -9,14 +9,16 @@ interface ActionDialogProps {
   /** Names the consequence. */
   message: string;
   confirmLabel: string;
+  confirmVariant?: 'danger' | 'primary';
   dismissLabel: string;
   runAction: () => Promise<unknown>;
   onClose: () => void;
 }
 
-/** Confirms a destructive server action. Stays open while it runs, so that a failure is seen. */
+/** Confirms an irreversible server action. Stays open while it runs, so that a failure is seen. */
 export function ActionDialog(props: ActionDialogProps) {
-  const { title, message, confirmLabel, dismissLabel, runAction, onClose } = props;
+  const { title, message, dismissLabel, runAction, onClose } = props;
+  const { confirmLabel, confirmVariant = 'danger' } = props;
   const { mutate, isPending, error } = useMutation({ mutationFn: runAction, onSuccess: onClose });
 
   function dismissDialog() {
@@ -26,7 +28,7 @@ export function ActionDialog(props: ActionDialogProps) {
   return (
     <ModalSheet title={title} message={message} onClose={dismissDialog}>
       <FailureNotice error={error} onRetry={mutate} />
-      <Button variant="danger" label={confirmLabel} isBusy={isPending} onPress={mutate} />
+      <Button variant={confirmVariant} label={confirmLabel} isBusy={isPending} onPress={mutate} />
       <Button variant="secondary" label={dismissLabel} isDisabled={isPending} onPress={onClose} />
     </ModalSheet>
   );
