@@ -14,6 +14,8 @@ export async function captureDiscountPages(tools: StorefrontTools, context: Test
   await saveDiscount(context, seller, { discountId: 'spring', lastDate: '2099-03-31' });
   await page.context().clearCookies();
 
+  await openPath(`/${seller.handle}/code/SPRING20`);
+  await capture('discount-page');
   await openPath(`/${seller.handle}/p/${productIds.pdf}?code=WINTER`);
   await capture('discount-link-refused');
   await openPath(`/${seller.handle}/p/${productIds.membership}?code=SPRING20`);

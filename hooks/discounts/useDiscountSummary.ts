@@ -27,7 +27,10 @@ export function useDiscountSummary(discount: Discount) {
       translate(productId === null ? 'discounts.allProducts' : 'discounts.oneProduct'),
     useText:
       maxUseCount === null
-        ? translate('discounts.useCount', { count: useCount, uses })
+        ? translate(useCount === 0 ? 'discounts.unused' : 'discounts.useCount', {
+            count: useCount,
+            uses,
+          })
         : translate('discounts.limitedUseCount', { uses, max: maxUseCount.toLocaleString('en') }),
     expiryText: date
       ? translate(status === 'expired' ? 'discounts.ended' : 'discounts.until', { date })

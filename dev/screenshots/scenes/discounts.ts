@@ -80,7 +80,9 @@ function createScene(name: string, options: Partial<Scene> = {}): Scene {
       await waitForText('₩4,500');
       await capture(`${name}-form`);
       await page.getByRole('switch').click();
-      await page.getByLabel(translate('discounts.lastDate')).scrollIntoViewIfNeeded();
+      await page
+        .getByLabel(translate('discounts.lastDate'), { exact: true })
+        .scrollIntoViewIfNeeded();
       await page.context().setOffline(true);
       await waitForText(translate('discounts.offline'));
       await capture(`${name}-form-offline`);

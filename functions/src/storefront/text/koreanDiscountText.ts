@@ -24,7 +24,7 @@ export const koreanDiscountText: typeof englishDiscountText = {
   renewal: (price) =>
     `할인은 첫 달에만 적용돼요. 결제 수단이 등록되고, 다음 달부터 해지할 때까지 매달 ${price}이 자동으로 결제돼요.`,
   refusals: {
-    unknown: '이 크리에이터에게 없는 코드예요. 철자를 확인해 주세요.',
+    unknown: '찾을 수 없는 코드예요. 철자를 확인해 주세요.',
     expired: '기간이 끝난 코드예요.',
     'used-up': '모두 소진된 코드예요.',
     paused: '크리에이터가 잠시 중지한 코드예요.',
