@@ -24,6 +24,7 @@ main{flex:1;display:flex;flex-direction:column}
 .detail{font-size:.8125rem;color:var(--muted)}
 .strong{font-weight:600;line-height:1.35}
 .price{font-weight:700;color:var(--accent);font-variant-numeric:tabular-nums}
+.price small{font-weight:400}
 .card{padding:16px;border:1px solid var(--border);border-radius:20px;background:var(--card)}
 .tile,.placeholder{flex:none;display:grid;place-items:center}
 .tile{width:42px;height:42px;border-radius:12px;background:var(--tint);color:var(--accent)}
