@@ -26,6 +26,8 @@ import { insightScenes } from './scenes/insights';
 import { promotionScenes } from './scenes/promotions';
 import { stampScenes } from './scenes/stamps';
 import { discountScenes } from './scenes/discounts';
+import { payoutScenes } from './scenes/payouts';
+import { moneyStateScenes } from './scenes/moneyStates';
 
 const scenes = [
   ...accountScenes,
@@ -52,6 +54,8 @@ const scenes = [
   ...promotionScenes,
   ...stampScenes,
   ...discountScenes,
+  ...payoutScenes,
+  ...moneyStateScenes,
   firstSaleScene,
 ];
 
