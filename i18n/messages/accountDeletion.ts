@@ -70,7 +70,7 @@ export const accountDeletion = defineMessages(
     recordsTitle: '주문 기록은 보관돼요',
     recordsDetail: '회계 목적으로 보관해요. 보낸 메시지는 상대방에게 남아요.',
     warnings: '삭제 전에 확인하세요',
-    subscriptionTitle: '스토어에서 플랜을 해지하세요',
+    subscriptionTitle: '스토어에서 플랜 해지',
     subscriptionDetail: '계정을 삭제해도 App Store나 Google Play의 결제는 멈추지 않아요.',
     adCreditTitle: '광고 크레딧 %{amount} 소멸',
     adCreditDetail: '프로모션이 중단되고, 남은 크레딧은 환불되지 않아요.',
