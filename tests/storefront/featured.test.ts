@@ -54,6 +54,14 @@ test.each([
   expect(readText(html)).toMatch(expectedText);
 });
 
+test('the home page with a full list fits in 14 KB with gzip', async () => {
+  const { client } = await createPromotedStorefront(5);
+
+  const { bytes } = await client.get('/', { 'accept-language': 'ko', 'accept-encoding': 'gzip' });
+
+  expect(bytes.length).toBeLessThan(14_000);
+});
+
 test('a title that awaits review is not shown', async () => {
   const { context, client, product } = await createPromotedStorefront();
   await editProduct(context, product, { title: 'Unreviewed title' });

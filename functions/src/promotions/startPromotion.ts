@@ -56,7 +56,10 @@ export async function startPromotion(context: UserContext, input: StartInput): P
 
   await firestore.runTransaction(async (transaction) => {
     const storedPromotion = (await transaction.get(reference)).data();
-    if (storedPromotion) return assertRepeatedStart(storedPromotion, userId, input);
+    if (storedPromotion) {
+      assertRepeatedStart(storedPromotion, userId, input);
+      return;
+    }
 
     const product = await getPromotableProduct(context, transaction, productId);
     const startsAt = clock.getCurrentTime();

@@ -73,6 +73,15 @@ describe('a start', () => {
     ]);
   });
 
+  test('that is concurrent with hiding the product leaves no promotion running', async () => {
+    const promotionId = randomUUID();
+
+    await Promise.allSettled([startPromotion(context, product, { promotionId }), hideProduct()]);
+
+    // Either the start was refused, or hiding stopped it.
+    expect([undefined, 'hidden']).toContain((await getPromotion(context, promotionId))?.stopReason);
+  });
+
   test('is allowed again once the earlier promotion has ended', async () => {
     await startPromotion(context, product, { dayCount: 1 });
     setTime('2027-01-11T03:00:00Z');
