@@ -7,7 +7,9 @@ import { getLectureProgress } from '@/domain/lectureProgress';
 import type { Entitlement } from '@/domain/order';
 import { usePurchasedProduct } from '@/hooks/library/useLibrary';
 
+import { PurchaseDetailsButton } from './PurchaseDetailsButton';
 import { PurchaseDownloadButton } from './PurchaseDownloadButton';
+import { RefundRequestLabel } from './RefundRequestLabel';
 import { ProductCover } from '../products/ProductCover';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -54,20 +56,22 @@ export function ContinueWatchingCard({ entitlement }: { entitlement: Entitlement
             <AppText variant="badge">{translate('library.continueWatching')}</AppText>
           </View>
         </View>
-        <View className="pl-4 pr-28 pt-3">
+        <View className="pl-4 pr-32 pt-3">
           <AppText variant="row" numberOfLines={2}>
             {product?.title ?? entitlement.productTitle}
           </AppText>
           <AppText variant="detail" color="secondary">
             {getDetail()}
           </AppText>
+          <RefundRequestLabel entitlement={entitlement} />
         </View>
       </ScalePressable>
       <View className="px-4 pb-4 pt-2.5">
         <ProgressBar fraction={fraction} label={translate('library.watched')} />
       </View>
-      <View className="absolute right-3 top-[156px] h-10 justify-center">
+      <View className="absolute right-3 top-[156px] h-10 flex-row items-center gap-3">
         <PurchaseDownloadButton key={entitlement.id} entitlement={entitlement} />
+        <PurchaseDetailsButton entitlement={entitlement} />
       </View>
     </View>
   );

@@ -1,16 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/contexts/language';
 import type { Entitlement } from '@/domain/order';
 import { useCachedProduct } from '@/hooks/library/useLibrary';
 import type { ColorName } from '@/theme/tokens';
 
-import { openPurchase, openPurchaseDetails } from './openPurchase';
+import { openPurchase } from './openPurchase';
+import { PurchaseDetailsButton } from './PurchaseDetailsButton';
+import { RefundRequestLabel } from './RefundRequestLabel';
 import { ProductCover } from '../products/ProductCover';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
 import { ScalePressable } from '../ui/ScalePressable';
 
 interface PurchaseCardProps extends PropsWithChildren {
@@ -25,8 +25,7 @@ interface PurchaseCardProps extends PropsWithChildren {
 /** A row that opens its purchase, with `children` below it. */
 export function PurchaseCard(props: PurchaseCardProps) {
   const { entitlement, detail, detailColor = 'secondary', trailing, children } = props;
-  const { productId, productType, productTitle, coverKey, sellerName, refundRequest } = entitlement;
-  const { translate } = useTranslation();
+  const { productId, productType, productTitle, coverKey, sellerName } = entitlement;
   const product = useCachedProduct(productId);
 
   return (
@@ -54,24 +53,11 @@ export function PurchaseCard(props: PurchaseCardProps) {
                 {detail}
               </AppText>
             )}
-            {refundRequest?.status === 'open' && (
-              <AppText variant="label" color="warning">
-                {translate('refunds.open')}
-              </AppText>
-            )}
+            <RefundRequestLabel entitlement={entitlement} />
           </View>
         </ScalePressable>
         {trailing}
-        {/* Refund terms depend on unopened content, so the details open without the viewer. */}
-        <ScalePressable
-          aria-label={translate('purchase.details')}
-          accessibilityHint={productTitle}
-          hitSlop={{ right: 8 }}
-          onPress={() => openPurchaseDetails(entitlement)}
-          className="-mx-3 h-11 w-9 items-center justify-center"
-        >
-          <Icon name="ellipsis-vertical" size={18} color="secondary" />
-        </ScalePressable>
+        <PurchaseDetailsButton entitlement={entitlement} />
       </View>
       {children}
     </Card>

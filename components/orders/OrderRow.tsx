@@ -29,8 +29,8 @@ export function OrderRow({ order, queue, showsDate = false }: OrderRowProps) {
       <View className="flex-row items-center gap-3">
         <ProductCover type={order.productType} coverKey={order.coverKey} size={56} />
         <View className="flex-1 gap-1">
-          <View className="flex-row items-center gap-2">
-            <AppText variant="row" numberOfLines={1} className="flex-1">
+          <View className="flex-row items-start gap-2">
+            <AppText variant="row" numberOfLines={2} className="flex-1">
               {order.productTitle}
             </AppText>
             <AmountText amountKrw={order.amountKrw} />

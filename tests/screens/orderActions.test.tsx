@@ -140,6 +140,18 @@ describe('a buyer', () => {
     });
   });
 
+  test('opens the purchase details from the Continue watching card', async () => {
+    const { buyer, product } = await createSale('lecture');
+    const entitlement = collections.entitlements.doc(getEntitlementId(buyer.userId, product.id));
+    await entitlement.update({ progress: { lesson: 12 } });
+    await createTestPhone().launchApp({ user: buyer, url: '/library' });
+    await screen.findByText('Continue watching');
+
+    await pressControl('Purchase details');
+
+    expect(await screen.findByText('Refund terms')).toBeOnTheScreen();
+  });
+
   test("marks a membership's order as opened by reading a post", async () => {
     const { buyer, product, getOrder } = await createSale('membership');
     await server.savePost(product);

@@ -29,6 +29,7 @@ test('a payout moves its amount to the paid balance while the screen is open', a
 
   const input = await server.createPayoutInput(seller.userId);
   await server.callAction(server.context, staff, 'recordPayout', input);
+  await server.callAction(server.context, staff, 'completeTransfer', { payoutId: input.payoutId });
 
   expect(await screen.findByLabelText('Paid so far, ₩18,000')).toBeOnTheScreen();
   expect(screen.getByLabelText('Pending, ₩9,000')).toBeOnTheScreen();
@@ -85,17 +86,47 @@ test('the export shares the entries of the chosen month', async () => {
   ).toEqual(['Autumn waltz', '첫눈']);
 });
 
-test('staff record a payout after a confirmation', async () => {
+describe('staff', () => {
+  let sellerId: string;
+
   // The list is shared with other tests and ordered by id, in which this seller is the first.
-  const sellerId = `000-${Date.now()}`;
-  await server.addSales(sellerId, [MARCH_SALE]);
-  await server.closePeriods(sellerId, ['2025-03']);
-  await server.context.firestore.doc(`sellerDetails/${sellerId}`).set(server.SELLER_DETAILS);
-  await createTestPhone().launchApp({ user: await server.createStaff(), url: '/payouts' });
+  beforeEach(async () => {
+    sellerId = `000-${Date.now()}`;
+    const payoutAccount = { ...server.SELLER_DETAILS.payoutAccount, accountNumber: '110987654321' };
+    await server.addSales(sellerId, [MARCH_SALE]);
+    await server.closePeriods(sellerId, ['2025-03']);
+    await server.context.firestore
+      .doc(`sellerDetails/${sellerId}`)
+      .set({ ...server.SELLER_DETAILS, payoutAccount });
+  });
 
-  const [recordButton] = await screen.findAllByRole('button', { name: 'Record payout' });
-  await userEvent.press(recordButton!);
-  await pressControl('Yes, mark as paid');
+  // A pending transfer would stay at the top of the list in later runs.
+  afterEach(async () => {
+    const payouts = server.context.firestore.collection('payouts');
+    const { docs } = await payouts.where('sellerId', '==', sellerId).get();
+    await Promise.all(docs.map(({ ref }) => ref.delete()));
+  });
 
-  expect(await screen.findByText(`Recorded ₩18,000 for ${sellerId}`)).toBeOnTheScreen();
+  test('see the bank account once they have recorded the payout', async () => {
+    await createTestPhone().launchApp({ user: await server.createStaff(), url: '/payouts' });
+
+    const [recordButton] = await screen.findAllByRole('button', { name: 'Record payout' });
+    await userEvent.press(recordButton!);
+    await pressControl('Record and show account');
+
+    expect(await screen.findByText('110987654321')).toBeOnTheScreen();
+  });
+
+  test('no longer see the bank account of a completed transfer', async () => {
+    const staff = await server.createStaff();
+    const input = await server.createPayoutInput(sellerId);
+    await server.callAction(server.context, staff, 'recordPayout', input);
+    await createTestPhone().launchApp({ user: staff, url: '/payouts' });
+
+    await pressControl(/Mark transferred/);
+    await pressControl('Yes, I sent it');
+
+    await screen.findByText(`Transferred ₩18,000 to ${sellerId}`);
+    expect(screen.queryByText('110987654321')).not.toBeOnTheScreen();
+  });
 });

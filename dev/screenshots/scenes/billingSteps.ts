@@ -46,7 +46,7 @@ export async function signInAsNewSeller(tools: SceneTools, options: SellerOption
 
 export function openTile(
   { page }: SceneTools,
-  group: 'plan' | 'adCredit',
+  group: 'plan' | 'adCredit' | 'orders' | 'settlements',
   language: Scene['language'] = 'en',
 ) {
   const title = createTranslator(language)(`${group}.title`);

@@ -1,14 +1,21 @@
+import { getEntitlementId } from '@/domain/order';
+import { getCollections } from '@/functions/src/firestore/collections';
 import { createTranslator } from '@/i18n/createTranslator';
 import { callAction } from '@/tests/support/server/callAction';
 import { uploadFile } from '@/tests/support/server/uploadFactories';
 
-import { createArrangementFile, createOrderShop, SHOP_TITLES } from './orderShop';
+import {
+  blockPushMessages,
+  createArrangementFile,
+  createOrderShop,
+  SHOP_TITLES,
+} from './orderShop';
 import type { Scene, SceneTools } from '../Scene';
 import { signInToSell } from '../sceneAccounts';
 
 async function createFulfilledShop(language: 'en' | 'ko') {
   const shop = await createOrderShop(language);
-  const { context, seller, commission, booking } = shop;
+  const { context, seller, buyer, commission, booking, lecture } = shop;
   const { name: fileName, buffer: content } = await createArrangementFile();
   await callAction(context, seller, 'markOrderDelivered', {
     orderId: commission.orderId,
@@ -17,6 +24,9 @@ async function createFulfilledShop(language: 'en' | 'ko') {
   });
   const slotId = booking.slotIds[1] ?? '';
   await callAction(context, seller, 'moveBooking', { orderId: booking.orderId, slotId });
+  await getCollections(context.firestore)
+    .entitlements.doc(getEntitlementId(buyer.userId, lecture.productId))
+    .update({ progress: { lesson: 1 } });
   return shop;
 }
 
@@ -28,6 +38,7 @@ export function createBuyerScene(suffix: string, appearance: Partial<Scene> = {}
     const { page, fill, press, waitForText } = tools;
     const capture = (name: string) => tools.capture(`order-buyer-${name}${suffix}`);
     const pressBack = () => press(translate('common.back'));
+    await blockPushMessages(page);
     await signInToSell(tools, (await createFulfilledShop(language)).buyer, language);
     await press(new RegExp(translate('common.libraryTab')), 'tab');
     await waitForText(SHOP_TITLES.score);

@@ -1,3 +1,5 @@
+import type { Page } from 'playwright-core';
+
 import type { Language } from '@/domain/language';
 import { getEntitlementId } from '@/domain/order';
 import { callAction } from '@/tests/support/server/callAction';
@@ -25,6 +27,11 @@ export const SHOP_TITLES = {
   lecture: miraProducts.voicings.title,
   score: miraProducts.riverEvening.title,
 };
+
+/** The pushes about the shop's sales arrive after sign-in, and their toasts would cover the screen. */
+export function blockPushMessages(page: Page) {
+  return page.route('**/push/devices/**', (route) => route.abort());
+}
 
 export async function createArrangementFile() {
   const pdf = await createScorePdf({ title: 'Arirang', composer: 'Mira Han', pageCount: 3 });

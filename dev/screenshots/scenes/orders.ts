@@ -3,7 +3,12 @@ import { createTranslator } from '@/i18n/createTranslator';
 
 import { scrollList } from './librarySteps';
 import { createBuyerScene } from './orderPurchases';
-import { createArrangementFile, createOrderShop, SHOP_TITLES } from './orderShop';
+import {
+  blockPushMessages,
+  createArrangementFile,
+  createOrderShop,
+  SHOP_TITLES,
+} from './orderShop';
 import { chooseFiles } from './productFormSteps';
 import { METRO_URL } from '../../addresses';
 import { accounts } from '../../seed/accounts';
@@ -11,6 +16,7 @@ import type { Scene, SceneTools } from '../Scene';
 import { signInToSell } from '../sceneAccounts';
 
 const DARK_KOREAN = { colorScheme: 'dark', language: 'ko', width: 320 } as const;
+const ANY_BUYER = { buyer: '.+' };
 
 type Translate = ReturnType<typeof createTranslator>;
 
@@ -37,6 +43,9 @@ async function deliverCommission(tools: SceneTools, translate: Translate) {
   await waitForText(translate('orders.number'));
   await scrollList(page, 2_000);
   await capture('delivered');
+  await page
+    .getByText(new RegExp(translate('orderActions.delivered', ANY_BUYER)))
+    .waitFor({ state: 'hidden' });
   await press(translate('common.back'));
   await capture('queue-empty');
   await press(translate('common.back'));
@@ -55,6 +64,9 @@ async function moveBooking(
   await press(new RegExp(translate('orderActions.moveTo', { time: '.+' })));
   await waitForText(new RegExp(translate('orders.movedFrom', { time: '.+' })));
   await capture('moved');
+  await page
+    .getByText(new RegExp(translate('orderActions.moved', ANY_BUYER)))
+    .waitFor({ state: 'hidden' });
   await page.context().setOffline(true);
   await capture('booking-offline');
   await page.context().setOffline(false);
@@ -80,6 +92,7 @@ function createSellerScene(suffix: string, appearance: Partial<Scene> = {}): Sce
   async function run(sceneTools: SceneTools) {
     const capture = (name: string) => sceneTools.capture(`order-seller-${name}${suffix}`);
     const tools = { ...sceneTools, capture };
+    await blockPushMessages(tools.page);
     await signInToSell(tools, (await createOrderShop(language)).seller, language);
     await tools.waitForText(translate('orders.to-deliverCount', { count: 1 }));
     await capture('tile');

@@ -1,5 +1,4 @@
 import { addSeoulMonths, getSettlementPeriod } from '@/domain/dates';
-import type { DuePayout } from '@/domain/settlementPayout';
 import { createTranslator } from '@/i18n/createTranslator';
 import { callAction } from '@/tests/support/server/callAction';
 import {
@@ -25,19 +24,6 @@ const ITEMS = [
   { productTitle: 'Your song, arranged', buyerName: '박민준', amountKrw: 320_000 },
 ];
 
-const OVERDRAWN_PAYOUT: DuePayout = {
-  sellerId: 'hana',
-  sellerName: '이하나',
-  handle: 'hana',
-  payoutAccount: null,
-  settlements: [
-    { id: 'november', period: '2026-11', netKrw: -18_000 },
-    { id: 'december', period: '2026-12', netKrw: 10_000_000 },
-  ],
-  amountKrw: 9_982_000,
-  pendingBalanceKrw: 982_000,
-};
-
 const getPastTime = (monthsAgo: number) => addSeoulMonths(new Date(), -monthsAgo);
 const getPastPeriod = (monthsAgo: number) => getSettlementPeriod(getPastTime(monthsAgo));
 
@@ -54,9 +40,11 @@ async function createSettledSeller(extraSales: Sale[] = []) {
   const refundedSale = { createdAt: getPastTime(2), refundedAt: getPastTime(1) };
   await addSales(context, seller.userId, [...sales, refundedSale, ...extraSales]);
   await closePeriods(context, seller.userId, [getPastPeriod(2)]);
-  await callAction(context, staff, 'recordPayout', await createPayoutInput(context, seller.userId));
+  const input = await createPayoutInput(context, seller.userId);
+  await callAction(context, staff, 'recordPayout', input);
+  await callAction(context, staff, 'completeTransfer', { payoutId: input.payoutId });
   await closePeriods(context, seller.userId, [getPastPeriod(1)]);
-  return { context, seller, staff };
+  return seller;
 }
 
 async function openPath({ page }: SceneTools, path: string) {
@@ -74,7 +62,7 @@ function createSellerScene(
     name,
     async run(tools) {
       const { page, capture, press, waitForText } = tools;
-      await signInToSell(tools, (await createSettledSeller(extraSales())).seller, options.language);
+      await signInToSell(tools, await createSettledSeller(extraSales()), options.language);
       await openPath(tools, '/settlements');
       await waitForText('····');
       await capture(name);
@@ -106,46 +94,6 @@ export const settlementScenes: Scene[] = [
       await openPath(tools, '/settlements');
       await tools.waitForText('Add one to get paid');
       await tools.capture('settlements-empty');
-    },
-  },
-  {
-    name: 'settlements-payouts',
-    async run(tools) {
-      const { page, capture, press, waitForText } = tools;
-      await signInToSell(tools, (await createSettledSeller()).staff);
-      await openPath(tools, '/payouts');
-      await waitForText('Record payout');
-      await capture('payouts');
-      await page.getByRole('button', { name: 'Record payout' }).first().click();
-      await capture('payouts-confirm');
-      // The list has the seed's sellers too, so the request must not reach the server.
-      await page.context().setOffline(true);
-      await press('Yes, mark as paid');
-      await waitForText('Retry');
-      await capture('payouts-failed');
-    },
-  },
-  {
-    name: 'settlements-payouts-refused',
-    language: 'ko',
-    width: 320,
-    async run(tools) {
-      const { page, capture, press, waitForText } = tools;
-      await signInToSell(tools, await createStaff(createSceneContext()), 'ko');
-      // The real list holds every seller of the shared project, so it is never empty.
-      let payouts = [OVERDRAWN_PAYOUT];
-      await page.route('**/dispatchAction', (route) =>
-        route.request().postData()?.includes('listDuePayouts')
-          ? route.fulfill({ json: { result: { payouts, nextCursor: null } } })
-          : route.fallback(),
-      );
-      await openPath(tools, '/payouts');
-      await waitForText('@hana');
-      await capture('payouts-refused');
-      payouts = [];
-      await press('새로고침');
-      await waitForText('모두 지급했어요');
-      await capture('payouts-empty');
     },
   },
 ];

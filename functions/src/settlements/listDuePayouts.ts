@@ -5,27 +5,23 @@ import type { DuePayout } from '@/domain/settlementPayout';
 import { getSettlementCollections } from './collections';
 import { getPendingBalanceKrw } from './getPendingBalanceKrw';
 import { listPendingSettlements } from './listPendingSettlements';
-import type { ServerContext } from '../context';
-import { getCollections } from '../firestore/collections';
-import { getSellerDetailsCollection } from '../products/collections';
+import { findPayoutAccount, getPayee } from './payees';
+import { listPendingTransfers } from './pendingTransfers';
+import type { ServerContext, UserContext } from '../context';
 
 /** A page holds the sellers of this many pending settlements. */
 const PAGE_SIZE = 30;
 
 async function getDuePayout(context: ServerContext, sellerId: string): Promise<DuePayout> {
-  const { users, pages } = getCollections(context.firestore);
-  const [settlements, pendingBalanceKrw, user, page, details] = await Promise.all([
+  const [settlements, pendingBalanceKrw, payee, payoutAccount] = await Promise.all([
     listPendingSettlements(context, sellerId),
     getPendingBalanceKrw(context, sellerId),
-    users.doc(sellerId).get(),
-    pages.doc(sellerId).get(),
-    getSellerDetailsCollection(context.firestore).doc(sellerId).get(),
+    getPayee(context, sellerId),
+    findPayoutAccount(context, sellerId),
   ]);
   return {
-    sellerId,
-    sellerName: user.data()?.displayName || sellerId,
-    handle: page.data()?.handle ?? null,
-    payoutAccount: details.data()?.payoutAccount ?? null,
+    ...payee,
+    hasPayoutAccount: payoutAccount !== null,
     settlements,
     amountKrw: sumTotals(settlements).netKrw,
     pendingBalanceKrw,
@@ -33,7 +29,7 @@ async function getDuePayout(context: ServerContext, sellerId: string): Promise<D
 }
 
 export async function listDuePayouts(
-  context: ServerContext,
+  context: UserContext,
   { cursor }: ActionInput<'listDuePayouts'>,
 ): Promise<ActionOutput<'listDuePayouts'>> {
   const { docs } = await getSettlementCollections(context.firestore)
@@ -45,6 +41,7 @@ export async function listDuePayouts(
   const sellerIds = docs.map((snapshot) => snapshot.data().sellerId);
 
   return {
+    transfers: cursor === null ? await listPendingTransfers(context) : [],
     payouts: await Promise.all([...new Set(sellerIds)].map((id) => getDuePayout(context, id))),
     nextCursor: sellerIds[PAGE_SIZE - 1] ?? null,
   };

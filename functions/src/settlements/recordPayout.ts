@@ -52,6 +52,8 @@ export async function recordPayout(
       amountKrw,
       recordedBy: userId,
       recordedAt,
+      assigneeId: userId,
+      transferredAt: null,
     });
 
     const notificationId = `${payoutId}_payout-recorded`;

@@ -1,4 +1,10 @@
 import { listDuePayouts } from './listDuePayouts';
 import { recordPayout } from './recordPayout';
+import { completeTransfer, takeOverTransfer } from './transferUpdates';
 
-export const settlementHandlers = { listDuePayouts, recordPayout };
+export const settlementHandlers = {
+  listDuePayouts,
+  recordPayout,
+  takeOverTransfer,
+  completeTransfer,
+};

@@ -1,21 +1,20 @@
 import { useState } from 'react';
 
-import { DuePayoutCard } from '@/components/payouts/DuePayoutCard';
-import { RecordPayoutSheet } from '@/components/payouts/RecordPayoutSheet';
-import { CardList } from '@/components/ui/CardList';
+import { PayoutList } from '@/components/payouts/PayoutList';
+import { PayoutStepDialog } from '@/components/payouts/PayoutStepDialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { MessageState } from '@/components/ui/MessageState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
-import type { DuePayout } from '@/domain/settlementPayout';
 import { useDuePayouts } from '@/hooks/settlements/useDuePayouts';
+import type { PayoutStep } from '@/hooks/settlements/usePayoutStep';
 
 export default function DuePayoutsScreen() {
   const { translate } = useTranslation();
   const payoutsQuery = useDuePayouts();
-  const [selectedPayout, setSelectedPayout] = useState<DuePayout | null>(null);
+  const [step, setStep] = useState<PayoutStep | null>(null);
 
   return (
     <Screen>
@@ -40,23 +39,11 @@ export default function DuePayoutsScreen() {
               message={translate('payouts.emptyMessage')}
             />
           ) : (
-            <CardList
-              data={payouts}
-              keyExtractor={({ sellerId }) => sellerId}
-              refreshing={payoutsQuery.isRefreshing}
-              onRefresh={payoutsQuery.retry}
-              isLoadingMore={payoutsQuery.isLoadingMore}
-              onEndReached={payoutsQuery.loadMore}
-              renderItem={({ item }) => (
-                <DuePayoutCard payout={item} onRecord={() => setSelectedPayout(item)} />
-              )}
-            />
+            <PayoutList query={payoutsQuery} onSelectStep={setStep} />
           )
         }
       </QueryContent>
-      {selectedPayout && (
-        <RecordPayoutSheet payout={selectedPayout} onClose={() => setSelectedPayout(null)} />
-      )}
+      {step && <PayoutStepDialog step={step} onClose={() => setStep(null)} />}
     </Screen>
   );
 }
