@@ -244,12 +244,17 @@ service cloud.firestore {
       allow get: if isNamedIn(pairId);
     }
 
+    // The reported user must not learn of a report, even as a staff member.
+    function canReadReport(report) {
+      return isStaff() && report.data.reportedUserId != request.auth.uid;
+    }
+
     match /reports/{reportId} {
-      allow read: if isStaff();
+      allow read: if canReadReport(resource);
     }
 
     match /reportEvidence/{reportId} {
-      allow get: if isStaff();
+      allow get: if canReadReport(get(/databases/$(database)/documents/reports/$(reportId)));
     }
 
     match /takedowns/{takedownId} {

@@ -68,6 +68,10 @@ export const notificationSchema = z.discriminatedUnion('kind', [
     amountKrw: z.int(),
     activeUntil: timestampSchema,
   }),
+  purchaseNotificationSchema.extend({
+    kind: z.literal('renewal-stopped'),
+    activeUntil: timestampSchema,
+  }),
   purchaseNotificationSchema.extend({ kind: z.literal('membership-ended') }),
   // Never stored in Firestore. It is the app's substitute for a kind that a later server added.
   notificationBaseSchema.extend({ kind: z.literal('unknown') }),
@@ -110,6 +114,7 @@ const pushDataSchema = z.discriminatedUnion('kind', [
       'booking-upcoming',
       'post-published',
       'renewal-failed',
+      'renewal-stopped',
       'membership-ended',
     ]),
     entitlementId: z.string(),

@@ -30,6 +30,7 @@ export const categoriesByKind: Record<UserNotification['kind'], NotificationCate
   'post-published': 'library',
   'purchase-refunded': 'library',
   'renewal-failed': 'library',
+  'renewal-stopped': 'library',
   'membership-ended': 'library',
   'settlement-closed': 'settlements',
   'payout-recorded': 'settlements',

@@ -70,6 +70,11 @@ export function getEnglishText(notification: UserNotification): NotificationText
         title: `Payment declined · ${formatKrw(notification.amountKrw)}`,
         body: `Check your payment method. Unless a retry succeeds, ${notification.productTitle} ends on ${formatSeoulDay(notification.activeUntil, 'en')}`,
       };
+    case 'renewal-stopped':
+      return {
+        title: 'Membership is ending',
+        body: `The creator has stopped ${notification.productTitle}. It is paid until ${formatSeoulDay(notification.activeUntil, 'en')}, and you won’t be charged again`,
+      };
     case 'membership-ended':
       return {
         title: 'Membership ended',

@@ -73,6 +73,11 @@ export function getKoreanText(notification: UserNotification): NotificationText 
         title: `정기 결제 실패 · ${formatKrw(notification.amountKrw)}`,
         body: `결제 수단을 확인해 주세요. 계속 결제되지 않으면 ${notification.productTitle} 멤버십이 ${formatSeoulDay(notification.activeUntil, 'ko')}에 종료돼요`,
       };
+    case 'renewal-stopped':
+      return {
+        title: '멤버십이 곧 종료돼요',
+        body: `크리에이터가 ${notification.productTitle} 멤버십을 중단했어요. 이용 기간은 ${formatSeoulDay(notification.activeUntil, 'ko')}까지이며 더 이상 결제되지 않아요`,
+      };
     case 'membership-ended':
       return {
         title: '멤버십이 종료됐어요',

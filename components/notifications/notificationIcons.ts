@@ -18,6 +18,7 @@ export const notificationIcons: Record<UserNotification['kind'], { icon: IconNam
   'post-published': { icon: 'newspaper-outline', tone: 'info' },
   'purchase-refunded': { icon: 'arrow-undo-outline', tone: 'neutral' },
   'renewal-failed': { icon: 'card-outline', tone: 'danger' },
+  'renewal-stopped': { icon: 'people-outline', tone: 'warning' },
   'membership-ended': { icon: 'people-outline', tone: 'warning' },
   'settlement-closed': { icon: 'wallet-outline', tone: 'accent' },
   'payout-recorded': { icon: 'cash-outline', tone: 'accent' },

@@ -28,6 +28,7 @@ import { stampScenes } from './scenes/stamps';
 import { discountScenes } from './scenes/discounts';
 import { payoutScenes } from './scenes/payouts';
 import { moneyStateScenes } from './scenes/moneyStates';
+import { moderationStateScenes } from './scenes/moderationStates';
 
 const scenes = [
   ...accountScenes,
@@ -56,6 +57,7 @@ const scenes = [
   ...discountScenes,
   ...payoutScenes,
   ...moneyStateScenes,
+  ...moderationStateScenes,
   firstSaleScene,
 ];
 

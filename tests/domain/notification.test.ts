@@ -54,6 +54,7 @@ const expectations: Record<Kind, [path: string, toggle: string]> = {
   'post-published': ['/purchases/purchase', 'orders'],
   'purchase-refunded': ['/library', 'orders'],
   'renewal-failed': ['/purchases/purchase', 'orders'],
+  'renewal-stopped': ['/purchases/purchase', 'orders'],
   'membership-ended': ['/purchases/purchase', 'orders'],
   'settlement-closed': ['/settlements/2027-01', 'settlements'],
   'payout-recorded': ['/settlements', 'settlements'],

@@ -79,6 +79,7 @@ export async function createUpload(
       createdAt: clock.getCurrentTime(),
       nextCheckAt: null,
       unreferencedSince: null,
+      takedownIds: [],
     };
     transaction.set(uploadReference, upload);
     return upload;

@@ -25,6 +25,8 @@ const uploadBaseSchema = z.object({
   nextCheckAt: timestampSchema.nullable().default(null),
   /** The first of the consecutive checks that found no reference. */
   unreferencedSince: timestampSchema.nullable().default(null),
+  /** The takedowns that withhold this image from its public URL. */
+  takedownIds: z.array(z.string()).default([]),
 });
 
 /**

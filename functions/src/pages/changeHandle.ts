@@ -3,12 +3,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { ActionInput } from '@/domain/actions';
 import { ActionError } from '@/domain/errors';
 import { limits } from '@/domain/limits';
+import { getHandleReleaseTime } from '@/domain/takedown';
 
 import { takeHandle } from './takeHandle';
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
-
-const REDIRECT_DURATION_MS = limits.handleRedirectDays * 24 * 60 * 60 * 1_000;
 
 export async function changeHandle(
   context: UserContext,
@@ -28,7 +27,7 @@ export async function changeHandle(
     const claims = await Promise.all(docs.map(({ ref }) => transaction.get(ref)));
 
     const now = clock.getCurrentTime();
-    const newReleaseTime = new Date(now.getTime() + REDIRECT_DURATION_MS);
+    const newReleaseTime = getHandleReleaseTime(now, page.takedownReason !== null);
     const formerHandles = claims
       .filter((claim) => claim.id !== handle && claim.data()?.ownerId === userId)
       .map((claim) => ({ id: claim.id, releasesAt: claim.data()?.releasesAt ?? newReleaseTime }));

@@ -11,6 +11,7 @@ import { invalidateReview } from './invalidateReview';
 import { assertProductType, getCallerProduct } from './productChecks';
 import { sanitizeDescription } from './sanitizeDescription';
 import { verifyFiles } from './verifyFiles';
+import { isSaleTakenDown } from '../moderation/isSaleTakenDown';
 import { createPostAnnouncement } from '../notifications/announcePost';
 
 /** Escapes and the prefixes of nested blocks expand the text, and a document holds 1 MiB. */
@@ -44,6 +45,12 @@ export async function savePost(
   await firestore.runTransaction(async (transaction) => {
     const product = await getCallerProduct(context, transaction, productId);
     assertProductType(product, 'membership');
+    if (await isSaleTakenDown(firestore, transaction, { sellerId: userId, productId })) {
+      throw new ActionError(
+        'product-taken-down',
+        `Product ${productId} or its page is taken down.`,
+      );
+    }
     const storedPost = (await transaction.get(posts.doc(postId))).data();
     const attachments = await verifyFiles(
       context,
