@@ -1,14 +1,12 @@
 import { publishProfile } from '@/tests/support/server/pageFactories';
 import { startStorefrontServer } from '@/tests/support/server/startStorefrontServer';
-import { addBlocks } from '@/tests/support/server/storedDocuments';
 
 import { createDiscountStorefront } from './createDiscountStorefront';
 import { findLinkUrl, listInputValues, readText } from './readHtml';
 
 async function createPageWithProduct(...overrides: Parameters<typeof createDiscountStorefront>) {
   const storefront = await createDiscountStorefront(...overrides);
-  const { context, seller, product } = storefront;
-  await addBlocks(context, seller.userId, [{ kind: 'product', productId: product.id }]);
+  const { context, seller } = storefront;
   await publishProfile(context, seller, { title: 'Piano Room' });
   return storefront;
 }

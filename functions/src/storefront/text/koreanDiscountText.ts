@@ -16,7 +16,7 @@ export const koreanDiscountText: typeof englishDiscountText = {
   firstMonthSaving: (amount, price) =>
     `첫 달에 ${amount} 할인되고, 다음 달부터는 매달 ${price}이에요.`,
   until: (date) => `${date}까지(한국 시간) 쓸 수 있어요.`,
-  firstMonth: (price) => `첫 달, 이후 월 ${price}`,
+  firstMonth: (price) => `첫 달, 이후\u00a0월\u00a0${price}`,
   price: '정가',
   code: (code) => `${code} 코드`,
   firstMonthCode: (code) => `${code} 코드(첫 달)`,
