@@ -74,6 +74,8 @@ export function defineDocumentReadTests(): void {
     'promotionShards/etudes_0',
     'purchaseReservations/buyer_etudes',
     'payouts/january',
+    'reports/aboutStaff',
+    'reportEvidence/aboutStaff',
     'stampedCopies/sale',
     'accountDeletions/deletedUser',
     'replacedSubscriptions/basic',
