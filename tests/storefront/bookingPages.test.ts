@@ -125,7 +125,7 @@ test('a price change keeps the slot', async () => {
   const noticePage = await submitCheckout(html);
 
   const checkoutPage = await client.get(findLinkUrl(noticePage.html, 'See the new price'));
-  expect(readText(checkoutPage.html)).toContain(`Total ₩30,000 ${SLOT_TEXT}`);
+  expect(readText(checkoutPage.html)).toContain(`Total ₩30,000 Discount code Apply ${SLOT_TEXT}`);
 });
 
 test('a buyer who loses the slot during payment is led to the other times', async () => {
