@@ -76,13 +76,13 @@ export function CheckoutPage(props: CheckoutPageProps) {
             </div>
             <FactList facts={facts} />
           </section>
-          <SelectionDetails selection={selection} changeUrl={changeUrl} now={now} />
           <DiscountField
             productId={product.id}
             selection={selection}
             quote={quote}
             codeInput={codeInput}
           />
+          <SelectionDetails selection={selection} changeUrl={changeUrl} now={now} />
           <AccountCard
             email={email}
             returnPath={getCheckoutPath(product.id, selection, discountCode)}
