@@ -5,7 +5,6 @@ import { isPostEmpty, type PostDraft } from '@/domain/post';
 
 import type { UserContext } from '../context';
 import { getProductSubcollections } from './collections';
-import { convertToMarkdown } from './convertToMarkdown';
 import { recordInsertion } from './insertionLock';
 import { invalidateReview } from './invalidateReview';
 import { assertProductType, getCallerProduct } from './productChecks';
@@ -17,11 +16,13 @@ import { createPostAnnouncement } from '../notifications/announcePost';
 /** Escapes and the prefixes of nested blocks expand the text, and a document holds 1 MiB. */
 const MAX_MARKDOWN_BYTES = 4 * limits.maxDescriptionBytes;
 
-function createBodyText(draft: PostDraft) {
+async function createBodyText(draft: PostDraft) {
   const bodyHtml = sanitizeDescription(draft.bodyHtml);
   if (isPostEmpty({ ...draft, bodyHtml })) {
     throw new ActionError('post-empty', 'draft has neither text nor attachments.');
   }
+  // No other action needs turndown and its DOM implementation.
+  const { convertToMarkdown } = await import('./convertToMarkdown');
   const bodyMarkdown = convertToMarkdown(bodyHtml);
   const bytes = Buffer.byteLength(bodyMarkdown);
   if (bytes > MAX_MARKDOWN_BYTES) {
@@ -40,7 +41,7 @@ export async function savePost(
   const { clock, firestore, userId } = context;
   const { posts, postBodies } = getProductSubcollections(firestore, productId);
   const identity = { id: postId, productId, ownerId: userId };
-  const bodyText = createBodyText(draft);
+  const bodyText = await createBodyText(draft);
 
   await firestore.runTransaction(async (transaction) => {
     const product = await getCallerProduct(context, transaction, productId);

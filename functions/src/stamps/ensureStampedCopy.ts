@@ -14,7 +14,6 @@ const LEASE_MS = 60_000;
 const POLL_INTERVAL_MS = 250;
 /** The wait ends before the app's timeout of 30 s. */
 const MAX_POLL_COUNT = 100;
-const CONFLICT_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
 
 type CopySnapshot = DocumentSnapshot<StampedCopy, StampedCopy>;
 
@@ -28,7 +27,9 @@ async function acquireLease({ ref, updateTime }: CopySnapshot, lease: StampedCop
     await (updateTime ? ref.update(lease, { lastUpdateTime: updateTime }) : ref.create(lease));
     return true;
   } catch (error) {
-    if (CONFLICT_CODES.includes((error as { code: GrpcStatus }).code)) return false;
+    // Reading `GrpcStatus` loads gRPC, so a module-level constant would slow every cold start.
+    const conflictCodes = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION];
+    if (conflictCodes.includes((error as { code: GrpcStatus }).code)) return false;
     throw error;
   }
 }
