@@ -26,6 +26,28 @@ const importZones = [
   { target: RELEASE_PATHS, from: TOOLING_DIRECTORIES },
 ];
 
+/** The types declare these, and the preview and Jest have them, but a phone does not. */
+const MISSING_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'DOMParser',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'window',
+];
+const MISSING_STATIC_PROPERTIES = {
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const MISSING_METHODS = ['formatRange', 'throwIfAborted', 'toBase64', 'toHex', 'toSorted'];
+const MISSING_API_MESSAGE = 'Hermes and React Native do not guarantee it.';
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo',
@@ -80,6 +102,13 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
+          paths: [
+            {
+              name: 'sonner-native',
+              importNames: ['toast'],
+              message: 'Import it from services/toast, which also announces the message.',
+            },
+          ],
           patterns: [
             {
               regex: '^@?firebase(/|$)',
@@ -87,6 +116,22 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: APP_LAYERS.map((layer) => `${layer}/**`),
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_API_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...Object.entries(MISSING_STATIC_PROPERTIES).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: MISSING_API_MESSAGE })),
+        ),
+        ...MISSING_METHODS.map((property) => ({ property, message: MISSING_API_MESSAGE })),
       ],
     },
   },
