@@ -1,3 +1,5 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
+
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -13,7 +15,6 @@ import { FUNCTIONS_REGION } from '@/domain/actions';
 
 import { eraseAccountData } from './accounts/deletion/eraseAccountData';
 import { finishAccountDeletions } from './accounts/deletion/finishAccountDeletions';
-import { handleActionCall } from './actions/handleActionCall';
 import { reconcileBilling } from './billing/reconcileBilling';
 import { reconcileCheckouts } from './checkout/reconcileCheckouts';
 import type { ServerContext } from './context';
@@ -26,7 +27,8 @@ import { sendBookingReminders } from './orders/sendBookingReminders';
 import { republishPage } from './pages/republishPage';
 import { closeSettlements } from './settlements/closeSettlements';
 import { deleteIdleStampedCopies } from './stamps/deleteStampedCopies';
-import { createStorefrontListener } from './storefront/createStorefrontListener';
+
+type RequestListener = (request: IncomingMessage, response: ServerResponse) => Promise<void>;
 
 /**
  * `createAdapters` runs at the first invocation, because the deployment loads this code without
@@ -39,21 +41,25 @@ export function createFunctions(
   initializeApp();
 
   let context: ServerContext | undefined;
-  let storefrontListener: ReturnType<typeof createStorefrontListener> | undefined;
+  let storefrontListener: RequestListener | undefined;
   const getContext = () =>
     (context ??= { firestore: getFirestore(), auth: getAuth(), ...createAdapters() });
-  const getStorefrontListener = () =>
-    (storefrontListener ??= createStorefrontListener(getContext()));
 
   const options = { region: FUNCTIONS_REGION, secrets };
   // These functions decode uploaded images or stamp PDFs.
   const imageOptions = { ...options, memory: '1GiB' } as const;
 
   return {
-    dispatchAction: onCall(imageOptions, (request) => handleActionCall(getContext, request)),
-    serveStorefront: onRequest(imageOptions, (request, response) =>
-      getStorefrontListener()(request, response),
-    ),
+    // All functions share one bundle, so the two largest import their code on first use.
+    dispatchAction: onCall(imageOptions, async (request) => {
+      const { handleActionCall } = await import('./actions/handleActionCall');
+      return handleActionCall(getContext, request);
+    }),
+    serveStorefront: onRequest(imageOptions, async (request, response) => {
+      const { createStorefrontListener } = await import('./storefront/createStorefrontListener');
+      storefrontListener ??= createStorefrontListener(getContext());
+      await storefrontListener(request, response);
+    }),
     republishPage: onDocumentWritten(
       { ...imageOptions, document: 'pages/{pageId}', retry: true },
       (event) => republishPage(getContext(), event.params.pageId),
