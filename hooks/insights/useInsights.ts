@@ -21,12 +21,12 @@ export function useSalesOverview() {
   });
 }
 
+/** Does not follow new orders, because each call reads all orders of today. */
 export function useInsights(dayCount: InsightDayCount) {
   const { dispatchAction } = useServices().backend;
   return useFocusQuery({
     queryKey: queryKeys.insights(dayCount),
     queryFn: () => dispatchAction('getInsights', { dayCount }),
-    revision: useOrderRevision(),
   });
 }
 

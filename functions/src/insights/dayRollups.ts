@@ -1,4 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 
 import { getSeoulDayRange } from '@/domain/dates';
 import { orderSchema } from '@/domain/order';
@@ -9,6 +10,9 @@ import { getExpiryTime, isDayClosed } from './isoDates';
 import { type OwnerDay, readTraffic } from './traffic';
 import type { UserContext } from '../context';
 import { isRenewalId } from '../memberships/startRenewal';
+
+/** Bounds the orders in memory, and lets a call that times out keep the days that it finished. */
+export const MAX_CONCURRENT_DAY_COUNT = 8;
 
 const orderProductSchema = orderSchema.pick({ productId: true });
 
@@ -43,17 +47,30 @@ async function computeRollup(firestore: Firestore, day: OwnerDay): Promise<DayRo
   return { ...day, ...traffic, ...orders, expiresAt: getExpiryTime(day.isoDate) };
 }
 
-/** Returns the caller's figures for the day `isoDate`. A closed day is computed once and stored. */
-export async function loadDayRollup(context: UserContext, isoDate: string): Promise<DayRollup> {
-  const { firestore, clock, userId: ownerId } = context;
-  if (!isDayClosed(isoDate, clock.getCurrentTime())) {
-    return computeRollup(firestore, { ownerId, isoDate });
-  }
-  const reference = getInsightCollections(firestore).dayRollups.doc(`${ownerId}_${isoDate}`);
-  const storedRollup = (await reference.get()).data();
-  if (storedRollup) return storedRollup;
+/** Returns the caller's figures for each of `isoDates`. A closed day is computed once and stored. */
+export async function loadDayRollups(
+  { firestore, clock, userId: ownerId }: UserContext,
+  isoDates: string[],
+): Promise<DayRollup[]> {
+  const now = clock.getCurrentTime();
+  const getReference = (isoDate: string) =>
+    getInsightCollections(firestore).dayRollups.doc(`${ownerId}_${isoDate}`);
 
-  const rollup = await computeRollup(firestore, { ownerId, isoDate });
-  await reference.set(rollup);
-  return rollup;
+  async function findStoredRollup(isoDate: string) {
+    return isDayClosed(isoDate, now) ? (await getReference(isoDate).get()).data() : undefined;
+  }
+
+  async function createRollup(isoDate: string) {
+    const rollup = await computeRollup(firestore, { ownerId, isoDate });
+    if (isDayClosed(isoDate, now)) await getReference(isoDate).set(rollup);
+    return rollup;
+  }
+
+  const storedRollups = await Promise.all(isoDates.map(findStoredRollup));
+  const limitConcurrency = pLimit(MAX_CONCURRENT_DAY_COUNT);
+  return Promise.all(
+    isoDates.map(
+      async (isoDate, index) => storedRollups[index] ?? limitConcurrency(createRollup, isoDate),
+    ),
+  );
 }

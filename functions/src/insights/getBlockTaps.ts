@@ -2,7 +2,7 @@ import { type BlockTaps, OVERVIEW_DAY_COUNT } from '@/domain/insights';
 
 import type { Traffic } from './collections';
 import { mergeCounts } from './counts';
-import { loadDayRollup } from './dayRollups';
+import { loadDayRollups } from './dayRollups';
 import { getDateRanges, isDayClosed, listIsoDates } from './isoDates';
 import { readTraffic } from './traffic';
 import type { UserContext } from '../context';
@@ -16,13 +16,13 @@ export function rankBlocks(days: Traffic[]): BlockTaps {
 export async function getBlockTaps(context: UserContext): Promise<BlockTaps> {
   const { firestore, clock, userId: ownerId } = context;
   const now = clock.getCurrentTime();
-  const days = await Promise.all(
-    listIsoDates(getDateRanges(now, OVERVIEW_DAY_COUNT).range).map((isoDate) =>
-      // The rollup of an open day would also read its orders.
-      isDayClosed(isoDate, now)
-        ? loadDayRollup(context, isoDate)
-        : readTraffic(firestore, { ownerId, isoDate }),
-    ),
-  );
-  return rankBlocks(days);
+  const isoDates = listIsoDates(getDateRanges(now, OVERVIEW_DAY_COUNT).range);
+  const closedDates = isoDates.filter((isoDate) => isDayClosed(isoDate, now));
+  const openDates = isoDates.filter((isoDate) => !isDayClosed(isoDate, now));
+  const [closedDays, openDays] = await Promise.all([
+    loadDayRollups(context, closedDates),
+    // The rollup of an open day would also read its orders.
+    Promise.all(openDates.map((isoDate) => readTraffic(firestore, { ownerId, isoDate }))),
+  ]);
+  return rankBlocks([...closedDays, ...openDays]);
 }

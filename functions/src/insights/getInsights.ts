@@ -4,7 +4,7 @@ import { socialPlatformSchema } from '@/domain/socialLinks';
 
 import type { Counts } from './collections';
 import { getTrafficTotals, mergeTraffic } from './counts';
-import { loadDayRollup } from './dayRollups';
+import { loadDayRollups } from './dayRollups';
 import { rankBlocks } from './getBlockTaps';
 import { loadOverview } from './getSalesOverview';
 import { getDateRanges, listIsoDates } from './isoDates';
@@ -26,7 +26,7 @@ export async function getInsights(
   const ranges = getDateRanges(context.clock.getCurrentTime(), dayCount);
   const [overview, rollups] = await Promise.all([
     loadOverview(context, ranges),
-    Promise.all(listIsoDates(ranges.range).map((isoDate) => loadDayRollup(context, isoDate))),
+    loadDayRollups(context, listIsoDates(ranges.range)),
   ]);
   const traffic = mergeTraffic(rollups);
   const sumDayTraffic = (isoDate: string) =>

@@ -4,6 +4,7 @@ import { purchaseProduct } from '@/dev/fakes/payment/purchaseProduct';
 import { INSIGHT_DAY_COUNTS, type InsightDayCount } from '@/domain/insights';
 import { getInsightCollections } from '@/functions/src/insights/collections';
 import { createEventRecorder } from '@/functions/src/insights/createEventRecorder';
+import { MAX_CONCURRENT_DAY_COUNT } from '@/functions/src/insights/dayRollups';
 import { deleteInsights } from '@/functions/src/insights/deleteInsights';
 import { callAction } from '@/tests/support/server/callAction';
 import { createTestContext } from '@/tests/support/server/createTestContext';
@@ -106,6 +107,17 @@ test('a day that was open at an earlier call gets its later counts', async () =>
   setDay('2027-05-01');
 
   expect((await getInsights()).totals.visitCount).toBe(5);
+});
+
+test('a call that fails on its last day keeps the earlier days', async () => {
+  const createdAt = context.clock.getCurrentTime();
+  await context.firestore.collection('orders').add({ sellerId: seller.userId, createdAt });
+
+  await expect(getInsights(30)).rejects.toThrow('productId');
+
+  const { dayRollups } = getInsightCollections(context.firestore);
+  const { size } = await dayRollups.where('ownerId', '==', seller.userId).get();
+  expect(size).toBeGreaterThanOrEqual(30 - MAX_CONCURRENT_DAY_COUNT);
 });
 
 test('a product’s conversion rate is its orders per view', async () => {
