@@ -9,7 +9,13 @@ const MILLISECONDS_PER_DAY = 24 * 60 * 60_000;
 
 export const promotionDayCountSchema = z.int().min(1).max(limits.maxPromotionDayCount);
 
-const stopReasonSchema = z.enum(['owner', 'hidden', 'takedown', 'account_deleted']);
+const stopReasonSchema = z.enum([
+  'owner',
+  'hidden',
+  'takedown',
+  'credit_refunded',
+  'account_deleted',
+]);
 export type StopReason = z.infer<typeof stopReasonSchema>;
 
 /** `promotions/{id}`. The product's fields are those of its approved copy at `startsAt`. */

@@ -15,6 +15,7 @@ import { StatusBadge } from '../ui/StatusBadge';
 const STOP_EXPLANATIONS: Partial<Record<StopReason, MessageKey>> = {
   hidden: 'promotions.stoppedHidden',
   takedown: 'promotions.stoppedTakedown',
+  credit_refunded: 'promotions.stoppedRefunded',
 };
 
 export function PastPromotionCard({ promotion }: { promotion: Promotion }) {

@@ -9,6 +9,7 @@ import { CHECK_INTERVAL_HOURS, type StoreRequest } from './planUpdates';
 import { verifyReceipt } from './verifyReceipt';
 import type { VerifiedPack } from '../adapters/PurchaseVerifier';
 import type { ServerContext } from '../context';
+import { stopUnfundedPromotions } from '../promotions/stopUnfundedPromotions';
 
 /** The usual deadline for a card chargeback. */
 const CHECKED_DAYS_AFTER_GRANT = 120;
@@ -43,6 +44,10 @@ export async function verifyPack(
   const { firestore, clock } = context;
   const verifiedAt = clock.getCurrentTime();
   const verification = await verifyReceipt(context, snapshot.data());
+  if (verification.kind === 'pack') {
+    const { userId, creditedKrw } = snapshot.data();
+    await stopUnfundedPromotions(context, userId, creditedKrw - getPackValueKrw(verification));
+  }
 
   await firestore.runTransaction(async (transaction) => {
     const check = (await transaction.get(snapshot.ref)).data();

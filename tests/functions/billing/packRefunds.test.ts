@@ -6,6 +6,9 @@ import { reconcileBilling } from '@/functions/src/billing/reconcileBilling';
 import { startGooglePlay } from '@/tests/adapters/stores/startGooglePlay';
 import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
 import type { TestContext } from '@/tests/support/server/createTestContext';
+import { createProduct } from '@/tests/support/server/productFactories';
+import { getPromotion, startPromotion } from '@/tests/support/server/promotionFactories';
+import { createSeller } from '@/tests/support/server/userFactories';
 
 import { createCustomer } from './createCustomer';
 
@@ -18,7 +21,7 @@ let receipt: Receipt;
 beforeEach(async () => {
   [googlePlay, context] = await Promise.all([startGooglePlay(), createEmptyTestContext()]);
   context.billing.verifiers['google-play'] = googlePlay.verifier;
-  customer = await createCustomer(context);
+  customer = await createCustomer(context, await createSeller(context));
   const fields = { obfuscatedExternalAccountId: customer.accountToken };
   receipt = googlePlay.purchasePack('ad_credit_10000', fields, { quantity: 3 });
   await customer.recordReceipt(receipt);
@@ -86,6 +89,35 @@ test('the refund of spent credit is deducted from a later top-up', async () => {
   await runJobInDays(2);
 
   expect(await customer.getBalanceKrw()).toBe(5_000);
+});
+
+describe('with a promotion of 20 days', () => {
+  let promotionId: string;
+
+  beforeEach(async () => {
+    const product = await createProduct(context, customer.user, { type: 'commission' });
+    promotionId = await startPromotion(context, product, { dayCount: 20 });
+  });
+
+  test('a refund above the balance stops it, and deducts its unused days', async () => {
+    googlePlay.refundPack(receipt);
+
+    await runJobInDays(1);
+
+    expect(await getPromotion(context, promotionId)).toMatchObject({
+      stopReason: 'credit_refunded',
+      returnedKrw: 18_000,
+    });
+    expect(await customer.getBalanceKrw()).toBe(0);
+  });
+
+  test('a refund that the balance covers leaves it running', async () => {
+    setRefundableQuantity(2);
+
+    await runJobInDays(1);
+
+    expect(await getPromotion(context, promotionId)).toMatchObject({ stopReason: null });
+  });
 });
 
 test('a pack that the store no longer knows keeps its credit', async () => {

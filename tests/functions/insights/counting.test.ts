@@ -8,7 +8,10 @@ import { createEventRecorder } from '@/functions/src/insights/createEventRecorde
 import { createWriteCoalescer } from '@/functions/src/insights/createWriteCoalescer';
 import { getPromotionCounts } from '@/functions/src/insights/getPromotionCounts';
 import { countPromotionEvents } from '@/functions/src/storefront/insights/countPromotionEvents';
-import { createEventCounter } from '@/functions/src/storefront/insights/createEventCounter';
+import {
+  createEventCounter,
+  type EventCounter,
+} from '@/functions/src/storefront/insights/createEventCounter';
 import type { StorefrontEnv } from '@/functions/src/storefront/StorefrontEnv';
 import { createTestContext } from '@/tests/support/server/createTestContext';
 import { addTraffic, getTodaysTraffic } from '@/tests/support/server/insightFactories';
@@ -97,9 +100,9 @@ test('a failed write does not block the next', async () => {
 });
 
 describe('a promotion', () => {
-  function createPromotionApp() {
+  function createPromotionApp(overrides: Partial<EventCounter> = {}) {
     const promotion = { id: randomUUID(), ownerId: 'mira' };
-    const eventCounter = createEventCounter(context);
+    const eventCounter = { ...createEventCounter(context), ...overrides };
     const app = new Hono<StorefrontEnv>().get('/:event', async (c) => {
       c.set('server', context);
       c.set('eventCounter', eventCounter);
@@ -119,6 +122,14 @@ describe('a promotion', () => {
     await Promise.all(['/view', '/tap', '/view', '/view'].map((path) => sendRequest(path)));
 
     expect(await getCounts()).toEqual({ viewCount: 3, tapCount: 1 });
+  });
+
+  test('does not block the response with a write that never settles', async () => {
+    const { sendRequest } = createPromotionApp({
+      recordPromotionEvent: () => new Promise(() => undefined),
+    });
+
+    expect((await sendRequest('/view')).status).toBe(204);
   });
 
   test.each([
