@@ -1,5 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import type { Inquiry } from '@/domain/inquiry';
+
 import { getInquiryCollection } from './collections';
 import { processDocuments } from '../firestore/processDocuments';
 
@@ -9,13 +11,17 @@ import { processDocuments } from '../firestore/processDocuments';
  */
 export async function closeInquiries(firestore: Firestore, userId: string): Promise<void> {
   const inquiries = getInquiryCollection(firestore);
-  const buyerErrors = await processDocuments(inquiries.where('buyerId', '==', userId), ({ ref }) =>
-    ref.update({ isClosed: true, buyerName: '' }),
-  );
-  const sellerErrors = await processDocuments(
-    inquiries.where('sellerId', '==', userId),
-    ({ ref }) => ref.update({ isClosed: true, sellerName: '', sellerAvatarKey: null }),
-  );
+  const closeThreads = (field: 'buyerId' | 'sellerId', changes: Partial<Inquiry>) =>
+    processDocuments(inquiries.where(field, '==', userId), ({ ref }) =>
+      firestore.runTransaction(async (transaction) => {
+        // The erasure of the other party can have deleted the thread since the query.
+        if (!(await transaction.get(ref)).exists) return;
+        transaction.update(ref, { ...changes, isClosed: true });
+      }),
+    );
+
+  const buyerErrors = await closeThreads('buyerId', { buyerName: '' });
+  const sellerErrors = await closeThreads('sellerId', { sellerName: '', sellerAvatarKey: null });
   const errors = [...buyerErrors, ...sellerErrors];
   if (errors.length > 0) {
     throw new AggregateError(errors, `${errors.length} thread(s) of user ${userId} stay open.`);
