@@ -23,6 +23,7 @@ export type DeletionBlockers = z.infer<typeof deletionBlockersSchema>;
 /** What a user is shown before deleting the account. */
 export const deletionPreviewSchema = deletionBlockersSchema.extend({
   hasPage: z.boolean(),
+  hasRenewingMembers: z.boolean(),
   hasRenewingSubscription: z.boolean(),
   adCreditKrw: z.int(),
   hasAppleSignIn: z.boolean(),

@@ -1,9 +1,12 @@
+import dayjs from 'dayjs';
 import * as z from 'zod';
 
 import { documentIdSchema, timestampSchema } from './documents';
 import { limits } from './limits';
 import type { Report } from './report';
 import { createTextSchema, failWith } from './validation';
+
+const TAKEN_DOWN_HANDLE_HOLD_DAYS = 365;
 
 export const takedownReasonSchema = createTextSchema(limits.maxReasonLength, 'reason-too-long').min(
   1,
@@ -35,6 +38,14 @@ export type Takedown = z.infer<typeof takedownSchema>;
 
 export function getTakedownId({ ownerId, productId }: TakedownTarget): string {
   return productId === null ? `page_${ownerId}` : `product_${productId}`;
+}
+
+/** A taken-down handle is held longer, so that its owner cannot revive its links from a new account. */
+export function getHandleReleaseTime(now: Date, isTakenDown: boolean): Date {
+  const dayCount = isTakenDown ? TAKEN_DOWN_HANDLE_HOLD_DAYS : limits.handleRedirectDays;
+  return dayjs(now)
+    .add(dayCount * 24, 'hour')
+    .toDate();
 }
 
 /** What staff can take down on `report`: its product, if any, then the reported user's page. */

@@ -1,13 +1,18 @@
 import { View } from 'react-native';
 
 import { useTranslation } from '@/contexts/language';
-import { blockerIcons, type DeletionBlockers, getBlockerRoute } from '@/domain/accountDeletion';
+import { blockerIcons, type DeletionPreview, getBlockerRoute } from '@/domain/accountDeletion';
 import { formatKrw } from '@/domain/price';
 
+import { RenewalsCard } from './RenewalsCard';
 import { WarningCard } from './WarningCard';
 import { AppText } from '../ui/AppText';
 
-export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlockers) {
+export function BlockerList({
+  pendingBalanceKrw,
+  hasRenewingMembers,
+  orderBlockers,
+}: DeletionPreview) {
   const { translate } = useTranslation();
 
   return (
@@ -30,6 +35,7 @@ export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlocke
           detail={translate('accountDeletion.balanceDetail')}
         />
       )}
+      {pendingBalanceKrw > 0 && hasRenewingMembers && <RenewalsCard />}
       {orderBlockers.map((blocker) => (
         <WarningCard
           key={`${blocker.kind}-${blocker.orderId}`}

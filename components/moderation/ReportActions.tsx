@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
-import { useSession } from '@/contexts/session';
 import type { Report } from '@/domain/report';
 import { listReportSubjects } from '@/domain/takedown';
 import { useAction } from '@/hooks/queries/useAction';
+import { toast } from '@/services/toast';
 
 import { TakedownSheet } from './TakedownSheet';
 import { Button } from '../ui/Button';
@@ -18,7 +17,6 @@ import { Notice } from '../ui/Notice';
 
 export function ReportActions({ report, onDecided }: { report: Report; onDecided: () => void }) {
   const { translate } = useTranslation();
-  const { userId } = useSession();
   const isOnline = useIsOnline();
   const dismissal = useAction('dismissReport');
   const [openSheet, setOpenSheet] = useState<'dismissal' | 'takedown' | null>(null);
@@ -36,9 +34,6 @@ export function ReportActions({ report, onDecided }: { report: Report; onDecided
     );
   }
 
-  if (report.reportedUserId === userId) {
-    return <Notice tone="info" message={translate('errors.own-case')} />;
-  }
   // The listener can report this member's own decision before its action has returned.
   if (report.status !== 'open' && openSheet === null) {
     return <Notice tone="info" message={translate(`staff.${report.status}Outcome`)} />;

@@ -6,6 +6,8 @@ import { deletionPreviewSchema } from '../accountDeletion';
 import { languageSchema } from '../language';
 
 const pushTokenInput = z.object({ token: z.string().regex(/^[\w:.-]{1,1024}$/) });
+/** An ID token has about 1 KB, and at most 1,000 bytes more for custom claims. */
+const credentialSchema = z.string().min(1).max(16_384);
 
 export const accountActions = {
   /** Idempotent. Without `displayName`, the name comes from the Firebase account. */
@@ -21,10 +23,12 @@ export const accountActions = {
   },
   unregisterPushToken: { access: 'user', input: pushTokenInput, output: noOutput },
   previewAccountDeletion: { access: 'user', input: z.object({}), output: deletionPreviewSchema },
+  /** Ends every membership that the caller sells with its paid month. Idempotent. */
+  stopMemberRenewals: { access: 'user', input: z.object({}), output: noOutput },
   /** `idToken` and `appleCode`, Apple's authorization code, come from a new sign-in. */
   deleteAccount: {
     access: 'user',
-    input: z.object({ idToken: z.string().min(1), appleCode: z.string().min(1).nullable() }),
+    input: z.object({ idToken: credentialSchema, appleCode: credentialSchema.nullable() }),
     output: noOutput,
   },
 } as const satisfies ActionTable;

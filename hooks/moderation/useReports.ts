@@ -13,8 +13,9 @@ const EVIDENCE_LIFETIME_MS = 60_000;
 
 export function useReportList(status: ReportStatus | null) {
   const { reportsRepository } = useServices().backend;
+  const { userId } = useSession();
   return usePagedLiveQuery(queryKeys.reportList(status), (itemCount) =>
-    reportsRepository.watchReports(status, itemCount),
+    reportsRepository.watchReports(userId, status, itemCount),
   );
 }
 

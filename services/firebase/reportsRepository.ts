@@ -15,10 +15,11 @@ export function createReportsRepository(firestore: Firestore) {
     watchEvidence: (reportId: string) =>
       watchDocument(doc(firestore, 'reportEvidence', reportId), reportEvidenceSchema),
 
-    /** Open reports are a queue, oldest first. Every other list is newest first. */
-    watchReports(status: ReportStatus | null, itemCount: number) {
+    /** Omits the reports about `staffId`. The open ones are oldest first, and any other list newest first. */
+    watchReports(staffId: string, status: ReportStatus | null, itemCount: number) {
       const source = query(
         reports,
+        where('reportedUserId', '!=', staffId),
         ...(status ? [where('status', '==', status)] : []),
         orderBy('createdAt', status === 'open' ? 'asc' : 'desc'),
       );

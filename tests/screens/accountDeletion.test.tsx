@@ -55,6 +55,19 @@ test('a pending balance links to the settlements', async () => {
   await waitFor(() => expect(screen).toHavePathnameWithParams('/settlements'));
 });
 
+test('a creator whom renewals keep blocked can stop them', async () => {
+  const [seller, member] = await Promise.all([server.createSeller(), server.createUser()]);
+  const product = await server.createProduct(seller, { type: 'membership' });
+  await server.purchaseProduct({ buyerId: member.userId, productId: product.id });
+  await createTestPhone().launchApp({ user: seller, url: DELETION_URL });
+
+  await pressControl('Stop renewals');
+  await pressControl('Stop all renewals');
+
+  await screen.findByText('Renewals stopped');
+  expect(screen.queryByText('Your members still renew')).not.toBeOnTheScreen();
+});
+
 test('deleting an Apple account revokes its token', async () => {
   const appleCode = randomUUID();
   const appleSignIn = createAppleSignIn(`${randomUUID()}@example.com`, appleCode);

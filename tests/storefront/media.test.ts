@@ -1,5 +1,7 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
+import { getUploadReferenceByKey } from '@/functions/src/media/uploads';
 import { startUpload, uploadImage } from '@/tests/support/server/uploadFactories';
 
 import { createTestStorefront } from './createTestStorefront';
@@ -20,7 +22,7 @@ test('an image is immutable and usable by other origins', async () => {
   const { headers } = await client.get(`/-/media/96/${storageKey}`);
 
   expect(Object.fromEntries(headers)).toMatchObject({
-    'cache-control': 'public, max-age=31536000, immutable',
+    'cache-control': 'public, max-age=31536000, s-maxage=86400, immutable',
     'cross-origin-resource-policy': 'cross-origin',
     'access-control-allow-origin': '*',
   });
@@ -38,6 +40,15 @@ test('a rotated photo is served upright and without its metadata', async () => {
 
   const { width, height, exif } = await sharp(bytes).metadata();
   expect({ width, height, exif }).toEqual({ width: 40, height: 80, exif: undefined });
+});
+
+test('an upload of version 0.2.0, which has no takedownIds, is served', async () => {
+  const { context, seller, client } = await createTestStorefront();
+  const { storageKey } = await uploadImage(context, seller);
+  const uploadReference = getUploadReferenceByKey(context.firestore, storageKey);
+  await uploadReference.update({ takedownIds: FieldValue.delete() });
+
+  expect((await client.get(`/-/media/96/${storageKey}`)).status).toBe(200);
 });
 
 test('an unlisted width is not found', async () => {

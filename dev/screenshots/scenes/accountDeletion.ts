@@ -20,14 +20,16 @@ async function createCreator({ isBlocked }: { isBlocked: boolean }) {
   if (!isBlocked) return creator;
 
   const [buyer, teacher] = await Promise.all([createUser(context), createSeller(context)]);
-  const [commission, booking] = await Promise.all([
+  const [commission, booking, membership] = await Promise.all([
     createProduct(context, creator, { type: 'commission', title: 'Your song, arranged for piano' }),
     createProduct(context, teacher, { type: 'booking', title: 'Watercolour lesson, 60 minutes' }),
+    createProduct(context, creator, { type: 'membership' }),
   ]);
   const slotId = (await listSlots(context, booking.id))[0]?.id;
   const answers = { song: 'Moon River' };
   await purchaseProduct(context, { buyerId: buyer.userId, productId: commission.id, answers });
   await purchaseProduct(context, { buyerId: creator.userId, productId: booking.id, slotId });
+  await purchaseProduct(context, { buyerId: buyer.userId, productId: membership.id });
   return creator;
 }
 
@@ -97,6 +99,8 @@ export const accountDeletionScenes: Scene[] = [
       await tools.page.reload();
       await tools.waitForText(createTranslator(language)('accountDeletion.blockedTitle'));
       await tools.capture(`deletion-blocked-${language}`);
+      await tools.press(createTranslator(language)('accountDeletion.stopRenewals'));
+      await tools.capture(`deletion-stop-renewals-${language}`);
       await openWebDeletion(tools, creator);
       await tools.page.setViewportSize({ width: language === 'ko' ? 320 : 390, height: 1_500 });
       await tools.capture(`deletion-web-blocked-${language}`);

@@ -5,6 +5,7 @@ import type { ActionInput } from '@/domain/actions';
 import { assertImpartial } from './assertImpartial';
 import { getTakedownReference } from './collections';
 import { readTarget } from './readTarget';
+import { releaseImages } from './takedownImages';
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { writeVisibility } from '../products/setProductVisibility';
@@ -15,6 +16,8 @@ export async function restoreContent(
 ): Promise<void> {
   const { firestore } = context;
   assertImpartial(context, target.ownerId);
+  // First, so that a failure leaves the takedown in the list, where staff can restore it again.
+  await releaseImages(firestore, target);
   const takedownReference = getTakedownReference(firestore, target);
   await firestore.runTransaction(async (transaction) => {
     // A client that lost the response repeats the call.

@@ -7,6 +7,7 @@ import { assertImpartial } from './assertImpartial';
 import { closeReport, closeReportsOfTarget, getUndecidedReport } from './closeReports';
 import { getTakedownReference } from './collections';
 import { readTarget, type TargetDocuments } from './readTarget';
+import { withholdImages } from './takedownImages';
 import type { UserContext } from '../context';
 import { getCollections } from '../firestore/collections';
 import { writeVisibility } from '../products/setProductVisibility';
@@ -76,5 +77,6 @@ export async function takeDownContent(
     }
     if (report) closeReport(context, transaction, report, 'taken_down');
   });
+  await withholdImages(firestore, target);
   await closeReportsOfTarget(context, target);
 }

@@ -40,12 +40,14 @@ export function createMediaRoutes({ firestore, objectStore }: ServerContext) {
       const width = IMAGE_WIDTHS.find((candidate) => String(candidate) === c.req.param('width'));
       const key = `image/${c.req.param('ownerId')}/${c.req.param('uploadId')}`;
       const isValid = width !== undefined && storageKeySchema.safeParse(key).success;
-      if (!isValid || !(await getCompletedUpload(firestore, key))) return c.body(null, 404);
+      const upload = isValid && (await getCompletedUpload(firestore, key));
+      if (!upload || upload.takedownIds.length > 0) return c.body(null, 404);
 
       const image = await images.forceFetch(`${width}/${key}`, { context: { key, width } });
       return c.body(image, 200, {
         'Content-Type': 'image/jpeg',
-        'Cache-Control': 'public, max-age=31536000, immutable',
+        // `s-maxage` bounds how long a shared cache serves an image after its takedown.
+        'Cache-Control': 'public, max-age=31536000, s-maxage=86400, immutable',
       });
     })
     .all('*', (c) => c.body(null, 404))

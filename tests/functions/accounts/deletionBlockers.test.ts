@@ -17,6 +17,7 @@ import { type TestUser } from '@/tests/support/server/userFactories';
 
 import { createMarket, runDeletionJob } from './createMarket';
 import { interruptStep } from '../checkout/interruptStep';
+import { createMember } from '../memberships/createMember';
 
 function previewDeletion(context: ServerContext, user: TestUser) {
   return callAction(context, user, 'previewAccountDeletion', {});
@@ -120,6 +121,25 @@ describe('blockers', () => {
       hasRenewingSubscription: true,
       adCreditKrw: 30_000,
     });
+  });
+});
+
+describe('stopMemberRenewals', () => {
+  test("ends the caller's memberships with their paid month", async () => {
+    const { context, seller, capturedAmounts, runJobOn } = await createMember();
+
+    await callAction(context, seller, 'stopMemberRenewals', {});
+
+    await runJobOn('2027-02-28');
+    expect(capturedAmounts.size).toBe(1);
+  });
+
+  test('leaves a membership that the caller has joined', async () => {
+    const { context, seller, buyer } = await createMember();
+
+    await callAction(context, buyer, 'stopMemberRenewals', {});
+
+    expect(await previewDeletion(context, seller)).toMatchObject({ hasRenewingMembers: true });
   });
 });
 

@@ -1,11 +1,13 @@
+import dayjs from 'dayjs';
+
 import { finishAccountDeletions } from '@/functions/src/accounts/deletion/finishAccountDeletions';
 import { callAction } from '@/tests/support/server/callAction';
 import { deleteAccount } from '@/tests/support/server/deletionFactories';
 import { listMessages } from '@/tests/support/server/inquiryFactories';
-import { askQuestion } from '@/tests/support/server/moderationFactories';
+import { askQuestion, takeDownContent } from '@/tests/support/server/moderationFactories';
 import { addSlots, createProduct } from '@/tests/support/server/productFactories';
 import { uploadFile } from '@/tests/support/server/uploadFactories';
-import { createStaff } from '@/tests/support/server/userFactories';
+import { createSeller, createStaff } from '@/tests/support/server/userFactories';
 
 import { createMarket, runDeletionJob } from './createMarket';
 import { simulateCrash } from '../checkout/interruptStep';
@@ -43,6 +45,18 @@ test('a thread is deleted with its second party', async () => {
   await runDeletionJob(context);
 
   expect(await listMessages(context, inquiryId)).toEqual([]);
+});
+
+test('the handle of a page that was taken down is still held on day 364', async () => {
+  const { context, seller } = await createMarket();
+  await takeDownContent(context, { ownerId: seller.userId, productId: null });
+  await deleteAccount(context, seller);
+  await runDeletionJob(context);
+  context.clock.setCurrentTime(dayjs().add(364, 'day').toDate());
+
+  const result = createSeller(context, { handle: seller.handle });
+
+  await expect(result).rejects.toMatchObject({ code: 'handle-unavailable' });
 });
 
 test('the job waits until no earlier action can still write', async () => {

@@ -118,6 +118,18 @@ describe('a report of a thread', () => {
     expect((await fetch(url)).status).toBe(200);
   });
 
+  test('does not open its images to the staff member whom it reports', async () => {
+    const imageKey = await sendImage();
+    const reportId = await reportInquiry(context, buyer, inquiryId);
+
+    await expect(
+      callAction(context, { ...seller, isStaff: true }, 'signEvidenceImage', {
+        reportId,
+        imageKey,
+      }),
+    ).rejects.toMatchObject({ code: 'own-case' });
+  });
+
   test('does not open an image that was sent after it', async () => {
     const reportId = await reportInquiry(context, seller, inquiryId);
     const imageKey = await sendImage();

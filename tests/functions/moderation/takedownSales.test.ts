@@ -7,6 +7,7 @@ import {
   TAKEDOWN_KINDS,
   takeDownContent,
 } from '@/tests/support/server/moderationFactories';
+import { savePost } from '@/tests/support/server/productFactories';
 
 import { createSale, NO_SALE } from '../checkout/createSale';
 import { createMember } from '../memberships/createMember';
@@ -40,6 +41,13 @@ describe.each(TAKEDOWN_KINDS)('the takedown of a %s', (_kind, getTarget) => {
 
     expect(capturedAmounts.size).toBe(1);
     expect(await listBuyerNotifications()).toMatchObject([{ kind: 'membership-ended' }]);
+  });
+
+  test('refuses a post to the members', async () => {
+    const { context, product } = await createSale({ type: 'membership' });
+    await takeDownContent(context, getTarget(product));
+
+    await expect(savePost(context, product)).rejects.toMatchObject({ code: 'product-taken-down' });
   });
 
   test('leaves a buyer access to the files', async () => {

@@ -12,6 +12,8 @@ export const englishDeletionText = {
   opensInApp: 'Opens in the Madang app',
   balanceTitle: (amountKrw: number) => `${formatKrw(amountKrw)} to be paid out`,
   balanceDetail: 'Wait for your payout. Hide your products to stop new sales.',
+  renewalsTitle: 'Your members still renew',
+  renewalsDetail: 'Each renewal adds to your balance, even for a hidden membership.',
   blockers: {
     seller: {
       commission: 'Deliver this commission, or decline it.',

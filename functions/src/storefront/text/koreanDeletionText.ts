@@ -14,6 +14,8 @@ export const koreanDeletionText: typeof englishDeletionText = {
   opensInApp: '마당 앱에서 열려요',
   balanceTitle: (amountKrw) => `정산 예정 금액 ${formatKrw(amountKrw)}`,
   balanceDetail: '지급될 때까지 기다려 주세요. 상품을 숨기면 새 판매가 멈춰요.',
+  renewalsTitle: '멤버십이 계속 갱신돼요',
+  renewalsDetail: '멤버십을 숨겨도 갱신될 때마다 정산 예정 금액이 생겨요.',
   blockers: {
     seller: {
       commission: '커미션을 전달하거나 거절해 주세요.',

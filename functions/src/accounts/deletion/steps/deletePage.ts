@@ -1,8 +1,7 @@
-import dayjs from 'dayjs';
-
-import { limits } from '@/domain/limits';
+import { getHandleReleaseTime } from '@/domain/takedown';
 
 import { getCollections } from '../../../firestore/collections';
+import { getTakedownReference } from '../../../moderation/collections';
 import type { DeletionContext } from '../DeletionContext';
 import { forEachDocument } from '../forEachDocument';
 
@@ -12,13 +11,17 @@ export async function deletePage({ firestore, clock, userId }: DeletionContext):
   // First, because `republishPage` would otherwise publish it again.
   await pages.doc(userId).delete();
 
-  const newReleaseTime = dayjs(clock.getCurrentTime()).add(limits.handleRedirectDays, 'day');
+  const takedown = await getTakedownReference(firestore, {
+    ownerId: userId,
+    productId: null,
+  }).get();
+  const newReleaseTime = getHandleReleaseTime(clock.getCurrentTime(), takedown.exists);
   await forEachDocument(handles.where('ownerId', '==', userId), ({ id, ref }) =>
     firestore.runTransaction(async (transaction) => {
       const claim = (await transaction.get(ref)).data();
       // Another user can have taken a released handle since the query.
       if (claim?.ownerId !== userId) return;
-      transaction.update(ref, { releasesAt: claim.releasesAt ?? newReleaseTime.toDate() });
+      transaction.update(ref, { releasesAt: claim.releasesAt ?? newReleaseTime });
       transaction.delete(publishedAddresses.doc(id));
     }),
   );

@@ -2,7 +2,7 @@
 /** @jsxImportSource hono/jsx */
 import {
   blockerIcons,
-  type DeletionBlockers,
+  type DeletionPreview,
   getBlockerRoute,
   type OrderBlocker,
 } from '@/domain/accountDeletion';
@@ -46,7 +46,11 @@ function BlockerLink({ url, icon, title, detail }: BlockerLinkProps) {
   );
 }
 
-export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlockers) {
+export function BlockerList({
+  pendingBalanceKrw,
+  hasRenewingMembers,
+  orderBlockers,
+}: DeletionPreview) {
   const { text, baseUrl, urls } = useStorefront();
   const { blockedTitle, blockedBody, balanceTitle, balanceDetail, blockers } = text.deletion;
   return (
@@ -61,6 +65,14 @@ export function BlockerList({ pendingBalanceKrw, orderBlockers }: DeletionBlocke
           icon="wallet-outline"
           title={balanceTitle(pendingBalanceKrw)}
           detail={balanceDetail}
+        />
+      )}
+      {pendingBalanceKrw > 0 && hasRenewingMembers && (
+        <BlockerLink
+          url={`${APP_SCHEME}//settings/delete-account`}
+          icon="people-outline"
+          title={text.deletion.renewalsTitle}
+          detail={text.deletion.renewalsDetail}
         />
       )}
       {orderBlockers.map((blocker) => (
