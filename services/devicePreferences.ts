@@ -17,12 +17,16 @@ const preferencesSchema = z.object({
 });
 export type DevicePreferences = z.infer<typeof preferencesSchema>;
 
+const preferencesFileSchema = z.object({ version: z.literal(1), preferences: preferencesSchema });
+
 export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 
 export async function readPreferences(services: StorageServices): Promise<DevicePreferences> {
-  return (await readJsonFile(services, PREFERENCES_PATH, preferencesSchema)) ?? DEFAULT_PREFERENCES;
+  const file = await readJsonFile(services, PREFERENCES_PATH, preferencesFileSchema);
+  return file?.preferences ?? DEFAULT_PREFERENCES;
 }
 
 export function storePreferences(fileStorage: FileStorage, preferences: DevicePreferences) {
-  return fileStorage.writeText(PREFERENCES_PATH, JSON.stringify(preferences));
+  const content: z.infer<typeof preferencesFileSchema> = { version: 1, preferences };
+  return fileStorage.writeText(PREFERENCES_PATH, JSON.stringify(content));
 }

@@ -11,11 +11,19 @@ import { parse, stringify } from 'superjson';
 import type { AppServices } from '../AppServices';
 import { parseCachedQueries } from './parseCachedQueries';
 
+/** A cache of another version is discarded. */
+const FORMAT_VERSION = '1';
 const CHANGE_EVENT_TYPES = ['added', 'updated', 'removed'];
 
 /** A query with a finite `gcTime` is transient. One whose refetch failed keeps its data. */
 function isPersisted({ state, gcTime }: Pick<Query, 'state' | 'gcTime'>): boolean {
   return state.data !== undefined && gcTime === Infinity;
+}
+
+function parseCacheFile(text: string): PersistedClient {
+  const client = parse<PersistedClient>(text);
+  // The app's versions 0.1.0 and 0.2.0 wrote format 1 with an empty `buster`.
+  return parseCachedQueries({ ...client, buster: client.buster || '1' });
 }
 
 /** Restores the cache from `path` and keeps the file current. Returns the function that stops it. */
@@ -35,6 +43,7 @@ export async function persistQueryCache(
 
   const options: PersistQueryClientOptions = {
     queryClient,
+    buster: FORMAT_VERSION,
     maxAge: Infinity,
     dehydrateOptions: { shouldDehydrateQuery: isPersisted },
     persister: createAsyncStoragePersister({
@@ -45,7 +54,7 @@ export async function persistQueryCache(
       },
       // Plain JSON would restore each Date as a string.
       serialize: stringify,
-      deserialize: (text) => parseCachedQueries(parse<PersistedClient>(text)),
+      deserialize: parseCacheFile,
     }),
   };
   // An unreadable cache is discarded, and the listeners fill it again.

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { errorCodeSchema } from '@/domain/errors';
 
 import type { FileStorage } from '../FileStorage';
-import { readJsonFile, type StorageServices } from '../readJsonFile';
+import { readJsonFile, reportInvalidFile, type StorageServices } from '../readJsonFile';
 import { queuedWriteSchema } from './queuedWrites';
 
 const queueEntrySchema = z.object({
@@ -14,13 +14,18 @@ const queueEntrySchema = z.object({
 });
 export type QueueEntry = z.infer<typeof queueEntrySchema>;
 
-const queueFileSchema = z.object({ version: z.literal(1), entries: z.array(queueEntrySchema) });
+const queueFileSchema = z.object({ version: z.literal(1), entries: z.array(z.unknown()) });
 
+/** Parses each entry on its own, so that an unreadable one does not discard the others. */
 export async function readQueueFile(
   services: StorageServices,
   path: string,
 ): Promise<QueueEntry[]> {
-  return (await readJsonFile(services, path, queueFileSchema))?.entries ?? [];
+  const file = await readJsonFile(services, path, queueFileSchema);
+  const results = (file?.entries ?? []).map((entry) => queueEntrySchema.safeParse(entry));
+  const error = results.find(({ success }) => !success)?.error;
+  if (error) await reportInvalidFile(services, { path, text: JSON.stringify(file), error });
+  return results.flatMap(({ data }) => data ?? []);
 }
 
 export function writeQueueFile(fileStorage: FileStorage, path: string, entries: QueueEntry[]) {

@@ -21,6 +21,15 @@ test('a query without data does not serialize the cache', async () => {
   expect(listQueries).not.toHaveBeenCalled();
 });
 
+test('the cache file carries its format version', async () => {
+  const { queryClient, fileStorage, writeText } = await openCache();
+
+  queryClient.setQueryData(['note'], 'Slow down.');
+  await waitUntil(() => writeText.mock.calls.length > 0);
+
+  expect(await fileStorage.readText('cache.json')).toContain('"buster":"1"');
+});
+
 test('a removed query leaves the cache file', async () => {
   const previous = await openCache();
   previous.queryClient.setQueryData(['note'], 'Slow down.');
