@@ -5,7 +5,7 @@ export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,255}$/);
 
 const firestoreTimestampSchema = z
   .custom<{ toDate(): Date }>(
-    (value) => typeof value === 'object' && value !== null && 'toDate' in value,
+    (value) => typeof (value as { toDate?: unknown } | null | undefined)?.toDate === 'function',
   )
   .transform((timestamp) => timestamp.toDate());
 

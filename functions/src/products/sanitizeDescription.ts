@@ -32,9 +32,9 @@ const SANITIZER_OPTIONS: sanitizeHtml.IOptions = {
   },
 };
 
-export function sanitizeDescription(html: string): string {
+function applyAllowlist(html: string): string {
   let depth = 0;
-  const sanitizedHtml = sanitizeHtml(html, {
+  return sanitizeHtml(html, {
     ...SANITIZER_OPTIONS,
     onOpenTag: () => {
       depth += 1;
@@ -49,6 +49,12 @@ export function sanitizeDescription(html: string): string {
       depth -= 1;
     },
   });
+}
+
+export function sanitizeDescription(html: string): string {
+  // Removing an element can leave nesting that a parser rearranges, as in `<p><td><p>`. Without
+  // the second pass, saving the stored HTML again would change it.
+  const sanitizedHtml = applyAllowlist(applyAllowlist(html));
 
   const bytes = Buffer.byteLength(sanitizedHtml);
   if (bytes > MAX_STORED_BYTES) {
