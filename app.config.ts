@@ -1,7 +1,9 @@
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
-
+import { blockedPermissions } from './prebuild/blockedPermissions';
+import { permissionTexts } from './prebuild/permissionTexts';
+import { privacyManifest } from './prebuild/privacyManifest';
+import { withBackupExclusions } from './prebuild/withBackupExclusions';
 import { FONT_FAMILY, palettes } from './theme/tokens';
 
 const APPLICATION_ID = 'app.madang';
@@ -11,7 +13,7 @@ const fontDefinitions = ['400Regular', '500Medium', '600SemiBold', '700Bold'].ma
   path: `node_modules/@expo-google-fonts/plus-jakarta-sans/${style}/PlusJakartaSans_${style}.ttf`,
 }));
 
-export default {
+export default withBackupExclusions({
   name: 'Madang',
   slug: 'madang',
   scheme: 'madang',
@@ -20,20 +22,19 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { en: { ios: permissionTexts.en }, ko: { ios: permissionTexts.ko } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     usesAppleSignIn: true,
-    infoPlist: {
-      // "Save Image" in the system share sheet requires it.
-      NSPhotoLibraryAddUsageDescription: 'Madang saves the images you choose to your photos.',
-    },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: permissionTexts.en,
+    privacyManifests: privacyManifest,
   },
   android: {
     package: APPLICATION_ID,
     // A backup would contain the session token and purchased files.
     allowBackup: false,
-    // expo-calendar's plugin adds these, and the system's event editor needs neither.
-    blockedPermissions: ['android.permission.READ_CALENDAR', 'android.permission.WRITE_CALENDAR'],
+    blockedPermissions,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -56,7 +57,7 @@ export default {
       'expo-calendar',
       {
         // Only iOS 16 asks. The other options remove the keys that later versions read.
-        calendarPermission: 'Madang adds the bookings you choose to your calendar.',
+        calendarPermission: permissionTexts.en.NSCalendarsUsageDescription,
         writeOnlyAccess: true,
         writeOnlyCalendarPermission: false,
         remindersPermission: false,
@@ -72,8 +73,7 @@ export default {
     [
       'expo-image-picker',
       {
-        photosPermission:
-          'Madang uses the photos and videos you choose for your page and products.',
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -95,4 +95,4 @@ export default {
     ['expo-video', { supportsPictureInPicture: true, supportsBackgroundPlayback: false }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-} satisfies ExpoConfig;
+});

@@ -43,7 +43,9 @@ export interface FileStorage {
   removeDirectory(path: string): Promise<void>;
 }
 
+export const ACCOUNTS_DIRECTORY = 'accounts';
+
 /** Everything stored for an account is under this directory, which sign-out removes. */
 export function getAccountDirectory(userId: string): string {
-  return `accounts/${userId}`;
+  return `${ACCOUNTS_DIRECTORY}/${userId}`;
 }
