@@ -5,14 +5,10 @@ import { ActionError } from '@/domain/errors';
 const ACCOUNT_API_TIMEOUT_MS = 30_000;
 
 async function requestJson(url: string, init: RequestInit = {}): Promise<unknown> {
-  // React Native has no `AbortSignal.timeout`.
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), ACCOUNT_API_TIMEOUT_MS);
-  const response = await fetch(url, { ...init, signal: controller.signal })
-    .catch((cause: unknown) => {
-      throw new ActionError('unreachable', `The request to ${url} failed.`, { cause });
-    })
-    .finally(() => clearTimeout(timer));
+  const signal = AbortSignal.timeout(ACCOUNT_API_TIMEOUT_MS);
+  const response = await fetch(url, { ...init, signal }).catch((cause: unknown) => {
+    throw new ActionError('unreachable', `The request to ${url} failed.`, { cause });
+  });
   if (response.ok) return response.json();
   const code = response.status === 429 ? 'rate-limited' : 'unreachable';
   throw new ActionError(code, `${url} returned ${response.status}.`);
