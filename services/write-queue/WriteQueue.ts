@@ -70,6 +70,12 @@ export class WriteQueue {
     }
   }
 
+  /** Like `flush`, but starts each resource's first request even if timers are suspended. */
+  flushWithoutTimer(): void {
+    this.flush();
+    for (const resource of this.timers.keys()) void this.sendFirstEntry(resource, 0);
+  }
+
   /** Sends the resource's writes now, refused ones too. */
   retry(resource: Resource): void {
     this.setErrorCode(this.getEntries(resource), null);

@@ -96,6 +96,31 @@ test('flush sends a write before its delay ends', async () => {
   expect(listSentWrites()).toHaveLength(1);
 });
 
+test('flushWithoutTimer sends a write while timers are suspended', async () => {
+  const { queue, sendWrite } = createQueue();
+  const sentWrite = new Promise((resolve) => {
+    sendWrite.mockImplementationOnce((write) => {
+      resolve(write);
+      return Promise.resolve();
+    });
+  });
+  queue.enqueue(createLinkWrite('Shop'), 1_000);
+
+  queue.flushWithoutTimer();
+
+  expect(await sentWrite).toEqual(createLinkWrite('Shop'));
+});
+
+test('flushWithoutTimer sends a write once', async () => {
+  const { queue, listSentWrites } = createQueue();
+  queue.enqueue(createLinkWrite('Shop'), 1_000);
+
+  queue.flushWithoutTimer();
+  await jest.runAllTimersAsync();
+
+  expect(listSentWrites()).toHaveLength(1);
+});
+
 describe('an edit made while a write is in flight', () => {
   async function editDuringFlight(result: () => Promise<void>) {
     const fixture = createQueue();
