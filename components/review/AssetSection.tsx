@@ -7,6 +7,7 @@ import type { Asset, Product } from '@/domain/product';
 import { getAssetName, hasOpenRevision, type ProductChange } from '@/domain/productChanges';
 import { useProductChanges } from '@/hooks/products/useProductChanges';
 
+import { ExpandableRows } from './ExpandableRows';
 import { ReviewedFileRow } from './ReviewedFileRow';
 import { Card } from '../ui/Card';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -20,7 +21,7 @@ function formatAssetDetail({ durationSec, bytes, title, fileName }: Asset): stri
 function AssetRows({ product, changes = [] }: { product: Product; changes?: ProductChange[] }) {
   const { translate } = useTranslation();
 
-  return product.assets.map((asset, index) => {
+  function renderAsset(asset: Asset, index: number) {
     const change = changes.find((item) => 'asset' in item && item.asset.id === asset.id);
     const number = product.type === 'lecture' ? `${index + 1}. ` : '';
     return (
@@ -47,7 +48,9 @@ function AssetRows({ product, changes = [] }: { product: Product; changes?: Prod
         </ReviewedFileRow>
       </Card>
     );
-  });
+  }
+
+  return <ExpandableRows items={product.assets} renderRow={renderAsset} />;
 }
 
 function RevisedAssetRows({ product }: { product: Product }) {

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useTranslation } from '@/contexts/language';
 import { formatSeoulTimeRange, formatSeoulWeekday } from '@/domain/dates';
 import type { Product } from '@/domain/product';
@@ -7,25 +5,22 @@ import type { Slot } from '@/domain/slot';
 import { useSlots } from '@/hooks/slots/useSlots';
 import { formatNotice } from '@/i18n/formatNotice';
 
+import { ExpandableRows } from './ExpandableRows';
 import { LabeledValue } from './LabeledValue';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconRow } from '../ui/IconRow';
 import { InlineQueryContent } from '../ui/InlineQueryContent';
 import { SectionTitle } from '../ui/SectionTitle';
 
-const COLLAPSED_SLOT_COUNT = 5;
-
 function SlotRows({ slots }: { slots: Slot[] }) {
   const { language, translate } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const shownSlots = isExpanded ? slots : slots.slice(0, COLLAPSED_SLOT_COUNT);
   if (slots.length === 0) return <AppText color="secondary">{translate('review.noSlots')}</AppText>;
 
   return (
-    <>
-      {shownSlots.map(({ id, startsAt, minutes, booked, capacity }) => (
+    <ExpandableRows
+      items={slots}
+      renderRow={({ id, startsAt, minutes, booked, capacity }) => (
         <IconRow
           key={id}
           icon="calendar-outline"
@@ -33,16 +28,8 @@ function SlotRows({ slots }: { slots: Slot[] }) {
           title={formatSeoulWeekday(startsAt, language)}
           detail={`${formatSeoulTimeRange(startsAt, minutes)} · ${translate('slots.bookedCount', { booked, capacity })}`}
         />
-      ))}
-      {shownSlots.length < slots.length && (
-        <Button
-          isCompact
-          variant="secondary"
-          label={translate('review.showAllSlots', { count: slots.length })}
-          onPress={() => setIsExpanded(true)}
-        />
       )}
-    </>
+    />
   );
 }
 

@@ -39,6 +39,20 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('a long list renders ten rows, and the rest on request', async () => {
+  const seller = await createSeller();
+  const product = await server.createProduct(seller, { type: 'booking', status: 'in_review' });
+  await server.addSlots(
+    product,
+    Array.from({ length: 11 }, (_, index) => ({ hoursAhead: 100 + index })),
+  );
+  await launchReview(product);
+
+  await pressControl('Show more (2 left)');
+
+  expect(screen.getAllByText(/0 of 1 booked/)).toHaveLength(12);
+});
+
 test("a post's attachment opens the asset screen with the post's id", async () => {
   const seller = await createSeller();
   const product = await server.createProduct(seller, { type: 'membership', status: 'in_review' });
