@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
+import { Share } from 'react-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
@@ -37,6 +37,11 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
     router.push(href);
   }
 
+  // The app does not open the product's page: the stores forbid a link to its buy button.
+  function shareLink(handle: string) {
+    void Share.share({ message: getProductUrl(storefrontUrl, handle, productId) });
+  }
+
   const toggleVisibility = () => visibility.mutate(isHidden, { onSuccess: onClose });
   const duplicateProduct = () =>
     duplication.mutate(undefined, { onSuccess: (copyId) => openScreen(`/products/${copyId}`) });
@@ -53,11 +58,10 @@ export function ProductMenuItems({ product, onClose }: ProductMenuItemsProps) {
       )}
       {page?.takedownReason === null && isProductPublic(product) && (
         <MenuItem
-          icon="open-outline"
-          title={translate('products.view')}
-          detail={translate('products.viewDetail')}
-          disabledReason={offlineReason}
-          onPress={() => void openURL(getProductUrl(storefrontUrl, page.handle, productId))}
+          icon="share-outline"
+          title={translate('products.share')}
+          detail={translate('products.shareDetail')}
+          onPress={() => shareLink(page.handle)}
         />
       )}
       {page?.takedownReason === null && isProductPublic(product) && (
