@@ -7,9 +7,9 @@ import {
   useState,
 } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { toast } from 'sonner-native';
 
 import { type Session, watchSession } from '@/services/account/watchSession';
+import { toast } from '@/services/toast';
 
 import { useTranslation } from './language';
 import { useServices } from './services';

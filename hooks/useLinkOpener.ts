@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { linkUrlSchema } from '@/domain/link';
+import { toast } from '@/services/toast';
 
 /** Returns the function that opens a creator's link. Only web, mail and phone links open. */
 export function useLinkOpener(): (href: unknown) => void {

@@ -36,7 +36,7 @@ export function AuthScreen({ title, subtitle, isFirst = false, children }: AuthS
           <IconButton icon="arrow-back" label={translate('common.back')} onPress={navigateBack} />
         )}
         <View className="mb-2 mt-2 gap-1">
-          <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="display">
             {title}
           </AppText>
           <AppText color="secondary">{subtitle}</AppText>

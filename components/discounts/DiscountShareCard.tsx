@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { Share, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { Discount } from '@/domain/discount';
 import { getDiscountUrl } from '@/domain/discountUrls';
 import { removeUrlScheme } from '@/domain/storefrontUrls';
+import { toast } from '@/services/toast';
 
 import { ShareAction } from '../page/ShareAction';
 import { AppText } from '../ui/AppText';

@@ -6,7 +6,6 @@ import {
   NotificationFeedbackType,
 } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
@@ -14,6 +13,7 @@ import type { Block } from '@/domain/block';
 import { getMovePositions, getNextBlockPosition } from '@/domain/blockOrder';
 import { limits } from '@/domain/limits';
 import { usePageWrites } from '@/hooks/editor/usePageWrites';
+import { toast } from '@/services/toast';
 
 import { useUndoToast } from '../ui/useUndoToast';
 

@@ -1,10 +1,10 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useHandleForm } from '@/hooks/page/useHandleForm';
+import { toast } from '@/services/toast';
 
 import { HandleForm } from './HandleForm';
 import { Card, CardDivider } from '../ui/Card';

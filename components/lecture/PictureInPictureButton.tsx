@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
+import { toast } from '@/services/toast';
 import type { VideoPlayer } from '@/services/VideoPlayer';
 
 import { ScalePressable } from '../ui/ScalePressable';

@@ -5,6 +5,7 @@ import { palettes } from '@/theme/tokens';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** A video has dark surroundings in both appearances. */
 export const VIDEO_BACKGROUND_STYLE = { backgroundColor: palettes.dark.background };
@@ -18,6 +19,8 @@ interface VideoOverlayProps extends PropsWithChildren {
 
 /** A message in place of the picture. Its children are compact buttons. Scrolls with large text. */
 export function VideoOverlay({ icon, caption, title, message, children }: VideoOverlayProps) {
+  useAnnouncement(title);
+
   return (
     <View className="absolute inset-0" style={VIDEO_BACKGROUND_STYLE}>
       <ScrollView contentContainerClassName="grow items-center justify-center gap-1 px-5 py-2">

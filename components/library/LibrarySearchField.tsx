@@ -4,6 +4,7 @@ import { useAppearance } from '@/contexts/appearance';
 import { useTranslation } from '@/contexts/language';
 import { FONT_FAMILY } from '@/theme/tokens';
 
+import { MAX_FONT_SCALE } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 
@@ -26,6 +27,7 @@ export function LibrarySearchField({ value, onChange, onClose }: LibrarySearchFi
           role="searchbox"
           aria-label={translate('library.searchField')}
           placeholder={translate('library.searchField')}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.highlight}
           autoCapitalize="none"

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
@@ -11,6 +10,7 @@ import { useProductDownloads } from '@/hooks/downloads/useProductDownloads';
 import { useCachedProduct } from '@/hooks/library/useLibrary';
 import { queryKeys } from '@/services/account/queryKeys';
 import { sumFileBytes } from '@/services/downloads/Download';
+import { toast } from '@/services/toast';
 
 import { CancelRing } from '../downloads/CancelRing';
 import { OfflineBadge } from '../downloads/OfflineBadge';
@@ -36,7 +36,7 @@ export function PurchaseDownloadButton({ entitlement }: { entitlement: Entitleme
       downloadManager.add(product.assets, productId);
       const bytes = sumFileBytes(product.assets);
       if (bytes > LARGE_DOWNLOAD_BYTES)
-        toast(translate('downloads.started', { size: formatFileSize(bytes) }));
+        toast.show(translate('downloads.started', { size: formatFileSize(bytes) }));
     },
     onError: (error) => toast.error(translateError(error)),
   });

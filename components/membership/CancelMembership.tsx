@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { formatSeoulDate } from '@/domain/dates';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
+import { toast } from '@/services/toast';
 
 import { ConnectionHint } from '../orders/ConnectionHint';
 import { ActionDialog } from '../ui/ActionDialog';

@@ -1,12 +1,12 @@
 import { revalidateLogic, useSelector } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { EVIDENCE_MESSAGE_COUNT, type ReportCategory, reportInputSchema } from '@/domain/report';
 import { useAction } from '@/hooks/queries/useAction';
+import { toast } from '@/services/toast';
 
 import { CategoryField } from './CategoryField';
 import { FormSheet } from './FormSheet';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
@@ -10,6 +9,7 @@ import type { Order } from '@/domain/order';
 import type { Slot } from '@/domain/slot';
 import { useFreeSlots } from '@/hooks/orders/useFreeSlots';
 import { useAction } from '@/hooks/queries/useAction';
+import { toast } from '@/services/toast';
 
 import { ConnectionHint } from './ConnectionHint';
 import { FreeSlotList } from './FreeSlotList';

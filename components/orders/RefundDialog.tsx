@@ -1,10 +1,9 @@
-import { toast } from 'sonner-native';
-
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { Order } from '@/domain/order';
 import { isOrderOpen } from '@/domain/orderRules';
 import { formatKrw } from '@/domain/price';
+import { toast } from '@/services/toast';
 
 import { ActionDialog } from '../ui/ActionDialog';
 

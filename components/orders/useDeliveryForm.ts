@@ -1,7 +1,6 @@
 import { revalidateLogic } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { toast } from 'sonner-native';
 import * as z from 'zod';
 import { useStore } from 'zustand';
 
@@ -16,6 +15,7 @@ import { useFileImport } from '@/hooks/media/useFileImport';
 import { getDeliveryDraftKey } from '@/hooks/orders/useDeliveryDraftCleanup';
 import { useFormDraft } from '@/hooks/queries/useFormDraft';
 import { filterUploads } from '@/services/media/queuedUploads';
+import { toast } from '@/services/toast';
 
 import { useAppForm } from '../ui/useAppForm';
 

@@ -14,6 +14,7 @@ import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { ModalSheet } from '../ui/ModalSheet';
 import { Notice } from '../ui/Notice';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** Shows each result itself, because on Android a modal covers the toasts. */
 export function ShareSheet({ handle, onClose }: { handle: string; onClose: () => void }) {
@@ -24,6 +25,7 @@ export function ShareSheet({ handle, onClose }: { handle: string; onClose: () =>
   const { qrCardRef, mutation } = useShareActions(handle, url);
   const confirmedAction = mutation.data ? mutation.variables : null;
   const isCopied = confirmedAction === 'copyAddress';
+  useAnnouncement(isCopied ? translate('share.copied') : undefined);
 
   function renderAction(name: ShareActionName, icon: IconName) {
     return (
@@ -47,14 +49,13 @@ export function ShareSheet({ handle, onClose }: { handle: string; onClose: () =>
         <View className="flex-1">
           <OneLineAddress handle={handle} variant="row" />
         </View>
-        <View aria-live="polite">
-          <Button
-            isCompact
-            icon={isCopied ? 'checkmark' : 'copy-outline'}
-            label={translate(isCopied ? 'share.copied' : 'share.copyAddress')}
-            onPress={() => mutation.mutate('copyAddress')}
-          />
-        </View>
+
+        <Button
+          isCompact
+          icon={isCopied ? 'checkmark' : 'copy-outline'}
+          label={translate(isCopied ? 'share.copied' : 'share.copyAddress')}
+          onPress={() => mutation.mutate('copyAddress')}
+        />
       </View>
       {confirmedAction === 'saveImage' && (
         <Notice tone="accent" message={translate('share.imageSaved')} />

@@ -7,12 +7,14 @@ import type { SellerDetails } from '@/domain/seller';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 export function PayoutAccountRow({ account }: { account: SellerDetails['payoutAccount'] }) {
   const { translate } = useTranslation();
   const copy = useMutation({ mutationFn: (text: string) => setStringAsync(text) });
   // A list recycles this component for other accounts.
   const isCopied = copy.data === true && copy.variables === account.accountNumber;
+  useAnnouncement(isCopied ? translate('payouts.copied') : undefined);
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-input bg-control py-2.5 pl-3.5 pr-2.5">
@@ -24,15 +26,14 @@ export function PayoutAccountRow({ account }: { account: SellerDetails['payoutAc
           {account.bankName} · {account.holderName}
         </AppText>
       </View>
-      <View aria-live="polite">
-        <Button
-          isCompact
-          variant="on-tint"
-          icon={isCopied ? 'checkmark' : 'copy-outline'}
-          label={translate(isCopied ? 'payouts.copied' : 'payouts.copy')}
-          onPress={() => copy.mutate(account.accountNumber)}
-        />
-      </View>
+
+      <Button
+        isCompact
+        variant="on-tint"
+        icon={isCopied ? 'checkmark' : 'copy-outline'}
+        label={translate(isCopied ? 'payouts.copied' : 'payouts.copy')}
+        onPress={() => copy.mutate(account.accountNumber)}
+      />
     </View>
   );
 }

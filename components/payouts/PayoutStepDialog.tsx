@@ -1,9 +1,9 @@
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { formatKrw } from '@/domain/price';
 import { type PayoutStep, usePayoutStep } from '@/hooks/settlements/usePayoutStep';
+import { toast } from '@/services/toast';
 
 import { ActionDialog } from '../ui/ActionDialog';
 

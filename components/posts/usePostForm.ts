@@ -2,7 +2,6 @@ import { revalidateLogic } from '@tanstack/react-form';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 import * as z from 'zod';
 
 import { useIsOnline } from '@/contexts/connectivity';
@@ -16,6 +15,7 @@ import { postValuesSchema } from '@/hooks/posts/usePostEdits';
 import { useFormDraft } from '@/hooks/queries/useFormDraft';
 import { cancelUploads } from '@/services/account/cancelUploads';
 import { getPostDraftResource } from '@/services/account/postDrafts';
+import { toast } from '@/services/toast';
 
 import { navigateBack } from '../ui/ScreenHeader';
 import { useAppForm } from '../ui/useAppForm';

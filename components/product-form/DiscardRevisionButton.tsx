@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useAction } from '@/hooks/queries/useAction';
 import { useWriteStatus } from '@/hooks/queries/useQueuedWrites';
+import { toast } from '@/services/toast';
 
 import { useProductFormContext } from './productFormContext';
 import { Button } from '../ui/Button';

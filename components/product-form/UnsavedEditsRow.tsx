@@ -8,8 +8,8 @@ import { isProductRevised, isProductSubmitted } from '@/domain/productStatus';
 import { toProductDraft } from '@/hooks/products/productFormValues';
 
 import { useProductFormContext } from './productFormContext';
-import { AppText } from '../ui/AppText';
 import { ConfirmationDialog } from '../ui/ConfirmationDialog';
+import { LiveText } from '../ui/LiveText';
 import { TextLink } from '../ui/TextLink';
 
 /** Says, before the creator saves, whether her edits need a review. */
@@ -26,14 +26,9 @@ export function UnsavedEditsRow({ product }: { product: Product }) {
 
   return (
     <View className="-my-1.5 flex-row items-center gap-4">
-      <AppText
-        aria-live="polite"
-        variant="label"
-        color={needsReview ? 'warning' : 'secondary'}
-        className="flex-1"
-      >
+      <LiveText variant="label" color={needsReview ? 'warning' : 'secondary'} className="flex-1">
         {translate(`productForm.${needsReview ? 'unsavedReviewed' : otherKey}`)}
-      </AppText>
+      </LiveText>
       <TextLink
         isSmall
         label={translate('productForm.undoEdits')}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { toast } from 'sonner-native';
+
+import { toast } from '@/services/toast';
 
 import { useUndoToast } from '../ui/useUndoToast';
 

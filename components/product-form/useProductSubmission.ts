@@ -1,7 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
@@ -15,6 +14,7 @@ import { listUploadKeys } from '@/hooks/products/productFormValues';
 import { useProductSubmit } from '@/hooks/products/useProductSubmit';
 import { useSellerDetailsGate } from '@/hooks/products/useSellerDetailsGate';
 import { useSlots } from '@/hooks/slots/useSlots';
+import { toast } from '@/services/toast';
 
 import type { ProductFormState } from './useProductForm';
 

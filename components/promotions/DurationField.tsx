@@ -4,10 +4,10 @@ import { useTranslation } from '@/contexts/language';
 import { limits } from '@/domain/limits';
 import { promotionDayCountSchema } from '@/domain/promotion';
 
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Icon } from '../ui/Icon';
+import { LiveText } from '../ui/LiveText';
 import { ScalePressable } from '../ui/ScalePressable';
 
 const PRESET_DAY_COUNTS = [3, 7, 14, limits.maxPromotionDayCount];
@@ -56,9 +56,9 @@ export function DurationField({ dayCount, onChange }: DurationFieldProps) {
       />
       <View className="flex-row items-center gap-3">
         <StepButton step="shorten" dayCount={dayCount} onChange={onChange} />
-        <AppText aria-live="polite" variant="display" className="flex-1 text-center">
+        <LiveText variant="display" className="flex-1 text-center">
           {formatDayCount(dayCount)}
-        </AppText>
+        </LiveText>
         <StepButton step="extend" dayCount={dayCount} onChange={onChange} />
       </View>
     </Card>

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
@@ -7,6 +6,7 @@ import { formatSeoulDateTime, formatSeoulTimeRange, formatSeoulWeekday } from '@
 import { getSlotEnd, isUpcoming } from '@/domain/library';
 import type { Entitlement, SlotTime } from '@/domain/order';
 import { useCurrentTime } from '@/hooks/library/useCurrentTime';
+import { toast } from '@/services/toast';
 
 import { MeetingDetails } from './MeetingDetails';
 import { PurchaseSummary } from './PurchaseSummary';

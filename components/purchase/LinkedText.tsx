@@ -1,9 +1,9 @@
 import { openURL } from 'expo-linking';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { findLinks } from '@/domain/findLinks';
 import { getLinkLabel } from '@/domain/link';
+import { toast } from '@/services/toast';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

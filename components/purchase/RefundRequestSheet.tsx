@@ -1,6 +1,5 @@
 import { revalidateLogic } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 import * as z from 'zod';
 
 import { useIsOnline } from '@/contexts/connectivity';
@@ -9,6 +8,7 @@ import { useServices } from '@/contexts/services';
 import type { Entitlement } from '@/domain/order';
 import { refundReasonSchema } from '@/domain/orderInputs';
 import { useFormDraft } from '@/hooks/queries/useFormDraft';
+import { toast } from '@/services/toast';
 
 import { ConnectionHint } from '../orders/ConnectionHint';
 import { Button } from '../ui/Button';

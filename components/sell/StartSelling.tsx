@@ -24,7 +24,7 @@ export function StartSelling() {
     <>
       <HeadlineCard>
         <View className="gap-2 py-3">
-          <AppText role="heading" variant="display" color="on-headline" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" variant="display" color="on-headline">
             {translate('sell.startTitle')}
           </AppText>
           <AppText color="on-headline-secondary">{translate('sell.startMessage')}</AppText>

@@ -1,12 +1,12 @@
 import { useSelector } from '@tanstack/react-form';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import type { SellerDetails } from '@/domain/seller';
 import { useSellerDetailsSave } from '@/hooks/account/useSellerDetails';
+import { toast } from '@/services/toast';
 
 import { IdentityFields } from './IdentityFields';
 import { PayoutFields } from './PayoutFields';

@@ -1,5 +1,3 @@
-import { toast } from 'sonner-native';
-
 import { useTranslation } from '@/contexts/language';
 import { usePreferences, usePreferencesUpdate } from '@/contexts/preferences';
 import {
@@ -7,6 +5,7 @@ import {
   type DevicePreferences,
   LANGUAGE_CHOICES,
 } from '@/services/devicePreferences';
+import { toast } from '@/services/toast';
 
 import { SettingsSection } from './SettingsSection';
 import { Card, CardDivider } from '../ui/Card';

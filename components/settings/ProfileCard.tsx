@@ -1,11 +1,11 @@
 import { revalidateLogic } from '@tanstack/react-form';
 import { Keyboard, View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import { signUpSchema, type User } from '@/domain/account';
+import { toast } from '@/services/toast';
 
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';

@@ -17,6 +17,11 @@ const VARIANT_CLASSES = {
   badge: 'text-[12px] font-bold leading-[17px]',
 };
 
+/** Layouts hold up to 200%, and iOS's accessibility sizes exceed 300%. */
+export const MAX_FONT_SCALE = 2;
+/** At 200%, an amount of ₩10,000,000 would break across lines. */
+const MAX_DISPLAY_FONT_SCALE = 1.4;
+
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;
@@ -30,6 +35,7 @@ export function AppText(props: AppTextProps) {
     <Text
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={StyleSheet.flatten([{ color: colors[color], fontFamily: FONT_FAMILY }, style])}
+      maxFontSizeMultiplier={variant === 'display' ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
       lineBreakStrategyIOS="hangul-word"
       {...textProps}
     />

@@ -5,6 +5,7 @@ import { getErrorCode } from '@/domain/errors';
 
 import { Button } from './Button';
 import { MessageState } from './MessageState';
+import { useAnnouncement } from './useAnnouncement';
 
 interface FailedStateProps extends PropsWithChildren {
   error: unknown;
@@ -14,6 +15,7 @@ interface FailedStateProps extends PropsWithChildren {
 export function FailedState({ error, onRetry, children }: FailedStateProps) {
   const { translate, translateError } = useTranslation();
   const isUnreachable = getErrorCode(error) === 'unreachable';
+  useAnnouncement(translateError(error));
 
   return (
     <MessageState

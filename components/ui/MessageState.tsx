@@ -28,7 +28,10 @@ export function MessageState({
   const circleStyle = { backgroundColor: colors[background] };
 
   return (
-    <ScrollView contentContainerStyle={{ ...useContentPadding(), flexGrow: 1 }}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ ...useContentPadding(), flexGrow: 1 }}
+    >
       <View className="grow items-center justify-center gap-2 px-5 pb-10">
         <View className="mb-4 size-28 items-center justify-center">
           <View className="absolute size-28 rounded-full opacity-50" style={circleStyle} />

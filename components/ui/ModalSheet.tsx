@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/contexts/language';
 
 import { AppText } from './AppText';
+import { SheetScrollView } from './SheetScrollView';
 import { ThemeScope } from './ThemeScope';
 
 /** A press on the scrim closes the sheet, so a tall sheet leaves a touch target of it. */
@@ -44,13 +45,11 @@ export function ModalSheet({ title, message, onClose, children }: ModalSheetProp
         >
           <Animated.View entering={SlideInDown.duration(220)} style={{ flexShrink: 1 }}>
             <View
+              onAccessibilityEscape={onClose}
               className="shrink rounded-t-sheet bg-card"
               style={{ paddingBottom: insets.bottom }}
             >
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-5 pb-4 pt-6"
-              >
+              <SheetScrollView className="pt-6">
                 <View className="mb-1 gap-1">
                   <AppText role="heading" variant="total">
                     {title}
@@ -58,7 +57,7 @@ export function ModalSheet({ title, message, onClose, children }: ModalSheetProp
                   {message && <AppText color="secondary">{message}</AppText>}
                 </View>
                 {children}
-              </ScrollView>
+              </SheetScrollView>
             </View>
           </Animated.View>
         </KeyboardAvoidingView>

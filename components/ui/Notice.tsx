@@ -6,6 +6,7 @@ import { type Tone, tones } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS: Record<Tone, IconName> = {
   accent: 'checkmark-circle',
@@ -25,6 +26,7 @@ interface NoticeProps extends PropsWithChildren {
 export function Notice({ message, tone, icon = ICONS[tone], children }: NoticeProps) {
   const { colors } = useAppearance();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'info' || tone === 'neutral' ? undefined : message);
 
   return (
     <View
@@ -35,7 +37,6 @@ export function Notice({ message, tone, icon = ICONS[tone], children }: NoticePr
         <Icon name={icon} size={18} color={foreground} />
         <AppText
           role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
           variant="label"
           color={foreground}
           className="flex-1"

@@ -55,7 +55,12 @@ export function ScreenHeader(props: ScreenHeaderProps) {
               {title}
             </AppText>
             {subtitle && (
-              <AppText variant={isTab ? 'detail' : 'caption'} color="secondary" numberOfLines={1}>
+              <AppText
+                variant={isTab ? 'detail' : 'caption'}
+                color="secondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+              >
                 {subtitle}
               </AppText>
             )}

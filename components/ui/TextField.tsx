@@ -1,12 +1,13 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAppearance } from '@/contexts/appearance';
 import { FONT_FAMILY } from '@/theme/tokens';
 
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { FieldMessage } from './FieldMessage';
 import { Icon, type IconName } from './Icon';
+import { FieldFocusContext } from './SheetScrollView';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   ref?: Ref<TextInput>;
@@ -26,10 +27,12 @@ export function TextField(props: TextFieldProps) {
     props;
   const { colors } = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
+  const reportFocus = use(FieldFocusContext);
+  const fieldRef = useRef<View>(null);
   const idleBorderClass = isFocused ? 'border-accent' : 'border-border';
 
   return (
-    <View className="gap-2">
+    <View ref={fieldRef} collapsable={false} className="gap-2">
       <AppText variant="label" color="secondary" aria-hidden>
         {label}
       </AppText>
@@ -44,6 +47,7 @@ export function TextField(props: TextFieldProps) {
         )}
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.highlight}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
@@ -51,10 +55,12 @@ export function TextField(props: TextFieldProps) {
           style={{ fontFamily: FONT_FAMILY }}
           onFocus={(event) => {
             setIsFocused(true);
+            reportFocus?.(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            reportFocus?.(null);
             onBlur?.(event);
           }}
           {...inputProps}

@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
+import { toast } from '@/services/toast';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -25,7 +25,7 @@ export function useUndoToast(): (message: string, onUndo: () => void) => string 
     }
 
     void impactAsync(ImpactFeedbackStyle.Medium);
-    const toastId = toast(message, {
+    const toastId = toast.show(message, {
       icon: <Icon name="trash-outline" color="secondary" />,
       action: <Button isCompact label={translate('common.undo')} onPress={undoRemoval} />,
       styles: SINGLE_ROW_STYLES,

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useAppearance } from '@/contexts/appearance';
 import { useTranslation } from '@/contexts/language';
@@ -8,6 +7,7 @@ import { useServices } from '@/contexts/services';
 import { setFileExtension } from '@/domain/fileNames';
 import { formatFileSize } from '@/domain/files';
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+import { toast } from '@/services/toast';
 
 import { ToolbarButton } from './ToolbarButton';
 import type { ViewerProps } from './ViewerProps';

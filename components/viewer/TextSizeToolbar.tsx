@@ -7,6 +7,7 @@ import { ToolbarButton } from './ToolbarButton';
 import { ViewerToolbar } from './ViewerToolbar';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { LiveText } from '../ui/LiveText';
 
 /** A bar instead of a sheet, so that the text stays visible while its size changes. */
 export function TextSizeToolbar({ onClose }: { onClose: () => void }) {
@@ -26,14 +27,9 @@ export function TextSizeToolbar({ onClose }: { onClose: () => void }) {
             isDisabled={smallerScale === undefined}
             onPress={() => setTextScale(smallerScale ?? textScale)}
           />
-          <AppText
-            aria-live="polite"
-            variant="label"
-            maxFontSizeMultiplier={1.3}
-            className="min-w-10 text-center"
-          >
-            {Math.round(textScale * 100)}%
-          </AppText>
+          <LiveText variant="label" maxFontSizeMultiplier={1.3} className="min-w-10 text-center">
+            {`${Math.round(textScale * 100)}%`}
+          </LiveText>
           <ToolbarButton
             icon="add"
             label={translate('reader.largerText')}

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import { useHasDelayedReceipts, useReceiptRecorder } from '@/contexts/receiptRecorder';
 import { useServices } from '@/contexts/services';
 import { formatGrantedPurchase } from '@/i18n/formatGrantedPurchase';
+import { toast } from '@/services/toast';
 
 const RETRY_INTERVAL_MS = 15_000;
 

@@ -1,11 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { ActionError } from '@/domain/errors';
 import type { StaffMember } from '@/domain/staff';
 import { queryKeys } from '@/services/account/queryKeys';
+import { toast } from '@/services/toast';
 
 import type { LiveQuery } from '../queries/useLiveQuery';
 

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { TakedownSubject } from '@/domain/takedown';
 import { queryKeys } from '@/services/account/queryKeys';
+import { toast } from '@/services/toast';
 
 import { usePagedLiveQuery } from '../queries/usePagedLiveQuery';
 

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
+import { toast } from '@/services/toast';
 
 // Hiding can remove the caller's row from a filtered list, which skips the callbacks of `mutate`.
 export function useProductVisibility(productId: string) {

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { deleteProduct } from '@/services/account/deleteProduct';
+import { toast } from '@/services/toast';
 
 /** `onDeleted` is called even if the deletion has already unmounted the caller. */
 export function useProductDeletion(productId: string, onDeleted?: () => void) {

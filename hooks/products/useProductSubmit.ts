@@ -2,13 +2,13 @@ import { useMutation, useMutationState } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import { toast } from 'sonner-native';
 import { useStore } from 'zustand';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { useSession } from '@/contexts/session';
 import { ActionError } from '@/domain/errors';
+import { toast } from '@/services/toast';
 
 import type { ProductValues } from './productFormValues';
 import { usePushPermissionRequest } from '../notifications/usePushPermission';

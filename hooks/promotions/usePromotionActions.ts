@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import { formatKrw } from '@/domain/price';
+import { toast } from '@/services/toast';
 
 /** A retry uses the same id, and so is not charged again. */
 export function usePromotionStart(productId: string, dayCount: number) {

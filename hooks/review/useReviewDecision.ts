@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useServices } from '@/contexts/services';
 import type { Product } from '@/domain/product';
+import { toast } from '@/services/toast';
 
 type Decision = { outcome: 'approved' } | { outcome: 'rejected'; reason: string };
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { toast } from 'sonner-native';
 
 import { useTranslation } from '@/contexts/language';
 import { useSession } from '@/contexts/session';
 import type { SlotChanges, SlotDraft } from '@/domain/slot';
+import { toast } from '@/services/toast';
 
 export function useSlotWrites(productId: string) {
   const { translate } = useTranslation();

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { fakeAppleSignIn } from '@/dev/app/fakeAppleSignIn';
 
@@ -54,6 +55,15 @@ test('a wrong password is refused beside its field', async () => {
   await submitSignIn({ ...user, password: 'wrong-password' });
 
   expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
+});
+
+test("a field's error is announced to the screen reader", async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await createTestPhone().launchApp();
+
+  await submitSignIn({ email: 'nobody@example.com', password: 'wrong-password' });
+
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Wrong email or password.'));
 });
 
 test('the button is busy while sign-in is slow', async () => {

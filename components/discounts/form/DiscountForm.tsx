@@ -1,7 +1,6 @@
 import { useSelector } from '@tanstack/react-form';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
@@ -9,6 +8,7 @@ import type { Discount } from '@/domain/discount';
 import { discountCodeSchema } from '@/domain/discountInputs';
 import { getErrorCode } from '@/domain/errors';
 import { useDiscountSave } from '@/hooks/discounts/useDiscountSave';
+import { toast } from '@/services/toast';
 
 import { DiscountExample } from './DiscountExample';
 import { ExpiryField } from './ExpiryField';

@@ -1,8 +1,7 @@
-import { toast } from 'sonner-native';
-
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import type { UserBlock } from '@/hooks/inquiries/useUserBlock';
+import { toast } from '@/services/toast';
 
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';

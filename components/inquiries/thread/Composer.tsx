@@ -11,6 +11,7 @@ import { FONT_FAMILY } from '@/theme/tokens';
 
 import { DraftPhoto } from './DraftPhoto';
 import { useImagePicker } from '../../image-crop/useImagePicker';
+import { MAX_FONT_SCALE } from '../../ui/AppText';
 import { FieldMessage } from '../../ui/FieldMessage';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
@@ -69,6 +70,7 @@ export function Composer({ inquiryId, heading, isReply }: ComposerProps) {
           multiline
           aria-label={label}
           placeholder={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}
           selectionColor={colors.highlight}
           value={draft.text}

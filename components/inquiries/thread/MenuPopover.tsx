@@ -16,6 +16,7 @@ export function MenuPopover({ onClose, children }: PropsWithChildren<{ onClose: 
   return (
     <View
       aria-modal
+      onAccessibilityEscape={onClose}
       className="absolute inset-0 items-end px-5"
       style={{ paddingTop: insets.top + MENU_TOP_OFFSET, paddingBottom: insets.bottom }}
     >

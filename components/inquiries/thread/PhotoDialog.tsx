@@ -28,7 +28,11 @@ export function PhotoDialog({ uri, onClose }: { uri: string; onClose: () => void
       {/* A modal is outside the app's own gesture root. */}
       <GestureHandlerRootView>
         <ThemeScope>
-          <View className="flex-1 bg-card" style={{ paddingTop: insets.top }}>
+          <View
+            onAccessibilityEscape={onClose}
+            className="flex-1 bg-card"
+            style={{ paddingTop: insets.top }}
+          >
             <View className="min-h-16 flex-row items-center gap-3 px-5 py-2.5">
               <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
               <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>

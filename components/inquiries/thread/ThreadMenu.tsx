@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { toast } from 'sonner-native';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import type { InquiryRole } from '@/domain/inquiry';
 import type { UserBlock } from '@/hooks/inquiries/useUserBlock';
+import { toast } from '@/services/toast';
 
 import { MenuPopover } from './MenuPopover';
 import { OrderMenuItem, PurchaseMenuItem } from './RelatedMenuItems';

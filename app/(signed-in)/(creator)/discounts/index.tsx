@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { toast } from 'sonner-native';
 
 import { DiscountRow } from '@/components/discounts/DiscountRow';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useTranslation } from '@/contexts/language';
 import { limits } from '@/domain/limits';
 import { useDiscounts } from '@/hooks/discounts/useDiscounts';
+import { toast } from '@/services/toast';
 
 export default function DiscountListScreen() {
   const { translate } = useTranslation();
