@@ -21,11 +21,14 @@ export type GetCsvLabel = (label: CsvLabel) => string;
 /** Without it, Excel reads the file in the system's code page instead of UTF-8. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/**
- * Text that a spreadsheet would evaluate as a formula, or round as a number. The default pattern
- * of `escapeFormulae` misses a formula that contains a line break.
- */
-const NON_LITERAL_TEXT_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]|^\d+(E\d+)?$/;
+/** The default pattern of `escapeFormulae` misses a formula that contains a line break. */
+const FORMULA_PATTERN = /^\s*[=+\-@＝＋－＠]|^[\t\r]/;
+/** Text that a spreadsheet would convert, such as `0012`, `1/2`, `50%`, `1:1` and `TRUE`. */
+const VALUE_PATTERN = /^([\d\s.,/%()$₩-]+|\d+E\d+|\d+(:\d+)+|TRUE|FALSE)$/;
+const NON_LITERAL_TEXT_PATTERN = new RegExp(
+  `${FORMULA_PATTERN.source}|${VALUE_PATTERN.source}`,
+  'i',
+);
 
 function formatLines(rows: (string | number | null)[][]): string {
   const options = { escapeFormulae: NON_LITERAL_TEXT_PATTERN };

@@ -70,6 +70,13 @@ test.each(['1234567890123456', '1234567890123E12'])(
   },
 );
 
+test.each(['1/2', '50%', '1:1', '3.10', 'true'])(
+  'the title %s is written as text, which a spreadsheet does not convert',
+  async (productTitle) => {
+    expect((await createRow({ productTitle })).item).toBe(`'${productTitle}`);
+  },
+);
+
 test('a title with commas, quotes and a line break stays in one cell', async () => {
   const productTitle = 'Waltz, "slow"\nand soft';
 
