@@ -12,21 +12,21 @@ export function getKoreanText(notification: UserNotification): NotificationText 
     case 'order-paid':
       return {
         title: `새 주문 · ${formatKrw(notification.amountKrw)}`,
-        body: `${notification.buyerName}님이 ${notification.productTitle} 상품을 구매했어요`,
+        body: `${notification.buyerName} 님이 ${notification.productTitle} 상품을 구매했어요`,
       };
     case 'refund-requested':
       return {
         title: '환불 요청이 들어왔어요',
-        body: `${notification.buyerName}님이 ${notification.productTitle} 상품의 환불을 요청했어요`,
+        body: `${notification.buyerName} 님이 ${notification.productTitle} 상품의 환불을 요청했어요`,
       };
     case 'order-refunded':
       return {
         title: `주문 환불 · ${formatKrw(notification.amountKrw)}`,
-        body: `${notification.buyerName}님의 ${notification.productTitle} 주문이 환불됐어요`,
+        body: `${notification.buyerName} 님의 ${notification.productTitle} 주문이 환불됐어요`,
       };
     case 'order-upcoming':
       return {
-        title: `${notification.buyerName}님과의 예약이 다가와요`,
+        title: `${notification.buyerName} 님과의 예약이 다가와요`,
         body: `${notification.productTitle} 예약이 ${formatStart(notification.startsAt)}에 시작돼요`,
       };
     case 'product-approved':
@@ -48,8 +48,8 @@ export function getKoreanText(notification: UserNotification): NotificationText 
       return { title: '페이지 게시가 중단됐어요', body: notification.reason };
     case 'commission-delivered':
       return {
-        title: '의뢰한 작업이 도착했어요',
-        body: `보관함에서 ${notification.productTitle} 결과물을 확인해 보세요`,
+        title: '작업물이 도착했어요',
+        body: `보관함에서 ${notification.productTitle} 작업물을 확인해 보세요`,
       };
     case 'booking-moved':
       return {

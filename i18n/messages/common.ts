@@ -47,7 +47,7 @@ export const common = defineMessages(
     unsent: '전송 대기',
     offline: '오프라인이에요. 연결되면 업데이트돼요.',
     savedOffline: '휴대폰에 저장했어요',
-    needsConnection: '인터넷에 연결되어야 할 수 있어요.',
+    needsConnection: '인터넷 연결이 필요해요.',
     loadFailedTitle: '불러오지 못했어요',
     notSaved: '저장하지 못했어요. %{reason}',
     showPassword: '비밀번호 보기',

@@ -105,8 +105,8 @@ export const errors = defineMessages<ErrorCode>(
     unauthenticated: '로그인이 만료됐어요. 다시 로그인해 주세요.',
     forbidden: '이 계정에는 권한이 없어요.',
     'invalid-input': '올바르지 않은 내용이 있어요. 다시 확인해 주세요.',
-    'not-found': '더 이상 존재하지 않아요.',
-    'rate-limited': '시도가 너무 많았어요. 잠시 후 다시 시도해 주세요.',
+    'not-found': '삭제됐거나 찾을 수 없는 항목이에요.',
+    'rate-limited': '시도가 너무 많아요. 잠시 후 다시 시도해 주세요.',
     'account-deleted': '삭제된 계정이에요.',
     'account-disabled': '이용이 정지된 계정이에요.',
     'wrong-credentials': '이메일 또는 비밀번호가 맞지 않아요.',
@@ -120,7 +120,7 @@ export const errors = defineMessages<ErrorCode>(
     'product-status-conflict': '상품 상태가 방금 바뀌었어요. 다시 확인해 주세요.',
     'description-too-deep': `설명의 목록과 인용은 ${limits.maxDescriptionDepth}단계까지 겹칠 수 있어요.`,
     'revision-stale': '크리에이터가 방금 상품을 수정했어요. 다시 검토해 주세요.',
-    'own-product': '내 상품은 다른 운영자가 심사해야 해요.',
+    'own-product': '내 상품은 다른 운영진이 심사해야 해요.',
     'file-empty': '내용이 없는 파일이에요.',
     'file-too-large': `파일은 ${formatFileSize(limits.maxFileBytes)}까지 올릴 수 있어요.`,
     'file-type-unsupported': 'PDF, EPUB, PNG, JPG 파일을 선택해 주세요.',
@@ -154,14 +154,14 @@ export const errors = defineMessages<ErrorCode>(
     'receipt-invalid': '스토어에서 구매를 확인하지 못해 아무것도 변경되지 않았어요.',
     'receipt-other-account': '다른 마당 계정에서 구매한 항목이에요. 그 계정으로 로그인해 주세요.',
     'plan-in-other-store':
-      '다른 앱 스토어에서 결제 중인 요금제예요. 구독한 휴대폰에서 변경해 주세요.',
+      '다른 앱 스토어에서 결제 중인 플랜이에요. 구독한 휴대폰에서 변경해 주세요.',
     'ad-credit-insufficient': '광고 크레딧이 부족해요. 충전한 뒤 다시 시도해 주세요.',
     'payout-stale':
-      '정산 내역이 바뀌었거나 다른 담당자가 이미 지급을 기록했어요. 목록을 다시 확인해 주세요.',
+      '정산 내역이 바뀌었거나 다른 운영진이 이미 지급을 기록했어요. 목록을 다시 확인해 주세요.',
     'payout-not-positive': '지급할 금액이 없어요. 이 금액은 다음 정산으로 이월돼요.',
     'payout-above-balance':
       '최근 환불로 잔액이 이 금액보다 적어요. 판매가 더 생기거나 다음 정산이 마감된 뒤에 지급해 주세요.',
-    'own-payout': '본인의 지급은 다른 담당자가 처리해야 해요.',
+    'own-payout': '본인의 지급은 다른 운영진이 처리해야 해요.',
     'export-too-large':
       '파일 하나에 주문과 환불을 100,000건까지 담을 수 있는데, 이 달은 그보다 많아요.',
     'product-taken-down': '마당이 게시를 중단한 상품이라 복구되기 전에는 할 수 없어요.',

@@ -53,7 +53,7 @@ export const lecture = defineMessages(
     upNext: '다음 강의',
     upNextIn: '%{seconds}초 뒤 다음 강의',
     playNow: '바로 재생',
-    stayHere: '머무르기',
+    stayHere: '재생 취소',
     lectureFinished: '완강을 축하해요',
     lastLessonEnded: '마지막 강의였어요',
     speed: '재생 속도',

@@ -62,7 +62,7 @@ export const library = defineMessages(
     retrying: '결제 실패',
     cancelled: '%{date} 종료 예정',
     unconfirmed: '갱신 확인 중',
-    ended: '%{date} 만료',
+    ended: '%{date} 종료',
     newPostCount: '새 글 %{count}',
     fileCount: '파일 %{count}개',
     upcoming: '다가오는 예약',

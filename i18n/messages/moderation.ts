@@ -31,13 +31,13 @@ export const moderation = defineMessages(
     category: '어떤 문제인가요?',
     fraud: '사기',
     copyright: '저작권 침해',
-    harassment: '괴롭힘·욕설',
+    harassment: '괴롭힘·혐오',
     explicit: '음란·폭력',
     spam: '스팸',
     other: '기타',
     details: '자세한 내용',
     evidenceNotice:
-      '최근 메시지 %{messageCount}개와 첨부된 사진이 마당 운영팀에 전달돼요. 상대방에게는 알리지 않아요.',
+      '최근 메시지 %{messageCount}개와 첨부된 사진이 마당 운영진에게 전달돼요. 상대방에게는 알리지 않아요.',
     sendReport: '신고하기',
     reportSent: '신고를 접수했어요. 알려 주셔서 고마워요.',
     discardText: '작성한 내용을 버릴까요?',
@@ -46,9 +46,9 @@ export const moderation = defineMessages(
     pageTakenDown: '마당이 페이지의 게시를 중단했어요',
     takedownReason: '사유: %{reason}',
     productTakedownEffect:
-      '마당이 복구하기 전에는 판매할 수 없어요. 구매자는 산 상품을 계속 이용할 수 있어요.',
+      '마당이 복구하기 전에는 판매할 수 없어요. 구매자는 구매한 상품을 계속 이용할 수 있어요.',
     pageTakedownEffect:
-      '마당이 복구하기 전에는 방문하거나 구매할 수 없어요. 구매자는 산 상품을 계속 이용할 수 있어요.',
+      '마당이 복구하기 전에는 방문하거나 구매할 수 없어요. 구매자는 구매한 상품을 계속 이용할 수 있어요.',
     contactMadang: '마당에 문의',
   },
 );

@@ -53,7 +53,7 @@ export const plan = defineMessages(
   {
     title: '플랜',
     tileDetail: '수수료 낮추기',
-    offline: '플랜은 인터넷 연결이 필요해요. 최신 정보가 아닐 수 있어요.',
+    offline: '플랜을 바꾸려면 인터넷에 연결해 주세요. 최신 정보가 아닐 수 있어요.',
     yourPlan: '내 플랜',
     rate: '수수료 %{rate}',
     options: '플랜 목록',

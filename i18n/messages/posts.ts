@@ -39,7 +39,7 @@ export const posts = defineMessages(
     confirmDelete: 'Delete post',
   },
   {
-    title: '멤버십 게시글',
+    title: '멤버십 글',
     write: '글 쓰기',
     offline: '오프라인이에요. 연결되면 글이 전송돼요.',
     emptyTitle: '아직 게시글이 없어요',

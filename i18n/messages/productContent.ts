@@ -33,7 +33,8 @@ export const productContent = defineMessages(
       one: "1 more file wasn't added.",
       other: "%{count} more files weren't added.",
     },
-    stampDetail: "Adds the buyer's name and order number to the foot of every page.",
+    stampDetail:
+      "Adds the buyer's name and order number to the foot of every page, for new orders.",
     stampExceptions:
       'Files over %{size}, encrypted or damaged files, and the free sample are delivered unstamped.',
     tooLargeToStamp: {
@@ -66,7 +67,7 @@ export const productContent = defineMessages(
     questionRemoved: 'Question removed',
   },
   {
-    lectureSummary: '순서대로 보는 동영상 강의예요.',
+    lectureSummary: '순서대로 보는 영상 강의예요.',
     pdfSummary: '가이드나 템플릿을 팔아요.',
     sheet_musicSummary: '미리 보고 사는 악보예요.',
     ebookSummary: '앱에서 읽는 책이에요.',
@@ -94,7 +95,7 @@ export const productContent = defineMessages(
     lessonRemoved: '영상을 삭제했어요',
     fileRemoved: '파일을 삭제했어요',
     moreNotAdded: '그 밖에 %{count}개를 추가하지 못했어요.',
-    stampDetail: '모든 페이지 아래에 구매자 이름과 주문 번호를 넣어요.',
+    stampDetail: '새 주문부터 모든 페이지 아래에 구매자 이름과 주문 번호를 넣어요.',
     stampExceptions:
       '%{size}가 넘는 파일, 암호화되거나 손상된 파일, 무료 샘플은 표시 없이 전달돼요.',
     tooLargeToStamp: '%{size}가 넘는 PDF %{count}개에는 표시되지 않아요.',

@@ -93,7 +93,7 @@ export const products = defineMessages(
     hide: '숨기기',
     hideDetail: '판매만 멈춰요. 구매자는 계속 이용할 수 있어요.',
     nowHidden: '페이지에서 숨겼어요',
-    show: '다시 공개',
+    show: '다시 판매',
     showDetail: '내 페이지에서 다시 판매해요.',
     nowShown: '다시 판매를 시작했어요',
     duplicate: '복제',

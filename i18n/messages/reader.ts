@@ -24,7 +24,7 @@ export const reader = defineMessages(
     textSize: '글자 크기',
     smallerText: '글자 작게',
     largerText: '글자 크게',
-    chapterFailed: '이 장은 손상되었거나 너무 커서 보여 드릴 수 없어요.',
+    chapterFailed: '이 장은 손상됐거나 너무 커서 보여 드릴 수 없어요.',
     protectedTitle: '복제 방지가 걸린 책이에요',
     protectedMessage:
       'DRM이 걸린 책은 마당에서 열 수 없어요. 전용 앱으로 공유하거나, 크리에이터에게 DRM 없는 파일을 요청해 주세요.',

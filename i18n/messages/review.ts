@@ -51,7 +51,7 @@ export const review = defineMessages(
     title: '상품 심사',
     subtitle: '오래된 요청부터',
     detailTitle: '상품 심사',
-    offline: '오프라인이에요. 승인과 반려는 인터넷에 연결되어야 할 수 있어요.',
+    offline: '오프라인이에요. 승인하거나 반려하려면 인터넷에 연결해 주세요.',
     emptyTitle: '심사할 상품이 없어요',
     emptyMessage: '크리에이터가 심사를 요청하면 여기에 바로 보여요.',
     submittedAt: '%{time} 요청',

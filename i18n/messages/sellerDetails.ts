@@ -34,11 +34,11 @@ export const sellerDetails = defineMessages(
   },
   {
     title: '판매자 정보',
-    offline: '판매자 정보는 인터넷 연결이 필요해요.',
+    offline: '판매자 정보를 보거나 바꾸려면 인터넷에 연결해 주세요.',
     identityTitle: '누가 판매하나요?',
     individual: '개인',
     business: '사업자',
-    individualPrivacy: '비공개예요. 이름과 전화번호는 마당 운영자만 볼 수 있어요.',
+    individualPrivacy: '비공개예요. 이름과 전화번호는 마당 운영진만 볼 수 있어요.',
     businessPrivacy: '공개돼요. 아래 내용은 모두 판매자 정보 페이지에서 구매자에게 보여요.',
     legalName: '실명',
     phoneNumber: '전화번호',

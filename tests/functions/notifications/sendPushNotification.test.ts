@@ -39,7 +39,7 @@ async function createNotification(language: 'en' | 'ko' = 'en') {
 
 test.each([
   ['en', 'New order · ₩20,000', 'Jun bought Spring Etudes'],
-  ['ko', '새 주문 · ₩20,000', 'Jun님이 Spring Etudes 상품을 구매했어요'],
+  ['ko', '새 주문 · ₩20,000', 'Jun 님이 Spring Etudes 상품을 구매했어요'],
 ] as const)("the message is in the recipient's language, %s", async (language, title, body) => {
   const { id, seller, device } = await createNotification(language);
 

@@ -41,7 +41,7 @@ export const koreanHomeText: typeof englishHomeText = {
     title: '잘하는 것을 그대로 파세요',
     subtitle: '일곱 가지 상품을 링크 옆에 나란히, 결제는 한 곳에서.',
     descriptions: {
-      lecture: '순서대로 보는 영상 강의와 무료 맛보기. 구매자는 보던 곳부터 이어서 봐요.',
+      lecture: '순서대로 보는 영상 강의와 무료 샘플. 구매자는 보던 곳부터 이어서 봐요.',
       pdf: '가이드, 템플릿, 학습지',
       sheet_music: '미리 보고 사는 악보',
       ebook: '앱에서 읽는 EPUB과 PDF',
@@ -54,14 +54,14 @@ export const koreanHomeText: typeof englishHomeText = {
     title: '첫 판매까지 세 단계',
     subtitle: '모두 마당 앱에서 할 수 있어요. 인터넷이 끊겨도 편집은 계속돼요.',
     items: [
-      { title: '핸들 정하기', body: '핸들이 내 페이지의 주소가 돼요.' },
+      { title: '아이디 정하기', body: '아이디가 내 페이지의 주소가 돼요.' },
       { title: '링크와 상품 올리기', body: '블록을 눌러 고치면 결과가 바로 보여요.' },
       { title: '링크 하나 공유하기', body: '프로필에 걸어 두세요. 주문이 오면 알림이 울려요.' },
     ],
   },
   plans: {
     title: '무료로 시작하고, 성장할수록 더 남기세요',
-    subtitle: '상품 종류와 테마는 모든 플랜이 같아요. 수수료만 달라요.',
+    subtitle: '상품 유형과 테마는 모든 플랜이 같아요. 수수료만 달라요.',
     names: { free: '무료', basic: '베이직', premium: '프리미엄' },
     commission: '판매 수수료',
     noFee: '구독료 없음',
@@ -70,9 +70,9 @@ export const koreanHomeText: typeof englishHomeText = {
   },
   promises: {
     title: '안심하고 구매하세요',
-    subtitle: '판매자는 크리에이터예요. 마당은 상품을 검토하고 구매한 콘텐츠를 보관해요.',
+    subtitle: '판매자는 크리에이터예요. 마당은 상품을 심사하고 구매한 콘텐츠를 보관해요.',
     review: {
-      title: '사람이 직접 검토해요',
+      title: '사람이 직접 심사해요',
       body: '모든 상품은 판매 전에, 그리고 제목이나 가격, 파일이 바뀔 때마다 운영진이 확인해요.',
     },
     refund: {
@@ -86,7 +86,7 @@ export const koreanHomeText: typeof englishHomeText = {
   },
   closing: {
     title: '내 페이지, 몇 분이면 충분해요',
-    subtitle: '마당 앱의 판매 탭에서 핸들부터 정해 보세요.',
+    subtitle: '마당 앱의 판매 탭에서 아이디부터 정해 보세요.',
     openApp: '마당 앱 열기',
   },
 };

@@ -9,7 +9,7 @@ export const koreanLibraryText: typeof englishLibraryText = {
     older: '이전 내역',
     newest: '최근 내역',
     files: '파일',
-    download: '다운로드',
+    download: '내려받기',
     receipts: '영수증',
     lectureNote: '강의는 마당 앱에서 볼 수 있어요. 보던 곳부터 이어서 재생돼요.',
     monthlyPrice: '월 이용료',

@@ -18,7 +18,7 @@ export const koreanNotices: Record<NoticeName, { title: string; body: string }> 
     body: '다른 계정으로 결제했다면 계정을 변경해 주세요. 환불된 상품의 영수증은 구매 내역에서 볼 수 있어요.',
   },
   'download-refused': {
-    title: '다운로드할 수 없는 파일이에요',
+    title: '내려받을 수 없는 파일이에요',
     body: '크리에이터가 파일을 교체했거나 다른 계정으로 구매한 파일일 수 있어요. 최신 파일은 구매 내역에 있어요.',
   },
   'server-error': {

@@ -9,13 +9,13 @@ export const koreanOrderText: typeof englishOrderText = {
     receiptBody: '크리에이터가 작업물을 전달했어요.',
     deliveredAt: (time) => `${time} KST 전달`,
   },
-  movedFrom: (time) => `${time}에서 변경됨`,
+  movedFrom: (time) => `변경 전: ${time}`,
   refund: {
     pendingTitle: '환불을 진행하고 있어요',
     pendingBody: (amount) => `결제한 수단으로 ${amount}을 돌려드려요. 따로 하실 일은 없어요.`,
     refundedTitle: '환불이 완료됐어요',
     bookingTitle: '예약이 취소됐어요',
-    commissionTitle: '제작 요청이 취소됐어요',
+    commissionTitle: '커미션이 취소됐어요',
     completedBody: (amount) =>
       `결제한 수단으로 ${amount}을 환불했어요. 카드사에 따라 반영까지 며칠 걸릴 수 있어요.`,
     listTitle: '최근 환불 내역',
@@ -31,7 +31,7 @@ export const koreanOrderText: typeof englishOrderText = {
     submit: '요청 보내기',
     contact: '그 밖의 문의는 마당 고객센터로',
     reasonRequired: '환불 사유를 입력해 주세요.',
-    reasonTooLong: `${limits.maxReasonLength.toLocaleString('ko')}자 이내로 입력해 주세요.`,
+    reasonTooLong: `${limits.maxReasonLength.toLocaleString('ko')}자까지 쓸 수 있어요.`,
     requestedAt: (time) => `요청 사유 · ${time} KST`,
     titles: { open: '환불을 요청했어요', closed: '환불 없이 요청이 종료됐어요' },
     notes: {

@@ -40,7 +40,7 @@ export const koreanPurchaseText: typeof englishPurchaseText = {
     contentRefund: '열어 보지 않은 콘텐츠는 7일 안에 전액 환불을 요청할 수 있어요.',
     bookingRefund: '시작 24시간 전까지 전액 환불을 요청할 수 있어요.',
     commissionRefund:
-      '맞춤 제작 상품이라 환불 여부는 판매자가 결정해요. 판매자가 요청을 거절하면 전액 환불돼요.',
+      '맞춤 제작 상품이라 환불 여부는 판매자가 결정해요. 판매자가 커미션을 거절하면 전액 환불돼요.',
     renewal: (price) => `결제 수단이 등록되고, 해지할 때까지 매달 ${price}이 자동으로 결제돼요.`,
     intermediary: (sellerName) =>
       `판매자는 ${sellerName}입니다. 마당은 거래를 중개하며 판매 당사자가 아닙니다.`,
@@ -59,7 +59,7 @@ export const koreanPurchaseText: typeof englishPurchaseText = {
     orderNumber: '주문 번호',
     period: '이용 기간',
     renewalBody: '멤버십이 한 달 연장됐어요.',
-    downloadFiles: '파일 다운로드',
+    downloadFiles: '파일 내려받기',
     manageMembership: '멤버십 관리',
   },
 };

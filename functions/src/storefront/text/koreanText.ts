@@ -38,7 +38,7 @@ export const koreanText: typeof englishText = {
   page: {
     description: (title) => `${title}의 링크와 상품을 만나 보세요.`,
     empty: '아직 준비 중이에요. 곧 다시 들러 주세요.',
-    socialLinks: '소셜 링크',
+    socialLinks: 'SNS 링크',
     socialPlatforms: {
       instagram: '인스타그램',
       youtube: '유튜브',
