@@ -4,6 +4,9 @@ import { type ActionTable, noOutput } from './actionContract';
 import { documentIdSchema } from '../documents';
 import { duePayoutSchema, pendingTransferSchema } from '../settlementPayout';
 
+/** A seller has one settlement a month, so this is a hundred years. */
+const MAX_SETTLEMENT_COUNT = 1_200;
+
 const payoutReferenceSchema = z.object({ payoutId: documentIdSchema });
 
 export const settlementActions = {
@@ -24,7 +27,7 @@ export const settlementActions = {
     input: z.object({
       payoutId: documentIdSchema,
       sellerId: documentIdSchema,
-      settlementIds: z.array(documentIdSchema).min(1),
+      settlementIds: z.array(documentIdSchema).min(1).max(MAX_SETTLEMENT_COUNT),
       amountKrw: z.int(),
     }),
     output: noOutput,
