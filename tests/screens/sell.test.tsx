@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone } from '../support/app/createTestPhone';
-import { pressControl } from '../support/app/interactions';
+import { fillField, pressControl } from '../support/app/interactions';
 import { launchEditor } from '../support/app/launchEditor';
 import { server } from '../support/app/nodeBridge';
 
@@ -102,13 +102,17 @@ test('a screen reader steps through the days of a chart', async () => {
   await waitFor(() => expect(chart).toHaveAccessibilityValue({ text: /^\d+ \w+, ₩0 · 0 orders$/ }));
 });
 
-test("the editor shows a block's taps", async () => {
+test("the editor keeps a block's taps without a re-render while another is edited", async () => {
   const seller = await server.createSeller();
-  await server.addBlocks(seller.userId, [{ label: 'Shop' }]);
-  const [block] = await server.listBlocks(seller.userId);
-  await server.addTraffic(seller.userId, { tapsByBlock: { [block!.id]: 1_204 } });
-
+  await server.addBlocks(seller.userId, [{ label: 'Shop' }, { label: 'Blog' }]);
+  const [shopBlock] = await server.listBlocks(seller.userId);
+  await server.addTraffic(seller.userId, { tapsByBlock: { [shopBlock!.id]: 1_204 } });
   await launchEditor(seller);
+  await screen.findByText('1,204 taps');
+  await pressControl('Blog');
+  const propsBefore = screen.getByText('1,204 taps').props;
 
-  expect(await screen.findByText('1,204 taps')).toBeOnTheScreen();
+  await fillField('Label', 'Blogs');
+
+  expect(screen.getByText('1,204 taps').props).toBe(propsBefore);
 });
