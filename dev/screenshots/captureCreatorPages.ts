@@ -10,6 +10,7 @@ import { startStorefrontServer } from '@/tests/support/server/startStorefrontSer
 import { createSeller, type TestSeller } from '@/tests/support/server/userFactories';
 
 import { createFullPage, createLongTextPage } from './createCreatorPages';
+import { reportAccessibilityViolations } from './reportAccessibilityViolations';
 import { emulatorEnvironment } from '../emulatorEnvironment';
 
 const PHONE = { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 };
@@ -30,6 +31,7 @@ export async function captureCreatorPages(browser: Browser, outputDirectory: str
       await page.goto(getPageUrl(baseUrl, handle), { waitUntil: 'networkidle' });
       const filePath = path.join(outputDirectory, `creator-page-${name}.png`);
       await page.screenshot({ path: filePath, fullPage: true });
+      await reportAccessibilityViolations(page, `creator-page-${name}`);
       await page.close();
     } finally {
       close();

@@ -10,6 +10,7 @@ import { createProduct } from '@/tests/support/server/productFactories';
 import { startStorefrontServer } from '@/tests/support/server/startStorefrontServer';
 import { createSeller } from '@/tests/support/server/userFactories';
 
+import { reportAccessibilityViolations } from './reportAccessibilityViolations';
 import { emulatorEnvironment } from '../emulatorEnvironment';
 
 const VARIANTS = [
@@ -61,12 +62,15 @@ export async function capturePlatformPages(browser: Browser, outputDirectory: st
     const { baseUrl, close } = await startStorefrontServer(context);
     const deviceScaleFactor = viewport.width < 720 ? 2 : 1;
     const page = await browser.newPage({ locale, viewport, deviceScaleFactor });
-    const capture = (name: string) =>
-      page.screenshot({
+
+    async function capture(name: string): Promise<void> {
+      await page.screenshot({
         path: path.join(outputDirectory, `${prefix}-${name}.png`),
         fullPage: true,
         animations: 'disabled',
       });
+      await reportAccessibilityViolations(page, `${prefix}-${name}`);
+    }
 
     try {
       for (const [name, urlPath] of Object.entries(listPagePaths(nextQuery))) {

@@ -10,6 +10,7 @@ import { captureDiscountPages } from './captureDiscountPages';
 import { capturePurchases } from './capturePurchases';
 import { createStorefrontProducts } from './createStorefrontProducts';
 import { renderStorefrontNotices } from './renderStorefrontNotices';
+import { reportAccessibilityViolations } from './reportAccessibilityViolations';
 import { storefrontScenes } from './storefrontScenes';
 import { emulatorEnvironment } from '../emulatorEnvironment';
 
@@ -57,6 +58,7 @@ export async function captureStorefront(browser: Browser, outputDirectory: strin
       await page.setViewportSize({ ...viewport, height });
       await page.evaluate(() => Promise.all([...document.images].map((image) => image.decode())));
       await page.screenshot({ path: path.join(outputDirectory, `${prefix}-${name}.png`) });
+      await reportAccessibilityViolations(page, `${prefix}-${name}`);
       await page.setViewportSize(viewport);
     }
 
