@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Product } from '@/domain/product';
 
@@ -41,16 +41,14 @@ test.each([
 
 test('a long list renders ten rows, and the rest on request', async () => {
   const seller = await createSeller();
-  const product = await server.createProduct(seller, { type: 'booking', status: 'in_review' });
-  await server.addSlots(
-    product,
-    Array.from({ length: 11 }, (_, index) => ({ hoursAhead: 100 + index })),
+  const slots = Array.from({ length: 12 }, () => ({}));
+  await launchReview(
+    await server.createProduct(seller, { type: 'booking', status: 'in_review', slots }),
   );
-  await launchReview(product);
 
   await pressControl('Show more (2 left)');
 
-  expect(screen.getAllByText(/0 of 1 booked/)).toHaveLength(12);
+  await waitFor(() => expect(screen.getAllByText(/0 of 1 booked/)).toHaveLength(12));
 });
 
 test("a post's attachment opens the asset screen with the post's id", async () => {
