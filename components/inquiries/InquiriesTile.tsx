@@ -11,7 +11,7 @@ export function InquiriesTile() {
     <OverviewTile
       href="/inquiries"
       icon="chatbubbles-outline"
-      tone="info"
+      tone="warning"
       title={translate('inquiries.sellerTitle')}
       detail={
         count > 0

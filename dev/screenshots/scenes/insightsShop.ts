@@ -7,6 +7,7 @@ import { addSales, type Sale } from '@/tests/support/server/settlementFactories'
 import { addBlocks, listBlocks } from '@/tests/support/server/storedDocuments';
 import { createSeller } from '@/tests/support/server/userFactories';
 
+import { backdateContext } from '../../seed/seedContext';
 import { createSceneContext } from '../sceneAccounts';
 
 const HISTORY_DAY_COUNT = 64;
@@ -20,9 +21,11 @@ const getDemand = (daysAgo: number) => 12 + ((daysAgo * 37) % 11) - Math.floor(d
 export async function createVisitedShop(extraSales: Sale[] = []) {
   const context = createSceneContext();
   const seller = await createSeller(context);
+  // A recent approval would show its banner over the screen.
+  const pastContext = backdateContext(context, HISTORY_DAY_COUNT);
   const [score, guide] = await Promise.all([
-    createProduct(context, seller, { title: 'Autumn waltz' }),
-    createProduct(context, seller, {
+    createProduct(pastContext, seller, { title: 'Autumn waltz' }),
+    createProduct(pastContext, seller, {
       title: '밤에 배우는 코드 반주, 처음부터 끝까지 함께하는 교재',
     }),
   ]);

@@ -1,6 +1,7 @@
 import { createTranslator } from '@/i18n/createTranslator';
 import { createEmptyTestContext } from '@/tests/support/server/createEmptyTestContext';
 import { startStorefrontServer } from '@/tests/support/server/startStorefrontServer';
+import { createSeller } from '@/tests/support/server/userFactories';
 
 import { createPromotionShop, LONG_KOREAN_TITLE } from './promotionShop';
 import { METRO_URL } from '../../addresses';
@@ -114,6 +115,40 @@ export const promotionScenes: Scene[] = [
       await press(/Jazz piano from zero/);
       await page.context().setOffline(true);
       await capture('promotion-form-running-offline');
+    },
+  },
+  {
+    name: 'promotion-states',
+    async run(tools) {
+      const { page, capture, press, waitForText } = tools;
+      await signInWithHistory(tools);
+      await page.route(/dispatchAction/, (route) => route.abort());
+      await press(/Promotions/);
+      await waitForText('Retry');
+      await capture('promotions-results-failed');
+      await page.route(/Listen\/channel/, () => undefined);
+      await press('New');
+      await capture('promotion-products-loading');
+      await page.context().setOffline(true);
+      await waitForText("Couldn't load this");
+      await capture('promotion-products-failed');
+      await press('Back');
+      await capture('promotions-offline');
+    },
+  },
+  {
+    name: 'promotion-loading',
+    async run(tools) {
+      const { page, capture, press, waitForText } = tools;
+      await signInToSell(tools, await createSeller(createSceneContext()));
+      await waitForText('Latest orders');
+      await page.route(/Listen\/channel/, () => undefined);
+      await press(/^Ad Credit/);
+      await press(/Promotions/);
+      await capture('promotions-loading');
+      await page.context().setOffline(true);
+      await waitForText("Couldn't load this");
+      await capture('promotions-failed');
     },
   },
   {
