@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { TestContext } from '@/tests/support/server/createTestContext';
 import { saveDiscount } from '@/tests/support/server/discountFactories';
 import { createUser } from '@/tests/support/server/userFactories';
@@ -9,7 +11,8 @@ type StorefrontTools = Parameters<(typeof storefrontScenes)[number]>[0];
 /** Ends the browser's session, and follows a code's link as a new buyer. */
 export async function captureDiscountPages(tools: StorefrontTools, context: TestContext) {
   const { page, openPath, capture, seller, productIds } = tools;
-  const { email, password } = await createUser(context);
+  const email = `jun.${randomUUID().slice(0, 6)}@example.com`;
+  const { password } = await createUser(context, { email });
   const pressBuyButton = () => page.locator('.buy-bar .button').click();
   await saveDiscount(context, seller, { discountId: 'spring', lastDate: '2099-03-31' });
   await page.context().clearCookies();

@@ -10,10 +10,11 @@ export async function createDiscountStorefront(
   const storefront = await createProductStorefront(productOverrides);
   const { context, seller, buyer, client, checkoutPath, followRedirect } = storefront;
   const discountId = await saveDiscount(context, seller, overrides);
+  let signIn: Promise<unknown> | undefined;
 
-  /** Signs in, and returns the checkout page after `codeInput` is submitted in its field. */
+  /** Signs in once, and returns the checkout page after `codeInput` is submitted in its field. */
   async function enterCode(codeInput = 'SPRING20') {
-    await client.signIn(buyer);
+    await (signIn ??= client.signIn(buyer));
     return client.get(`${checkoutPath}?${new URLSearchParams({ code: codeInput })}`);
   }
 

@@ -55,6 +55,7 @@ export function CheckoutPage(props: CheckoutPageProps) {
   const payBar = (
     <form class="stack buy-bar" method="post" action={`${baseUrl}${payPath}`}>
       <input type="hidden" name="amountKrw" value={amountKrw} />
+      {redemption && <input type="hidden" name="discountKrw" value={redemption.discountKrw} />}
       <HiddenAnswers answers={selection.answers} />
       <button class="button">{text.checkout.pay(total)}</button>
     </form>

@@ -67,14 +67,19 @@ export const checkoutRoutes = new Hono<StorefrontEnv>()
     if (quote?.refusal === 'rate-limited') return refuse('too-many-attempts');
     if (quote?.refusal) return refuse('discount-unavailable');
 
-    const { amountKrw } = await c.req.parseBody();
+    const { amountKrw, discountKrw } = await c.req.parseBody();
+    const redemption = getRedemption(quote);
+    // An unchanged total can hide a new price, at which a membership would renew.
+    if (redemption && redemption.discountKrw !== Number(discountKrw)) {
+      return refuse('price-changed');
+    }
     try {
       const result = await createCheckout(server, {
         ...selection,
         buyerId: session.userId,
         productId,
         amountKrw: Number(amountKrw),
-        redemption: getRedemption(quote),
+        redemption,
         language: getLanguage(c),
       });
       return result.failure ? await refuse(result.failure) : c.redirect(result.paymentUrl, 303);
