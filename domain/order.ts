@@ -33,6 +33,8 @@ export const purchasedItemSchema = selectionSchema.extend({
   /** The amount paid, after the discount of `redemption`. */
   amountKrw: z.int(),
   redemption: redemptionSchema.nullable().default(null),
+  /** Whether the product had stamps on, and its checkout announced them. */
+  isStampEnabled: z.boolean().default(false),
   createdAt: timestampSchema,
 });
 

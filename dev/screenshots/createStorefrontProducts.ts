@@ -25,7 +25,7 @@ export async function createStorefrontProducts(context: ServerContext) {
 
   const productIds = {
     lecture: await copyProduct(miraProducts.voicings),
-    pdf: await copyProduct(miraProducts.jazzPiano),
+    pdf: await copyProduct({ ...miraProducts.jazzPiano, isStampEnabled: true }),
     'sheet-music': await copyProduct(miraProducts.riverEvening),
     ebook: await copyProduct(miraProducts.lateBeginner),
     membership: await copyProduct(miraProducts.practiceClub),

@@ -137,3 +137,10 @@ test.each([
 
   expect(html.includes('Your name and order number are printed')).toBe(isStampEnabled);
 });
+
+test('checkout announces the stamp', async () => {
+  const { client, buyer, checkoutPath } = await createProductStorefront({ isStampEnabled: true });
+  await client.signIn(buyer);
+
+  expect((await client.get(checkoutPath)).html).toContain('Your name and order number are printed');
+});

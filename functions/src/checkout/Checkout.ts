@@ -44,6 +44,7 @@ export const checkoutSchema = selectionSchema.extend({
   coverKey: z.string().nullable(),
   amountKrw: z.int(),
   redemption: redemptionSchema.nullable().default(null),
+  isStampEnabled: z.boolean().default(false),
   /** The month of membership that a renewal pays for. `null` for a purchase by the buyer. */
   renewedPeriod: z
     .object({ start: timestampSchema, end: timestampSchema })

@@ -57,6 +57,7 @@ export async function createCheckout(
       coverKey: product.coverKey,
       amountKrw,
       redemption,
+      isStampEnabled: product.isStampEnabled,
       renewedPeriod: null,
     });
 

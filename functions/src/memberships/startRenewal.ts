@@ -89,6 +89,7 @@ export function startRenewal(context: ServerContext, membershipId: string): Prom
       coverKey: product.coverKey,
       amountKrw: membership.priceKrw,
       redemption: null,
+      isStampEnabled: false,
       renewedPeriod: { start: nextChargeAt, end: getNextRenewalDate(joinedAt, nextChargeAt) },
     });
     return reference.id;

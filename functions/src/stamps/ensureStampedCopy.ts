@@ -1,6 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 
 import { type DocumentSnapshot, GrpcStatus } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import { getUploadId } from '@/domain/files';
 import type { Entitlement } from '@/domain/order';
@@ -11,6 +12,8 @@ import type { ServerContext } from '../context';
 
 /** The timeout of the functions, after which the request that holds a lease has ended. */
 const LEASE_MS = 60_000;
+/** A file that crashes or stalls this many requests in a row is delivered unstamped. */
+const MAX_EXPIRED_LEASE_COUNT = 3;
 const POLL_INTERVAL_MS = 250;
 /** The wait ends before the app's timeout of 30 s. */
 const MAX_POLL_COUNT = 100;
@@ -48,11 +51,17 @@ export async function ensureStampedCopy(
   const objectKey = `stamped/${orderId}/${uploadId}`;
   const reference = getStampedCopyCollection(firestore).doc(`${orderId}:${uploadId}`);
 
-  function createRecord(status: StampedCopy['status']): StampedCopy {
-    return { status, buyerId, orderId, objectKey, requestedAt: clock.getCurrentTime() };
+  function createRecord(status: StampedCopy['status'], expiredLeaseCount = 0): StampedCopy {
+    const requestedAt = clock.getCurrentTime();
+    return { status, buyerId, orderId, objectKey, requestedAt, expiredLeaseCount };
   }
 
   async function createCopy(lease: StampedCopy) {
+    if (lease.expiredLeaseCount >= MAX_EXPIRED_LEASE_COUNT) {
+      logger.error(`${objectKey} is not stamped: ${lease.expiredLeaseCount} leases have expired.`);
+      await reference.set(createRecord('unstampable'));
+      return null;
+    }
     try {
       const bytes = await writeStampedCopy(context, originalKey, lease);
       await reference.set(createRecord(bytes === null ? 'unstampable' : 'ready'));
@@ -75,7 +84,8 @@ export async function ensureStampedCopy(
       return { objectKey, bytes };
     }
 
-    const lease = createRecord('stamping');
+    const expiredLeaseCount = copy?.status === 'stamping' ? copy.expiredLeaseCount + 1 : 0;
+    const lease = createRecord('stamping', expiredLeaseCount);
     if (!isLeased(copy, lease.requestedAt) && (await acquireLease(snapshot, lease))) {
       return createCopy(lease);
     }

@@ -14,7 +14,10 @@ export interface FileAccess {
   entitlements: Entitlement[];
 }
 
-/** Returns `null` if the caller receives the original. Any one purchase can require a stamp. */
+/**
+ * Returns `null` if the caller receives the original. Any one purchase requires a stamp if its
+ * product had stamps on at checkout and still has.
+ */
 export async function signStampedCopyUrl(
   context: ServerContext,
   upload: CompletedUpload,
@@ -25,7 +28,9 @@ export async function signStampedCopyUrl(
       listStampedAssets(product).some(({ storageKey }) => storageKey === upload.storageKey),
     )
     .map(({ id }) => id);
-  const entitlement = entitlements.find(({ productId }) => stampingProductIds.includes(productId));
+  const entitlement = entitlements.find(
+    ({ productId, isStampEnabled }) => isStampEnabled && stampingProductIds.includes(productId),
+  );
   if (!entitlement) return null;
 
   const copy = await ensureStampedCopy(context, entitlement, upload.storageKey);

@@ -1,6 +1,7 @@
 import { ParseSpeeds, PDFDocument, type PDFPage } from '@cantoo/pdf-lib';
 import * as logger from 'firebase-functions/logger';
 
+import { assertObjectStreamsFit } from './assertObjectStreamsFit';
 import { createStampPage } from './createStampPage';
 import type { StampContent } from './formatStampText';
 import { getStampPlacement } from './getStampPlacement';
@@ -9,6 +10,7 @@ import { getStampPlacement } from './getStampPlacement';
 const OBJECTS_PER_TICK = ParseSpeeds.Medium;
 
 async function drawOnEveryPage(original: Uint8Array, stampPage: PDFPage): Promise<Uint8Array> {
+  await assertObjectStreamsFit(original);
   // `load` rejects an encrypted file. A file with an invalid object could be saved incompletely.
   const document = await PDFDocument.load(original, {
     parseSpeed: OBJECTS_PER_TICK,
@@ -24,7 +26,7 @@ async function drawOnEveryPage(original: Uint8Array, stampPage: PDFPage): Promis
   return document.save({ objectsPerTick: OBJECTS_PER_TICK });
 }
 
-/** Returns `null` if `original` is encrypted or cannot be parsed. */
+/** Returns `null` if `original` is encrypted, cannot be parsed, or would exhaust the memory. */
 export async function stampPdf(
   original: Uint8Array,
   content: StampContent,

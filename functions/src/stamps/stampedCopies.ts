@@ -7,7 +7,7 @@ import { getParsedCollection } from '../firestore/getParsedCollection';
 
 /** `stampedCopies/{orderId}:{uploadId}`. It is written before its object, and deleted after it. */
 const stampedCopySchema = z.object({
-  /** `stamping` is a lease of one request. `unstampable` is an encrypted or damaged original. */
+  /** `stamping` is a lease of one request. With `unstampable`, the buyer receives the original. */
   status: z.enum(['stamping', 'ready', 'failed', 'unstampable']),
   buyerId: z.string(),
   orderId: z.string(),
@@ -15,6 +15,8 @@ const stampedCopySchema = z.object({
   objectKey: z.string(),
   /** The start of the lease, or the time of the last request for the copy. */
   requestedAt: timestampSchema,
+  /** The consecutive leases before this one that expired without a result or an error. */
+  expiredLeaseCount: z.int().default(0),
 });
 export type StampedCopy = z.infer<typeof stampedCopySchema>;
 

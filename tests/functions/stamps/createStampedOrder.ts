@@ -5,9 +5,9 @@ import { extractPdfText } from '@/tests/support/server/extractPdfText';
 
 import { createOrder } from '../orders/createOrder';
 
-/** A paid order of a product that has one PDF and has stamps on. */
-export async function createStampedOrder() {
-  const order = await createOrder({ isStampEnabled: true });
+/** A paid order of a product that has one PDF and, by default, has stamps on. */
+export async function createStampedOrder({ isStampEnabled = true } = {}) {
+  const order = await createOrder({ isStampEnabled });
   const { context, buyer, product } = order;
   const storageKey = product.assetKeys[0]!;
   const putObject = jest.fn<Promise<void>, Parameters<ObjectStore['putObject']>>((...request) =>

@@ -1,6 +1,9 @@
+import { deflateSync } from 'node:zlib';
+
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import { stampPdf } from '@/functions/src/stamps/stampPdf';
 import { extractPdfText } from '@/tests/support/server/extractPdfText';
-import { createPdf, serializePdf } from '@/tests/support/webviews/createPdf';
+import { createPdf, createStreamObject, serializePdf } from '@/tests/support/webviews/createPdf';
 
 const CONTENT = { buyerName: '김서연', orderId: 'A1B2', language: 'en' } as const;
 const STAMP_TEXT = 'Purchased by 김서연 · Order A1B2';
@@ -14,6 +17,17 @@ function createEmptyPdf(pageEntries: string[], inheritedEntries = ''): Buffer {
     `<< /Type /Pages /Count ${pageEntries.length} /Kids [${kids}] ${inheritedEntries} >>`,
     ...pageEntries.map((entries) => `<< /Type /Page /Parent 2 0 R ${entries} >>`),
   ]);
+}
+
+/** Has one object stream for each item of `megabyteCounts`, which is its inflated size. */
+function createCompressedPdf(megabyteCounts: number[]): Buffer {
+  const objects = megabyteCounts.map((megabyteCount) =>
+    createStreamObject(
+      '/Type /ObjStm /N 1 /First 5 /Filter /FlateDecode',
+      deflateSync('99 0 null'.padEnd(megabyteCount * BYTES_PER_MEGABYTE)),
+    ),
+  );
+  return createPdf([{ content: '' }], { objects });
 }
 
 async function readStampedPages(original: Buffer, overrides = {}) {
@@ -125,7 +139,13 @@ test('the stamp adds less than 10 KB of a 6 MB font', async () => {
   expect(stamped!.length - original.length).toBeLessThan(10 * 1024);
 });
 
+test('a file with small object streams is stamped', async () => {
+  expect(await readStampedPages(createCompressedPdf([1, 1]))).toMatchObject([{ text: STAMP_TEXT }]);
+});
+
 test.each([
+  ['inflates to 17 MB in one object stream', createCompressedPdf([17])],
+  ['inflates to 18 MB in two object streams', createCompressedPdf([9, 9])],
   ['is encrypted', createPdf([{ content: '' }], { password: 'waltz' })],
   ['restricts editing without a password', createPdf([{ content: '' }], { password: '' })],
   ['has no objects', Buffer.from('%PDF-1.7\nno objects')],

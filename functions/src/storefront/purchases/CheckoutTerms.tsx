@@ -3,6 +3,7 @@
 import { getPageTitle } from '@/domain/page';
 import { formatKrw } from '@/domain/price';
 import type { ProductType } from '@/domain/product';
+import { listStampedAssets } from '@/domain/stamp';
 import { getSellerDetailsUrl } from '@/domain/storefrontUrls';
 
 import type { Listing } from '../catalog/createCatalog';
@@ -26,6 +27,7 @@ export function CheckoutTerms({
       <ul class="terms detail group">
         {product.type === 'membership' && <li>{describeRenewal(formatKrw(product.priceKrw))}</li>}
         <li>{text.checkout.delivery}</li>
+        {listStampedAssets(product).length > 0 && <li>{text.product.stampNotice}</li>}
         <li>{text.checkout[getRefundTermsName(product.type)]}</li>
         <li>
           {text.checkout.intermediary(getPageTitle(sellerPage))}{' '}
