@@ -34,9 +34,9 @@ async function restoreQuery(queryKey: unknown[], data: unknown): Promise<unknown
 }
 
 describe.each([
-  ['0.1.0', release010],
-  ['0.2.0', release020],
-])('the data of version %s', (_version, { queries, writes }) => {
+  ['0.1.0', release010.queries, release010.writes],
+  ['0.2.0', release020.queries, release020.writes],
+])('the data of version %s', (_version, queries, writes) => {
   test.each(queries)('the cached query %j opens whole', async (queryKey, data) => {
     expect({ data: await restoreQuery(queryKey, data) }).toMatchObject({ data });
   });

@@ -1,11 +1,10 @@
 import fc from 'fast-check';
 
 import { settlementTotalsSchema, sumTotals } from '@/domain/settlement';
-import { getSettlementCollections } from '@/functions/src/settlements/collections';
-import { getPendingBalanceKrw } from '@/functions/src/settlements/getPendingBalanceKrw';
 
 import { applyOperation } from './applyOperation';
-import { createMarketplace, type Marketplace } from './createMarketplace';
+import { createMarketplace } from './createMarketplace';
+import { getLedgerBalanceKrw, readLedger } from './ledger';
 import { operationArbitrary } from './operations';
 
 jest.mock('firebase-functions/logger');
@@ -26,30 +25,6 @@ const operationsArbitrary = fc.array(operationArbitrary, {
   maxLength: OPERATION_COUNT,
 });
 
-async function readLedger({ context }: Marketplace) {
-  const collections = getSettlementCollections(context.firestore);
-  const [entries, settlements, payouts] = await Promise.all([
-    collections.entries.get(),
-    collections.settlements.get(),
-    collections.payouts.get(),
-  ]);
-  return {
-    entries: entries.docs.map((snapshot) => snapshot.data()),
-    settlements: settlements.docs.map((snapshot) => snapshot.data()),
-    payouts: payouts.docs.map((snapshot) => snapshot.data()),
-  };
-}
-
-/** What the sellers have been paid, what they are owed, and the commission. */
-async function getLedgerBalanceKrw(marketplace: Marketplace): Promise<number> {
-  const { entries, payouts } = await readLedger(marketplace);
-  const pendingBalances = await Promise.all(
-    marketplace.sellers.map(({ userId }) => getPendingBalanceKrw(marketplace.context, userId)),
-  );
-  const amounts = [...payouts.map(({ amountKrw }) => amountKrw), ...pendingBalances];
-  return amounts.reduce((sum, amountKrw) => sum + amountKrw, sumTotals(entries).commissionKrw);
-}
-
 test("after each reconciliation, captures less refunds equal the sellers' net plus the commission", async () => {
   const property = fc.asyncProperty(operationsArbitrary, async (operations) => {
     const marketplace = await createMarketplace();
@@ -58,7 +33,8 @@ test("after each reconciliation, captures less refunds equal the sellers' net pl
       await applyOperation(marketplace, operation);
 
       if (operation.kind !== 'jobs') continue;
-      expect(await getLedgerBalanceKrw(marketplace)).toBe(await marketplace.getGatewayBalanceKrw());
+      const ledgerBalanceKrw = await getLedgerBalanceKrw(marketplace.context, marketplace.sellers);
+      expect(ledgerBalanceKrw).toBe(await marketplace.getGatewayBalanceKrw());
     }
   });
 
@@ -73,7 +49,7 @@ test('a closed settlement and the sum of its entries keep the totals that it clo
     for (const operation of operations) {
       await applyOperation(marketplace, operation);
 
-      const { entries, settlements } = await readLedger(marketplace);
+      const { entries, settlements } = await readLedger(marketplace.context);
       expect(settlements.map(({ id }) => id)).toEqual(
         expect.arrayContaining([...closingTotals.keys()]),
       );

@@ -8,16 +8,14 @@ import { shiftFromSeoul, shiftToSeoul } from '@/domain/dates';
 import { getPayoutRefusal } from '@/domain/settlementPayout';
 import { completeCheckout } from '@/functions/src/checkout/completeCheckout';
 import { createCheckout } from '@/functions/src/checkout/createCheckout';
-import { reconcileCheckouts } from '@/functions/src/checkout/reconcileCheckouts';
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
 import { getMembershipCollection } from '@/functions/src/memberships/collections';
 import { renewMemberships } from '@/functions/src/memberships/renewMemberships';
-import { reconcileRefunds } from '@/functions/src/orders/reconcileRefunds';
-import { closeSettlements } from '@/functions/src/settlements/closeSettlements';
 import { callAction } from '@/tests/support/server/callAction';
 
 import type { Marketplace } from './createMarketplace';
+import { ACCOUNTING_JOBS } from './jobs';
 import type { Operation } from './operations';
 import { interruptStep, type Moment, simulateCrash, type Step } from '../checkout/interruptStep';
 
@@ -88,7 +86,7 @@ function throwWithCauses(error: unknown): never {
 }
 
 async function runJobs({ context }: Marketplace, runCount: number): Promise<void> {
-  for (const runJob of [reconcileCheckouts, reconcileRefunds, renewMemberships, closeSettlements]) {
+  for (const runJob of ACCOUNTING_JOBS) {
     for (let runIndex = 0; runIndex < runCount; runIndex += 1) {
       await runJob(context).catch(throwWithCauses);
     }

@@ -1,5 +1,3 @@
-import { HttpsError } from 'firebase-functions/v2/https';
-
 import { type ActionName, actions } from '@/domain/actions';
 import type { ErrorCode } from '@/domain/errors';
 import { handleActionCall } from '@/functions/src/actions/handleActionCall';
@@ -57,8 +55,7 @@ async function dispatchAction(action: ActionName, caller: Caller | null, input: 
     await handleActionCall(() => context, { auth, data });
     return 'accepted';
   } catch (error) {
-    if (!(error instanceof HttpsError)) throw error;
-    return (error.details as { code: ErrorCode }).code;
+    return (error as { details: { code: ErrorCode } }).details.code;
   }
 }
 
