@@ -9,19 +9,24 @@ const SCREENS = [
 
 /** Captures the hub and its screens, none of which is cached, after `changeNetwork`. */
 function createStateScene(
-  state: string,
+  state: 'loading' | 'failed' | 'offline',
   changeNetwork: (tools: SceneTools) => Promise<unknown>,
 ): Scene {
   async function run(tools: SceneTools) {
     const { page, capture, press, waitForText } = tools;
+    async function captureState(name: string) {
+      if (state !== 'loading') await waitForText("Couldn't load this");
+      await capture(`moderation-${name}-${state}`);
+    }
+
     await press(/Sell/, 'tab');
     await waitForText('Staff tools');
     await changeNetwork(tools);
     await press(/Staff tools/);
-    await capture(`moderation-hub-${state}`);
+    await captureState('hub');
     for (const [name, label] of SCREENS) {
       await page.getByRole('button', { name: label }).last().click();
-      await capture(`moderation-${name}-${state}`);
+      await captureState(name);
       await press('Back');
     }
   }
