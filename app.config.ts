@@ -8,10 +8,12 @@ import { FONT_FAMILY, palettes } from './theme/tokens';
 
 const APPLICATION_ID = 'app.madang';
 
-const fontDefinitions = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((style) => ({
-  weight: parseInt(style),
-  path: `node_modules/@expo-google-fonts/plus-jakarta-sans/${style}/PlusJakartaSans_${style}.ttf`,
-}));
+export const fontDefinitions = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map(
+  (style) => ({
+    weight: parseInt(style),
+    path: `node_modules/@expo-google-fonts/plus-jakarta-sans/${style}/PlusJakartaSans_${style}.ttf`,
+  }),
+);
 
 export default withBackupExclusions({
   name: 'Madang',
