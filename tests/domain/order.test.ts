@@ -24,6 +24,8 @@ const DEFAULT_FIELDS = {
   slotId: null,
   slotTime: null,
   answers: [],
+  redemption: null,
+  isStampEnabled: false,
   delivery: null,
   deliveryKeys: [],
   previousSlotTime: null,
