@@ -9,7 +9,7 @@ import type { Supervisor } from '@/dev/launcher/supervise';
 import { ROOT_DIRECTORY } from '@/scripts/paths';
 
 const WORKER_COUNT = 3;
-const WORKER_REQUEST_TIMEOUT_MS = 30_000;
+const WORKER_WORKER_TIMEOUT_MS = 30_000;
 const WORKER_LOG_PATH = path.join(ROOT_DIRECTORY, '.local/logs/soak-workers.log');
 
 export type WorkerPool = Awaited<ReturnType<typeof startWorkerPool>>;
@@ -46,7 +46,7 @@ export async function startWorkerPool(
     const { child, url } = workers[randomInt(WORKER_COUNT)]!;
     const signal = AbortSignal.any([
       supervisor.signal,
-      AbortSignal.timeout(WORKER_REQUEST_TIMEOUT_MS),
+      AbortSignal.timeout(WORKER_WORKER_TIMEOUT_MS),
     ]);
     const body = await fetch(url + route, { method: 'POST', redirect: 'manual', signal, ...init })
       .then((response) => (response.status < 400 ? response.text() : null))
