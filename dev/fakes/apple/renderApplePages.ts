@@ -5,7 +5,8 @@ import { APPLE_TEST_USER } from './appleTestUser';
 const STYLESHEET = `
 *{box-sizing:border-box;margin:0}
 body{min-height:100dvh;display:grid;place-items:center;padding:20px;background:#F2F2F7;color:#111827;font:16px/1.5 system-ui,sans-serif}
-form{width:100%;max-width:400px;display:grid;gap:12px;padding:24px;border-radius:24px;background:#FFF}
+main{width:100%;max-width:400px}
+form{display:grid;gap:12px;padding:24px;border-radius:24px;background:#FFF}
 header{padding:12px 16px;border-radius:14px;background:#FEF3C7;color:#92400E;font-size:14px}
 h1{font-size:16px}
 label{font-size:13px;font-weight:600}
@@ -23,7 +24,7 @@ function renderDocument(body: ReturnType<typeof html>) {
         ${raw(`<style>${STYLESHEET}</style>`)}
       </head>
       <body>
-        ${body}
+        <main>${body}</main>
       </body>
     </html>`;
 }
