@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { getSeoulIsoDate } from './dates';
 import { documentIdSchema, timestampSchema } from './documents';
 import { limits } from './limits';
 import { failWith } from './validation';
@@ -46,4 +47,22 @@ export function isSlotChangeAllowed(slot: Slot, draft: SlotDraft | null): boolea
     draft.minutes === slot.minutes &&
     draft.capacity >= slot.booked
   );
+}
+
+export interface SlotDay {
+  /** The start of the day's first slot. */
+  date: Date;
+  slots: Slot[];
+}
+
+/** Groups by the day in Seoul, and keeps the order of `slots`. */
+export function groupSlotsByDay(slots: Slot[]): SlotDay[] {
+  const days = new Map<string, SlotDay>();
+  for (const slot of slots) {
+    const isoDate = getSeoulIsoDate(slot.startsAt);
+    const day = days.get(isoDate) ?? { date: slot.startsAt, slots: [] };
+    day.slots.push(slot);
+    days.set(isoDate, day);
+  }
+  return [...days.values()];
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/contexts/language';
 import { formatSeoulTimeRange, formatSeoulWeekday, getSeoulIsoDate } from '@/domain/dates';
-import type { Slot } from '@/domain/slot';
+import { groupSlotsByDay, type Slot } from '@/domain/slot';
 
 import { Card } from '../ui/Card';
 import { CardList } from '../ui/CardList';
@@ -14,17 +14,6 @@ interface FreeSlotListProps {
   selectedSlotId: string | null;
   header: ReactElement;
   onSelect: (slotId: string) => void;
-}
-
-function groupSlotsByDay(slots: Slot[]) {
-  const days = new Map<string, { date: Date; slots: Slot[] }>();
-  for (const slot of slots) {
-    const isoDate = getSeoulIsoDate(slot.startsAt);
-    const day = days.get(isoDate) ?? { date: slot.startsAt, slots: [] };
-    day.slots.push(slot);
-    days.set(isoDate, day);
-  }
-  return [...days.values()];
 }
 
 export function FreeSlotList({ slots, selectedSlotId, header, onSelect }: FreeSlotListProps) {

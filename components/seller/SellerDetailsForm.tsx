@@ -1,12 +1,9 @@
 import { useSelector } from '@tanstack/react-form';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent } from 'react';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
 import type { SellerDetails } from '@/domain/seller';
 import { useSellerDetailsSave } from '@/hooks/account/useSellerDetails';
-import { toast } from '@/services/toast';
 
 import { IdentityFields } from './IdentityFields';
 import { PayoutFields } from './PayoutFields';
@@ -17,6 +14,7 @@ import { LeaveConfirmation } from '../ui/LeaveConfirmation';
 import { Notice } from '../ui/Notice';
 import { navigateBack } from '../ui/ScreenHeader';
 import { ScrollContent } from '../ui/ScrollContent';
+import { useLeaveAfterSave } from '../ui/useLeaveAfterSave';
 
 export function SellerDetailsForm({ details }: { details: SellerDetails | null }) {
   const { translate } = useTranslation();
@@ -27,15 +25,7 @@ export function SellerDetailsForm({ details }: { details: SellerDetails | null }
   const hasEdits = useSelector(form.store, (state) => !state.isDefaultValue);
   const submitForm = () => void form.handleSubmit();
 
-  // In an effect, so that `LeaveConfirmation` has rendered as no longer required.
-  const leaveScreen = useEffectEvent(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
-    toast.success(translate('sellerDetails.saved'));
-    navigateBack();
-  });
-  useEffect(() => {
-    if (save.isSuccess) leaveScreen();
-  }, [save.isSuccess]);
+  useLeaveAfterSave(save.isSuccess, translate('sellerDetails.saved'), navigateBack);
 
   const footer = (
     <>

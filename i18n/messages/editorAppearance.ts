@@ -1,3 +1,5 @@
+import { socialPlatformNames } from '@/domain/socialPlatformNames';
+
 import { defineMessages } from '../defineMessages';
 
 /** The social icons and the themes, as part of the `editor` group. */
@@ -8,14 +10,7 @@ export const editorAppearance = defineMessages(
     checkSocialLinks: 'Check social icons',
     socialPlaceholder: 'Username or profile address',
     emailPlaceholder: 'you@example.com',
-    instagram: 'Instagram',
-    youtube: 'YouTube',
-    tiktok: 'TikTok',
-    x: 'X',
-    facebook: 'Facebook',
-    twitch: 'Twitch',
-    soundcloud: 'SoundCloud',
-    email: 'Email',
+    ...socialPlatformNames.en,
     theme: 'Theme',
     paperTheme: 'Paper',
     snowTheme: 'Snow',
@@ -32,14 +27,7 @@ export const editorAppearance = defineMessages(
     checkSocialLinks: 'SNS 주소 확인 필요',
     socialPlaceholder: '아이디 또는 프로필 주소',
     emailPlaceholder: 'you@example.com',
-    instagram: '인스타그램',
-    youtube: '유튜브',
-    tiktok: '틱톡',
-    x: 'X',
-    facebook: '페이스북',
-    twitch: '트위치',
-    soundcloud: '사운드클라우드',
-    email: '이메일',
+    ...socialPlatformNames.ko,
     theme: '테마',
     paperTheme: '종이',
     snowTheme: '첫눈',

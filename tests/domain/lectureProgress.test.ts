@@ -1,19 +1,9 @@
 import { getLectureProgress, getProgressChanges } from '@/domain/lectureProgress';
 import type { Asset } from '@/domain/product';
+import { createAsset } from '@/tests/support/createAsset';
 
 function createLesson(id: string, durationSec: number | null = 1_000): Asset {
-  return {
-    id,
-    kind: 'video',
-    storageKey: `video/mira/${id}`,
-    fileName: `${id}.mp4`,
-    contentType: 'video/mp4',
-    bytes: 1,
-    position: 0,
-    title: id,
-    durationSec,
-    isSample: false,
-  };
+  return createAsset(id, { durationSec });
 }
 
 const lessons = ['a', 'b', 'c'].map((id) => createLesson(id));

@@ -1,21 +1,5 @@
-import type { Asset } from '@/domain/product';
 import { listProductChanges } from '@/domain/productChanges';
-
-function createAsset(id: string, overrides: Partial<Asset> = {}): Asset {
-  return {
-    id,
-    kind: 'video',
-    storageKey: `video/mira/${id}`,
-    fileName: `${id}.mp4`,
-    contentType: 'video/mp4',
-    bytes: 100,
-    position: 0,
-    title: id,
-    durationSec: null,
-    isSample: false,
-    ...overrides,
-  };
-}
+import { createAsset } from '@/tests/support/createAsset';
 
 const scales = createAsset('scales');
 const chords = createAsset('chords');

@@ -1,6 +1,4 @@
 import { useSelector } from '@tanstack/react-form';
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useEffectEvent } from 'react';
 
 import { useIsOnline } from '@/contexts/connectivity';
 import { useTranslation } from '@/contexts/language';
@@ -8,7 +6,6 @@ import type { Discount } from '@/domain/discount';
 import { discountCodeSchema } from '@/domain/discountInputs';
 import { getErrorCode } from '@/domain/errors';
 import { useDiscountSave } from '@/hooks/discounts/useDiscountSave';
-import { toast } from '@/services/toast';
 
 import { DiscountExample } from './DiscountExample';
 import { ExpiryField } from './ExpiryField';
@@ -20,6 +17,7 @@ import { FailureNotice } from '../../ui/FailureNotice';
 import { LeaveConfirmation } from '../../ui/LeaveConfirmation';
 import { Notice } from '../../ui/Notice';
 import { ScrollContent } from '../../ui/ScrollContent';
+import { useLeaveAfterSave } from '../../ui/useLeaveAfterSave';
 
 interface DiscountFormProps {
   discountId: string;
@@ -42,15 +40,7 @@ export function DiscountForm({ discountId, discount, onSaved }: DiscountFormProp
   const isCodeTaken =
     isCodeRefusal && discountCodeSchema.safeParse(values.code).data === save.variables?.code;
 
-  // In an effect, so that `LeaveConfirmation` has rendered as no longer required.
-  const leaveScreen = useEffectEvent(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
-    toast.success(translate('discounts.saved'));
-    onSaved();
-  });
-  useEffect(() => {
-    if (save.isSuccess) leaveScreen();
-  }, [save.isSuccess]);
+  useLeaveAfterSave(save.isSuccess, translate('discounts.saved'), onSaved);
 
   const footer = (
     <>

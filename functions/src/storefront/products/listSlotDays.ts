@@ -1,6 +1,6 @@
 import { getSeoulDayRange, getSeoulIsoDate } from '@/domain/dates';
 import type { PublishedProduct } from '@/domain/product';
-import type { Slot } from '@/domain/slot';
+import { groupSlotsByDay } from '@/domain/slot';
 
 import type { SlotPage } from './slotPage';
 import type { ServerContext } from '../../context';
@@ -8,17 +8,6 @@ import { getProductSubcollections } from '../../products/collections';
 
 /** A page ends with the day of this slot, so it never splits a day. */
 const PAGE_SLOT_COUNT = 30;
-
-function groupByDay(slots: Slot[]): SlotPage['days'] {
-  const days = new Map<string, SlotPage['days'][number]>();
-  for (const slot of slots) {
-    const isoDate = getSeoulIsoDate(slot.startsAt);
-    const day = days.get(isoDate) ?? { date: slot.startsAt, slots: [] };
-    day.slots.push(slot);
-    days.set(isoDate, day);
-  }
-  return [...days.values()];
-}
 
 /** Reads one page of the slots that are beyond the minimum notice, full ones included. */
 export async function listSlotDays(
@@ -36,7 +25,7 @@ export async function listSlotDays(
   const { docs } = await pageQuery.limit(PAGE_SLOT_COUNT).get();
   const slots = docs.map((snapshot) => snapshot.data());
   const lastSnapshot = docs[PAGE_SLOT_COUNT - 1];
-  if (!lastSnapshot) return { days: groupByDay(slots), fromDate, nextDate: undefined, now };
+  if (!lastSnapshot) return { days: groupSlotsByDay(slots), fromDate, nextDate: undefined, now };
 
   const dayEnd = getSeoulDayRange(getSeoulIsoDate(lastSnapshot.data().startsAt)).end;
   const [restOfDay, laterSlots] = await Promise.all([
@@ -45,7 +34,7 @@ export async function listSlotDays(
   ]);
   const nextSlot = laterSlots.docs[0]?.data();
   return {
-    days: groupByDay([...slots, ...restOfDay.docs.map((snapshot) => snapshot.data())]),
+    days: groupSlotsByDay([...slots, ...restOfDay.docs.map((snapshot) => snapshot.data())]),
     fromDate,
     nextDate: nextSlot && getSeoulIsoDate(nextSlot.startsAt),
     now,

@@ -1,8 +1,8 @@
 import type { PublishedProduct } from '@/domain/product';
-import { getSlotAvailability, type Slot } from '@/domain/slot';
+import { getSlotAvailability, type Slot, type SlotDay } from '@/domain/slot';
 
 export interface SlotPage {
-  days: { date: Date; slots: Slot[] }[];
+  days: SlotDay[];
   /** The day that the visitor asked for, as `YYYY-MM-DD`. */
   fromDate: string | undefined;
   /** The first day of the next page, if there is one. */

@@ -1,5 +1,6 @@
 import { formatKrw } from '@/domain/price';
 import type { ProductType } from '@/domain/product';
+import { socialPlatformNames } from '@/domain/socialPlatformNames';
 
 import { englishAccountText } from './englishAccountText';
 import { englishHomeText } from './englishHomeText';
@@ -39,15 +40,6 @@ export const englishText = {
     description: (title: string) => `Links and products from ${title}.`,
     empty: 'Nothing here yet. Come back soon.',
     socialLinks: 'Social links',
-    socialPlatforms: {
-      instagram: 'Instagram',
-      youtube: 'YouTube',
-      tiktok: 'TikTok',
-      x: 'X',
-      facebook: 'Facebook',
-      twitch: 'Twitch',
-      soundcloud: 'SoundCloud',
-      email: 'Email',
-    },
+    socialPlatforms: socialPlatformNames.en,
   },
 };

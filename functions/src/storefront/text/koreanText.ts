@@ -1,4 +1,5 @@
 import { formatKrw } from '@/domain/price';
+import { socialPlatformNames } from '@/domain/socialPlatformNames';
 
 import type { englishText } from './englishText';
 import { koreanAccountText } from './koreanAccountText';
@@ -39,15 +40,6 @@ export const koreanText: typeof englishText = {
     description: (title) => `${title}의 링크와 상품을 만나 보세요.`,
     empty: '아직 준비 중이에요. 곧 다시 들러 주세요.',
     socialLinks: 'SNS 링크',
-    socialPlatforms: {
-      instagram: '인스타그램',
-      youtube: '유튜브',
-      tiktok: '틱톡',
-      x: 'X',
-      facebook: '페이스북',
-      twitch: '트위치',
-      soundcloud: '사운드클라우드',
-      email: '이메일',
-    },
+    socialPlatforms: socialPlatformNames.ko,
   },
 };
