@@ -1,4 +1,4 @@
-import TurndownService from 'turndown';
+import type TurndownService from 'turndown';
 
 const ASCII_PUNCTUATION = /[!-/:-@[-`{-~]/g;
 const FORMATTING_TAG_NAMES = ['STRONG', 'EM', 'S', 'U'];
@@ -31,15 +31,15 @@ function createDelimiterRule(
   };
 }
 
-const converter = new TurndownService({ headingStyle: 'atx', bulletListMarker: '-' })
-  .addRule('strong', createDelimiterRule('strong', '**'))
-  .addRule('emphasis', createDelimiterRule('em', '*'))
-  .addRule('strikethrough', createDelimiterRule('s', '~~'));
-
-// The default escaping misses entities, tables, autolinks, `~~` and `1)`.
-converter.escape = (text) => text.replace(ASCII_PUNCTUATION, '\\$&');
-
 /** `html` must be sanitized. Markdown has no underline, so underlined text becomes plain. */
-export function convertToMarkdown(html: string): string {
+export async function convertToMarkdown(html: string): Promise<string> {
+  // Only posts need turndown, and loading it would slow every cold start.
+  const { default: Turndown } = await import('turndown');
+  const converter = new Turndown({ headingStyle: 'atx', bulletListMarker: '-' })
+    .addRule('strong', createDelimiterRule('strong', '**'))
+    .addRule('emphasis', createDelimiterRule('em', '*'))
+    .addRule('strikethrough', createDelimiterRule('s', '~~'));
+  // The default escaping misses entities, tables, autolinks, `~~` and `1)`.
+  converter.escape = (text) => text.replace(ASCII_PUNCTUATION, '\\$&');
   return converter.turndown(html);
 }

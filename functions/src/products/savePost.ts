@@ -5,6 +5,7 @@ import { isPostEmpty, type PostDraft } from '@/domain/post';
 
 import type { UserContext } from '../context';
 import { getProductSubcollections } from './collections';
+import { convertToMarkdown } from './convertToMarkdown';
 import { recordInsertion } from './insertionLock';
 import { invalidateReview } from './invalidateReview';
 import { assertProductType, getCallerProduct } from './productChecks';
@@ -21,9 +22,7 @@ async function createBodyText(draft: PostDraft) {
   if (isPostEmpty({ ...draft, bodyHtml })) {
     throw new ActionError('post-empty', 'draft has neither text nor attachments.');
   }
-  // No other action needs turndown and its DOM implementation.
-  const { convertToMarkdown } = await import('./convertToMarkdown');
-  const bodyMarkdown = convertToMarkdown(bodyHtml);
+  const bodyMarkdown = await convertToMarkdown(bodyHtml);
   const bytes = Buffer.byteLength(bodyMarkdown);
   if (bytes > MAX_MARKDOWN_BYTES) {
     throw new ActionError(

@@ -7,8 +7,8 @@ import { convertToMarkdown } from '@/functions/src/products/convertToMarkdown';
 const parser = new MarkdownIt({ typographer: false });
 const escapeHtml = (text: string) => parser.utils.escapeHtml(text);
 
-function renderMarkdownOf(html: string): string {
-  return parser.render(convertToMarkdown(html)).replace(/[\n\u2060]/g, '');
+async function renderMarkdownOf(html: string): Promise<string> {
+  return parser.render(await convertToMarkdown(html)).replace(/[\n\u2060]/g, '');
 }
 
 test.each([
@@ -26,10 +26,10 @@ test.each([
   '[x]: https://example.com',
   '~~a~~ `b` ```',
   '&amp; &#42; \\* ₩1,000',
-])('the text %j stays text', (text) => {
+])('the text %j stays text', async (text) => {
   const html = `<p>${escapeHtml(text)}</p>`;
 
-  expect(renderMarkdownOf(html)).toBe(html);
+  expect(await renderMarkdownOf(html)).toBe(html);
 });
 
 test.each([
@@ -43,15 +43,15 @@ test.each([
   '<p>un<em>believ</em>able</p>',
   '<p>가<strong><em>나</em></strong>다</p>',
   '<p>Look!<a href="https://example.com/a_(b)?c=1&amp;copy=2">[a]</a></p>',
-])('%s keeps its formatting', (html) => {
-  expect(renderMarkdownOf(html)).toBe(html);
+])('%s keeps its formatting', async (html) => {
+  expect(await renderMarkdownOf(html)).toBe(html);
 });
 
-test('underlined text becomes plain text', () => {
-  expect(renderMarkdownOf('<p>a<u>b</u>c</p>')).toBe('<p>abc</p>');
+test('underlined text becomes plain text', async () => {
+  expect(await renderMarkdownOf('<p>a<u>b</u>c</p>')).toBe('<p>abc</p>');
 });
 
-test('any sequence of formatted runs shows exactly its text', () => {
+test('any sequence of formatted runs shows exactly its text', async () => {
   const run = fc.record({
     text: fc.string({
       unit: fc.constantFrom(...Array.from('a가1 *_~#![]()<&\\".`🎹')),
@@ -62,15 +62,15 @@ test('any sequence of formatted runs shows exactly its text', () => {
   });
   const getVisibleText = (html: string) => html.replace(/<[^>]*>|\s/g, '');
 
-  fc.assert(
-    fc.property(fc.array(run, { maxLength: 5 }), (runs) => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(run, { maxLength: 5 }), async (runs) => {
       const html = runs
         .map(({ text, tagNames }) =>
           tagNames.reduce((inner, tag) => `<${tag}>${inner}</${tag}>`, escapeHtml(text)),
         )
         .join('');
 
-      expect(getVisibleText(renderMarkdownOf(`<p>${html}</p>`))).toBe(getVisibleText(html));
+      expect(getVisibleText(await renderMarkdownOf(`<p>${html}</p>`))).toBe(getVisibleText(html));
     }),
     { numRuns: 200 },
   );

@@ -14,7 +14,7 @@ interface S3Request {
   storageKey: string;
   query?: Record<string, string>;
   headers?: Record<string, string>;
-  body?: string | Uint8Array;
+  body?: string | Uint8Array<ArrayBuffer>;
 }
 
 const RETRY_COUNT = 3;

@@ -59,7 +59,7 @@ export function createS3ObjectStore(config: S3Config): ObjectStore {
       await sendRequest({ method: 'DELETE', storageKey, query: { uploadId: multipartId } }, 404);
     },
     async putObject(storageKey, content) {
-      await sendRequest({ method: 'PUT', storageKey, body: content });
+      await sendRequest({ method: 'PUT', storageKey, body: new Uint8Array(content) });
     },
     async getObjectSize(storageKey) {
       const response = await sendRequest({ method: 'HEAD', storageKey }, 404);
