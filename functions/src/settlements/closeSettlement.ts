@@ -10,7 +10,8 @@ import { getSettlementCollections } from './collections';
 import type { ServerContext } from '../context';
 import { getCollections } from '../firestore/collections';
 
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 5_000;
+const ORDERS_PER_COMMIT = 500;
 
 interface SellerPeriod {
   sellerId: string;
@@ -33,11 +34,14 @@ async function settleEntries(
   let { docs } = await pageQuery.get();
   while (docs.length > 0) {
     const entries = docs.map((snapshot) => snapshot.data());
-    const batch = firestore.batch();
-    for (const { kind, orderId } of entries) {
-      if (kind === 'sale') batch.update(orders.doc(orderId), { settlementId });
+    const sales = entries.filter(({ kind }) => kind === 'sale');
+    for (let offset = 0; offset < sales.length; offset += ORDERS_PER_COMMIT) {
+      const batch = firestore.batch();
+      for (const { orderId } of sales.slice(offset, offset + ORDERS_PER_COMMIT)) {
+        batch.update(orders.doc(orderId), { settlementId });
+      }
+      await batch.commit();
     }
-    await batch.commit();
     totals = sumTotals([totals, ...entries]);
     ({ docs } = await pageQuery.startAfter(docs.at(-1)).get());
   }

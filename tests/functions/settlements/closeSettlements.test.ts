@@ -129,11 +129,11 @@ test('a run that has lost its cursor changes no closed settlement', async () => 
 });
 
 test('a month of more than one page is summed whole', async () => {
-  const { context } = await createSales(Array.from({ length: 501 }, () => JANUARY_SALE));
+  const { context } = await createSales(Array.from({ length: 5_001 }, () => JANUARY_SALE));
 
   await runJobAt(context, JANUARY_CLOSING_TIME);
 
-  expect(await listSettlements(context, 'mira')).toMatchObject([{ netKrw: 9_018_000 }]);
+  expect(await listSettlements(context, 'mira')).toMatchObject([{ netKrw: 90_018_000 }]);
 });
 
 test('an entry of version 0.2.0 is counted', async () => {
