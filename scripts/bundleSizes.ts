@@ -10,7 +10,7 @@ export interface BundleSize {
 }
 
 /** The target of 7,500,000 is not met, so this limit only prevents growth. */
-const MAX_BYTECODE_BYTES = 11_000_000;
+const MAX_BYTECODE_BYTES = 10_500_000;
 const MAX_FONT_BYTES = 1_000_000;
 const FONT_EXTENSIONS = ['ttf', 'otf'];
 
