@@ -129,7 +129,9 @@ test('a run that has lost its cursor changes no closed settlement', async () => 
 });
 
 test('a month of more than one page is summed whole', async () => {
-  const { context } = await createSales(Array.from({ length: 5_001 }, () => JANUARY_SALE));
+  const { context } = await createSales([JANUARY_SALE]);
+  const sales = Array.from({ length: 500 }, () => JANUARY_SALE);
+  for (let index = 0; index < 10; index++) await addSales(context, 'mira', sales);
 
   await runJobAt(context, JANUARY_CLOSING_TIME);
 

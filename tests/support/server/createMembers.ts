@@ -2,6 +2,8 @@ import { type Entitlement, entitlementSchema, getEntitlementId } from '@/domain/
 import type { ServerContext } from '@/functions/src/context';
 import { getCollections } from '@/functions/src/firestore/collections';
 
+const MEMBERS_PER_COMMIT = 500;
+
 /** Writes the entitlements of `memberCount` active members, without accounts or orders. */
 export async function createMembers(
   { firestore }: ServerContext,
@@ -9,7 +11,7 @@ export async function createMembers(
   memberCount: number,
   overrides: Partial<Entitlement> = {},
 ): Promise<void> {
-  const batch = firestore.batch();
+  let batch = firestore.batch();
   for (let index = 0; index < memberCount; index++) {
     const buyerId = `member-${index}`;
     const entitlement = entitlementSchema.parse({
@@ -28,6 +30,11 @@ export async function createMembers(
       ...overrides,
     });
     batch.set(getCollections(firestore).entitlements.doc(entitlement.id), entitlement);
+    // The emulator refuses a request over 4 MB.
+    if (index % MEMBERS_PER_COMMIT === MEMBERS_PER_COMMIT - 1) {
+      await batch.commit();
+      batch = firestore.batch();
+    }
   }
   await batch.commit();
 }
