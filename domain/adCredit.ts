@@ -7,7 +7,6 @@ export const adCreditBalanceSchema = z.object({
   userId: z.string(),
   balanceKrw: z.int().nonnegative(),
 });
-export type AdCreditBalance = z.infer<typeof adCreditBalanceSchema>;
 
 /** `adCreditLedger/{id}`. Immutable. A positive `spend` returns unused credit, and a negative `topup` is a store refund. */
 export const adCreditEntrySchema = z.object({

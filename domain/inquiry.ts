@@ -21,7 +21,7 @@ export const messageTextSchema = createTextSchema(limits.maxMessageLength, 'text
 
 /** How many messages each party has sent. */
 const sentCountsSchema = z.object({ buyer: z.int(), seller: z.int() });
-export type SentCounts = z.infer<typeof sentCountsSchema>;
+type SentCounts = z.infer<typeof sentCountsSchema>;
 
 /** `inquiries/{id}`, created with its first message. Each message refreshes the names. */
 export const inquirySchema = z.object({

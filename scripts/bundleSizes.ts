@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import * as z from 'zod';
 
-export interface BundleSize {
+interface BundleSize {
   name: string;
   bytes: number;
   maxBytes: number;

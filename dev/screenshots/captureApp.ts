@@ -2,33 +2,33 @@ import type { Browser } from 'playwright-core';
 
 import { openScene } from './openScene';
 import { accountScenes } from './scenes/account';
+import { accountDeletionScenes } from './scenes/accountDeletion';
+import { billingScenes } from './scenes/billing';
+import { discountScenes } from './scenes/discounts';
 import { editorScenes } from './scenes/editor';
 import { firstSaleScene } from './scenes/firstSale';
+import { inquiryScenes } from './scenes/inquiries';
+import { insightScenes } from './scenes/insights';
 import { lectureScenes } from './scenes/lecture';
 import { libraryScenes } from './scenes/library';
+import { moderationScenes } from './scenes/moderation';
+import { moderationStateScenes } from './scenes/moderationStates';
+import { moneyStateScenes } from './scenes/moneyStates';
+import { notificationScenes } from './scenes/notifications';
+import { orderScenes } from './scenes/orders';
+import { payoutScenes } from './scenes/payouts';
 import { postScenes } from './scenes/posts';
 import { productListScenes } from './scenes/productList';
 import { productScenes } from './scenes/products';
+import { promotionScenes } from './scenes/promotions';
 import { reviewScenes } from './scenes/review';
 import { reviewTypesScene } from './scenes/reviewTypes';
 import { sellScenes } from './scenes/sell';
 import { sellerDetailsScenes } from './scenes/sellerDetails';
-import { viewerScenes } from './scenes/viewers';
 import { settlementScenes } from './scenes/settlements';
-import { orderScenes } from './scenes/orders';
-import { notificationScenes } from './scenes/notifications';
-import { billingScenes } from './scenes/billing';
-import { inquiryScenes } from './scenes/inquiries';
-import { moderationScenes } from './scenes/moderation';
-import { webFormScenes } from './scenes/webForms';
-import { accountDeletionScenes } from './scenes/accountDeletion';
-import { insightScenes } from './scenes/insights';
-import { promotionScenes } from './scenes/promotions';
 import { stampScenes } from './scenes/stamps';
-import { discountScenes } from './scenes/discounts';
-import { payoutScenes } from './scenes/payouts';
-import { moneyStateScenes } from './scenes/moneyStates';
-import { moderationStateScenes } from './scenes/moderationStates';
+import { viewerScenes } from './scenes/viewers';
+import { webFormScenes } from './scenes/webForms';
 
 const scenes = [
   ...accountScenes,

@@ -1,18 +1,18 @@
 import type * as z from 'zod';
 
 import { accountActions } from './accountActions';
-import { orderActions } from './orderActions';
-import { settlementActions } from './settlementActions';
 import { billingActions } from './billingActions';
-import { inquiryActions } from './inquiryActions';
-import { moderationActions } from './moderationActions';
-import { insightActions } from './insightActions';
 import { discountActions } from './discountActions';
+import { inquiryActions } from './inquiryActions';
+import { insightActions } from './insightActions';
 import { mediaActions } from './mediaActions';
 import { membershipActions } from './membershipActions';
+import { moderationActions } from './moderationActions';
+import { orderActions } from './orderActions';
 import { pageActions } from './pageActions';
 import { productActions } from './productActions';
 import { promotionActions } from './promotionActions';
+import { settlementActions } from './settlementActions';
 
 export const FUNCTIONS_REGION = 'asia-northeast3';
 

@@ -24,7 +24,7 @@ export type EditorAction =
   | { type: 'setDraft'; draft: Draft }
   | { type: 'discardDrafts' | 'keepDrafts' };
 
-export const INITIAL_EDITOR_STATE: EditorState = { sheet: null, drafts: [], blockedChange: null };
+const INITIAL_EDITOR_STATE: EditorState = { sheet: null, drafts: [], blockedChange: null };
 
 /** `sheetName` is the route's `sheet` parameter, with which the Sell tab's checklist opens a step. */
 export function createInitialState(sheetName: string | undefined): EditorState {

@@ -1,9 +1,11 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 
+import { createBillingRepository } from './billingRepository';
 import { createActionDispatcher } from './createActionDispatcher';
 import { createAuthService } from './createAuthService';
 import type { FirebaseClient } from './createFirebaseClient';
 import { createDiscountsRepository } from './discountsRepository';
+import { createInquiriesRepository } from './inquiriesRepository';
 import { createLibraryRepository } from './libraryRepository';
 import { createNotificationsRepository } from './notificationsRepository';
 import { createOrdersRepository } from './ordersRepository';
@@ -11,10 +13,8 @@ import { createPagesRepository } from './pagesRepository';
 import { createPostsRepository } from './postsRepository';
 import { createProductsRepository } from './productsRepository';
 import { createPromotionsRepository } from './promotionsRepository';
-import { createSettlementsRepository } from './settlementsRepository';
-import { createBillingRepository } from './billingRepository';
-import { createInquiriesRepository } from './inquiriesRepository';
 import { createReportsRepository } from './reportsRepository';
+import { createSettlementsRepository } from './settlementsRepository';
 import { createSlotsRepository } from './slotsRepository';
 import { createUsersRepository } from './usersRepository';
 

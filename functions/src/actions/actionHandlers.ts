@@ -1,20 +1,20 @@
 import type { ActionInput, ActionName, ActionOutput } from '@/domain/actions';
 
 import { accountHandlers } from '../accounts/accountHandlers';
-import type { UserContext } from '../context';
-import { orderHandlers } from '../orders/orderHandlers';
-import { settlementHandlers } from '../settlements/settlementHandlers';
 import { billingHandlers } from '../billing/billingHandlers';
-import { inquiryHandlers } from '../inquiries/inquiryHandlers';
-import { moderationHandlers } from '../moderation/moderationHandlers';
-import { insightHandlers } from '../insights/insightHandlers';
+import type { UserContext } from '../context';
 import { discountHandlers } from '../discounts/discountHandlers';
+import { inquiryHandlers } from '../inquiries/inquiryHandlers';
+import { insightHandlers } from '../insights/insightHandlers';
 import { mediaHandlers } from '../media/mediaHandlers';
 import { cancelMembership } from '../memberships/cancelMembership';
+import { moderationHandlers } from '../moderation/moderationHandlers';
 import { registerPushToken, unregisterPushToken } from '../notifications/pushTokens';
+import { orderHandlers } from '../orders/orderHandlers';
 import { pageHandlers } from '../pages/pageHandlers';
 import { productHandlers } from '../products/productHandlers';
 import { promotionHandlers } from '../promotions/promotionHandlers';
+import { settlementHandlers } from '../settlements/settlementHandlers';
 
 type ActionHandler<Name extends ActionName> = (
   context: UserContext,

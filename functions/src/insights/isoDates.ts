@@ -13,7 +13,7 @@ export interface DateRange {
   lastDate: string;
 }
 
-export function addDays(isoDate: string, dayCount: number): string {
+function addDays(isoDate: string, dayCount: number): string {
   return dayjs.utc(isoDate).add(dayCount, 'day').format('YYYY-MM-DD');
 }
 

@@ -5,10 +5,10 @@ import { languageSchema } from '@/domain/language';
 
 import type { Catalog } from './catalog/createCatalog';
 import { createStorefrontUrls } from './createStorefrontUrls';
-import type { EventCounter } from './insights/createEventCounter';
-import type { FeaturedRotation } from './platform/featured/createFeaturedRotation';
 import type { ServerContext } from '../context';
 import type { DiscountOffer } from './discounts/discountOffers';
+import type { EventCounter } from './insights/createEventCounter';
+import type { FeaturedRotation } from './platform/featured/createFeaturedRotation';
 import { englishText } from './text/englishText';
 import { koreanText } from './text/koreanText';
 

@@ -25,7 +25,7 @@ const tapSchema = z.object({
 });
 
 export const beaconSchema = z.discriminatedUnion('kind', [loadSchema, tapSchema]);
-export type Beacon = z.infer<typeof beaconSchema>;
+type Beacon = z.infer<typeof beaconSchema>;
 
 function getTapTraffic(page: PublishedPage, { blockId, platform }: z.infer<typeof tapSchema>) {
   const block = page.blocks.find(({ id }) => id === blockId);

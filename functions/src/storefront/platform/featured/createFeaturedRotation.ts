@@ -8,7 +8,7 @@ import type { ServerContext } from '../../../context';
 import { takeNextPromotions } from '../../../promotions/takeNextPromotions';
 import type { Catalog, Listing } from '../../catalog/createCatalog';
 
-export const FEATURED_POSITION_COUNT = 6;
+const FEATURED_POSITION_COUNT = 6;
 /** A stopped promotion must leave the list within 5 s, like any other change of a public page. */
 export const BATCH_TTL_MS = 3_000;
 /** Divisible by every list length up to `FEATURED_POSITION_COUNT`, so each offset is as likely. */
