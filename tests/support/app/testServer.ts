@@ -6,8 +6,8 @@ import { closeSettlement } from '@/functions/src/settlements/closeSettlement';
 
 import { callAction } from '../server/callAction';
 import { createTestContext } from '../server/createTestContext';
-import { saveDiscount } from '../server/discountFactories';
 import { deleteAccount, getRevokingClient } from '../server/deletionFactories';
+import { saveDiscount } from '../server/discountFactories';
 import {
   createInquiryParties,
   getInquiry,
