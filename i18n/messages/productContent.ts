@@ -37,10 +37,7 @@ export const productContent = defineMessages(
       "Adds the buyer's name and order number to the foot of every page, for new orders.",
     stampExceptions:
       'Files over %{size}, encrypted or damaged files, and the free sample are delivered unstamped.',
-    tooLargeToStamp: {
-      one: "%{fileName} is over %{size}, so it won't be stamped.",
-      other: "%{count} PDFs are over %{size}, so they won't be stamped.",
-    },
+    tooLargeToStamp: 'Over %{size}, so not stamped: %{fileNames}',
     moveUp: 'Move up',
     moveDown: 'Move down',
     membershipTitle: 'How it works for members',
@@ -98,7 +95,7 @@ export const productContent = defineMessages(
     stampDetail: '새 주문부터 모든 페이지 아래에 구매자 이름과 주문 번호를 넣어요.',
     stampExceptions:
       '%{size}가 넘는 파일, 암호화되거나 손상된 파일, 무료 샘플은 표시 없이 전달돼요.',
-    tooLargeToStamp: '%{size}가 넘는 PDF %{count}개에는 표시되지 않아요.',
+    tooLargeToStamp: '%{size}가 넘는 PDF에는 표시되지 않아요: %{fileNames}',
     moveUp: '위로',
     moveDown: '아래로',
     membershipTitle: '멤버십은 이렇게 운영돼요',

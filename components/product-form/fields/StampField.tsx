@@ -32,8 +32,7 @@ export function StampField() {
           tone="warning"
           icon="alert-circle"
           message={translate('productContent.tooLargeToStamp', {
-            count: largeFiles.length,
-            fileName: largeFiles[0].fileName,
+            fileNames: largeFiles.map(({ fileName }) => fileName).join(', '),
             size,
           })}
         />
