@@ -74,6 +74,7 @@ export function defineDocumentReadTests(): void {
     'promotionShards/etudes_0',
     'purchaseReservations/buyer_etudes',
     'payouts/january',
+    'featuredRotation/cursor',
     'reports/aboutStaff',
     'reportEvidence/aboutStaff',
     'stampedCopies/sale',
