@@ -74,7 +74,7 @@ export function defineDocumentReadTests(): void {
     'promotionShards/etudes_0',
     'purchaseReservations/buyer_etudes',
     'payouts/january',
-    'featuredRotation/cursor',
+    'jobs/featuredRotation',
     'reports/aboutStaff',
     'reportEvidence/aboutStaff',
     'stampedCopies/sale',

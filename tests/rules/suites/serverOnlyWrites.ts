@@ -68,7 +68,7 @@ export function defineServerOnlyWriteTests(): void {
     ['takedowns/forged', initialDocuments['takedowns/etudes']],
     ['discounts/forged', initialDocuments['discounts/spring']],
     ['accountDeletions/buyer', {}],
-    ['featuredRotation/cursor', {}],
+    ['jobs/featuredRotation', {}],
     ['stampedCopies/forged', {}],
     ['replacedSubscriptions/forged', {}],
     ['purchaseAcknowledgements/forged', {}],
